@@ -1,0 +1,2 @@
+export * from './contentContract';
+export * from './submissionsContract';

@@ -1,0 +1,55 @@
+import * as z from 'zod';
+import { studentBatchSchema } from '../batches';
+import { contentSummarySchema, submissionSummarySchema } from '../classwork';
+import { defineRoute, instantSchema, WORKSPACE_PATH, workspaceParamsSchema } from '../common';
+
+const homeClassSchema = z.object({
+  batchId: z.string(),
+  batchTitle: z.string(),
+  subject: z.string(),
+  colorIndex: z.number(),
+  startsAt: instantSchema,
+  endsAt: instantSchema,
+});
+
+/** A null section is one that the caller's role may not see. */
+const tutorHomeSchema = z.object({
+  batchCount: z.number(),
+  activeStudentCount: z.number(),
+  todaysClasses: z.array(homeClassSchema),
+  joinRequestCount: z.number().nullable(),
+  feeDuesInr: z.number().nullable(),
+  pendingSubmissions: z
+    .object({
+      count: z.number(),
+      oldest: z.array(
+        submissionSummarySchema.extend({
+          batchId: z.string(),
+          contentId: z.string(),
+          contentTitle: z.string(),
+        }),
+      ),
+    })
+    .nullable(),
+});
+export type TutorHome = z.infer<typeof tutorHomeSchema>;
+
+/** One Student that is linked to the login. */
+const studentProfileSchema = z.object({
+  workspaceId: z.string(),
+  studentId: z.string(),
+  studentName: z.string(),
+  batches: z.array(studentBatchSchema),
+  nextClass: homeClassSchema.nullable(),
+  dueWork: z.array(contentSummarySchema),
+});
+export type StudentProfile = z.infer<typeof studentProfileSchema>;
+
+export const homeContract = {
+  getTutorHome: defineRoute('GET', `${WORKSPACE_PATH}/home`, { access: { staff: 'workspace.view' } })
+    .input(workspaceParamsSchema)
+    .output(tutorHomeSchema),
+  getStudentHome: defineRoute('GET', '/study/home', { access: 'anySession' }).output(
+    z.object({ profiles: z.array(studentProfileSchema) }),
+  ),
+};

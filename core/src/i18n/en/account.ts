@@ -1,0 +1,20 @@
+export const account = {
+  welcomeTitle: 'Welcome',
+  welcomeHeadline: 'How will you use Tuition?',
+  name: 'Your name',
+  teach: 'I teach',
+  teachDetail: 'Run batches, share classwork and collect fees',
+  study: 'I study',
+  studyDetail: 'Join a batch with the code from your tutor',
+  more: 'More',
+  profile: 'Profile',
+  switchTo: 'Switch to',
+  myClasses: 'Classes I study in',
+  signOut: 'Sign out',
+  unsentTitle: 'Sign out with unsent work?',
+  unsentMessage_one: '1 item has not been sent. It stays on this phone and is sent when you sign in again.',
+  unsentMessage_other:
+    '{{count}} items have not been sent. They stay on this phone and are sent when you sign in again.',
+  deletedUser: 'Deleted user',
+  roles: { owner: 'Owner', manager: 'Manager', teacher: 'Teacher' },
+};

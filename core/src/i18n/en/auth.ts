@@ -1,0 +1,23 @@
+export const auth = {
+  title: 'Sign in',
+  headline: 'Your classes, in one place',
+  tagline: 'Batches, classwork, fees and doubts for tutors and their students.',
+  inviteHeadline: 'Sign in to join your class',
+  email: 'Email address',
+  emailHint: 'We will email you a 6-digit code. No password needed.',
+  sendCode: 'Send code',
+  codeHeadline: 'Check your email',
+  codeSent: 'We sent a 6-digit code to {{email}}.',
+  code: '6-digit code',
+  signIn: 'Sign in',
+  resend: 'Send a new code',
+  resent: 'A new code is on its way',
+  changeEmail: 'Use another email',
+  unavailable: 'Sign-in unavailable, retry',
+  codeFormat: 'Enter the 6 digits from the email',
+  wrongCode: 'That code is not right. Check the latest email.',
+  expiredCode: 'That code no longer works. Ask for a new one.',
+  mailSubject: '{{code}} is your Tuition sign-in code',
+  mailBody:
+    'Your sign-in code is {{code}}.\n\nIt works once, for {{minutes}} minutes. Do not share it with anyone.\nIf you did not ask for it, you can ignore this email.',
+};

@@ -1,0 +1,17 @@
+export const fees = {
+  title: 'Fees',
+  statuses: { due: 'Due', partial: 'Partial', paid: 'Paid' },
+  balance: 'Balance {{amount}}',
+  paidOfDue: '{{paid}} of {{due}} paid',
+  record: 'Record payment',
+  recorded: '{{amount}} recorded',
+  amount: 'Amount (₹)',
+  mode: 'Mode',
+  modes: { cash: 'Cash', online: 'Online' },
+  date: 'Date',
+  note: 'Note',
+  aboveBalance: 'The balance is only {{amount}}',
+  futureDate: 'A payment cannot be dated in the future',
+  emptyTitle: 'No fees yet',
+  emptyMessage: 'A month’s fee appears here for each student you approve.',
+};
