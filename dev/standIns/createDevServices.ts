@@ -1,0 +1,14 @@
+import { createDiskFileStore } from '../../server/adapters/diskFileStore';
+import { createSmtpMailer } from '../../server/adapters/smtpMailer';
+import type { Services } from '../../server/src/ports/Services';
+import type { MailCatcher } from '../support/mailCatcher';
+import { AdjustableClock } from './AdjustableClock';
+
+/** The services of the dev server and of tests: real adapters where they run locally, stand-ins otherwise. */
+export function createDevServices(filesDirectory: string, mailCatcher: MailCatcher) {
+  return {
+    clock: new AdjustableClock(),
+    fileStore: createDiskFileStore(filesDirectory),
+    mailer: createSmtpMailer(mailCatcher.environment),
+  } satisfies Services;
+}

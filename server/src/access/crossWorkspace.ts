@@ -1,0 +1,67 @@
+/** The only way past workspace scoping: for sign-in, join lookup, a student's home, jobs and webhooks. */
+import { DEFAULT_REQUEST_TIMEOUT_MS, getDateAtOffset, getUtcOffsetMinutes } from '@tuition/core/common';
+import { translateToEnglish } from '@tuition/core/i18n';
+import type { BaseDocument, CollectionDefinition } from '../db';
+import { ScopedCollection } from '../db/ScopedCollection';
+import type { Runtime, Scope, WorkspaceScope } from '../scope';
+import { workspaceCollection, type WorkspaceDocument } from './store';
+
+const WORKSPACE_STEP_TIMEOUT_MS = 120_000;
+
+export function createScope(runtime: Runtime, timeoutMs = DEFAULT_REQUEST_TIMEOUT_MS): Scope {
+  return {
+    runtime,
+    now: runtime.services.clock.now(),
+    deadline: performance.now() + timeoutMs,
+    translate: translateToEnglish,
+  };
+}
+
+export function getUnscopedCollection<Stored extends BaseDocument>(
+  scope: Scope,
+  definition: CollectionDefinition<Stored>,
+): ScopedCollection<Stored> {
+  const execution = { deadline: scope.deadline, session: scope.transaction?.session };
+  return new ScopedCollection<Stored>(
+    scope.runtime.database.collection<Stored>(definition.name),
+    {},
+    execution,
+  );
+}
+
+export function createWorkspaceScope(
+  scope: Scope & { userId?: string | null },
+  workspace: WorkspaceDocument,
+): WorkspaceScope {
+  const utcOffsetMinutes = getUtcOffsetMinutes(scope.now, workspace.timeZone);
+  const today = getDateAtOffset(scope.now, utcOffsetMinutes);
+  return { ...scope, workspace, today, utcOffsetMinutes, userId: scope.userId ?? null };
+}
+
+/** Enters a workspace without an access check. Throws a 404 error when it does not exist. */
+export async function loadWorkspaceScope(scope: Scope, workspaceId: string): Promise<WorkspaceScope> {
+  const workspace = await getUnscopedCollection(scope, workspaceCollection).findOneOrThrow({
+    _id: workspaceId,
+  });
+  return createWorkspaceScope(scope, workspace);
+}
+
+/** Runs a job's `step` in each workspace with a new deadline. A failure in one does not skip the others. */
+export async function runInEachWorkspace(
+  runtime: Runtime,
+  workspaceIds: Iterable<string>,
+  step: (scope: WorkspaceScope) => Promise<void>,
+): Promise<void> {
+  const failures: unknown[] = [];
+  for (const workspaceId of new Set(workspaceIds)) {
+    try {
+      const scope = createScope(runtime, WORKSPACE_STEP_TIMEOUT_MS);
+      const workspace = await getUnscopedCollection(scope, workspaceCollection).findOne({ _id: workspaceId });
+      if (workspace) await step(createWorkspaceScope(scope, workspace));
+    } catch (error) {
+      failures.push(error);
+    }
+  }
+  if (failures.length > 0)
+    throw new AggregateError(failures, `Job step failed in ${failures.length} workspaces`);
+}

@@ -1,0 +1,3 @@
+export * from './collections';
+export * from './store';
+export * from './users';

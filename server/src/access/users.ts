@@ -1,0 +1,22 @@
+import type { AccountScope, Scope } from '../scope';
+import { getUnscopedCollection } from './crossWorkspace';
+import { userCollection } from './store';
+
+/** Writes to the user, so that two transactions that both lock this user conflict and run in turn. */
+export async function lockUser(scope: Scope & Pick<AccountScope, 'userId'>): Promise<void> {
+  await getUnscopedCollection(scope, userCollection).updateOne(
+    { _id: scope.userId },
+    { $inc: { lockCount: 1 } },
+  );
+}
+
+/** Documents store user ids and resolve names when read, so a rename or an erasure needs no rewrite. */
+export async function getUserNames(scope: Scope, userIds: (string | null)[]): Promise<Map<string, string>> {
+  const distinctIds = [...new Set(userIds)].filter((userId) => userId !== null);
+  if (distinctIds.length === 0) return new Map();
+  const users = await getUnscopedCollection(scope, userCollection).find(
+    { _id: { $in: distinctIds } },
+    { fields: ['name'] },
+  );
+  return new Map(users.map((user) => [user._id, user.name]));
+}

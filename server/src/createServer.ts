@@ -1,0 +1,96 @@
+import { createServer as createHttpServer, type Server } from 'node:http';
+import type { RequestHandler } from 'express';
+import type { Logger } from 'pino';
+import {
+  enrolmentCollection,
+  memberCollection,
+  sessionCollection,
+  userCollection,
+  workspaceCollection,
+} from './access';
+import { createTokenSigner } from './access/TokenSigner';
+import { connectDatabase, createIndexes } from './db/connect';
+import { KeyedQueue } from './db/KeyedQueue';
+import { features, router } from './features/registry';
+import { rateLimitCollection } from './http';
+import { createHttpApp } from './http/createHttpApp';
+import type { Job } from './jobs/job';
+import { startScheduler } from './jobs/startScheduler';
+import type { Services } from './ports/Services';
+import { createSocketServer, socketEventCollection } from './realtime/createSocketServer';
+import type { Runtime } from './scope';
+import type { ServerSettings } from './settings';
+import { idempotencyCollection } from './writes/store';
+
+export interface ServerOptions {
+  settings: ServerSettings;
+  services: Services;
+  logger: Logger;
+  /** Handles every request that no API route or public page matches. */
+  webApp?: RequestHandler;
+}
+
+export interface TuitionServer {
+  runtime: Runtime;
+  /** Not yet listening. */
+  httpServer: Server;
+  jobs: Job[];
+  startJobs(): Promise<void>;
+  close(): Promise<void>;
+}
+
+const collections = [
+  userCollection,
+  sessionCollection,
+  workspaceCollection,
+  memberCollection,
+  enrolmentCollection,
+  idempotencyCollection,
+  rateLimitCollection,
+  socketEventCollection,
+  ...features.flatMap((feature) => feature.collections ?? []),
+];
+
+export async function createServer({
+  settings,
+  services,
+  logger,
+  webApp,
+}: ServerOptions): Promise<TuitionServer> {
+  const client = await connectDatabase(settings.mongodbUrl);
+  const database = client.db();
+  await createIndexes(database, collections);
+
+  const runtime: Runtime = {
+    settings,
+    services,
+    logger,
+    database,
+    collections,
+    tokens: await createTokenSigner(settings.secretKey),
+    sockets: createSocketServer(database),
+    writeQueue: new KeyedQueue(),
+    listeners: features.flatMap((feature) => feature.listeners ?? []),
+  };
+  const httpServer = createHttpServer(createHttpApp(runtime, { router, features, webApp }));
+  // A 25 MB upload on a weak signal may take as long as its signed URL is valid.
+  httpServer.requestTimeout = 15 * 60_000;
+  runtime.sockets.attach(httpServer);
+  for (const feature of features) feature.registerSocketHandlers?.(runtime);
+
+  const jobs = features.flatMap((feature) => feature.jobs ?? []);
+  let stopScheduler: (() => Promise<void>) | undefined;
+  return {
+    runtime,
+    httpServer,
+    jobs,
+    async startJobs() {
+      stopScheduler = await startScheduler(runtime, jobs);
+    },
+    async close() {
+      // Closing the socket server also closes the HTTP server, which lets running requests finish.
+      await Promise.all([stopScheduler?.(), runtime.sockets.close()]);
+      await client.close();
+    },
+  };
+}

@@ -1,0 +1,161 @@
+import type {
+  ClientSession,
+  Collection,
+  Document,
+  Filter,
+  OptionalUnlessRequiredId,
+  UpdateFilter,
+  UpdateResult,
+} from 'mongodb';
+import { createNotFoundError, createUnavailableError } from '../errors';
+import type { BaseDocument } from './definition';
+
+export type SortOrder = Record<string, 1 | -1>;
+
+export interface ReadOptions<Field> {
+  /** The fields to read. `_id` is always included. All fields are read by default. */
+  fields?: readonly Field[];
+  sort?: SortOrder;
+  limit?: number;
+}
+
+type Update<Stored> = UpdateFilter<Stored> | Document[];
+
+/**
+ * A collection whose every operation carries the scope's filter, transaction and deadline.
+ * `ScopeKey` names the fields that the scope supplies on insert.
+ */
+export class ScopedCollection<Stored extends BaseDocument, ScopeKey extends string = never> {
+  constructor(
+    private readonly collection: Collection<Stored>,
+    private readonly scopeFields: Record<ScopeKey, string>,
+    private readonly execution: { deadline: number; session?: ClientSession },
+  ) {}
+
+  private getOptions() {
+    const remainingMs = Math.ceil(this.execution.deadline - performance.now());
+    if (remainingMs <= 0) throw createUnavailableError();
+    return { session: this.execution.session, maxTimeMS: remainingMs };
+  }
+
+  private getReadOptions({ fields, sort, limit }: ReadOptions<keyof Stored>) {
+    const projection = fields && Object.fromEntries(fields.map((field) => [field, 1]));
+    return { ...this.getOptions(), projection, sort, limit };
+  }
+
+  private scopeFilter(filter: Filter<Stored>): Filter<Stored> {
+    return { ...filter, ...this.scopeFields };
+  }
+
+  private scopeDocument(document: Omit<Stored, ScopeKey>) {
+    return { ...document, ...this.scopeFields } as unknown as OptionalUnlessRequiredId<Stored>;
+  }
+
+  async find<Field extends keyof Stored = keyof Stored>(
+    filter: Filter<Stored>,
+    options: ReadOptions<Field> = {},
+  ): Promise<Pick<Stored, NoInfer<Field> | '_id'>[]> {
+    // A batch size above the limit returns the whole result in one round trip.
+    const batchSize = (options.limit ?? 10_000) + 1;
+    return this.collection
+      .find<Stored>(this.scopeFilter(filter), { ...this.getReadOptions(options), batchSize })
+      .toArray();
+  }
+
+  /** Streams a result that may be too large to hold in memory. */
+  iterate<Field extends keyof Stored = keyof Stored>(
+    filter: Filter<Stored>,
+    options: ReadOptions<Field> = {},
+  ): AsyncIterable<Pick<Stored, NoInfer<Field> | '_id'>> {
+    return this.collection.find<Stored>(this.scopeFilter(filter), {
+      ...this.getReadOptions(options),
+      batchSize: 1_000,
+    });
+  }
+
+  async findOne<Field extends keyof Stored = keyof Stored>(
+    filter: Filter<Stored>,
+    options: Omit<ReadOptions<Field>, 'limit'> = {},
+  ): Promise<Pick<Stored, NoInfer<Field> | '_id'> | null> {
+    return this.collection.findOne<Stored>(this.scopeFilter(filter), this.getReadOptions(options));
+  }
+
+  /** Throws a 404 error when no document matches. */
+  async findOneOrThrow<Field extends keyof Stored = keyof Stored>(
+    filter: Filter<Stored>,
+    options: Omit<ReadOptions<Field>, 'limit'> = {},
+  ): Promise<Pick<Stored, NoInfer<Field> | '_id'>> {
+    const document = await this.findOne(filter, options);
+    if (!document) throw createNotFoundError();
+    return document;
+  }
+
+  async countDocuments(filter: Filter<Stored>, options: { limit?: number } = {}): Promise<number> {
+    return this.collection.countDocuments(this.scopeFilter(filter), { ...this.getOptions(), ...options });
+  }
+
+  /** Only the input is scoped. A `$lookup` or `$unionWith` stage must match `workspaceId` itself. */
+  async aggregate<Result extends Document>(pipeline: Document[]): Promise<Result[]> {
+    const options = { ...this.getOptions(), batchSize: 10_000 };
+    return this.collection.aggregate<Result>([{ $match: this.scopeFields }, ...pipeline], options).toArray();
+  }
+
+  async insertOne(document: Omit<Stored, ScopeKey>): Promise<void> {
+    await this.collection.insertOne(this.scopeDocument(document), this.getOptions());
+  }
+
+  async insertMany(documents: Omit<Stored, ScopeKey>[]): Promise<void> {
+    if (documents.length === 0) return;
+    await this.collection.insertMany(
+      documents.map((document) => this.scopeDocument(document)),
+      this.getOptions(),
+    );
+  }
+
+  async updateOne(
+    filter: Filter<Stored>,
+    update: Update<Stored>,
+    options: { upsert?: boolean } = {},
+  ): Promise<UpdateResult<Stored>> {
+    return this.collection.updateOne(this.scopeFilter(filter), update, { ...this.getOptions(), ...options });
+  }
+
+  async updateMany(filter: Filter<Stored>, update: Update<Stored>): Promise<UpdateResult<Stored>> {
+    return this.collection.updateMany(this.scopeFilter(filter), update, this.getOptions());
+  }
+
+  /** Applies several single-document updates in one round trip. */
+  async bulkUpdate(
+    updates: { filter: Filter<Stored>; update: Update<Stored>; upsert?: boolean }[],
+  ): Promise<void> {
+    if (updates.length === 0) return;
+    const operations = updates.map((update) => ({
+      updateOne: { ...update, filter: this.scopeFilter(update.filter) },
+    }));
+    await this.collection.bulkWrite(operations, this.getOptions());
+  }
+
+  /** Returns the document after the update, or null when none matched. */
+  async findOneAndUpdate(
+    filter: Filter<Stored>,
+    update: Update<Stored>,
+    options: { upsert?: boolean; sort?: SortOrder } = {},
+  ): Promise<Stored | null> {
+    const updateOptions = { ...this.getOptions(), ...options, returnDocument: 'after' } as const;
+    return (await this.collection.findOneAndUpdate(
+      this.scopeFilter(filter),
+      update,
+      updateOptions,
+    )) as Stored | null;
+  }
+
+  /** Returns the number of deleted documents. */
+  async deleteOne(filter: Filter<Stored>): Promise<number> {
+    return (await this.collection.deleteOne(this.scopeFilter(filter), this.getOptions())).deletedCount;
+  }
+
+  /** Returns the number of deleted documents. */
+  async deleteMany(filter: Filter<Stored>): Promise<number> {
+    return (await this.collection.deleteMany(this.scopeFilter(filter), this.getOptions())).deletedCount;
+  }
+}

@@ -1,0 +1,3 @@
+export * from './definition';
+export { isDuplicateKeyError } from './errors';
+export * from './findPage';

@@ -1,0 +1,4 @@
+import type { ServerFeature } from '../../feature';
+import { signInCodeCollection } from './store';
+
+export const authFeature: ServerFeature = { collections: [signInCodeCollection] };

@@ -1,0 +1,1 @@
+export { findOrCreateUserByEmail } from './findOrCreateUser';

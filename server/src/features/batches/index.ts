@@ -1,0 +1,3 @@
+export * from './readBatches';
+export * from './store';
+export { toBatchSummary, toStudentBatch } from './views';

@@ -1,0 +1,4 @@
+import type { ServerFeature } from '../../feature';
+import { contentCollection, submissionCollection } from './store';
+
+export const classworkFeature: ServerFeature = { collections: [contentCollection, submissionCollection] };

@@ -1,0 +1,2 @@
+export { createPendingEnrolments } from './createEnrolments';
+export { setEnrolmentStatus } from './setEnrolmentStatus';

@@ -1,0 +1,1 @@
+export { getTotalDuesInr } from './dues';

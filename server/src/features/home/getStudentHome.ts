@@ -1,0 +1,61 @@
+import { getEffectiveStatus } from '@tuition/core/enrolments';
+import { groupBy } from 'es-toolkit';
+import {
+  enrolmentCollection,
+  workspaceCollection,
+  type EnrolmentDocument,
+  type WorkspaceDocument,
+} from '../../access';
+import { createWorkspaceScope, getUnscopedCollection } from '../../access/crossWorkspace';
+import type { AccountScope } from '../../scope';
+import { batchCollection, toStudentBatch, type BatchDocument } from '../batches';
+import { listDueWork } from '../classwork';
+import { listClasses } from '../timetable';
+
+/** A week and a day, so that a weekly class that has just ended still has a successor in range. */
+const NEXT_CLASS_WINDOW_DAYS = 8;
+
+interface JoinedEnrolment extends EnrolmentDocument {
+  workspace: WorkspaceDocument;
+  batch: BatchDocument;
+}
+
+async function getProfile(accountScope: AccountScope, enrolments: JoinedEnrolment[]) {
+  const [{ workspace, studentId, studentName }] = enrolments as [JoinedEnrolment];
+  const scope = createWorkspaceScope(accountScope, workspace);
+  const activeBatches = enrolments
+    .filter((enrolment) => getEffectiveStatus(enrolment, scope.today) === 'active')
+    .map((enrolment) => enrolment.batch);
+  const upcomingClasses = listClasses(scope, activeBatches, NEXT_CLASS_WINDOW_DAYS);
+  return {
+    workspaceId: workspace._id,
+    studentId,
+    studentName,
+    batches: enrolments.map((enrolment) => toStudentBatch(scope, enrolment.batch, enrolment)),
+    nextClass: upcomingClasses.find(({ endsAt }) => endsAt > scope.now) ?? null,
+    dueWork: await listDueWork(
+      scope,
+      studentId,
+      activeBatches.map((batch) => batch._id),
+    ),
+  };
+}
+
+export async function getStudentHome(scope: AccountScope) {
+  const enrolments = await getUnscopedCollection(scope, enrolmentCollection).aggregate<JoinedEnrolment>([
+    { $match: { userId: scope.userId } },
+    {
+      $lookup: {
+        from: workspaceCollection.name,
+        localField: 'workspaceId',
+        foreignField: '_id',
+        as: 'workspace',
+      },
+    },
+    { $unwind: '$workspace' },
+    { $lookup: { from: batchCollection.name, localField: 'batchId', foreignField: '_id', as: 'batch' } },
+    { $unwind: '$batch' },
+  ]);
+  const enrolmentsByStudent = Object.values(groupBy(enrolments, (enrolment) => enrolment.studentId));
+  return { profiles: await Promise.all(enrolmentsByStudent.map((group) => getProfile(scope, group))) };
+}

@@ -1,0 +1,43 @@
+import { isOpenStatus } from '@tuition/core/enrolments';
+import { uniqBy } from 'es-toolkit';
+import { enrolmentCollection, getCollection } from '../../access';
+import { accountApi } from '../../http';
+import { runSerialTransaction } from '../../writes';
+import { toBatchSummary } from '../batches';
+import { findBatchByCode } from './findBatchByCode';
+import { joinBatch } from './joinBatch';
+
+export const joiningRoutes = {
+  preview: accountApi.joining.preview.handler(async ({ context, input }) => {
+    const { batch, workspaceScope } = await findBatchByCode(context, input.code);
+    const enrolments = await getCollection(workspaceScope, enrolmentCollection).find({
+      userId: context.userId,
+    });
+    const enrolledStudentIds = new Set(
+      enrolments
+        .filter(({ batchId, status }) => batchId === batch._id && isOpenStatus(status))
+        .map(({ studentId }) => studentId),
+    );
+    return {
+      workspaceId: batch.workspaceId,
+      workspaceName: workspaceScope.workspace.name,
+      city: workspaceScope.workspace.city,
+      batch: toBatchSummary(workspaceScope, batch),
+      feeMonthlyInr: batch.feeMonthlyInr,
+      isFull: batch.activeCount >= batch.capacity,
+      students: uniqBy(enrolments, ({ studentId }) => studentId).map(({ studentId, studentName }) => ({
+        id: studentId,
+        name: studentName,
+        isEnrolled: enrolledStudentIds.has(studentId),
+      })),
+    };
+  }),
+
+  join: accountApi.joining.join.handler(async ({ context, input }) => {
+    const { batch, workspaceScope } = await findBatchByCode(context, input.code);
+    const studentId = await runSerialTransaction(workspaceScope, (scope) =>
+      joinBatch(scope, batch._id, input.studentName),
+    );
+    return { workspaceId: batch.workspaceId, studentId, batchId: batch._id };
+  }),
+};

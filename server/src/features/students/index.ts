@@ -1,0 +1,3 @@
+export * from './buildStudent';
+export * from './getStudentNames';
+export * from './store';

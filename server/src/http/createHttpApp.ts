@@ -1,0 +1,37 @@
+import compression from 'compression';
+import express, { type Express, type RequestHandler } from 'express';
+import helmet from 'helmet';
+import { createNotFoundError } from '../errors';
+import type { ServerFeature } from '../feature';
+import type { Runtime } from '../scope';
+import { createApiHandler, createErrorHandler, type ApiRouter } from './createApiHandler';
+import { generateOpenApiDocument } from './openApi';
+import { createJsonBodyParser } from './parseJsonBody';
+
+export function createHttpApp(
+  runtime: Runtime,
+  { router, features, webApp }: { router: ApiRouter; features: ServerFeature[]; webApp?: RequestHandler },
+): Express {
+  const app = express();
+  app.set('trust proxy', runtime.settings.trustedProxyCount);
+  // Each HTML response sets its own content security policy.
+  app.use(helmet({ contentSecurityPolicy: false }), compression());
+
+  app.get('/healthz', (_request, response) => {
+    response.json({ status: 'ok' });
+  });
+  let openApiDocument: Promise<object> | undefined;
+  app.get('/api/openapi.json', async (_request, response) => {
+    openApiDocument ??= generateOpenApiDocument(runtime.settings.publicUrl);
+    response.json(await openApiDocument);
+  });
+
+  for (const feature of features) {
+    if (feature.createHttpRouter) app.use(feature.createHttpRouter(runtime));
+  }
+  app.use('/api', createJsonBodyParser(), createApiHandler(runtime, router));
+  if (webApp) app.use(webApp);
+  app.use((_request, _response, next) => next(createNotFoundError()));
+  app.use(createErrorHandler(runtime));
+  return app;
+}

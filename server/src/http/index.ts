@@ -1,0 +1,3 @@
+export { accountApi, callerApi, publicApi, staffApi, studentApi } from './api';
+export { createDownloadResponse } from './download';
+export * from './rateLimit';

@@ -1,0 +1,53 @@
+import { MINUTE_MS } from '@tuition/core/common';
+import type { MessageKey } from '@tuition/core/i18n';
+import { RateLimiterMongo, RateLimiterRes } from 'rate-limiter-flexible';
+import { defineGlobalCollection } from '../db';
+import { createError } from '../errors';
+import type { Scope } from '../scope';
+
+export interface RateLimit {
+  name: string;
+  maxAttempts: number;
+  windowSeconds: number;
+  /** The refusal. It receives the minutes to wait as `count`. */
+  messageKey?: MessageKey;
+}
+
+export const rateLimitCollection = defineGlobalCollection('rateLimits', [
+  { key: { key: 1 }, unique: true },
+  { key: { expire: -1 }, expireAfterSeconds: 0 },
+]);
+
+/**
+ * Returns the counter of `subject` (an email, an address or an id), shared by all server processes.
+ * It is not transactional, so do not call it from a handler that runs in a transaction.
+ */
+export function getRateCounter({ runtime }: Scope, limit: RateLimit, subject: string) {
+  const limiter = new RateLimiterMongo({
+    storeClient: runtime.database,
+    tableName: rateLimitCollection.name,
+    disableIndexesCreation: true,
+    keyPrefix: limit.name,
+    points: limit.maxAttempts,
+    duration: limit.windowSeconds,
+  });
+  const key = runtime.tokens.hashSecret('rate-limit', subject);
+  return {
+    /** Returns the number of attempts left, or throws a 429 error. */
+    async consumeAttempt(): Promise<number> {
+      try {
+        return (await limiter.consume(key)).remainingPoints;
+      } catch (error) {
+        if (!(error instanceof RateLimiterRes)) throw error;
+        const count = Math.max(1, Math.ceil(error.msBeforeNext / MINUTE_MS));
+        throw createError('TOO_MANY_REQUESTS', limit.messageKey ?? 'errors.tooManyRequests', { count });
+      }
+    },
+    async refundAttempt(): Promise<void> {
+      await limiter.reward(key);
+    },
+    async blockAttempts(durationSeconds: number): Promise<void> {
+      await limiter.block(key, durationSeconds);
+    },
+  };
+}

@@ -1,0 +1,83 @@
+import type { Translate } from '@tuition/core/i18n';
+import type { ClientSession, Db } from 'mongodb';
+import type { Logger } from 'pino';
+import type { EnrolmentDocument, MemberDocument, WorkspaceDocument } from './access/store';
+import type { TokenSigner } from './access/TokenSigner';
+import type { CollectionDefinition } from './db';
+import type { KeyedQueue } from './db/KeyedQueue';
+import type { Services } from './ports/Services';
+import type { SocketServer } from './realtime/types';
+import type { ServerSettings } from './settings';
+
+/** What lives as long as the server process. */
+export interface Runtime {
+  settings: ServerSettings;
+  services: Services;
+  logger: Logger;
+  database: Db;
+  collections: CollectionDefinition[];
+  tokens: TokenSigner;
+  sockets: SocketServer;
+  writeQueue: KeyedQueue;
+  listeners: EventListeners[];
+}
+
+/** One unit of work: a request, a socket event or a job step. Every operation takes a scope first. */
+export interface Scope {
+  runtime: Runtime;
+  /** The Clock's time when the work began. */
+  now: Date;
+  /** The `performance.now()` value after which database operations fail with 503. */
+  deadline: number;
+  /** For text that the server renders itself: mail, pages, sheets and PDFs. */
+  translate: Translate;
+  transaction?: { session: ClientSession; commitCallbacks: (() => void | Promise<void>)[] };
+}
+
+export interface AccountScope extends Scope {
+  userId: string;
+  sessionId: string;
+}
+
+export interface WorkspaceScope extends Scope {
+  /** Read before any transaction began: never enforce a limit on its counters. */
+  workspace: WorkspaceDocument;
+  /** The date of `now` in the workspace's time zone. */
+  today: string;
+  utcOffsetMinutes: number;
+  /** Null in a job or a webhook. */
+  userId: string | null;
+}
+
+/** The scope of a caller whom the guard admitted as staff or as a student. */
+export interface CallerScope extends WorkspaceScope {
+  userId: string;
+  sessionId: string;
+  /** Null when the caller was admitted as a student. */
+  member: MemberDocument | null;
+  /** The caller's enrolments that satisfy the access rule and the request's `studentId` and `batchId`. */
+  enrolments: EnrolmentDocument[];
+}
+
+export interface StaffScope extends CallerScope {
+  member: MemberDocument;
+}
+
+export interface StudentScope extends CallerScope {
+  /** The first of `enrolments`. With `studentId` and `batchId` in the request, it is the only one. */
+  enrolment: EnrolmentDocument;
+}
+
+/** Facts that one feature emits and others react to, in the same transaction, without an import cycle. */
+export interface DomainEvents {
+  batchArchived: { batchId: string };
+  /** Emitted before the batch document changes. */
+  batchFeeChanging: { batchId: string; previousFeeInr: number; feeInr: number };
+  enrolmentsActivated: { enrolments: EnrolmentDocument[] };
+  /** `enrolments` are the documents as they were while active. */
+  enrolmentsDeactivated: { enrolments: EnrolmentDocument[] };
+}
+
+export type EventListeners = {
+  [Name in keyof DomainEvents]?: (scope: WorkspaceScope, event: DomainEvents[Name]) => Promise<void> | void;
+};

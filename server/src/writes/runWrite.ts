@@ -1,0 +1,94 @@
+import type { WriteMode } from '@tuition/core/common';
+import { getUnscopedCollection } from '../access/crossWorkspace';
+import { isDuplicateKeyError } from '../db';
+import { createError, createUnavailableError } from '../errors';
+import type { Scope } from '../scope';
+import { idempotencyCollection, type IdempotencyDocument } from './store';
+import { runTransaction } from './transaction';
+
+export interface WriteRequest {
+  mode: Exclude<WriteMode, 'idempotent'>;
+  /** The client's idempotency key, prefixed with the user id. */
+  recordId: string;
+  requestHash: string;
+  /** The key under which `serial` writes are queued. */
+  queueKey: string;
+  timeoutMs: number;
+}
+
+type Handler<CurrentScope> = (scope: CurrentScope) => Promise<unknown>;
+
+function replayResponse(record: IdempotencyDocument, request: WriteRequest): unknown {
+  if (record.requestHash !== request.requestHash)
+    throw createError('CONFLICT', 'errors.reusedIdempotencyKey');
+  return (JSON.parse(record.response) as { output?: unknown }).output;
+}
+
+async function runTransactionalWrite<CurrentScope extends Scope>(
+  scope: CurrentScope,
+  request: WriteRequest,
+  handler: Handler<CurrentScope>,
+): Promise<unknown> {
+  try {
+    return await runTransaction(scope, async (transactionScope) => {
+      const output = await handler(transactionScope);
+      await getUnscopedCollection(transactionScope, idempotencyCollection).insertOne({
+        _id: request.recordId,
+        requestHash: request.requestHash,
+        state: 'completed',
+        response: JSON.stringify({ output }),
+        createdAt: scope.now,
+      });
+      return output;
+    });
+  } catch (error) {
+    // A repeated request always fails and rolls back, in the handler or on the duplicate key. Reading the
+    // record only here saves every first attempt a round trip.
+    const record = await getUnscopedCollection(scope, idempotencyCollection).findOne({
+      _id: request.recordId,
+    });
+    if (!record) throw error;
+    return replayResponse(record, request);
+  }
+}
+
+async function runExternalWrite<CurrentScope extends Scope>(
+  scope: CurrentScope,
+  request: WriteRequest,
+  handler: Handler<CurrentScope>,
+): Promise<unknown> {
+  const records = getUnscopedCollection(scope, idempotencyCollection);
+  const { recordId: _id, requestHash } = request;
+  try {
+    // Inserts a claim, or takes over one whose request has passed its deadline.
+    await records.updateOne(
+      { _id, state: 'claimed', createdAt: { $lt: new Date(scope.now.getTime() - request.timeoutMs) } },
+      { $set: { requestHash, response: '{}', createdAt: scope.now } },
+      { upsert: true },
+    );
+  } catch (error) {
+    if (!isDuplicateKeyError(error)) throw error;
+    const record = await records.findOne({ _id, state: 'completed' });
+    if (!record) throw createUnavailableError();
+    return replayResponse(record, request);
+  }
+  const output = await handler(scope).catch(async (error: unknown) => {
+    await records.deleteOne({ _id, state: 'claimed' });
+    throw error;
+  });
+  await records.updateOne({ _id }, { $set: { state: 'completed', response: JSON.stringify({ output }) } });
+  return output;
+}
+
+/** Runs a write so that it takes effect once, however often the client repeats it. */
+export function runWrite<CurrentScope extends Scope>(
+  scope: CurrentScope,
+  request: WriteRequest,
+  handler: Handler<CurrentScope>,
+): Promise<unknown> {
+  if (request.mode === 'external') return runExternalWrite(scope, request, handler);
+  if (request.mode === 'transaction') return runTransactionalWrite(scope, request, handler);
+  return scope.runtime.writeQueue.runTask(request.queueKey, () =>
+    runTransactionalWrite(scope, request, handler),
+  );
+}
