@@ -1,0 +1,23 @@
+import type { DeviceAdapters } from '../../src/ports/DeviceAdapters';
+import { filePicker } from './filePicker';
+import { fileStorage } from './fileStorage';
+import { network } from './network';
+import { QrScanner } from './QrScanner';
+import { sessionStore } from './sessionStore';
+import { sharing } from './sharing';
+import { createKeyValueStore } from './storage';
+
+export function createNativeAdapters(serverUrl: string): DeviceAdapters {
+  return {
+    serverUrl,
+    filePicker,
+    fileStorage,
+    network,
+    QrScanner,
+    // A phone keeps no URL outside the navigator, which is unmounted on sign-out.
+    resetLocation: () => {},
+    sessionStore,
+    sharing,
+    storage: createKeyValueStore(),
+  };
+}

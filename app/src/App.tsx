@@ -1,0 +1,36 @@
+import { onlineManager } from '@tanstack/react-query';
+import { lazy, Suspense, useEffect } from 'react';
+import { StatusBar } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { SignInScreen } from './features/auth';
+import { DeviceAdaptersContext, type DeviceAdapters } from './ports/DeviceAdapters';
+import { useStoredSession } from './session/useStoredSession';
+import { Spinner, useColors } from './ui';
+import { FeedbackProvider } from './ui/FeedbackProvider';
+
+const SignedInApp = lazy(() => import('./SignedInApp'));
+
+export function App({ adapters }: { adapters: DeviceAdapters }) {
+  const { isLoaded, session, initialUrl, startSession } = useStoredSession(adapters.sessionStore);
+
+  useEffect(
+    () => onlineManager.setEventListener((setOnline) => adapters.network.subscribe(setOnline)),
+    [adapters],
+  );
+
+  return (
+    <DeviceAdaptersContext value={adapters}>
+      <SafeAreaProvider style={{ backgroundColor: useColors().ground }}>
+        <StatusBar barStyle="light-content" />
+        <FeedbackProvider>
+          {isLoaded && !session && <SignInScreen initialUrl={initialUrl} onSignedIn={startSession} />}
+          {session && (
+            <Suspense fallback={<Spinner />}>
+              <SignedInApp key={session.token} session={session} initialUrl={initialUrl} />
+            </Suspense>
+          )}
+        </FeedbackProvider>
+      </SafeAreaProvider>
+    </DeviceAdaptersContext>
+  );
+}

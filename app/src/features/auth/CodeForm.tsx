@@ -1,0 +1,53 @@
+import { verifyCodeSchema, type Session } from '@tuition/core/auth';
+import { SubmitButton, TextField, useZodForm } from '../../forms';
+import { useTranslate } from '../../i18n';
+import { Button, Row, Stack, Text, useFeedback } from '../../ui';
+import { useSignInApi } from './queries';
+
+interface CodeFormProps {
+  email: string;
+  onSignedIn: (session: Session) => Promise<void>;
+  onChangeEmail: () => void;
+}
+
+export function CodeForm({ email, onSignedIn, onChangeEmail }: CodeFormProps) {
+  const t = useTranslate();
+  const { showToast } = useFeedback();
+  const { requestCode, verifyCode } = useSignInApi();
+  const form = useZodForm({
+    schema: verifyCodeSchema,
+    defaultValues: { email, code: '' },
+    onSubmit: async ({ code }) => onSignedIn(await verifyCode(email, code)),
+  });
+
+  async function resendCode() {
+    await requestCode(email);
+    form.reset();
+    showToast(t('auth.resent'));
+  }
+
+  return (
+    <>
+      <Stack gap="xs">
+        <Text role="heading" aria-level={2} variant="title">
+          {t('auth.codeHeadline')}
+        </Text>
+        <Text color="muted">{t('auth.codeSent', { email })}</Text>
+      </Stack>
+      <TextField
+        form={form}
+        name="code"
+        label={t('auth.code')}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        onSubmitEditing={form.submitForm}
+      />
+      <SubmitButton form={form} submitLabel={t('auth.signIn')} />
+      <Row wraps justify="space-between">
+        <Button variant="text" label={t('auth.resend')} onPress={resendCode} />
+        <Button variant="text" label={t('auth.changeEmail')} onPress={onChangeEmail} />
+      </Row>
+    </>
+  );
+}

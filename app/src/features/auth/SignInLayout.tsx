@@ -1,0 +1,49 @@
+import NotebookText from 'lucide-react-native/icons/notebook-text';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslate } from '../../i18n';
+import { createStyles, Icon, Row, spacing, Stack, Text, useIsWideLayout } from '../../ui';
+
+export function SignInLayout({ children }: { children: ReactNode }) {
+  const t = useTranslate();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
+  return (
+    <KeyboardAvoidingView role="main" behavior="padding" style={styles.screen}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, isWide && styles.wideContent]}
+      >
+        <View style={[styles.brandPane, isWide && styles.widePane, { paddingTop: insets.top + spacing.xl }]}>
+          <Stack gap="sm" style={styles.column}>
+            <Row style={styles.logo}>
+              <Icon icon={NotebookText} color="onBar" size={28} />
+              <Text variant="title" color="onBar">
+                {t('common.appName')}
+              </Text>
+            </Row>
+            <Text role="heading" aria-level={1} variant="display" color="onBar">
+              {t('auth.headline')}
+            </Text>
+            <Text color="onBarMuted">{t('auth.tagline')}</Text>
+          </Stack>
+        </View>
+        <View style={[isWide && styles.widePane, { paddingBottom: insets.bottom }]}>
+          <Stack style={styles.column}>{children}</Stack>
+        </View>
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.surface },
+  content: { flexGrow: 1 },
+  wideContent: { flexDirection: 'row' },
+  brandPane: { backgroundColor: colors.bar },
+  widePane: { flex: 1, justifyContent: 'center' },
+  column: { width: '100%', maxWidth: 440, alignSelf: 'center', padding: spacing.xl },
+  logo: { marginBottom: spacing.lg },
+}));

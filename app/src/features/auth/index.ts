@@ -1,0 +1,2 @@
+export * from './AccountLoadingScreen';
+export * from './SignInScreen';

@@ -1,0 +1,61 @@
+import { batchFieldsSchema, type BatchFields } from '@tuition/core/batches';
+import type * as z from 'zod';
+import { FormBody, TextField, useFieldBinding, useZodForm } from '../../forms';
+import { useTranslate } from '../../i18n';
+import { Row, Stack } from '../../ui';
+import { ScheduleInput } from './ScheduleInput';
+
+interface BatchFormProps {
+  defaultValues: z.input<typeof batchFieldsSchema>;
+  feeHint?: string;
+  onSubmit: (fields: BatchFields) => Promise<void>;
+}
+
+export function BatchForm({ defaultValues, feeHint, onSubmit }: BatchFormProps) {
+  const t = useTranslate();
+  const form = useZodForm({ schema: batchFieldsSchema, defaultValues, onSubmit });
+  return (
+    <FormBody form={form} submitLabel={t('batches.save')}>
+      <Row gap="md" align="flex-start">
+        <Stack fills>
+          <TextField
+            form={form}
+            name="subject"
+            label={t('batches.subject')}
+            placeholder={t('batches.subjectPlaceholder')}
+          />
+        </Stack>
+        <Stack fills>
+          <TextField
+            form={form}
+            name="grade"
+            label={t('batches.grade')}
+            placeholder={t('batches.gradePlaceholder')}
+          />
+        </Stack>
+      </Row>
+      <TextField
+        form={form}
+        name="name"
+        label={t('batches.name')}
+        placeholder={t('batches.namePlaceholder')}
+        isOptional
+      />
+      <Row gap="md" align="flex-start">
+        <Stack fills>
+          <TextField
+            form={form}
+            name="feeMonthlyInr"
+            label={t('batches.fee')}
+            hint={feeHint}
+            inputMode="numeric"
+          />
+        </Stack>
+        <Stack fills>
+          <TextField form={form} name="capacity" label={t('batches.capacity')} inputMode="numeric" />
+        </Stack>
+      </Row>
+      <ScheduleInput {...useFieldBinding(form, 'schedule')} />
+    </FormBody>
+  );
+}

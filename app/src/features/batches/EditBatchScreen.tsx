@@ -1,0 +1,32 @@
+import type { BatchFields } from '@tuition/core/batches';
+import { useApiQuery, useApiWrite } from '../../api';
+import { useTranslate } from '../../i18n';
+import { useAppNavigation, type ScreenProps } from '../../navigation';
+import { QueryView, Screen } from '../../ui';
+import { BatchForm } from './BatchForm';
+
+export default function EditBatchScreen({ params }: ScreenProps<'EditBatch'>) {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  const query = useApiQuery('batches.get', params);
+  const updateBatch = useApiWrite('batches.update');
+
+  async function saveBatch(fields: BatchFields) {
+    await updateBatch({ ...params, ...fields });
+    navigation.goBack();
+  }
+
+  return (
+    <Screen width="narrow" title={t('batches.edit')} subtitle={query.data?.title}>
+      <QueryView query={query}>
+        {(batch) => (
+          <BatchForm
+            defaultValues={{ ...batch, feeMonthlyInr: batch.admission?.feeMonthlyInr ?? '' }}
+            feeHint={t('batches.feeChangeHint')}
+            onSubmit={saveBatch}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

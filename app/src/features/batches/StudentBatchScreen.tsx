@@ -1,0 +1,62 @@
+import { isOpenStatus } from '@tuition/core/enrolments';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import UserX from 'lucide-react-native/icons/user-x';
+import { Suspense } from 'react';
+import { useApiQuery } from '../../api';
+import { useTranslate } from '../../i18n';
+import { useAppNavigation, useExtensions, type ScreenProps } from '../../navigation';
+import { EmptyState, Notice, QueryPlaceholder, Screen, Spinner, Stack } from '../../ui';
+import { SectionTabs } from './SectionTabs';
+
+export default function StudentBatchScreen({
+  params: { section: sectionName, ...params },
+}: ScreenProps<'StudentBatch'>) {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  const query = useApiQuery('batches.getForStudent', params);
+  const sections = useExtensions('studentBatchSections');
+  const section = sections.find(({ name }) => name === sectionName) ?? sections[0];
+  const batch = query.data;
+  const titles = { title: batch?.title ?? t('batches.batch'), subtitle: batch?.workspaceName };
+
+  if (batch?.status === 'pending') {
+    return (
+      <Screen {...titles}>
+        <EmptyState
+          icon={Hourglass}
+          title={t('batches.waitingTitle')}
+          message={t('batches.waitingMessage', { workspace: batch.workspaceName })}
+        />
+      </Screen>
+    );
+  }
+  if (batch && !isOpenStatus(batch.status)) {
+    return (
+      <Screen {...titles}>
+        <EmptyState
+          icon={UserX}
+          title={t('batches.rejectedTitle')}
+          message={t('batches.rejectedMessage')}
+          action={{ label: t('joining.title'), onPress: () => navigation.navigate('Join') }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      {...titles}
+      tabs={batch && section && <SectionTabs sections={sections} selectedName={section.name} />}
+    >
+      {!batch && <QueryPlaceholder query={query} />}
+      {batch?.status === 'expired' && (
+        <Stack padding="lg">
+          <Notice tone="warning" text={t('batches.expiredNotice')} />
+        </Stack>
+      )}
+      {/* The section loads beside the batch, and stays hidden until the enrolment is known to allow it. */}
+      <Stack fills gap="none" style={!batch && { display: 'none' }}>
+        <Suspense fallback={<Spinner />}>{section && <section.Component params={params} />}</Suspense>
+      </Stack>
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import type { BatchParams, StudentBatchParams, WorkspaceParams } from '@tuition/core/common';
+import LibraryBig from 'lucide-react-native/icons/library-big';
+import { lazy } from 'react';
+import {
+  defineScreen,
+  STAFF_BATCH_PATH,
+  STAFF_PATH,
+  STUDY_BATCH_PATH,
+  type AppFeature,
+} from '../../navigation';
+
+declare module '../../navigation/screens' {
+  interface ScreenParams {
+    NewBatch: WorkspaceParams;
+    EditBatch: BatchParams;
+    Batch: BatchParams & { section?: string };
+    BatchInvite: BatchParams;
+    StudentBatch: StudentBatchParams & { section?: string };
+  }
+}
+
+export const batchesFeature: AppFeature = {
+  screens: [
+    defineScreen('NewBatch', `${STAFF_PATH}/new-batch`, () => import('./NewBatchScreen')),
+    defineScreen('EditBatch', `${STAFF_BATCH_PATH}/edit`, () => import('./EditBatchScreen')),
+    defineScreen('Batch', STAFF_BATCH_PATH, () => import('./BatchScreen')),
+    defineScreen('BatchInvite', `${STAFF_BATCH_PATH}/invite`, () => import('./BatchInviteScreen')),
+    defineScreen('StudentBatch', STUDY_BATCH_PATH, () => import('./StudentBatchScreen')),
+  ],
+  staffTabs: [
+    {
+      name: 'Batches',
+      path: 'batches',
+      order: 20,
+      labelKey: 'batches.title',
+      icon: LibraryBig,
+      Component: lazy(() => import('./BatchesTab')),
+    },
+  ],
+};

@@ -1,0 +1,2 @@
+export * from './BatchRow';
+export * from './useFormatSchedule';

@@ -1,0 +1,33 @@
+import Inbox from 'lucide-react-native/icons/inbox';
+import { useApiQuery, usePagedQuery } from '../../api';
+import { useFormat, useTranslate } from '../../i18n';
+import { useAppNavigation, type ScreenProps } from '../../navigation';
+import { Avatar, DataList, ListRow, Screen } from '../../ui';
+import { ContentDetails } from './ContentDetails';
+import { SubmissionBadges } from './SubmissionBadges';
+
+export default function ContentScreen({ params }: ScreenProps<'Content'>) {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  const { formatDateTime } = useFormat();
+  const { data: content } = useApiQuery('content.get', params);
+  const submissionsQuery = usePagedQuery('submissions.list', params);
+  return (
+    <Screen title={t('submissions.title')}>
+      <DataList
+        query={submissionsQuery}
+        header={content && <ContentDetails workspaceId={params.workspaceId} content={content} />}
+        empty={{ icon: Inbox, title: t('submissions.emptyTitle'), message: t('submissions.emptyMessage') }}
+        renderRow={(submission) => (
+          <ListRow
+            leading={<Avatar name={submission.studentName} />}
+            title={submission.studentName}
+            subtitle={formatDateTime(submission.submittedAt)}
+            trailing={<SubmissionBadges submission={submission} maxMarks={content?.maxMarks} />}
+            onPress={() => navigation.navigate('Evaluate', { ...params, submissionId: submission.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,25 @@
+import type { SubmissionSummary } from '@tuition/core/classwork';
+import { useTranslate } from '../../i18n';
+import { Badge, Stack } from '../../ui';
+
+const TONES_BY_STATUS = { submitted: 'info', late: 'danger', evaluated: 'success' } as const;
+
+export function SubmissionBadges({
+  submission: { status, marks, isLate },
+  maxMarks,
+}: {
+  submission: SubmissionSummary;
+  maxMarks?: number | null;
+}) {
+  const t = useTranslate();
+  const label =
+    marks !== null && maxMarks
+      ? t('submissions.score', { marks, maximum: maxMarks })
+      : t(`submissions.statuses.${status}`);
+  return (
+    <Stack gap="xs" align="flex-end">
+      <Badge tone={TONES_BY_STATUS[status]} label={label} />
+      {isLate && status !== 'late' && <Badge tone="danger" label={t('submissions.statuses.late')} />}
+    </Stack>
+  );
+}

@@ -1,0 +1,2 @@
+export * from './ContentRow';
+export * from './SubmissionBadges';

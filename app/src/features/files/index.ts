@@ -1,0 +1,3 @@
+export * from './AttachmentInput';
+export * from './AttachmentList';
+export * from './useUploadFiles';

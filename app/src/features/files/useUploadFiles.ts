@@ -1,0 +1,54 @@
+import type { FileReference } from '@tuition/core/files';
+import { useState } from 'react';
+import { useApiClient } from '../../api';
+import { uploadLocalFile, type LocalFile } from '../../offline';
+import { useAdapters } from '../../ports/DeviceAdapters';
+
+/** A file on a form: already stored on the server, or picked and not yet uploaded. */
+export type Attachment = FileReference | LocalFile;
+
+export function isLocalFile(attachment: Attachment): attachment is LocalFile {
+  return 'key' in attachment;
+}
+
+/** Uploads a form's attachments while the user waits. A second attempt skips the files that arrived. */
+export function useUploadFiles(workspaceId: string) {
+  const client = useApiClient();
+  const { fileStorage } = useAdapters();
+  const [progress, setProgress] = useState<number | null>(null);
+  const [fileIdsByKey] = useState(() => new Map<string, string>());
+
+  function uploadAttachment(
+    attachment: Attachment,
+    onProgress: (fraction: number) => void,
+  ): Promise<string> | string {
+    if (!isLocalFile(attachment)) return attachment.id;
+    const file = { ...attachment, fileId: fileIdsByKey.get(attachment.key) };
+    return uploadLocalFile({
+      client,
+      fileStorage,
+      workspaceId,
+      file,
+      onProgress,
+      onReserved: (fileId) => void fileIdsByKey.set(file.key, fileId),
+    });
+  }
+
+  /** Returns the file ids in the order of `attachments`. */
+  async function uploadFiles(attachments: Attachment[]): Promise<string[]> {
+    const fileIds: string[] = [];
+    try {
+      for (const [index, attachment] of attachments.entries()) {
+        fileIds.push(
+          await uploadAttachment(attachment, (fraction) =>
+            setProgress((index + fraction) / attachments.length),
+          ),
+        );
+      }
+    } finally {
+      setProgress(null);
+    }
+    return fileIds;
+  }
+  return { uploadFiles, progress };
+}

@@ -1,0 +1,44 @@
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import { useApiQuery } from '../../api';
+import { useTranslate } from '../../i18n';
+import { useAppNavigation } from '../../navigation';
+import { useAccount } from '../../session';
+import { Columns, EmptyState, QueryView, Screen, ScrollBody, Stack } from '../../ui';
+import { DueWorkSection } from './DueWorkSection';
+import { MyBatchesSection } from './MyBatchesSection';
+import { NextClassSection } from './NextClassSection';
+
+export default function StudentHomeTab() {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  const { name } = useAccount();
+  const query = useApiQuery('home.getStudentHome', undefined);
+  return (
+    <Screen title={t('home.greeting', { name })}>
+      <QueryView query={query}>
+        {({ profiles }) =>
+          profiles.length === 0 ? (
+            <EmptyState
+              icon={GraduationCap}
+              title={t('home.noBatchesTitle')}
+              message={t('home.noBatchesMessage')}
+              action={{ label: t('joining.title'), onPress: () => navigation.navigate('Join') }}
+            />
+          ) : (
+            <ScrollBody>
+              <Columns>
+                <Stack gap="xl">
+                  <NextClassSection profiles={profiles} />
+                  <DueWorkSection profiles={profiles} />
+                </Stack>
+                <Stack gap="xl">
+                  <MyBatchesSection profiles={profiles} />
+                </Stack>
+              </Columns>
+            </ScrollBody>
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}

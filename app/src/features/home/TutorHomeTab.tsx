@@ -1,0 +1,91 @@
+import { formatInteger, formatRupees } from '@tuition/core/common';
+import type { TutorHome } from '@tuition/core/home';
+import LibraryBig from 'lucide-react-native/icons/library-big';
+import Plus from 'lucide-react-native/icons/plus';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useApiQuery } from '../../api';
+import { useTranslate } from '../../i18n';
+import { useAppNavigation } from '../../navigation';
+import { useWorkspace } from '../../session';
+import { Columns, EmptyState, Notice, QueryView, Screen, ScrollBody, StatGrid } from '../../ui';
+import { PendingSubmissionsSection } from './PendingSubmissionsSection';
+import { TodaysClassesSection } from './TodaysClassesSection';
+
+function Dashboard({ home }: { home: TutorHome }) {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  const { workspaceId, hasPermission } = useWorkspace();
+
+  function openTab(screen: string, params?: Record<string, string>) {
+    navigation.navigate('StaffTabs', { workspaceId, screen, params });
+  }
+
+  return (
+    <ScrollBody>
+      {home.joinRequestCount !== null && home.joinRequestCount > 0 && (
+        <Notice
+          tone="warning"
+          icon={UserPlus}
+          text={t('home.joinRequests', { count: home.joinRequestCount })}
+          action={{ label: t('home.review'), onPress: () => openTab('Students', { status: 'pending' }) }}
+        />
+      )}
+      <StatGrid
+        stats={[
+          {
+            label: t('home.activeStudents'),
+            value: formatInteger(home.activeStudentCount),
+            onPress: () => openTab('Students', { status: 'active' }),
+          },
+          {
+            label: t('home.batches'),
+            value: formatInteger(home.batchCount),
+            onPress: () => openTab('Batches'),
+          },
+          home.pendingSubmissions !== null && {
+            label: t('home.toEvaluate'),
+            value: formatInteger(home.pendingSubmissions.count),
+          },
+          home.feeDuesInr !== null && { label: t('home.feeDues'), value: formatRupees(home.feeDuesInr) },
+        ]}
+      />
+      {home.batchCount === 0 ? (
+        <EmptyState
+          icon={LibraryBig}
+          title={t('batches.emptyTitle')}
+          message={t(
+            hasPermission('batches.manage') ? 'batches.emptyMessage' : 'batches.emptyAssignedMessage',
+          )}
+        />
+      ) : (
+        <Columns>
+          <TodaysClassesSection classes={home.todaysClasses} />
+          {home.pendingSubmissions && <PendingSubmissionsSection pending={home.pendingSubmissions} />}
+        </Columns>
+      )}
+    </ScrollBody>
+  );
+}
+
+export default function TutorHomeTab() {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  const { workspaceId, workspaceName, plan, hasPermission } = useWorkspace();
+  const query = useApiQuery('home.getTutorHome', { workspaceId });
+  const needsFirstBatch = query.data?.batchCount === 0 && hasPermission('batches.manage');
+  return (
+    <Screen
+      title={workspaceName}
+      subtitle={t('workspaces.planLabel', { plan: t(`workspaces.planNames.${plan}`) })}
+      mainAction={
+        needsFirstBatch && {
+          label: t('batches.create'),
+          icon: Plus,
+          onPress: () => navigation.navigate('NewBatch', { workspaceId }),
+        }
+      }
+    >
+      <QueryView query={query}>{(home) => <Dashboard home={home} />}</QueryView>
+    </Screen>
+  );
+}

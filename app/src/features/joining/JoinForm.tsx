@@ -1,0 +1,67 @@
+import { formatRupees, type StudentBatchParams } from '@tuition/core/common';
+import { joinFieldsSchema, type JoinPreview } from '@tuition/core/joining';
+import { useApiWrite } from '../../api';
+import { ChoiceField, SubmitButton, TextField, useZodForm } from '../../forms';
+import { useTranslate } from '../../i18n';
+import { useAccount } from '../../session';
+import { Notice, RowGroup, ScrollBody, Stack, Text } from '../../ui';
+import { BatchRow } from '../batches';
+
+export function JoinForm({
+  code,
+  preview,
+  onJoined,
+}: {
+  code: string;
+  preview: JoinPreview;
+  onJoined: (params: StudentBatchParams) => void;
+}) {
+  const t = useTranslate();
+  const account = useAccount();
+  const joinBatch = useApiWrite('joining.join');
+  const knownNames = preview.students.filter((student) => !student.isEnrolled).map((student) => student.name);
+  const form = useZodForm({
+    schema: joinFieldsSchema.pick({ studentName: true }),
+    defaultValues: { studentName: knownNames[0] ?? account.name },
+    onSubmit: async ({ studentName }) => onJoined(await joinBatch({ code, studentName })),
+  });
+
+  return (
+    <ScrollBody gap="lg">
+      <Stack gap="none">
+        <Text variant="display">{preview.workspaceName}</Text>
+        <Text color="muted">{preview.city}</Text>
+      </Stack>
+      <RowGroup>
+        <BatchRow batch={preview.batch}>
+          <Text variant="caption">
+            {t('batches.feePerMonth', { amount: formatRupees(preview.feeMonthlyInr) })}
+          </Text>
+        </BatchRow>
+      </RowGroup>
+      {preview.isFull ? (
+        <Notice tone="warning" text={t('joining.batchFull')} />
+      ) : (
+        <>
+          {knownNames.length > 1 && (
+            <ChoiceField
+              form={form}
+              name="studentName"
+              label={t('joining.whoIsJoining')}
+              options={knownNames.map((name) => ({ value: name, label: name }))}
+            />
+          )}
+          <TextField
+            form={form}
+            name="studentName"
+            label={t('joining.studentName')}
+            autoComplete="name"
+            autoCapitalize="words"
+            onSubmitEditing={form.submitForm}
+          />
+          <SubmitButton form={form} submitLabel={t('joining.confirm')} />
+        </>
+      )}
+    </ScrollBody>
+  );
+}

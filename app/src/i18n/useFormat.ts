@@ -1,0 +1,43 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { parseISO } from 'date-fns/parseISO';
+import { setDay } from 'date-fns/setDay';
+import { useMemo } from 'react';
+import { useLanguage } from './language';
+
+/** Formats dates day first, in the device's time zone. `isoText` is a date (`YYYY-MM-DD`) or an instant. */
+export function useFormat() {
+  const { translate, dateLocale } = useLanguage();
+  return useMemo(() => {
+    function formatPattern(isoText: string, pattern: string): string {
+      return format(parseISO(isoText), pattern, { locale: dateLocale });
+    }
+
+    function formatRelativeDay(isoText: string): string {
+      const dayOffset = differenceInCalendarDays(parseISO(isoText), new Date());
+      if (dayOffset === 0) return translate('common.today');
+      if (dayOffset === 1) return translate('common.tomorrow');
+      if (dayOffset === -1) return translate('common.yesterday');
+      return formatPattern(isoText, isThisYear(parseISO(isoText)) ? 'EEE d MMM' : 'd MMM yyyy');
+    }
+
+    function formatTime(instant: string): string {
+      return formatPattern(instant, 'h:mm\u00A0a');
+    }
+
+    return {
+      formatRelativeDay,
+      formatTime,
+      formatDate: (isoText: string) => formatPattern(isoText, 'd MMM yyyy'),
+      formatDateTime: (instant: string) => `${formatRelativeDay(instant)}, ${formatTime(instant)}`,
+      /** `month` is `YYYY-MM`. */
+      formatMonth: (month: string) => formatPattern(month, 'MMMM yyyy'),
+      /** `timeOfDay` is `HH:mm`. */
+      formatClockTime: (timeOfDay: string) => formatTime(`2000-01-01T${timeOfDay}`),
+      /** `weekday` is 0 for Sunday. */
+      formatWeekday: (weekday: number) => format(setDay(new Date(), weekday), 'EEE', { locale: dateLocale }),
+      formatPattern,
+    };
+  }, [translate, dateLocale]);
+}

@@ -1,0 +1,55 @@
+import { useIsFetching } from '@tanstack/react-query';
+import Lock from 'lucide-react-native/icons/lock';
+import { Suspense, type ReactNode } from 'react';
+import { buildQueryKey } from '../api';
+import { useTranslate } from '../i18n';
+import { MembershipContext, useAccount } from '../session';
+import { EmptyState, Screen, Spinner } from '../ui';
+import { ErrorBoundary } from './ErrorBoundary';
+import { useAppNavigation } from './screens';
+
+function LoadingScreen() {
+  return (
+    <Screen title="">
+      <Spinner />
+    </Screen>
+  );
+}
+
+export function ScreenBoundary({ children }: { children: ReactNode }) {
+  return (
+    <ErrorBoundary>
+      <Suspense fallback={<LoadingScreen />}>{children}</Suspense>
+    </ErrorBoundary>
+  );
+}
+
+/** Renders a staff screen only for a member of `workspaceId`. */
+export function MembershipGate({
+  workspaceId,
+  children,
+}: {
+  workspaceId: string | undefined;
+  children: ReactNode;
+}) {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  const membership = useAccount().memberships.find((candidate) => candidate.workspaceId === workspaceId);
+  // A membership that was just created arrives with the refetch of the account.
+  const isAccountLoading = useIsFetching({ queryKey: buildQueryKey('account.get', undefined) }) > 0;
+
+  if (membership) return <MembershipContext value={membership}>{children}</MembershipContext>;
+  if (isAccountLoading) return <LoadingScreen />;
+  return (
+    <Screen title={t('common.appName')}>
+      <EmptyState
+        icon={Lock}
+        title={t('errors.forbidden')}
+        action={{
+          label: t('common.goHome'),
+          onPress: () => navigation.reset({ routes: [{ name: 'Start' }] }),
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import { createContext, type ComponentType } from 'react';
+import { useRequiredContext } from '../react/useRequiredContext';
+import type { FilePicker } from './FilePicker';
+import type { FileStorage } from './FileStorage';
+import type { KeyValueStore } from './KeyValueStore';
+import type { Network } from './Network';
+import type { QrScannerProps } from './QrScanner';
+import type { SessionStore } from './SessionStore';
+import type { Sharing } from './Sharing';
+
+/** Everything that differs between a phone and a browser. An entry point hands it to `App`. */
+export interface DeviceAdapters {
+  /** The server's origin, without a trailing slash. */
+  serverUrl: string;
+  filePicker: FilePicker;
+  fileStorage: FileStorage;
+  network: Network;
+  QrScanner: ComponentType<QrScannerProps>;
+  /** Forgets the current screen's URL, so that the next account does not start there. */
+  resetLocation: () => void;
+  sessionStore: SessionStore;
+  sharing: Sharing;
+  storage: KeyValueStore;
+}
+
+export const DeviceAdaptersContext = createContext<DeviceAdapters | null>(null);
+
+export function useAdapters(): DeviceAdapters {
+  return useRequiredContext(DeviceAdaptersContext, 'DeviceAdaptersContext');
+}

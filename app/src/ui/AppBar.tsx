@@ -1,0 +1,84 @@
+import { NavigationContext } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { useContext, useEffect, type ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslate } from '../i18n';
+import { ActionMenu, type MenuActions } from './ActionMenu';
+import { IconButton, type Action } from './Button';
+import type { IconComponent } from './Icon';
+import { Row, Stack } from './layout';
+import { Text } from './Text';
+import { createStyles, spacing, useIsWideLayout } from './theme';
+
+export interface AppBarProps {
+  title: string;
+  subtitle?: string;
+  /** Icon buttons. `false` entries are skipped. */
+  actions?: (false | (Action & { icon: IconComponent }))[];
+  menu?: MenuActions;
+  /** A custom control before the actions. It takes its colour from `useAppBarColor`. */
+  accessory?: ReactNode;
+}
+
+export function useAppBarColor() {
+  return useIsWideLayout() ? 'text' : 'onBar';
+}
+
+export function AppBar({
+  title,
+  subtitle,
+  actions = [],
+  menu = [],
+  accessory,
+  children,
+}: AppBarProps & { children?: ReactNode }) {
+  const t = useTranslate();
+  const styles = useStyles();
+  const isWide = useIsWideLayout();
+  const color = useAppBarColor();
+  const insets = useSafeAreaInsets();
+  const navigation = useContext(NavigationContext);
+  const hasBackButton = navigation?.getState().type === 'stack' && navigation.canGoBack();
+
+  useEffect(() => navigation?.setOptions({ title }), [navigation, title]);
+
+  return (
+    <Row gap="none" style={[styles.bar, isWide && styles.wideBar, { paddingTop: insets.top }]}>
+      {hasBackButton && (
+        <IconButton
+          icon={ArrowLeft}
+          color={color}
+          label={t('common.back')}
+          onPress={() => navigation.goBack()}
+        />
+      )}
+      <Stack fills gap="none" justify="center" style={[styles.titles, !hasBackButton && styles.titlesAtEdge]}>
+        <Text role="heading" aria-level={1} variant="title" color={color} numberOfLines={1}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color={isWide ? 'muted' : 'onBarMuted'} numberOfLines={1}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </Stack>
+      {accessory}
+      {actions.map((action) => action && <IconButton key={action.label} color={color} {...action} />)}
+      <ActionMenu title={title} actions={menu} color={color} />
+      {children}
+    </Row>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  bar: { backgroundColor: colors.bar, paddingHorizontal: spacing.xs },
+  wideBar: {
+    backgroundColor: colors.surface,
+    borderBottomColor: colors.rule,
+    borderBottomWidth: 1,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xl,
+  },
+  titles: { minHeight: 64, paddingVertical: spacing.xs },
+  titlesAtEdge: { paddingLeft: spacing.md },
+}));

@@ -1,0 +1,110 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTranslate } from '../i18n';
+import { Button } from './Button';
+import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { Stack } from './layout';
+import { Divider } from './Panel';
+import { QueryPlaceholder, Spinner, type QueryState } from './QueryView';
+import { TableHeader, TableRow, type Column } from './Table';
+import { createStyles, spacing, useIsWideLayout } from './theme';
+
+interface Paging {
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  fetchNextPage: () => Promise<unknown>;
+}
+
+interface DataListProps<Item> {
+  /** The result of `usePagedQuery`, or of `useApiQuery` on an endpoint that answers with a list. */
+  query: QueryState<Item[] | { items: Item[] }> & Partial<Paging>;
+  /** Rows are recycled, so keep an item's state outside its row. */
+  renderRow: (item: Item) => ReactElement;
+  /** When given, a wide screen shows a table in place of the rows. */
+  columns?: Column<Item>[];
+  /** Scrolls with the list: filters, a search box, a summary. */
+  header?: ReactNode;
+  empty: EmptyStateProps;
+}
+
+/** A virtualised list that fills its parent, with paging, pull to refresh and every query state. */
+export function DataList<Item extends { id: string }>({
+  query,
+  renderRow,
+  columns,
+  header,
+  empty,
+}: DataListProps<Item>) {
+  const t = useTranslate();
+  const styles = useStyles();
+  const isWide = useIsWideLayout();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const items = Array.isArray(query.data) ? query.data : query.data?.items;
+  const tableColumns = isWide ? columns : undefined;
+
+  function refreshList() {
+    setIsRefreshing(true);
+    void query.refetch().finally(() => setIsRefreshing(false));
+  }
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage?.();
+  }
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.id}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshing={isRefreshing}
+      onRefresh={refreshList}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={1.5}
+      renderItem={({ item }) => (
+        <View style={isWide && styles.wideRow}>
+          {tableColumns ? <TableRow columns={tableColumns} item={item} /> : renderRow(item)}
+          <Divider />
+        </View>
+      )}
+      ListHeaderComponent={
+        <>
+          {header ? (
+            <Stack gap="md" padding="lg">
+              {header}
+            </Stack>
+          ) : (
+            isWide && <View style={styles.spacer} />
+          )}
+          {Boolean(items?.length) && (
+            <View style={isWide && styles.wideRow}>
+              {(isWide || Boolean(header)) && <Divider />}
+              {tableColumns && <TableHeader columns={tableColumns} />}
+            </View>
+          )}
+        </>
+      }
+      ListEmptyComponent={items ? <EmptyState {...empty} /> : <QueryPlaceholder query={query} />}
+      ListFooterComponent={
+        <View style={styles.spacer}>
+          {query.isFetchingNextPage ? (
+            <Spinner />
+          ) : (
+            query.hasNextPage && <Button variant="text" label={t('common.showMore')} onPress={loadNextPage} />
+          )}
+        </View>
+      }
+    />
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  wideRow: {
+    marginHorizontal: spacing.lg,
+    borderColor: colors.rule,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+  },
+  spacer: { minHeight: spacing.lg },
+}));

@@ -1,0 +1,82 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslate } from '../i18n';
+import { IconButton } from './Button';
+import { Row } from './layout';
+import { Text } from './Text';
+import { createStyles, RADIUS, spacing, useIsWideLayout } from './theme';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  /** Defaults to true, so a sheet is normally opened by rendering it. */
+  isVisible?: boolean;
+  /** Called on iOS once the sheet has left the screen after `isVisible` became false. */
+  onDismiss?: () => void;
+  /** Lets rows reach the edges. */
+  isFlush?: boolean;
+}
+
+/** A bottom sheet on a phone, and a centred dialog on a wide screen. */
+export function Sheet({ title, onClose, children, isVisible = true, onDismiss, isFlush }: SheetProps) {
+  const t = useTranslate();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      visible={isVisible}
+      onRequestClose={onClose}
+      onDismiss={onDismiss}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, isWide && styles.centered, { paddingTop: insets.top + spacing.xl }]}
+      >
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <View style={[styles.sheet, isWide && styles.dialog, { paddingBottom: insets.bottom }]}>
+          <Row justify="space-between" style={styles.header}>
+            <Text role="heading" aria-level={2} variant="title">
+              {title}
+            </Text>
+            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+          </Row>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={isFlush ? styles.flushContent : styles.content}
+          >
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  centered: { justifyContent: 'center', alignItems: 'center' },
+  sheet: {
+    flexShrink: 1,
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: RADIUS * 2,
+    borderTopRightRadius: RADIUS * 2,
+  },
+  dialog: { width: 460, marginBottom: spacing.xl, borderRadius: RADIUS * 2 },
+  header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingTop: spacing.sm },
+  content: { padding: spacing.lg, paddingTop: spacing.sm, gap: spacing.lg },
+  flushContent: { paddingBottom: spacing.md },
+}));

@@ -1,0 +1,22 @@
+import { lazy } from 'react';
+import type { DeviceAdapters } from '../../src/ports/DeviceAdapters';
+import { filePicker } from './filePicker';
+import { createFileStorage } from './fileStorage';
+import { network } from './network';
+import { sessionStore } from './sessionStore';
+import { sharing } from './sharing';
+import { createKeyValueStore } from './storage';
+
+export function createWebAdapters(): DeviceAdapters {
+  return {
+    serverUrl: window.location.origin,
+    filePicker,
+    fileStorage: createFileStorage(),
+    network,
+    QrScanner: lazy(() => import('./QrScanner')),
+    resetLocation: () => window.history.replaceState(null, '', '/'),
+    sessionStore,
+    sharing,
+    storage: createKeyValueStore(),
+  };
+}

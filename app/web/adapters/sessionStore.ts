@@ -1,0 +1,10 @@
+import type { Session } from '@tuition/core/auth';
+import type { SessionStore } from '../../src/ports/SessionStore';
+
+const SESSION_KEY = 'session';
+
+export const sessionStore: SessionStore = {
+  readSession: async () => JSON.parse(localStorage.getItem(SESSION_KEY) ?? 'null') as Session | null,
+  writeSession: async (session) => localStorage.setItem(SESSION_KEY, JSON.stringify(session)),
+  clearSession: async () => localStorage.removeItem(SESSION_KEY),
+};

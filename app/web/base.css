@@ -1,0 +1,15 @@
+@import '@fontsource/mukta/400.css';
+@import '@fontsource/mukta/600.css';
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  color-scheme: light dark;
+}
+
+#root {
+  display: flex;
+}

@@ -1,0 +1,4 @@
+import { createWebAdapters } from './adapters';
+import { mountApp } from './mountApp';
+
+mountApp(createWebAdapters());

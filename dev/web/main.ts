@@ -1,0 +1,4 @@
+import { createWebAdapters } from '../../app/web/adapters';
+import { mountApp } from '../../app/web/mountApp';
+
+mountApp(createWebAdapters());
