@@ -1,0 +1,42 @@
+import { fileURLToPath } from 'node:url';
+import { test as baseTest, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import { startTestServer, type SignedInUser, type TestServer } from '@tuition/dev/testing';
+import { createDeviceContext } from '../../dev/testing/chromium';
+import { serveWebBuild } from '../../server/src/http/serveWebBuild';
+import type { Services } from '../../server/src/ports/Services';
+
+const WEB_BUILD_DIRECTORY = fileURLToPath(new URL('../../dist/dev-web', import.meta.url));
+
+interface Fixtures {
+  /** Replaces stand-ins of the story's server. Set it with `test.use`. */
+  services: Partial<Services>;
+  server: TestServer;
+  /** Opens `path` on a new device, signed in as `user` when one is given. */
+  openDevice: (user?: SignedInUser, path?: string, options?: BrowserContextOptions) => Promise<Page>;
+}
+
+export const test = baseTest.extend<Fixtures>({
+  services: [{}, { option: true }],
+
+  async server({ services }, provide) {
+    const server = await startTestServer({ services, webApp: serveWebBuild(WEB_BUILD_DIRECTORY) });
+    await server.startJobs();
+    await provide(server);
+    await server.stop();
+  },
+
+  async openDevice({ browser, server }, provide) {
+    const contexts = [];
+    const pageErrors = [];
+    await provide(async (user, path = '/', options = {}) => {
+      const context = await createDeviceContext(browser, server.url, user, options);
+      contexts.push(context);
+      context.on('weberror', (webError) => pageErrors.push(webError.error().stack));
+      const page = await context.newPage();
+      await page.goto(path);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(pageErrors).toEqual([]);
+  },
+});
