@@ -73,6 +73,16 @@ export interface DomainEvents {
   batchArchived: { batchId: string };
   /** Emitted before the batch document changes. */
   batchFeeChanging: { batchId: string; previousFeeInr: number; feeInr: number };
+  /** Emitted before `source` is removed and `target` is activated, when a student changes batch. */
+  enrolmentsMoving: { moves: { source: EnrolmentDocument; target: EnrolmentDocument }[] };
+  liveClassEnded: {
+    batchId: string;
+    startedAt: Date;
+    endedAt: Date;
+    attendees: { studentId: string; durationSeconds: number }[];
+  };
+  /** Emitted after a member is removed, or their role or batches change. */
+  memberAccessChanged: { userId: string };
   enrolmentsActivated: { enrolments: EnrolmentDocument[] };
   /** `enrolments` are the documents as they were while active. */
   enrolmentsDeactivated: { enrolments: EnrolmentDocument[] };

@@ -1,22 +1,52 @@
 import type { AppFeature } from '../navigation';
 import { accountFeature } from './account/feature';
+import { activityFeature } from './activity/feature';
+import { analyticsFeature } from './analytics/feature';
+import { announcementsFeature } from './announcements/feature';
+import { attendanceFeature } from './attendance/feature';
 import { batchesFeature } from './batches/feature';
 import { classworkFeature } from './classwork/feature';
+import { doubtsFeature } from './doubts/feature';
 import { enrolmentsFeature } from './enrolments/feature';
 import { feesFeature } from './fees/feature';
 import { homeFeature } from './home/feature';
+import { importsFeature } from './imports/feature';
 import { joiningFeature } from './joining/feature';
+import { liveFeature } from './live/feature';
+import { marksFeature } from './marks/feature';
+import { notificationsFeature } from './notifications/feature';
+import { parentsFeature } from './parents/feature';
+import { paymentLinksFeature } from './paymentLinks/feature';
 import { plansFeature } from './plans/feature';
+import { studentsFeature } from './students/feature';
+import { teamFeature } from './team/feature';
+import { timetableFeature } from './timetable/feature';
+import { workspaceExportFeature } from './workspaceExport/feature';
 import { workspacesFeature } from './workspaces/feature';
 
 export const features: AppFeature[] = [
   accountFeature,
+  activityFeature,
+  analyticsFeature,
+  announcementsFeature,
+  attendanceFeature,
   batchesFeature,
   classworkFeature,
+  doubtsFeature,
   enrolmentsFeature,
   feesFeature,
   homeFeature,
+  importsFeature,
   joiningFeature,
+  liveFeature,
+  marksFeature,
+  notificationsFeature,
+  parentsFeature,
+  paymentLinksFeature,
   plansFeature,
+  studentsFeature,
+  teamFeature,
+  timetableFeature,
+  workspaceExportFeature,
   workspacesFeature,
 ];

@@ -1,5 +1,5 @@
 import type { Permission } from '@tuition/core/access';
-import type { BatchParams, StudentBatchParams } from '@tuition/core/common';
+import type { BatchParams, StudentBatchParams, StudentParams } from '@tuition/core/common';
 import type { MessageKey } from '@tuition/core/i18n';
 import type { ComponentType } from 'react';
 import type { IconComponent } from '../ui';
@@ -48,6 +48,8 @@ export interface Extensions {
   studentMenuItems: MenuItemDefinition;
   batchSections: SectionDefinition<BatchParams>;
   studentBatchSections: SectionDefinition<StudentBatchParams>;
+  /** The sections of the staff's page for one student. */
+  studentPageSections: SectionDefinition<StudentParams>;
   /** Mounted once while a user is signed in, inside the navigation container but outside any screen. */
   backgroundComponents: Extension & { name: string; Component: ComponentType };
 }
