@@ -1,3 +1,4 @@
 import type { ServerFeature } from '../../feature';
+import { liveSessionCollection } from './store';
 
-export const liveFeature: ServerFeature = {};
+export const liveFeature: ServerFeature = { collections: [liveSessionCollection] };

@@ -1,0 +1,1 @@
+export { getVideoMinutesUsed } from './videoMinutes';
