@@ -67,6 +67,7 @@ export async function createServer({
     logger,
     database,
     collections,
+    features,
     tokens: await createTokenSigner(settings.secretKey),
     sockets: createSocketServer(database),
     writeQueue: new KeyedQueue(),

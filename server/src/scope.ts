@@ -5,6 +5,7 @@ import type { EnrolmentDocument, MemberDocument, WorkspaceDocument } from './acc
 import type { TokenSigner } from './access/TokenSigner';
 import type { CollectionDefinition } from './db';
 import type { KeyedQueue } from './db/KeyedQueue';
+import type { ServerFeature } from './feature';
 import type { Services } from './ports/Services';
 import type { SocketServer } from './realtime/types';
 import type { ServerSettings } from './settings';
@@ -16,6 +17,7 @@ export interface Runtime {
   logger: Logger;
   database: Db;
   collections: CollectionDefinition[];
+  features: ServerFeature[];
   tokens: TokenSigner;
   sockets: SocketServer;
   writeQueue: KeyedQueue;

@@ -15,7 +15,13 @@ export interface UserDocument extends BaseDocument {
   email: string | null;
   name: string;
   kind: UserKind | null;
+  /** The `sub` claim of the linked Google account. */
+  googleSubject?: string;
+  phone?: string | null;
+  photoId?: string | null;
   createdAt: Date;
+  /** Set when the person deletes the account. A job then erases it. */
+  deletedAt?: Date;
   /** Incremented by `lockUser`. */
   lockCount?: number;
 }
@@ -23,6 +29,8 @@ export interface UserDocument extends BaseDocument {
 export const userCollection = defineGlobalCollection<UserDocument>('users', [
   { key: { authId: 1 }, unique: true },
   { key: { email: 1 }, unique: true, partialFilterExpression: { email: { $gt: '' } } },
+  { key: { googleSubject: 1 }, unique: true, sparse: true },
+  { key: { deletedAt: 1 }, sparse: true },
 ]);
 
 export interface SessionDocument extends BaseDocument {
@@ -42,6 +50,8 @@ export const sessionCollection = defineGlobalCollection<SessionDocument>('sessio
 export interface WorkspaceDocument extends TenantDocument {
   name: string;
   city: string;
+  /** An image in the file store, under the key `{workspaceId}/{logoFileId}`. */
+  logoFileId: string | null;
   ownerId: string;
   timeZone: string;
   plan: Plan;
@@ -49,11 +59,17 @@ export interface WorkspaceDocument extends TenantDocument {
   /** The counters that plan limits are enforced on. */
   usage: { batches: number; students: number; storageBytes: number; teamMembers: number };
   createdAt: Date;
+  /** Set when the owner deletes the workspace. A job then erases it. */
+  deletedAt?: Date;
 }
 
 export const workspaceCollection = defineTenantCollection<WorkspaceDocument>('workspaces', {
   indexes: [{ key: {} }],
-  crossWorkspaceIndexes: [{ key: { ownerId: 1 } }],
+  crossWorkspaceIndexes: [
+    { key: { ownerId: 1 } },
+    { key: { planExpiresAt: 1 } },
+    { key: { deletedAt: 1 }, sparse: true },
+  ],
 });
 
 export interface MemberDocument extends TenantDocument {

@@ -22,6 +22,7 @@ export async function createWorkspace(
     ...fields,
     _id: workspaceId,
     workspaceId,
+    logoFileId: null,
     ownerId: scope.userId,
     timeZone: DEFAULT_TIME_ZONE,
     plan: 'basic',
