@@ -3,6 +3,7 @@ import { createSmtpMailer } from '../../server/adapters/smtpMailer';
 import type { Services } from '../../server/src/ports/Services';
 import type { MailCatcher } from '../support/mailCatcher';
 import { AdjustableClock } from './AdjustableClock';
+import { LoggingPushSender } from './LoggingPushSender';
 
 /** The services of the dev server and of tests: real adapters where they run locally, stand-ins otherwise. */
 export function createDevServices(filesDirectory: string, mailCatcher: MailCatcher) {
@@ -10,5 +11,6 @@ export function createDevServices(filesDirectory: string, mailCatcher: MailCatch
     clock: new AdjustableClock(),
     fileStore: createDiskFileStore(filesDirectory),
     mailer: createSmtpMailer(mailCatcher.environment),
+    pushSender: new LoggingPushSender(),
   } satisfies Services;
 }

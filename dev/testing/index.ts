@@ -1,6 +1,7 @@
 export * from '../support/apiClient';
 export * from '../support/classroom';
 export * from '../support/mailCatcher';
+export * from '../support/notifications';
 export * from '../support/sampleFiles';
 export * from '../support/users';
 export * from './accessFixture';

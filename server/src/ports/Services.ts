@@ -1,10 +1,12 @@
 import type { Clock } from './Clock';
 import type { FileStore } from './FileStore';
 import type { Mailer } from './Mailer';
+import type { PushSender } from './PushSender';
 
 /** The outside services, handed in by an entry point. An undefined service is switched off. */
 export interface Services {
   clock: Clock;
   fileStore: FileStore;
   mailer: Mailer;
+  pushSender?: PushSender;
 }

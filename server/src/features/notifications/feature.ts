@@ -1,4 +1,40 @@
+import { getCollection } from '../../access';
+import { getUnscopedCollection } from '../../access/crossWorkspace';
 import type { ServerFeature } from '../../feature';
-import { notificationDispatchCollection } from './store';
+import { fanOutNotificationsJob } from './fanOutDispatches';
+import { sendPushesJob } from './sendPushes';
+import {
+  notificationCollection,
+  notificationDispatchCollection,
+  notificationPreferenceCollection,
+  pushDeliveryCollection,
+  pushDeviceCollection,
+} from './store';
 
-export const notificationsFeature: ServerFeature = { collections: [notificationDispatchCollection] };
+export const notificationsFeature: ServerFeature = {
+  collections: [
+    notificationDispatchCollection,
+    notificationCollection,
+    notificationPreferenceCollection,
+    pushDeviceCollection,
+    pushDeliveryCollection,
+  ],
+  jobs: [fanOutNotificationsJob, sendPushesJob],
+
+  async exportPerson(scope, { userId }) {
+    const notifications = await getCollection(scope, notificationCollection).find({ userId });
+    return {
+      notifications: notifications.map(({ message, isRead, createdAt }) => ({
+        text: scope.translate(message.key, message.params),
+        isRead,
+        createdAt,
+      })),
+    };
+  },
+
+  async eraseUser(scope, userId) {
+    await getUnscopedCollection(scope, pushDeviceCollection).deleteMany({ userId });
+    await getUnscopedCollection(scope, notificationCollection).deleteMany({ userId });
+    await getUnscopedCollection(scope, notificationPreferenceCollection).deleteOne({ _id: userId });
+  },
+};

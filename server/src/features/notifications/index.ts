@@ -1,1 +1,2 @@
+export * from './markPathRead';
 export * from './queueNotification';
