@@ -6,3 +6,4 @@ export * from './route';
 export * from './schemas';
 export * from './spreadsheet';
 export * from './time';
+export * from './whatsApp';
