@@ -2,6 +2,7 @@ export * from './errors';
 export * from './marks';
 export * from './money';
 export * from './paging';
+export * from './phone';
 export * from './route';
 export * from './schemas';
 export * from './spreadsheet';

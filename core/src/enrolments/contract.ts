@@ -11,7 +11,7 @@ import {
 } from '../common';
 import { enrolmentStatusSchema } from './status';
 
-const enrolmentSchema = z.object({
+export const enrolmentSchema = z.object({
   id: z.string(),
   batchId: z.string(),
   batchTitle: z.string(),

@@ -1,2 +1,3 @@
 export * from './BatchRow';
+export * from './SectionTabs';
 export * from './useFormatSchedule';

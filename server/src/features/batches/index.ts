@@ -1,3 +1,4 @@
+export { createBatch } from './createBatch';
 export * from './readBatches';
 export * from './store';
 export { toBatchSummary, toStudentBatch } from './views';

@@ -1,9 +1,24 @@
+import type { StudentFields } from '@tuition/core/enrolments';
 import { createId } from '../../db';
 import type { WorkspaceScope } from '../../scope';
+import { buildSearchTerms } from './searchTerms';
 import type { StudentDocument } from './store';
 
 export function normalizeName(name: string): string {
   return name.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim();
+}
+
+/** Returns a student's own fields, with null for the omitted ones, and the fields that derive from them. */
+export function buildStoredFields({
+  name,
+  rollNumber = null,
+  phone = null,
+  email = null,
+  guardianName = null,
+  guardianPhone = null,
+}: Pick<StudentFields, 'name'> & Partial<StudentFields>) {
+  const fields = { name, rollNumber, phone, email, guardianName, guardianPhone };
+  return { ...fields, sortName: normalizeName(name), searchTerms: buildSearchTerms(fields) };
 }
 
 export function buildStudent(
@@ -13,14 +28,13 @@ export function buildStudent(
   return {
     _id: createId(),
     workspaceId: scope.workspace._id,
-    sortName: normalizeName(fields.name),
-    phone: null,
-    rollNumber: null,
-    guardianName: null,
-    guardianPhone: null,
     userId: null,
+    hasLinkLogin: false,
+    personalLink: null,
+    isApplicant: false,
     activeEnrolmentCount: 0,
     createdAt: scope.now,
     ...fields,
+    ...buildStoredFields(fields),
   };
 }

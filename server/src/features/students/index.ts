@@ -1,3 +1,4 @@
 export * from './buildStudent';
 export * from './getStudentNames';
 export * from './store';
+export { anonymizeStudents } from './updateStudent';
