@@ -13,3 +13,9 @@ body,
 #root {
   display: flex;
 }
+
+/* The picture viewer handles pinching and dragging itself. */
+#zoomable-view {
+  touch-action: none;
+  user-select: none;
+}

@@ -2,6 +2,7 @@ import type { DeviceAdapters } from '../../src/ports/DeviceAdapters';
 import { filePicker } from './filePicker';
 import { fileStorage } from './fileStorage';
 import { network } from './network';
+import { PdfViewer } from './PdfViewer';
 import { QrScanner } from './QrScanner';
 import { sessionStore } from './sessionStore';
 import { sharing } from './sharing';
@@ -13,6 +14,9 @@ export function createNativeAdapters(serverUrl: string): DeviceAdapters {
     filePicker,
     fileStorage,
     network,
+    PdfViewer,
+    // The viewer is part of the installed app.
+    preparePdfViewer: async () => {},
     QrScanner,
     // A phone keeps no URL outside the navigator, which is unmounted on sign-out.
     resetLocation: () => {},

@@ -4,3 +4,4 @@ export { useOutbox, useOutboxItems } from './OutboxProvider';
 export { uploadLocalFile, type LocalFile } from './transferFiles';
 export * from './useDraft';
 export * from './useSavedFile';
+export { getDownloadsDirectory, getUnsentDirectory } from './storageKeys';

@@ -9,6 +9,9 @@ export interface LocalFile {
   name: string;
   mime: string;
   sizeBytes: number;
+  /** The pixel size of a picture that the device could decode. */
+  width?: number;
+  height?: number;
   /** Set once the server has reserved the upload, so that a retry resumes it. */
   fileId?: string;
 }

@@ -4,6 +4,7 @@ import type { FilePicker } from './FilePicker';
 import type { FileStorage } from './FileStorage';
 import type { KeyValueStore } from './KeyValueStore';
 import type { Network } from './Network';
+import type { PdfViewerProps } from './PdfViewer';
 import type { QrScannerProps } from './QrScanner';
 import type { SessionStore } from './SessionStore';
 import type { Sharing } from './Sharing';
@@ -15,6 +16,9 @@ export interface DeviceAdapters {
   filePicker: FilePicker;
   fileStorage: FileStorage;
   network: Network;
+  PdfViewer: ComponentType<PdfViewerProps>;
+  /** Resolves once `PdfViewer` can start without a network. */
+  preparePdfViewer: () => Promise<void>;
   QrScanner: ComponentType<QrScannerProps>;
   /** Forgets the current screen's URL, so that the next account does not start there. */
   resetLocation: () => void;

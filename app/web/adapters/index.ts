@@ -13,6 +13,8 @@ export function createWebAdapters(): DeviceAdapters {
     filePicker,
     fileStorage: createFileStorage(),
     network,
+    PdfViewer: lazy(() => import('./PdfViewer')),
+    preparePdfViewer: async () => (await import('./PdfViewer')).prefetchPdfWorker(),
     QrScanner: lazy(() => import('./QrScanner')),
     resetLocation: () => window.history.replaceState(null, '', '/'),
     sessionStore,

@@ -11,6 +11,8 @@ export function serveWebBuild(buildDirectory: string): Router {
       directives: {
         imgSrc: ["'self'", 'data:', 'blob:'],
         connectSrc: ["'self'", 'blob:'],
+        // The PDF viewer decodes scanned pages with WebAssembly.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
         upgradeInsecureRequests: null,
       },
     }),

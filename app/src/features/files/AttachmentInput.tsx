@@ -5,8 +5,8 @@ import Images from 'lucide-react-native/icons/images';
 import X from 'lucide-react-native/icons/x';
 import { useTranslate } from '../../i18n';
 import { Button, IconButton, ListRow, Row, RowGroup, Stack } from '../../ui';
+import { isLocalFile, type Attachment } from './attachment';
 import { usePickFiles, type FileSource } from './usePickFiles';
-import { isLocalFile, type Attachment } from './useUploadFiles';
 
 const SOURCE_BUTTONS = {
   camera: { icon: Camera, labelKey: 'files.takePhoto' },

@@ -1,38 +1,144 @@
-import { PDF_MIME_TYPE, type FileReference } from '@tuition/core/files';
-import FileText from 'lucide-react-native/icons/file-text';
-import { Image } from 'react-native';
-import { useSavedFile, useShareDownload } from '../../offline';
-import { ListRow, QueryView, RowGroup } from '../../ui';
+import { formatFileSize, type FileReference } from '@tuition/core/files';
+import { partition } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { getErrorMessage } from '../../api';
+import { useTranslate } from '../../i18n';
+import {
+  createStyles,
+  joinDetails,
+  ListRow,
+  RADIUS,
+  Row,
+  RowGroup,
+  spacing,
+  Stack,
+  Text,
+  Touchable,
+} from '../../ui';
+import { getAspectRatio, isPdf, isSavedAutomatically, useAttachmentUri } from './attachment';
+import { FileViewer } from './FileViewer';
+import { FileThumbnail, StoredImage } from './StoredImage';
 
-function StoredImage({ workspaceId, file }: { workspaceId: string; file: FileReference }) {
-  const query = useSavedFile(file.id, 'files.download', { workspaceId, fileId: file.id });
+const MAX_PICTURE_HEIGHT = 320;
+const MIN_PICTURE_WIDTH = 120;
+
+function PdfRow({
+  workspaceId,
+  file,
+  onPress,
+}: {
+  workspaceId: string;
+  file: FileReference;
+  onPress: () => void;
+}) {
+  const t = useTranslate();
+  const query = useAttachmentUri(workspaceId, file, { isEnabled: isSavedAutomatically(file) });
+
+  function describeState(): string {
+    if (query.data) return t('files.savedOnDevice');
+    if (query.isFetching) return t('files.downloading');
+    if (!query.error) return t('files.tapToOpen');
+    const { key, params } = getErrorMessage(query.error);
+    return t(key, params);
+  }
+
   return (
-    <QueryView query={query}>
-      {(uri) =>
-        uri !== null && (
-          <Image aria-label={file.name} source={{ uri }} resizeMode="contain" style={{ height: 360 }} />
-        )
-      }
-    </QueryView>
+    <ListRow
+      leading={<FileThumbnail workspaceId={workspaceId} file={file} />}
+      title={file.name}
+      subtitle={joinDetails(formatFileSize(file.sizeBytes), describeState())}
+      onPress={onPress}
+    />
   );
 }
 
-export function AttachmentList({ workspaceId, files }: { workspaceId: string; files: FileReference[] }) {
-  const shareDownload = useShareDownload();
+interface AttachmentListProps {
+  workspaceId: string;
+  files: FileReference[];
+  /** Drawn over each picture, here and in the viewer, in a box of exactly the picture's shape. */
+  renderOverlay?: (file: FileReference) => ReactNode;
+}
+
+/** Shows pictures in page order and PDFs as rows, saves them for offline use, and opens them in `FileViewer`. */
+export function AttachmentList({ workspaceId, files, renderOverlay }: AttachmentListProps) {
+  const t = useTranslate();
+  const styles = useStyles();
+  const [viewer, setViewer] = useState<{ files: FileReference[]; initialIndex?: number } | null>(null);
+  const [pdfs, pictures] = partition(files, isPdf);
+  const hasPages = pictures.length > 1;
+  if (files.length === 0) return null;
+
   return (
-    <RowGroup>
-      {files.map((file) =>
-        file.mime === PDF_MIME_TYPE ? (
-          <ListRow
-            key={file.id}
-            icon={FileText}
-            title={file.name}
-            onPress={() => shareDownload('files.download', { workspaceId, fileId: file.id }, file)}
-          />
-        ) : (
-          <StoredImage key={file.id} workspaceId={workspaceId} file={file} />
-        ),
+    <Stack gap="sm">
+      {pictures.length > 0 && (
+        <Row wraps align="flex-start">
+          {pictures.map((file, index) => (
+            <Touchable
+              key={file.id}
+              aria-label={t('files.open', {
+                name: hasPages ? t('files.page', { number: index + 1 }) : file.name,
+              })}
+              onPress={() => setViewer({ files: pictures, initialIndex: index })}
+              style={[
+                styles.picture,
+                {
+                  width: Math.max(MIN_PICTURE_WIDTH, MAX_PICTURE_HEIGHT * getAspectRatio(file)),
+                  maxWidth: hasPages ? '48%' : '100%',
+                },
+              ]}
+            >
+              <StoredImage workspaceId={workspaceId} file={file}>
+                {renderOverlay?.(file)}
+              </StoredImage>
+              {hasPages && (
+                <View style={styles.pageNumber}>
+                  <Text variant="micro" color="onBar">
+                    {index + 1}
+                  </Text>
+                </View>
+              )}
+            </Touchable>
+          ))}
+        </Row>
       )}
-    </RowGroup>
+      <RowGroup>
+        {pdfs.map((file) => (
+          <PdfRow
+            key={file.id}
+            workspaceId={workspaceId}
+            file={file}
+            onPress={() => setViewer({ files: [file] })}
+          />
+        ))}
+      </RowGroup>
+      {viewer && (
+        <FileViewer
+          {...viewer}
+          workspaceId={workspaceId}
+          renderOverlay={renderOverlay}
+          onClose={() => setViewer(null)}
+        />
+      )}
+    </Stack>
   );
 }
+
+const useStyles = createStyles((colors) => ({
+  picture: {
+    maxHeight: MAX_PICTURE_HEIGHT,
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: colors.rule,
+    overflow: 'hidden',
+  },
+  pageNumber: {
+    position: 'absolute',
+    left: 0,
+    bottom: 0,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+    borderTopRightRadius: RADIUS,
+    backgroundColor: colors.bar,
+  },
+}));

@@ -1,3 +1,6 @@
 export * from './AttachmentInput';
 export * from './AttachmentList';
 export * from './useUploadFiles';
+export { isLocalFile, isPdf, usePrefetchFiles, type Attachment } from './attachment';
+export * from './FileViewer';
+export * from './StoredImage';

@@ -1,15 +1,8 @@
-import type { FileReference } from '@tuition/core/files';
 import { useState } from 'react';
 import { useApiClient } from '../../api';
-import { uploadLocalFile, type LocalFile } from '../../offline';
+import { uploadLocalFile } from '../../offline';
 import { useAdapters } from '../../ports/DeviceAdapters';
-
-/** A file on a form: already stored on the server, or picked and not yet uploaded. */
-export type Attachment = FileReference | LocalFile;
-
-export function isLocalFile(attachment: Attachment): attachment is LocalFile {
-  return 'key' in attachment;
-}
+import { isLocalFile, type Attachment } from './attachment';
 
 /** Uploads a form's attachments while the user waits. A second attempt skips the files that arrived. */
 export function useUploadFiles(workspaceId: string) {

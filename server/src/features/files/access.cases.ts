@@ -27,4 +27,23 @@ export const accessCases: AccessCases = {
       return { workspaceId, fileId };
     },
   },
+  'files.list': {
+    allowed: ['owner', 'assignedTeacher', 'unassignedTeacher'],
+    buildInput: ({ workspaceId }) => ({ workspaceId }),
+  },
+  'files.delete': {
+    allowed: ['owner'],
+    buildInput: async ({ workspaceId, owner }) => ({
+      workspaceId,
+      fileId: await uploadFile(owner, workspaceId, await createWorksheetPdf()),
+    }),
+  },
+  'files.measureOldUploads': {
+    allowed: ['owner'],
+    buildInput: ({ workspaceId }) => ({ workspaceId, ageMonths: 6 }),
+  },
+  'files.deleteOldUploads': {
+    allowed: ['owner'],
+    buildInput: ({ workspaceId }) => ({ workspaceId, ageMonths: 6 }),
+  },
 };

@@ -3,8 +3,8 @@ import { getCollection } from '../../access';
 import { indexById } from '../../db';
 import { createError } from '../../errors';
 import type { CallerScope, WorkspaceScope } from '../../scope';
-import { canReadFile } from './canReadFile';
-import { fileCollection, type FileDocument, type FileUse } from './store';
+import { canReadFile } from './fileAccess';
+import { fileCollection, toFileReference, type FileDocument, type FileUse } from './store';
 
 /** A student may attach only their own uploads. Staff may also reuse any file that they can read. */
 function canAttachFile(scope: CallerScope, file: FileDocument): boolean {
@@ -12,7 +12,10 @@ function canAttachFile(scope: CallerScope, file: FileDocument): boolean {
   return file.uploadedBy === scope.userId || (scope.member !== null && canReadFile(scope, file));
 }
 
-/** Grants `use` on the files, and returns their references in the order of `fileIds`. */
+/**
+ * Grants `use` on the files, and returns their references in the order of `fileIds`. A file that was deleted
+ * while `use.ownerId` used it is left out, so that its owner can still be edited.
+ */
 export async function attachFiles(
   scope: CallerScope,
   fileIds: string[],
@@ -21,19 +24,20 @@ export async function attachFiles(
   if (fileIds.length === 0) return [];
   const files = getCollection(scope, fileCollection);
   const filesById = indexById(await files.find({ _id: { $in: fileIds } }));
-  const references = [...new Set(fileIds)].map((id) => {
+  const references = [...new Set(fileIds)].flatMap((id) => {
     const file = filesById.get(id);
+    if (file?.state === 'deleted' && file.uses.some(({ ownerId }) => ownerId === use.ownerId)) return [];
     if (!file || !canAttachFile(scope, file)) throw createError('GONE', 'files.notUploaded');
-    return { id, name: file.name, mime: file.mime, sizeBytes: file.sizeBytes };
+    return [toFileReference(file)];
   });
   await files.updateMany(
     { _id: { $in: fileIds }, 'uses.ownerId': { $ne: use.ownerId } },
-    { $push: { uses: use } },
+    { $push: { uses: use }, $unset: { sweepAt: true } },
   );
   return references;
 }
 
-/** Ends the use that `ownerId` has of its files, except of those in `keptFileIds`. */
+/** Ends the use that `ownerId` has of its files, except of those in `keptFileIds`. The sweep job deletes unused files. */
 export async function detachFiles(
   scope: WorkspaceScope,
   ownerId: string,
@@ -41,7 +45,7 @@ export async function detachFiles(
 ): Promise<void> {
   await getCollection(scope, fileCollection).updateMany(
     { 'uses.ownerId': ownerId, _id: { $nin: keptFileIds } },
-    { $pull: { uses: { ownerId } } },
+    { $pull: { uses: { ownerId } }, $set: { sweepAt: scope.now } },
   );
 }
 

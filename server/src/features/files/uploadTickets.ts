@@ -1,31 +1,29 @@
+import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
 import { getCollection } from '../../access';
 import { createId } from '../../db';
-import { createError, hasErrorCode } from '../../errors';
+import { createError } from '../../errors';
 import type { CallerScope, Scope } from '../../scope';
-import { reserveUsage } from '../workspaces';
+import { reserveStorage } from './reserveStorage';
 import { fileCollection } from './store';
 
 const TOKEN_PURPOSE = 'upload';
 const UPLOAD_URL_LIFETIME_MINUTES = 15;
+/** A reservation is abandoned when its bytes have not arrived this long after its latest URL was signed. */
+const RESERVATION_LIFETIME_HOURS = 1;
 export const UPLOAD_PATH_PREFIX = '/api/uploads';
 
+export type UploadClaims = { workspaceId: string; fileId: string; uploader: 'staff' | 'student' };
+
 async function signUploadPath(scope: CallerScope, fileId: string): Promise<string> {
+  const uploader = scope.member ? 'staff' : 'student';
+  const claims: UploadClaims = { workspaceId: scope.workspace._id, fileId, uploader };
   const expiresAt = addMinutes(scope.now, UPLOAD_URL_LIFETIME_MINUTES);
-  const token = await scope.runtime.tokens.signToken(
-    TOKEN_PURPOSE,
-    { workspaceId: scope.workspace._id, fileId },
-    expiresAt,
-  );
-  return `${UPLOAD_PATH_PREFIX}/${token}`;
+  return `${UPLOAD_PATH_PREFIX}/${await scope.runtime.tokens.signToken(TOKEN_PURPOSE, claims, expiresAt)}`;
 }
 
-export async function verifyUploadToken(scope: Scope, token: string) {
-  const claims = await scope.runtime.tokens.verifyToken<{ workspaceId: string; fileId: string }>(
-    TOKEN_PURPOSE,
-    token,
-    scope.now,
-  );
+export async function verifyUploadToken(scope: Scope, token: string): Promise<UploadClaims> {
+  const claims = await scope.runtime.tokens.verifyToken<UploadClaims>(TOKEN_PURPOSE, token, scope.now);
   if (!claims) throw createError('GONE', 'files.uploadExpired');
   return claims;
 }
@@ -35,14 +33,7 @@ export async function createUploadTicket(
   scope: CallerScope,
   { name, mime, sizeBytes }: { name: string; mime: string; sizeBytes: number },
 ) {
-  try {
-    await reserveUsage(scope, 'storageBytes', sizeBytes);
-  } catch (error) {
-    // A student is never told about the plan.
-    if (!scope.member && hasErrorCode(error, 'PLAN_LIMIT'))
-      throw createError('STORAGE_FULL', 'files.storageFullForStudent');
-    throw error;
-  }
+  await reserveStorage(scope, sizeBytes, { isStudent: !scope.member });
   const fileId = createId();
   await getCollection(scope, fileCollection).insertOne({
     _id: fileId,
@@ -53,14 +44,19 @@ export async function createUploadTicket(
     uploadedBy: scope.userId,
     uses: [],
     createdAt: scope.now,
+    sweepAt: addHours(scope.now, RESERVATION_LIFETIME_HOURS),
   });
   return { fileId, uploadPath: await signUploadPath(scope, fileId) };
 }
 
 export async function renewUploadTicket(scope: CallerScope, fileId: string) {
-  const file = await getCollection(scope, fileCollection).findOneOrThrow({
-    _id: fileId,
-    uploadedBy: scope.userId,
-  });
-  return { fileId, uploadPath: file.state === 'stored' ? null : await signUploadPath(scope, fileId) };
+  const files = getCollection(scope, fileCollection);
+  const filter = { _id: fileId, uploadedBy: scope.userId };
+  const { matchedCount } = await files.updateOne(
+    { ...filter, state: 'reserved' },
+    { $set: { sweepAt: addHours(scope.now, RESERVATION_LIFETIME_HOURS) } },
+  );
+  if (matchedCount > 0) return { fileId, uploadPath: await signUploadPath(scope, fileId) };
+  await files.findOneOrThrow({ ...filter, state: 'stored' }, { fields: ['state'] });
+  return { fileId, uploadPath: null };
 }

@@ -1,0 +1,7 @@
+import { clientsClaim } from 'workbox-core';
+import { registerAppShell } from './appShell';
+import { registerOnDemandAssets } from './onDemandAssets';
+
+clientsClaim();
+registerAppShell();
+registerOnDemandAssets();
