@@ -12,6 +12,8 @@ const ROLES_BY_PERMISSION = {
   'doubts.answer': ['owner', 'teacher'],
   'live.host': ['owner', 'teacher'],
   'attendance.manage': ['owner', 'manager', 'teacher'],
+  'timetable.manage': ['owner', 'manager', 'teacher'],
+  'holidays.manage': ['owner', 'manager'],
   'announcements.batch': ['owner', 'manager', 'teacher'],
   'announcements.workspace': ['owner', 'manager'],
 } satisfies Record<string, Role[]>;

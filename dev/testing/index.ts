@@ -3,6 +3,7 @@ export * from '../support/classroom';
 export * from '../support/mailCatcher';
 export * from '../support/notifications';
 export * from '../support/sampleFiles';
+export * from '../support/timetable';
 export * from '../support/users';
 export * from './accessFixture';
 export * from './connectSocket';

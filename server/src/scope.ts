@@ -1,3 +1,4 @@
+import type { Slot } from '@tuition/core/batches';
 import type { Translate } from '@tuition/core/i18n';
 import type { ClientSession, Db } from 'mongodb';
 import type { Logger } from 'pino';
@@ -75,6 +76,7 @@ export interface DomainEvents {
   batchArchived: { batchId: string };
   /** Emitted before the batch document changes. */
   batchFeeChanging: { batchId: string; previousFeeInr: number; feeInr: number };
+  batchScheduleChanged: { batchId: string; previousSchedule: Slot[]; schedule: Slot[] };
   /** Emitted before `source` is removed and `target` is activated, when a student changes batch. */
   enrolmentsMoving: { moves: { source: EnrolmentDocument; target: EnrolmentDocument }[] };
   liveClassEnded: {

@@ -1,13 +1,5 @@
 import * as z from 'zod';
-import {
-  addDaysToDate,
-  formatTimeOfDay,
-  getInstantInZone,
-  getWeekday,
-  parseTimeOfDay,
-  timeOfDaySchema,
-  toValidationMessage,
-} from '../common';
+import { formatTimeOfDay, parseTimeOfDay, timeOfDaySchema, toValidationMessage } from '../common';
 
 const MINUTES_PER_DAY = 1440;
 
@@ -20,11 +12,18 @@ export const slotSchema = z.object({
 /** One weekly class, in the workspace's time zone. Day 0 is Sunday. */
 export type Slot = z.infer<typeof slotSchema>;
 
+/** A class that starts as another ends does not overlap it. */
+export function haveOverlappingTimes(first: Omit<Slot, 'day'>, second: Omit<Slot, 'day'>): boolean {
+  return first.start < second.end && second.start < first.end;
+}
+
+export function areSlotsOverlapping(first: Slot, second: Slot): boolean {
+  return first.day === second.day && haveOverlappingTimes(first, second);
+}
+
 function hasOverlappingSlots(slots: Slot[]): boolean {
   return slots.some((slot, index) =>
-    slots
-      .slice(index + 1)
-      .some((other) => other.day === slot.day && other.start < slot.end && slot.start < other.end),
+    slots.slice(index + 1).some((other) => areSlotsOverlapping(slot, other)),
   );
 }
 
@@ -36,32 +35,6 @@ export const scheduleSchema = z
     toValidationMessage('batches.endBeforeStart'),
   )
   .refine((slots) => !hasOverlappingSlots(slots), toValidationMessage('batches.overlappingSlots'));
-
-export interface ScheduledClass {
-  date: string;
-  startsAt: Date;
-  endsAt: Date;
-}
-
-/** Lists the classes of `dayCount` days from `firstDate`, in order of start time. */
-export function listScheduledClasses(
-  schedule: Slot[],
-  firstDate: string,
-  dayCount: number,
-  timeZone: string,
-): ScheduledClass[] {
-  const dates = Array.from({ length: dayCount }, (_, index) => addDaysToDate(firstDate, index));
-  return dates.flatMap((date) =>
-    schedule
-      .filter((slot) => slot.day === getWeekday(date))
-      .sort((first, second) => parseTimeOfDay(first.start) - parseTimeOfDay(second.start))
-      .map((slot) => ({
-        date,
-        startsAt: getInstantInZone(date, slot.start, timeZone),
-        endsAt: getInstantInZone(date, slot.end, timeZone),
-      })),
-  );
-}
 
 /** Converts a slot to a time zone that is `offsetMinutes` ahead of the slot's own. */
 export function shiftSlot(slot: Slot, offsetMinutes: number): Slot {

@@ -1,22 +1,14 @@
 import * as z from 'zod';
 import { studentBatchSchema } from '../batches';
 import { contentSummarySchema, submissionSummarySchema } from '../classwork';
-import { defineRoute, instantSchema, WORKSPACE_PATH, workspaceParamsSchema } from '../common';
-
-const homeClassSchema = z.object({
-  batchId: z.string(),
-  batchTitle: z.string(),
-  subject: z.string(),
-  colorIndex: z.number(),
-  startsAt: instantSchema,
-  endsAt: instantSchema,
-});
+import { defineRoute, WORKSPACE_PATH, workspaceParamsSchema } from '../common';
+import { staffClassSchema, timetableClassSchema } from '../timetable';
 
 /** A null section is one that the caller's role may not see. */
 const tutorHomeSchema = z.object({
   batchCount: z.number(),
   activeStudentCount: z.number(),
-  todaysClasses: z.array(homeClassSchema),
+  todaysClasses: z.array(staffClassSchema),
   joinRequestCount: z.number().nullable(),
   feeDuesInr: z.number().nullable(),
   pendingSubmissions: z
@@ -40,7 +32,7 @@ const studentProfileSchema = z.object({
   studentId: z.string(),
   studentName: z.string(),
   batches: z.array(studentBatchSchema),
-  nextClass: homeClassSchema.nullable(),
+  nextClass: timetableClassSchema.nullable(),
   dueWork: z.array(contentSummarySchema),
 });
 export type StudentProfile = z.infer<typeof studentProfileSchema>;

@@ -1,1 +1,4 @@
+export * from './clashes';
+export * from './classPlans';
 export * from './contract';
+export * from './dateRanges';

@@ -67,6 +67,7 @@ export const workspaceCollection = defineTenantCollection<WorkspaceDocument>('wo
   indexes: [{ key: {} }],
   crossWorkspaceIndexes: [
     { key: { ownerId: 1 } },
+    { key: { timeZone: 1 } },
     { key: { planExpiresAt: 1 } },
     { key: { deletedAt: 1 }, sparse: true },
   ],

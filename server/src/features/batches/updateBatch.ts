@@ -1,4 +1,5 @@
 import type { BatchFields } from '@tuition/core/batches';
+import { isEqual, xorWith } from 'es-toolkit';
 import { getCollection } from '../../access';
 import { createFieldError } from '../../errors';
 import { emitEvent } from '../../events';
@@ -25,6 +26,13 @@ export async function updateBatch(
     });
   }
   await getCollection(scope, batchCollection).updateOne({ _id: batchId }, { $set: fields });
+  if (xorWith(batch.schedule, fields.schedule, isEqual).length > 0) {
+    await emitEvent(scope, 'batchScheduleChanged', {
+      batchId,
+      previousSchedule: batch.schedule,
+      schedule: fields.schedule,
+    });
+  }
   publishChange(scope, [`batch:${batchId}`], ['batches', 'home']);
 }
 

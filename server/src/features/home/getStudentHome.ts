@@ -26,7 +26,7 @@ async function getProfile(accountScope: AccountScope, enrolments: JoinedEnrolmen
   const activeBatches = enrolments
     .filter((enrolment) => getEffectiveStatus(enrolment, scope.today) === 'active')
     .map((enrolment) => enrolment.batch);
-  const upcomingClasses = listClasses(scope, activeBatches, NEXT_CLASS_WINDOW_DAYS);
+  const upcomingClasses = await listClasses(scope, activeBatches, NEXT_CLASS_WINDOW_DAYS);
   return {
     workspaceId: workspace._id,
     studentId,

@@ -30,7 +30,7 @@ export async function getTutorHome(scope: StaffScope) {
   return {
     batchCount: batches.length,
     activeStudentCount,
-    todaysClasses: listClasses(scope, batches, 1),
+    todaysClasses: await listClasses(scope, batches, 1),
     joinRequestCount: hasPermission(role, 'students.manage')
       ? sumBy(batches, (batch) => batch.pendingCount)
       : null,

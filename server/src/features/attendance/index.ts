@@ -1,0 +1,1 @@
+export { getStudentAttendance } from './getStudentAttendance';

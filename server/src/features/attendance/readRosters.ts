@@ -1,0 +1,111 @@
+import { hasPermission } from '@tuition/core/access';
+import { addDaysToDate, getInstantInZone } from '@tuition/core/common';
+import { buildClassId, type ClassParams } from '@tuition/core/timetable';
+import { groupBy } from 'es-toolkit';
+import { enrolmentCollection, getCollection, type EnrolmentDocument } from '../../access';
+import { indexById } from '../../db';
+import type { StaffScope, WorkspaceScope } from '../../scope';
+import { getBatch } from '../batches';
+import { studentCollection } from '../students';
+import {
+  describeClass,
+  findRunningBatches,
+  getClassPlan,
+  listClasses,
+  type ClassDetails,
+} from '../timetable';
+import { attendanceCollection, liveAttendanceCollection, type AttendanceDocument } from './store';
+
+const ENROLMENT_FIELDS = ['batchId', 'studentId', 'studentName', 'status', 'validUntil', 'joinedAt'] as const;
+type RosterEnrolment = Pick<EnrolmentDocument, (typeof ENROLMENT_FIELDS)[number]>;
+
+function isValidOn({ status, validUntil }: RosterEnrolment, date: string): boolean {
+  if (validUntil === null) return status === 'active';
+  return (status === 'active' || status === 'expired') && validUntil >= date;
+}
+
+function buildRoster(
+  scope: WorkspaceScope,
+  details: ClassDetails,
+  enrolments: RosterEnrolment[],
+  { record, liveIds }: { record: AttendanceDocument | undefined; liveIds: string[] | undefined },
+) {
+  const { date } = details.time;
+  const endOfDay = getInstantInZone(addDaysToDate(date, 1), '00:00', scope.workspace.timeZone);
+  const isExpected = (enrolment: RosterEnrolment) =>
+    enrolment.joinedAt < endOfDay && isValidOn(enrolment, date);
+
+  if (!record) {
+    const students = enrolments.filter(isExpected).map(({ studentId, studentName }) => ({
+      id: studentId,
+      name: studentName,
+      isPresent: liveIds?.includes(studentId) ?? true,
+    }));
+    return { ...details, students, version: 0, source: liveIds ? ('live' as const) : ('default' as const) };
+  }
+
+  // A saved roster can gain a student on its own day only, so that a correction does not rewrite the past.
+  const absentIds = new Set(record.absentIds);
+  const recordedIds = new Set([...record.presentIds, ...absentIds]);
+  const students = enrolments
+    .filter(
+      (enrolment) => recordedIds.has(enrolment.studentId) || (date === scope.today && isExpected(enrolment)),
+    )
+    .map(({ studentId, studentName }) => ({
+      id: studentId,
+      name: studentName,
+      isPresent: !absentIds.has(studentId),
+    }));
+  const source = students.length > recordedIds.size ? ('incomplete' as const) : ('saved' as const);
+  return { ...details, students, version: details.attendance?.version ?? 0, source };
+}
+
+async function loadRosters(scope: WorkspaceScope, classes: ClassDetails[]) {
+  if (classes.length === 0) return [];
+  const savedIds = classes.filter((details) => details.attendance).map(buildClassId);
+  const unsavedIds = classes.filter((details) => !details.attendance).map(buildClassId);
+  const [enrolments, records, liveRecords] = await Promise.all([
+    getCollection(scope, enrolmentCollection).find(
+      { batchId: { $in: classes.map((details) => details.batchId) } },
+      { fields: ENROLMENT_FIELDS, sort: { studentSortName: 1 } },
+    ),
+    savedIds.length > 0 ? getCollection(scope, attendanceCollection).find({ _id: { $in: savedIds } }) : [],
+    unsavedIds.length > 0
+      ? getCollection(scope, liveAttendanceCollection).find({ _id: { $in: unsavedIds } })
+      : [],
+  ]);
+  const enrolmentsByBatchId = groupBy(enrolments, (enrolment) => enrolment.batchId);
+  const recordsById = indexById(records);
+  const liveRecordsById = indexById(liveRecords);
+  return classes.map((details) =>
+    buildRoster(scope, details, enrolmentsByBatchId[details.batchId] ?? [], {
+      record: recordsById.get(buildClassId(details)),
+      liveIds: liveRecordsById.get(buildClassId(details))?.studentIds,
+    }),
+  );
+}
+
+export async function listTodaysRosters(scope: StaffScope) {
+  return loadRosters(scope, await listClasses(scope, await findRunningBatches(scope, scope.member), 1));
+}
+
+export async function getRoster(scope: StaffScope, { batchId, classKey }: ClassParams) {
+  const batch = await getBatch(scope, batchId);
+  const details = describeClass(scope, batch, await getClassPlan(scope, batch, classKey));
+  const [roster] = await loadRosters(scope, [details]);
+  if (!roster) throw new Error(`No roster was built for class ${buildClassId(details)}`);
+  if (!details.attendance?.absentCount || !hasPermission(scope.member.role, 'students.manage')) return roster;
+
+  const absentIds = roster.students.filter((student) => !student.isPresent).map((student) => student.id);
+  const absenteesById = indexById(
+    await getCollection(scope, studentCollection).find(
+      { _id: { $in: absentIds } },
+      { fields: ['guardianPhone'] },
+    ),
+  );
+  const students = roster.students.map((student) => ({
+    ...student,
+    guardianPhone: absenteesById.get(student.id)?.guardianPhone,
+  }));
+  return { ...roster, students };
+}

@@ -1,0 +1,59 @@
+import type { ApiInputs } from '@tuition/core/contract';
+import { buildClassId, type ClassParams, type ClassPlan } from '@tuition/core/timetable';
+import { enrolmentCollection, getCollection } from '../../access';
+import { createError } from '../../errors';
+import type { StaffScope } from '../../scope';
+import { getBatch } from '../batches';
+import { describeClass, getClassPlan, storeClassPlan } from '../timetable';
+import { attendanceCollection } from './store';
+
+function assertCanSave(scope: StaffScope, plan: ClassPlan, seenVersion: number): void {
+  if (plan.isCancelled) throw createError('CONFLICT', 'timetable.errors.cancelled');
+  if (plan.time.date > scope.today) throw createError('CONFLICT', 'attendance.errors.futureClass');
+  // A member's own saves never conflict: several can wait in the outbox with the same version.
+  const { attendance } = plan;
+  if (attendance && attendance.version !== seenVersion && attendance.takenBy !== scope.userId) {
+    throw createError('CONFLICT', 'attendance.errors.savedByColleague');
+  }
+}
+
+export async function saveAttendance(
+  scope: StaffScope,
+  { batchId, classKey, presentIds, absentIds, version }: ApiInputs['attendance']['save'],
+): Promise<void> {
+  const batch = await getBatch(scope, batchId);
+  const plan = await getClassPlan(scope, batch, classKey);
+  assertCanSave(scope, plan, version);
+
+  // Any status is accepted, because a student may have left while the attendance waited in an outbox.
+  const studentIds = [...presentIds, ...absentIds];
+  const enrolledCount = await getCollection(scope, enrolmentCollection).countDocuments({
+    studentId: { $in: studentIds },
+    batchId,
+  });
+  if (enrolledCount !== studentIds.length) throw createError('BAD_REQUEST', 'attendance.errors.notInBatch');
+
+  const { date, start } = plan.time;
+  const { startsAt } = describeClass(scope, batch, plan);
+  await getCollection(scope, attendanceCollection).updateOne(
+    { _id: buildClassId(plan) },
+    { $set: { batchId, classKey, date, start, startsAt, presentIds, absentIds } },
+    { upsert: true },
+  );
+  await storeClassPlan(scope, {
+    ...plan,
+    attendance: {
+      presentCount: presentIds.length,
+      absentCount: absentIds.length,
+      version: (plan.attendance?.version ?? 0) + 1,
+      takenBy: scope.userId,
+    },
+  });
+}
+
+export async function deleteAttendance(scope: StaffScope, params: ClassParams): Promise<void> {
+  const plan = await getClassPlan(scope, await getBatch(scope, params.batchId), params.classKey);
+  if (!plan.attendance) return;
+  await getCollection(scope, attendanceCollection).deleteOne({ _id: buildClassId(plan) });
+  await storeClassPlan(scope, { ...plan, attendance: null });
+}

@@ -1,0 +1,79 @@
+import { formatNumericDate } from '@tuition/core/common';
+import type { ApiInputs } from '@tuition/core/contract';
+import { countDays, type Holiday } from '@tuition/core/timetable';
+import { sortBy } from 'es-toolkit';
+import { getCollection } from '../../access';
+import { createId } from '../../db';
+import { createNotFoundError } from '../../errors';
+import { publishChange, type Channel } from '../../realtime';
+import type { StaffScope, WorkspaceScope } from '../../scope';
+import { queueNotification } from '../notifications';
+import { assertDateIsNear } from './changeClass';
+import { findRunningBatches } from './readTimetable';
+import { timetableEntryCollection } from './store';
+import { describeHoliday } from './views';
+
+/** Lists the holidays that have not ended and that concern the member's batches. */
+export async function listUpcomingHolidays(scope: StaffScope) {
+  const [batches, documents] = await Promise.all([
+    findRunningBatches(scope, scope.member),
+    getCollection(scope, timetableEntryCollection).find({
+      lastDate: { $gte: scope.today },
+      'entry.kind': 'holiday',
+    }),
+  ]);
+  const holidays = documents
+    .flatMap(({ entry }) => (entry.kind === 'holiday' ? [describeHoliday(entry, batches)] : []))
+    .filter(({ batchId, batchTitle }) => batchId === null || batchTitle !== null);
+  return sortBy(holidays, ['firstDate']);
+}
+
+async function announceHoliday(
+  scope: WorkspaceScope,
+  holiday: Holiday,
+  event: 'holidayAdded' | 'batchHolidayAdded' | 'holidayRemoved',
+): Promise<void> {
+  const { batchId, name, firstDate, lastDate } = holiday;
+  const batches = (await findRunningBatches(scope)).filter(({ _id }) => batchId === null || _id === batchId);
+  const channels = batches.map(({ _id }): Channel => `batch:${_id}`);
+  publishChange(scope, channels, ['timetable', 'home']);
+  if (lastDate < scope.today) return;
+
+  const params = {
+    name,
+    batch: describeHoliday(holiday, batches).batchTitle ?? '',
+    count: countDays(holiday),
+    firstDate: formatNumericDate(firstDate),
+    lastDate: formatNumericDate(lastDate),
+  };
+  await queueNotification(scope, {
+    kind: 'timetable',
+    audience: batchId ? { type: 'batch', batchId } : { type: 'workspace' },
+    message: { key: `timetable.notifications.${event}`, params },
+    path: `/timetable?date=${firstDate}`,
+  });
+}
+
+export async function addHoliday(
+  scope: WorkspaceScope,
+  { name, batchId, firstDate, lastDate }: ApiInputs['timetable']['addHoliday'],
+): Promise<Holiday> {
+  assertDateIsNear(scope, 'firstDate', firstDate);
+  const extent = { batchId, firstDate, lastDate };
+  const holiday: Holiday = { kind: 'holiday', id: createId(), name, createdAt: scope.now, ...extent };
+  await getCollection(scope, timetableEntryCollection).insertOne({
+    _id: holiday.id,
+    entry: holiday,
+    ...extent,
+  });
+  await announceHoliday(scope, holiday, batchId ? 'batchHolidayAdded' : 'holidayAdded');
+  return holiday;
+}
+
+export async function removeHoliday(scope: WorkspaceScope, holidayId: string): Promise<void> {
+  const entries = getCollection(scope, timetableEntryCollection);
+  const { entry } = await entries.findOneOrThrow({ _id: holidayId });
+  if (entry.kind !== 'holiday') throw createNotFoundError();
+  await entries.deleteOne({ _id: holidayId });
+  await announceHoliday(scope, entry, 'holidayRemoved');
+}
