@@ -1,7 +1,7 @@
 import { canAccessBatch, hasPermission } from '@tuition/core/access';
 import { getEffectiveStatus } from '@tuition/core/enrolments';
 import { uniqBy } from 'es-toolkit';
-import { enrolmentCollection, getCollection, memberCollection } from '../../access';
+import { enrolmentCollection, getCollection, memberCollection, type MemberDocument } from '../../access';
 import type { WorkspaceScope } from '../../scope';
 import type { NotificationAudience, NotificationDispatchDocument } from './store';
 
@@ -12,6 +12,7 @@ export interface Recipient {
 }
 
 type GroupAudience = Exclude<NotificationAudience, { type: 'students' }>;
+type StaffAudience = Extract<NotificationAudience, { type: 'staff' | 'members' }>;
 
 async function listActiveStudents(scope: WorkspaceScope, batchId?: string): Promise<Recipient[]> {
   const enrolments = await getCollection(scope, enrolmentCollection).find(
@@ -23,14 +24,21 @@ async function listActiveStudents(scope: WorkspaceScope, batchId?: string): Prom
     .flatMap(({ userId, studentId }) => (userId ? [{ userId, studentId }] : []));
 }
 
+function isMemberInAudience(member: MemberDocument, audience: StaffAudience): boolean {
+  if (audience.type === 'members') return audience.userIds.includes(member.userId);
+  return (
+    hasPermission(member.role, audience.permission) &&
+    (!audience.batchId || canAccessBatch(member, audience.batchId))
+  );
+}
+
 async function listGroupMembers(scope: WorkspaceScope, audience: GroupAudience): Promise<Recipient[]> {
   if (audience.type === 'batch') return listActiveStudents(scope, audience.batchId);
   // Siblings who share a login hear the institute's news once.
   if (audience.type === 'workspace') return uniqBy(await listActiveStudents(scope), ({ userId }) => userId);
   const members = await getCollection(scope, memberCollection).find({});
   return members
-    .filter((member) => hasPermission(member.role, audience.permission))
-    .filter((member) => !audience.batchId || canAccessBatch(member, audience.batchId))
+    .filter((member) => isMemberInAudience(member, audience))
     .map(({ userId }) => ({ userId, studentId: null }));
 }
 

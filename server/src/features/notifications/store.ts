@@ -16,6 +16,8 @@ export type NotificationAudience =
   /** The active students of every batch. */
   | { type: 'workspace' }
   | { type: 'students'; studentIds: string[] }
+  /** Those of `userIds` who are members of the workspace. */
+  | { type: 'members'; userIds: string[] }
   /** The members who hold `permission`, and who reach `batchId` when it is given. */
   | { type: 'staff'; permission: Permission; batchId?: string };
 
