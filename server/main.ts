@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { pino } from 'pino';
 import * as z from 'zod';
 import { createDiskFileStore } from './adapters/diskFileStore';
+import { createJanusLiveRoom } from './adapters/janus/janusLiveRoom';
 import { createSmtpMailer } from './adapters/smtpMailer';
 import { systemClock } from './adapters/systemClock';
 import { createServer } from './src/createServer';
@@ -35,6 +36,7 @@ async function startProductionServer(): Promise<void> {
     services: {
       clock: systemClock,
       fileStore: createDiskFileStore(environment.FILES_DIR),
+      liveRoom: createJanusLiveRoom(process.env),
       mailer: createSmtpMailer(process.env),
     },
     logger,

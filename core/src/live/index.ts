@@ -1,1 +1,3 @@
 export * from './contract';
+export * from './protocol';
+export * from './videoQuality';

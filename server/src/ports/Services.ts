@@ -1,5 +1,6 @@
 import type { Clock } from './Clock';
 import type { FileStore } from './FileStore';
+import type { LiveRoom } from './LiveRoom';
 import type { Mailer } from './Mailer';
 import type { PushSender } from './PushSender';
 
@@ -7,6 +8,7 @@ import type { PushSender } from './PushSender';
 export interface Services {
   clock: Clock;
   fileStore: FileStore;
+  liveRoom?: LiveRoom;
   mailer: Mailer;
   pushSender?: PushSender;
 }

@@ -1,1 +1,2 @@
+export { buildRunningSessionsLookup, selectJoinableSessions, type SessionAudience } from './admission';
 export { getVideoMinutesUsed } from './videoMinutes';

@@ -1,0 +1,91 @@
+import { escapeRegExp, uniqBy } from 'es-toolkit';
+import {
+  buildBatchAccessFilter,
+  enrolmentCollection,
+  getCollection,
+  getUserNames,
+  memberCollection,
+} from '../../access';
+import { createFieldError } from '../../errors';
+import type { StaffScope } from '../../scope';
+import { addBatchTitles } from '../batches';
+import { normalizeName } from '../students';
+
+const MAX_LISTED_ENROLMENTS = 30;
+
+/** A student can be invited when they have a login and are active in a batch that the caller reaches. */
+function buildInvitableFilter(scope: StaffScope) {
+  return {
+    status: 'active' as const,
+    userId: { $ne: null },
+    $or: [{ validUntil: null }, { validUntil: { $gte: scope.today } }],
+    ...buildBatchAccessFilter(scope.member),
+  };
+}
+
+async function listInvitableStaff(scope: StaffScope) {
+  const members = await getCollection(scope, memberCollection).find(
+    { userId: { $ne: scope.userId } },
+    { fields: ['userId'] },
+  );
+  const names = await getUserNames(
+    scope,
+    members.map(({ userId }) => userId),
+  );
+  return [...names].map(([id, name]) => ({ id, name }));
+}
+
+async function listInvitableStudents(scope: StaffScope, search: string) {
+  // MongoDB refuses a pattern that holds a null character.
+  const pattern = escapeRegExp(normalizeName(search)).replaceAll('\0', '');
+  const enrolments = await getCollection(scope, enrolmentCollection).find(
+    { ...buildInvitableFilter(scope), studentSortName: { $regex: pattern } },
+    {
+      fields: ['studentId', 'studentName', 'batchId'],
+      sort: { studentSortName: 1, _id: 1 },
+      limit: MAX_LISTED_ENROLMENTS + 1,
+    },
+  );
+  const students = uniqBy(enrolments.slice(0, MAX_LISTED_ENROLMENTS), ({ studentId }) => studentId).map(
+    ({ studentId, studentName, batchId }) => ({ id: studentId, name: studentName, batchId }),
+  );
+  return {
+    students: await addBatchTitles(scope, students),
+    hasMoreStudents: enrolments.length > MAX_LISTED_ENROLMENTS,
+  };
+}
+
+export async function listInvitees(scope: StaffScope, search: string) {
+  const [staff, students] = await Promise.all([
+    listInvitableStaff(scope),
+    listInvitableStudents(scope, search),
+  ]);
+  return { staff, ...students };
+}
+
+async function countInvitableStudents(scope: StaffScope, studentIds: string[]): Promise<number> {
+  if (studentIds.length === 0) return 0;
+  const enrolments = await getCollection(scope, enrolmentCollection).find(
+    { ...buildInvitableFilter(scope), studentId: { $in: studentIds } },
+    { fields: ['studentId'] },
+  );
+  return new Set(enrolments.map(({ studentId }) => studentId)).size;
+}
+
+async function countMembers(scope: StaffScope, userIds: string[]): Promise<number> {
+  if (userIds.length === 0) return 0;
+  return getCollection(scope, memberCollection).countDocuments({ userId: { $in: userIds } });
+}
+
+/** `studentIds` and `userIds` must hold no duplicates. */
+export async function verifyInvitees(
+  scope: StaffScope,
+  studentIds: string[],
+  userIds: string[],
+): Promise<void> {
+  const invitableCount =
+    (await countInvitableStudents(scope, studentIds)) + (await countMembers(scope, userIds));
+  if (invitableCount < studentIds.length + userIds.length) {
+    throw createFieldError('studentIds', 'live.meetings.unknownInvitee');
+  }
+}
