@@ -85,5 +85,8 @@ export async function startMeeting(scope: StaffScope, meeting: MeetingFields): P
   await verifyInvitees(scope, studentIds, userIds);
   const staffUserIds = [scope.userId, ...userIds];
   const fields = { batchId: null, title: meeting.title, startedBy: scope.userId, studentIds, staffUserIds };
-  return startSession(scope, fields, [{ type: 'students', studentIds }, { type: 'members', userIds }]);
+  return startSession(scope, fields, [
+    { type: 'students', studentIds },
+    { type: 'members', userIds },
+  ]);
 }
