@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { pino } from 'pino';
 import * as z from 'zod';
+import { createAiFeedbackModel } from './adapters/aiFeedbackModel';
 import { createDiskFileStore } from './adapters/diskFileStore';
 import { createJanusLiveRoom } from './adapters/janus/janusLiveRoom';
 import { createSmtpMailer } from './adapters/smtpMailer';
@@ -35,6 +36,7 @@ async function startProductionServer(): Promise<void> {
     },
     services: {
       clock: systemClock,
+      feedbackModel: createAiFeedbackModel(process.env),
       fileStore: createDiskFileStore(environment.FILES_DIR),
       liveRoom: createJanusLiveRoom(process.env),
       mailer: createSmtpMailer(process.env),

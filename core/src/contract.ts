@@ -20,6 +20,7 @@ import { notificationsContract } from './notifications';
 import { parentsContract } from './parents';
 import { paymentLinksContract } from './paymentLinks';
 import { plansContract } from './plans';
+import { richTextContract } from './richText';
 import { studentsContract } from './students';
 import { teamContract } from './team';
 import { timetableContract } from './timetable';
@@ -48,6 +49,7 @@ export const contract = {
   parents: parentsContract,
   paymentLinks: paymentLinksContract,
   plans: plansContract,
+  richText: richTextContract,
   students: studentsContract,
   submissions: submissionsContract,
   team: teamContract,

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { studentBatchSchema } from '../batches';
-import { contentSummarySchema, submissionSummarySchema } from '../classwork';
+import { contentSummarySchema, pendingSubmissionSchema } from '../classwork';
 import { defineRoute, WORKSPACE_PATH, workspaceParamsSchema } from '../common';
 import { staffClassSchema, timetableClassSchema } from '../timetable';
 
@@ -14,13 +14,7 @@ const tutorHomeSchema = z.object({
   pendingSubmissions: z
     .object({
       count: z.number(),
-      oldest: z.array(
-        submissionSummarySchema.extend({
-          batchId: z.string(),
-          contentId: z.string(),
-          contentTitle: z.string(),
-        }),
-      ),
+      oldest: z.array(pendingSubmissionSchema),
     })
     .nullable(),
 });

@@ -33,6 +33,33 @@ interface PageQuery<Stored, Field> {
   fields?: readonly Field[];
 }
 
+/** Builds the read of one page and of one more document, which shows whether another page follows. */
+export function buildPageRead<Stored>(
+  { filter, sortField, direction }: Omit<PageQuery<Stored, never>, 'fields'>,
+  { cursor, limit }: PageRequest,
+) {
+  return {
+    filter: cursor
+      ? ({ $and: [filter, buildCursorFilter(cursor, sortField, direction)] } as Filter<Stored>)
+      : filter,
+    sort: { [sortField]: direction, _id: direction },
+    limit: limit + 1,
+  };
+}
+
+/** Converts the documents of a `buildPageRead` read to a page of at most `limit` items. */
+export function toPage<Item extends BaseDocument>(
+  documents: Item[],
+  sortField: keyof Item,
+  limit: number,
+): Page<Item> {
+  const items = documents.slice(0, limit);
+  const lastItem = items.at(-1);
+  if (!lastItem || documents.length <= limit) return { items, nextCursor: null };
+  const nextCursor = BSON.serialize({ sortValue: lastItem[sortField], id: lastItem._id });
+  return { items, nextCursor: Buffer.from(nextCursor).toString('base64url') };
+}
+
 /** Reads one page by keyset, so a page costs the same wherever it lies in the list. */
 export async function findPage<
   Stored extends BaseDocument,
@@ -40,22 +67,16 @@ export async function findPage<
   Field extends keyof Stored = keyof Stored,
 >(
   collection: ScopedCollection<Stored, ScopeKey>,
-  { filter, sortField, direction, fields }: PageQuery<NoInfer<Stored>, Field>,
-  { cursor, limit }: PageRequest,
+  query: PageQuery<NoInfer<Stored>, Field>,
+  request: PageRequest,
 ): Promise<Page<Pick<Stored, NoInfer<Field> | '_id'>>> {
-  const pageFilter = cursor
-    ? ({ $and: [filter, buildCursorFilter(cursor, sortField, direction)] } as Filter<Stored>)
-    : filter;
-  const documents = await collection.find<keyof Stored>(pageFilter, {
+  const { fields, sortField } = query;
+  const { filter, ...options } = buildPageRead<Stored>(query, request);
+  const documents = await collection.find<keyof Stored>(filter, {
+    ...options,
     fields: fields && [...fields, sortField],
-    sort: { [sortField]: direction, _id: direction },
-    limit: limit + 1,
   });
-  const items = documents.slice(0, limit);
-  const lastItem = items.at(-1);
-  if (!lastItem || documents.length <= limit) return { items, nextCursor: null };
-  const nextCursor = BSON.serialize({ sortValue: lastItem[sortField], id: lastItem._id });
-  return { items, nextCursor: Buffer.from(nextCursor).toString('base64url') };
+  return toPage(documents, sortField, request.limit);
 }
 
 export function mapPage<Item, Result>(page: Page<Item>, mapItem: (item: Item) => Result): Page<Result> {

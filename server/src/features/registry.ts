@@ -40,6 +40,7 @@ import { paymentLinksFeature } from './paymentLinks/feature';
 import { paymentLinksRoutes } from './paymentLinks/routes';
 import { plansFeature } from './plans/feature';
 import { plansRoutes } from './plans/routes';
+import { richTextRoutes } from './richText/routes';
 import { studentsFeature } from './students/feature';
 import { studentsRoutes } from './students/routes';
 import { subscriptionsFeature } from './subscriptions/feature';
@@ -73,6 +74,7 @@ export const router: ApiRouter = {
   parents: parentsRoutes,
   paymentLinks: paymentLinksRoutes,
   plans: plansRoutes,
+  richText: richTextRoutes,
   students: studentsRoutes,
   submissions: submissionsRoutes,
   team: teamRoutes,

@@ -18,13 +18,17 @@ export default function ContentScreen({ params }: ScreenProps<'Content'>) {
         query={submissionsQuery}
         header={content && <ContentDetails workspaceId={params.workspaceId} content={content} />}
         empty={{ icon: Inbox, title: t('submissions.emptyTitle'), message: t('submissions.emptyMessage') }}
-        renderRow={(submission) => (
+        renderRow={({ studentName, submission }) => (
           <ListRow
-            leading={<Avatar name={submission.studentName} />}
-            title={submission.studentName}
-            subtitle={formatDateTime(submission.submittedAt)}
-            trailing={<SubmissionBadges submission={submission} maxMarks={content?.maxMarks} />}
-            onPress={() => navigation.navigate('Evaluate', { ...params, submissionId: submission.id })}
+            leading={<Avatar name={studentName} />}
+            title={studentName}
+            subtitle={submission?.submittedAt ? formatDateTime(submission.submittedAt) : undefined}
+            trailing={submission && <SubmissionBadges submission={submission} maxMarks={content?.maxMarks} />}
+            onPress={
+              submission
+                ? () => navigation.navigate('Evaluate', { ...params, submissionId: submission.id })
+                : undefined
+            }
           />
         )}
       />

@@ -19,14 +19,18 @@ export default function NewContentScreen({ params }: ScreenProps<'NewContent'>) 
     defaultValues: { type: 'assignment', title: '', body: '', dueAt: null, maxMarks: '10' },
     async onSubmit(fields) {
       await createContent({ ...params, ...fields, attachmentIds: await uploadFiles(attachments) });
-      showToast(t('content.published'));
+      showToast(t('content.savedMessages.published'));
       navigation.goBack();
     },
   });
 
   return (
     <Screen width="narrow" title={t('content.create')}>
-      <FormBody form={form} submitLabel={t('content.publish')} hasOtherChanges={attachments.length > 0}>
+      <FormBody
+        form={form}
+        submitLabel={t('content.submitLabels.published')}
+        hasOtherChanges={attachments.length > 0}
+      >
         <ChoiceField
           form={form}
           name="type"

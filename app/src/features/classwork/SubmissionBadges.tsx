@@ -2,7 +2,12 @@ import type { SubmissionSummary } from '@tuition/core/classwork';
 import { useTranslate } from '../../i18n';
 import { Badge, Stack } from '../../ui';
 
-const TONES_BY_STATUS = { submitted: 'info', late: 'danger', evaluated: 'success' } as const;
+const TONES_BY_STATUS = {
+  submitted: 'info',
+  late: 'danger',
+  returned: 'warning',
+  evaluated: 'success',
+} as const;
 
 export function SubmissionBadges({
   submission: { status, marks, isLate },

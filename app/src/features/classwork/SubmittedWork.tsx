@@ -19,7 +19,8 @@ export function SubmittedWork({
     <Stack gap="md">
       <Row justify="space-between">
         <Text variant="caption">
-          {t('submissions.sentAt', { time: formatDateTime(submission.submittedAt) })}
+          {submission.submittedAt &&
+            t('submissions.sentAt', { time: formatDateTime(submission.submittedAt) })}
         </Text>
         <SubmissionBadges submission={submission} maxMarks={maxMarks} />
       </Row>

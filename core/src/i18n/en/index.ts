@@ -21,6 +21,7 @@ import { offline } from './offline';
 import { parents } from './parents';
 import { paymentLinks } from './paymentLinks';
 import { plans } from './plans';
+import { richText } from './richText';
 import { students } from './students';
 import { submissions } from './submissions';
 import { team } from './team';
@@ -53,6 +54,7 @@ export const en = {
   parents,
   paymentLinks,
   plans,
+  richText,
   students,
   submissions,
   team,

@@ -1,6 +1,7 @@
 import { getStudentParams, type AccessCases } from '@tuition/dev/testing';
 
 const TEACHING_STAFF = ['owner', 'assignedTeacher'];
+const ALL_TEACHING_STAFF = [...TEACHING_STAFF, 'unassignedTeacher'];
 const assignmentFields = { type: 'assignment', title: 'Quadratics', maxMarks: 20 };
 
 async function buildContentInput({ owner, params }) {
@@ -29,6 +30,15 @@ export const accessCases: AccessCases = {
     allowed: TEACHING_STAFF,
     buildInput: ({ params }) => ({ ...params, ...assignmentFields }),
   },
+  'content.update': {
+    allowed: TEACHING_STAFF,
+    buildInput: async (fixture) => ({ ...(await buildContentInput(fixture)), ...assignmentFields }),
+  },
+  'content.remove': { allowed: TEACHING_STAFF, buildInput: buildContentInput },
+  'content.listTopics': {
+    allowed: [...TEACHING_STAFF, 'student', 'classmate', 'expiredStudent'],
+    buildInput: ({ params }) => params,
+  },
   'content.listForStudent': { allowed: ['student', 'expiredStudent'], buildInput: getStudentParams },
   'content.getForStudent': { allowed: ['student'], buildInput: buildStudentContentInput },
   'submissions.list': { allowed: TEACHING_STAFF, buildInput: buildContentInput },
@@ -36,6 +46,25 @@ export const accessCases: AccessCases = {
   'submissions.evaluate': {
     allowed: TEACHING_STAFF,
     buildInput: async (fixture) => ({ ...(await buildSubmissionInput(fixture)), marks: 10, version: 1 }),
+  },
+  'submissions.setExcused': {
+    allowed: TEACHING_STAFF,
+    buildInput: async (fixture) => ({ ...(await buildSubmissionInput(fixture)), isExcused: true }),
+  },
+  'submissions.suggest': { allowed: TEACHING_STAFF, buildInput: buildSubmissionInput },
+  'submissions.remind': { allowed: TEACHING_STAFF, buildInput: buildContentInput },
+  'submissions.countPending': { allowed: TEACHING_STAFF, buildInput: ({ params }) => params },
+  'submissions.listPending': {
+    allowed: ALL_TEACHING_STAFF,
+    buildInput: ({ workspaceId }) => ({ workspaceId }),
+  },
+  'submissions.getComments': {
+    allowed: ALL_TEACHING_STAFF,
+    buildInput: ({ workspaceId }) => ({ workspaceId }),
+  },
+  'submissions.setComments': {
+    allowed: ALL_TEACHING_STAFF,
+    buildInput: ({ workspaceId }) => ({ workspaceId, comments: ['Neat work.'] }),
   },
   'submissions.submit': {
     allowed: ['student'],

@@ -1,42 +1,91 @@
+import { areMarksInRange } from '@tuition/core/classwork';
 import type { ApiInputs } from '@tuition/core/contract';
 import { getCollection } from '../../access';
-import { createError, createFieldError } from '../../errors';
-import { publishChange } from '../../realtime';
-import type { StaffScope } from '../../scope';
+import { createError, createFieldError, createNotFoundError } from '../../errors';
+import { publishChange, type Channel } from '../../realtime';
+import type { StaffScope, WorkspaceScope } from '../../scope';
 import { recordActivity } from '../activity';
 import { queueNotification } from '../notifications';
-import { getContent } from './getContent';
+import { buildSubmissionFilter } from './getSubmission';
 import { submissionCollection } from './store';
+import { buildContentPath } from './views';
 
+/** Refreshes the screens of the staff and of the students whose submissions changed. */
+export function publishSubmissionChange(scope: WorkspaceScope, studentIds: string[]): void {
+  const studentChannels = studentIds.map((studentId): Channel => `student:${studentId}`);
+  publishChange(
+    scope,
+    [`staff:${scope.workspace._id}`, ...studentChannels],
+    ['content', 'submissions', 'marks', 'home'],
+  );
+}
+
+/** Saves the tutor's marks, or returns the work for correction. */
 export async function evaluateSubmission(
   scope: StaffScope,
-  input: ApiInputs['submissions']['evaluate'],
+  request: ApiInputs['submissions']['evaluate'],
 ): Promise<void> {
-  const { batchId, contentId, marks, feedback } = input;
-  const { maxMarks, title } = await getContent(scope, input);
-  const areMarksValid = maxMarks === null ? marks === null : marks !== null && marks <= maxMarks;
-  if (!areMarksValid) throw createFieldError('marks', 'submissions.marksRange', { maximum: maxMarks ?? 0 });
-
+  const { batchId, contentId, outcome, feedback } = request;
   const submissions = getCollection(scope, submissionCollection);
-  const { _id, studentId, version } = await submissions.findOneOrThrow({
-    _id: input.submissionId,
-    contentId,
+  const submission = await submissions.findOneOrThrow(buildSubmissionFilter(request), {
+    fields: [
+      'studentId',
+      'version',
+      'files',
+      'maxMarks',
+      'contentTitle',
+      'submittedAt',
+      'originalSubmittedAt',
+    ],
   });
-  if (version !== input.version) throw createError('CONFLICT', 'submissions.resubmitted');
-  await submissions.updateOne({ _id }, { $set: { status: 'evaluated', marks, feedback } });
+  const { _id, studentId, maxMarks, contentTitle: title } = submission;
+  if (submission.version !== request.version) throw createError('CONFLICT', 'submissions.resubmitted');
 
+  const isReturned = outcome === 'returned';
+  const marks = isReturned ? null : request.marks;
+  if (isReturned && submission.submittedAt === null) throw createError('CONFLICT', 'submissions.notAccepted');
+  if (isReturned && feedback === '') throw createFieldError('feedback', 'submissions.returnNeedsFeedback');
+  if (!isReturned && !areMarksInRange(marks, maxMarks))
+    throw createFieldError('marks', 'submissions.marksRange', { maximum: maxMarks ?? 0 });
+
+  const annotations = request.annotations.filter(({ fileId }) =>
+    submission.files.some(({ id }) => id === fileId),
+  );
+  const originalSubmittedAt = submission.originalSubmittedAt ?? (isReturned ? submission.submittedAt : null);
+  await submissions.updateOne(
+    { _id },
+    { $set: { state: outcome, marks, feedback, annotations, originalSubmittedAt, reviewedAt: scope.now } },
+  );
   await recordActivity(scope, [
     {
       category: 'marks',
       studentId,
-      message: { key: 'submissions.evaluatedActivity', params: { title, marks: marks ?? '–' } },
+      message: { key: `submissions.${outcome}Activity`, params: { title, marks: marks ?? '–' } },
     },
   ]);
   await queueNotification(scope, {
     kind: 'marks',
     audience: { type: 'students', studentIds: [studentId] },
-    message: { key: 'submissions.evaluatedNotification', params: { title } },
-    path: `/batches/${batchId}/content/${contentId}`,
+    message: { key: `submissions.${outcome}Notification`, params: { title } },
+    path: buildContentPath(batchId, contentId),
   });
-  publishChange(scope, [`student:${studentId}`], ['content', 'home']);
+  publishSubmissionChange(scope, [studentId]);
+}
+
+export async function setLatenessExcused(
+  scope: StaffScope,
+  request: ApiInputs['submissions']['setExcused'],
+): Promise<void> {
+  const { isExcused } = request;
+  const submission = await getCollection(scope, submissionCollection).findOneAndUpdate(
+    buildSubmissionFilter(request),
+    {
+      $set: { isExcused },
+    },
+  );
+  if (!submission) throw createNotFoundError();
+  const { studentId, contentTitle: title } = submission;
+  const key = isExcused ? 'submissions.excusedActivity' : 'submissions.unexcusedActivity';
+  await recordActivity(scope, [{ category: 'marks', studentId, message: { key, params: { title } } }]);
+  publishSubmissionChange(scope, [studentId]);
 }

@@ -1,4 +1,41 @@
+import { getCollection } from '../../access';
 import type { ServerFeature } from '../../feature';
-import { contentCollection, submissionCollection } from './store';
+import { listExportSheets } from './exportSheets';
+import { publishScheduledContentJob } from './publishContent';
+import { remindDueWorkJob } from './reminders';
+import { contentCollection, savedCommentsCollection, submissionCollection } from './store';
 
-export const classworkFeature: ServerFeature = { collections: [contentCollection, submissionCollection] };
+export const classworkFeature: ServerFeature = {
+  collections: [contentCollection, submissionCollection, savedCommentsCollection],
+  jobs: [publishScheduledContentJob, remindDueWorkJob],
+  listExportSheets,
+
+  async exportPerson(scope, { userId, studentIds }) {
+    const submissions = await getCollection(scope, submissionCollection).find(
+      { studentId: { $in: studentIds } },
+      {
+        fields: [
+          'studentId',
+          'contentTitle',
+          'submittedAt',
+          'text',
+          'files',
+          'marks',
+          'maxMarks',
+          'feedback',
+        ],
+      },
+    );
+    const saved = await getCollection(scope, savedCommentsCollection).findOne({ userId });
+    return { submissions, savedComments: saved?.comments ?? [] };
+  },
+
+  /** Marks stay, under the anonymised Student. The work and what was written about it do not. */
+  async erasePerson(scope, { userId, studentIds }) {
+    const submissions = getCollection(scope, submissionCollection);
+    const filter = { studentId: { $in: studentIds } };
+    await submissions.deleteMany({ ...filter, state: { $ne: 'evaluated' } });
+    await submissions.updateMany(filter, { $set: { text: '', files: [], annotations: [], feedback: '' } });
+    await getCollection(scope, savedCommentsCollection).deleteOne({ userId });
+  },
+};

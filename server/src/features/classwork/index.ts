@@ -1,1 +1,12 @@
-export * from './home';
+export { buildSubmission } from './buildSubmission';
+export { publishSubmissionChange } from './evaluateSubmission';
+export { getPublishedContentSummary } from './getContent';
+export { listDueWork } from './listDueWork';
+export { getPendingSubmissions } from './pendingSubmissions';
+export {
+  contentCollection,
+  submissionCollection,
+  type ContentSummaryDocument,
+  type SubmissionDocument,
+} from './store';
+export { buildContentPath } from './views';

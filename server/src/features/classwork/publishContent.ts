@@ -1,48 +1,43 @@
 import { formatBatchTitle } from '@tuition/core/batches';
-import type { ApiInputs } from '@tuition/core/contract';
 import { getCollection } from '../../access';
-import { createId } from '../../db';
 import { publishChange } from '../../realtime';
-import type { StaffScope } from '../../scope';
-import { getBatch } from '../batches';
-import { attachFiles } from '../files';
+import type { WorkspaceScope } from '../../scope';
+import { getBatch, type BatchDocument } from '../batches';
+import { updateFileUse } from '../files';
 import { queueNotification } from '../notifications';
-import { contentCollection } from './store';
+import { createContentJob } from './createContentJob';
+import { contentCollection, type ContentSummaryDocument } from './store';
+import { buildContentPath } from './views';
 
-export async function publishContent(
-  scope: StaffScope,
-  input: ApiInputs['content']['create'],
-): Promise<string> {
-  const { batchId, type, title, body } = input;
-  const batch = await getBatch(scope, batchId);
-  const contentId = createId();
-  const attachments = await attachFiles(scope, input.attachmentIds, {
-    kind: 'content',
-    ownerId: contentId,
-    label: title,
-    batchId,
-    staffPermission: 'classwork.manage',
-    students: 'active',
-  });
-  const takesSubmissions = type !== 'material';
-  await getCollection(scope, contentCollection).insertOne({
-    _id: contentId,
-    batchId,
-    type,
-    title,
-    body,
-    attachments,
-    dueAt: takesSubmissions && input.dueAt ? new Date(input.dueAt) : null,
-    maxMarks: takesSubmissions ? input.maxMarks : null,
-    publishedAt: scope.now,
-    createdBy: scope.userId,
-  });
+export function publishContentChange(scope: WorkspaceScope, batchId: string): void {
+  publishChange(scope, [`batch:${batchId}`], ['content', 'submissions', 'marks', 'home']);
+}
+
+/** Tells a batch of an item that has just been published. */
+export async function announceContent(
+  scope: WorkspaceScope,
+  batch: BatchDocument,
+  { _id, title }: ContentSummaryDocument,
+): Promise<void> {
   await queueNotification(scope, {
     kind: 'content',
-    audience: { type: 'batch', batchId },
+    audience: { type: 'batch', batchId: batch._id },
     message: { key: 'content.publishedNotification', params: { batch: formatBatchTitle(batch), title } },
-    path: `/batches/${batchId}/content/${contentId}`,
+    path: buildContentPath(batch._id, _id),
   });
-  publishChange(scope, [`batch:${batchId}`], ['content', 'home']);
-  return contentId;
+  publishContentChange(scope, batch._id);
 }
+
+export const publishScheduledContentJob = createContentJob({
+  name: 'publish-scheduled-content',
+  intervalSeconds: 30,
+  buildFilter: (now) => ({ state: 'scheduled', publishedAt: { $lte: now } }),
+  async processContent(scope, content) {
+    await getCollection(scope, contentCollection).updateOne(
+      { _id: content._id },
+      { $set: { state: 'published' } },
+    );
+    await updateFileUse(scope, content._id, { students: 'active' });
+    await announceContent(scope, await getBatch(scope, content.batchId), content);
+  },
+});

@@ -1,53 +1,61 @@
+import { MINUTE_MS } from '@tuition/core/common';
 import type { ApiInputs } from '@tuition/core/contract';
 import { getCollection } from '../../access';
-import { createId } from '../../db';
 import { createError } from '../../errors';
 import { publishChange } from '../../realtime';
 import type { StudentScope } from '../../scope';
 import { attachFiles, detachFiles } from '../files';
-import { getContent } from './getContent';
+import { buildContentSnapshot, buildSubmission } from './buildSubmission';
+import { getPublishedContentSummary } from './getContent';
 import { submissionCollection } from './store';
+import { syncSubmissionsAfterCommit } from './syncSubmissions';
 
+/** Returns the device's time only when it shows that the work waited there for over a minute. */
+function getOfflineSaveTime(deviceTime: string | null, now: Date): Date | null {
+  return deviceTime !== null && now.getTime() - Date.parse(deviceTime) > MINUTE_MS
+    ? new Date(deviceTime)
+    : null;
+}
+
+/** Stores the first version of a student's work, or replaces it until it is evaluated. */
 export async function submitWork(
   scope: StudentScope,
-  input: ApiInputs['submissions']['submit'],
+  request: ApiInputs['submissions']['submit'],
 ): Promise<string> {
-  const { batchId, contentId, studentId } = input;
-  const content = await getContent(scope, input);
-  if (content.type === 'material') throw createError('CONFLICT', 'submissions.notAccepted');
+  const { batchId, contentId, studentId, fileIds } = request;
+  const content = await getPublishedContentSummary(scope, request);
+  if (content.answerMode !== 'upload') throw createError('CONFLICT', 'submissions.notAccepted');
 
   const submissions = getCollection(scope, submissionCollection);
-  const previous = await submissions.findOne({ contentId, studentId }, { fields: ['status'] });
-  if (previous?.status === 'evaluated') throw createError('CONFLICT', 'submissions.alreadyEvaluated');
+  const previous = await submissions.findOne({ contentId, studentId });
+  if (previous?.state === 'evaluated') throw createError('CONFLICT', 'submissions.alreadyEvaluated');
 
-  const submissionId = previous?._id ?? createId();
-  const files = await attachFiles(scope, input.fileIds, {
+  const submission = previous ?? buildSubmission(content, studentId);
+  const files = await attachFiles(scope, fileIds, {
     kind: 'submission',
-    ownerId: submissionId,
+    ownerId: submission._id,
     label: content.title,
     batchId,
     staffPermission: 'classwork.manage',
     students: { studentId },
   });
-  if (previous) await detachFiles(scope, submissionId, input.fileIds);
+  if (submission.files.length > 0) await detachFiles(scope, submission._id, fileIds);
 
-  const isLate = content.dueAt !== null && scope.now > content.dueAt;
-  await submissions.updateOne(
-    { contentId, studentId },
-    {
-      $set: {
-        text: input.text,
-        files,
-        isLate,
-        status: isLate ? 'late' : 'submitted',
-        submittedAt: scope.now,
-        savedAt: input.savedAt ? new Date(input.savedAt) : null,
-      },
-      $inc: { version: 1 },
-      $setOnInsert: { _id: submissionId, batchId, marks: null, feedback: '' },
-    },
-    { upsert: true },
-  );
+  const work = {
+    state: 'pending' as const,
+    text: request.text,
+    files,
+    annotations: submission.annotations.filter(({ fileId }) => fileIds.includes(fileId)),
+    version: submission.version + 1,
+    submittedAt: scope.now,
+    savedAt: getOfflineSaveTime(request.savedAt, scope.now),
+  };
+  if (previous) {
+    await submissions.updateOne({ _id: previous._id }, { $set: work });
+  } else {
+    await submissions.insertOne({ ...submission, ...work });
+    syncSubmissionsAfterCommit(scope, contentId, buildContentSnapshot(content));
+  }
   publishChange(scope, [`staff:${scope.workspace._id}`], ['submissions', 'home']);
-  return submissionId;
+  return submission._id;
 }

@@ -37,12 +37,13 @@ export async function attachFiles(
   return references;
 }
 
-/** Ends the use that `ownerId` has of its files, except of those in `keptFileIds`. The sweep job deletes unused files. */
+/** Ends the use that `ownerIds` have of their files, except of those in `keptFileIds`. The sweep job deletes unused files. */
 export async function detachFiles(
   scope: WorkspaceScope,
-  ownerId: string,
+  ownerIds: string | string[],
   keptFileIds: string[] = [],
 ): Promise<void> {
+  const ownerId = { $in: [ownerIds].flat() };
   await getCollection(scope, fileCollection).updateMany(
     { 'uses.ownerId': ownerId, _id: { $nin: keptFileIds } },
     { $pull: { uses: { ownerId } }, $set: { sweepAt: scope.now } },

@@ -1,0 +1,31 @@
+import type { ApiInputs } from '@tuition/core/contract';
+import { getCollection } from '../../access';
+import type { StaffScope } from '../../scope';
+import { recordActivity } from '../activity';
+import { detachFiles } from '../files';
+import { getContent } from './getContent';
+import { publishContentChange } from './publishContent';
+import { contentCollection } from './store';
+import { deleteSubmissions, syncSubmissionsAfterCommit } from './syncSubmissions';
+
+/** Deletes an item with its submissions and marks, and ends their use of files. */
+export async function removeContent(
+  scope: StaffScope,
+  request: ApiInputs['content']['remove'],
+): Promise<void> {
+  const { _id: contentId, batchId, title } = await getContent(scope, request);
+  await getCollection(scope, contentCollection).deleteOne({ _id: contentId });
+  await detachFiles(scope, contentId);
+  const count = await deleteSubmissions(scope, contentId);
+  if (count > 0) {
+    await recordActivity(scope, [
+      {
+        category: 'marks',
+        studentId: null,
+        message: { key: 'content.removedActivity', params: { title, count } },
+      },
+    ]);
+  }
+  syncSubmissionsAfterCommit(scope, contentId);
+  publishContentChange(scope, batchId);
+}

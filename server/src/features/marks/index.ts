@@ -1,0 +1,3 @@
+export { recordMarks } from './recordMarks';
+export { listStudentMarks } from './studentMarks';
+export { listStudentWorkStats, listSubmissionRates } from './workStats';

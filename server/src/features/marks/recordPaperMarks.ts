@@ -1,0 +1,30 @@
+import type { ApiInputs } from '@tuition/core/contract';
+import { enrolmentCollection, getCollection } from '../../access';
+import { createError, createFieldError } from '../../errors';
+import type { StaffScope } from '../../scope';
+import { getPublishedContentSummary } from '../classwork';
+import { recordMarks } from './recordMarks';
+
+/** Saves the marks grid of a paper test, wholly or not at all. Returns how many marks changed. */
+export async function recordPaperMarks(
+  scope: StaffScope,
+  request: ApiInputs['marks']['record'],
+): Promise<number> {
+  const { batchId, entries } = request;
+  const content = await getPublishedContentSummary(scope, request);
+  const { maxMarks } = content;
+  if (content.answerMode !== 'paper' || maxMarks === null)
+    throw createError('CONFLICT', 'marks.notRecordable');
+
+  const invalidIndex = entries.findIndex(({ marks }) => marks !== null && marks > maxMarks);
+  if (invalidIndex >= 0)
+    throw createFieldError(`entries.${invalidIndex}.marks`, 'submissions.marksRange', { maximum: maxMarks });
+
+  const studentIds = [...new Set(entries.map(({ studentId }) => studentId))];
+  const enrolledCount = await getCollection(scope, enrolmentCollection).countDocuments({
+    batchId,
+    studentId: { $in: studentIds },
+  });
+  if (enrolledCount < studentIds.length) throw createError('NOT_FOUND', 'marks.notEnrolled');
+  return recordMarks(scope, content, entries);
+}

@@ -1,0 +1,1 @@
+export { renderRichText, type RenderedRichText } from './renderRichText';
