@@ -5,6 +5,7 @@ import * as z from 'zod';
 import { createAiFeedbackModel } from './adapters/aiFeedbackModel';
 import { createDiskFileStore } from './adapters/diskFileStore';
 import { createJanusLiveRoom } from './adapters/janus/janusLiveRoom';
+import { createPushSender } from './adapters/push/createPushSender';
 import { createSmtpMailer } from './adapters/smtpMailer';
 import { systemClock } from './adapters/systemClock';
 import { createServer } from './src/createServer';
@@ -40,6 +41,7 @@ async function startProductionServer(): Promise<void> {
       fileStore: createDiskFileStore(environment.FILES_DIR),
       liveRoom: createJanusLiveRoom(process.env),
       mailer: createSmtpMailer(process.env),
+      pushSender: createPushSender(process.env),
     },
     logger,
     // The build puts this file in dist/server and the web app in dist/web.

@@ -1,5 +1,5 @@
 import { focusManager, useQueryClient, type QueryClient } from '@tanstack/react-query';
-import { SOCKET_PATH, type ServerEvents } from '@tuition/core/realtime';
+import { SOCKET_PATH, type ResourceName, type ServerEvents } from '@tuition/core/realtime';
 import { useEffect } from 'react';
 import { io, type Socket } from 'socket.io-client';
 import { refreshQueries } from './refreshQueries';
@@ -14,10 +14,17 @@ function startRealtimeUpdates(queryClient: QueryClient, serverUrl: string, token
     forceNew: true,
   });
 
+  function refreshResources(resources: ResourceName[]) {
+    for (const resource of resources) void refreshQueries(queryClient, resource);
+  }
+
   // Events that were sent while the socket was down are lost, so every connection refreshes the screen.
   socket.on('connect', () => void refreshQueries(queryClient));
-  socket.on('changed', (resources) => {
-    for (const resource of resources) void refreshQueries(queryClient, resource);
+  socket.on('changed', refreshResources);
+  socket.on('changedInBulk', (resources, spreadMs) => {
+    setTimeout(() => {
+      if (socket.connected) refreshResources(resources);
+    }, Math.random() * spreadMs);
   });
   // The server disconnects a socket when its access changes. socket.io does not reconnect after that by itself.
   socket.on('disconnect', (reason) => {

@@ -7,4 +7,6 @@ export const SOCKET_PATH = '/api/socket';
 
 export interface ServerEvents {
   changed: (resources: ResourceName[]) => void;
+  /** A change that many apps hear at once. Each refetches at a random moment within `spreadMs`. */
+  changedInBulk: (resources: ResourceName[], spreadMs: number) => void;
 }

@@ -1,6 +1,7 @@
 import type { ResourceName } from '@tuition/core/realtime';
 import type { Scope } from '../scope';
 import { runAfterCommit } from '../writes';
+import { emitChange } from './emitChange';
 import type { Channel } from './types';
 
 export type { Channel };
@@ -14,7 +15,7 @@ export function listUserChannels(people: { userId: string | null }[]): Channel[]
 export function publishChange(scope: Scope, channels: Channel[], resources: ResourceName[]): void {
   // socket.io treats an empty list of rooms as "everyone".
   if (channels.length === 0) return;
-  runAfterCommit(scope, () => void scope.runtime.sockets.to(channels).emit('changed', resources));
+  runAfterCommit(scope, () => emitChange(scope.runtime.sockets, channels, resources));
 }
 
 /**

@@ -1,1 +1,27 @@
-export const notifications = {};
+export const notifications = {
+  title: 'Notifications',
+  bellWithUnread: 'Notifications, {{unreadCount}} unread',
+  unread: 'New',
+  open: 'Open',
+  markAllRead: 'Mark all as read',
+  emptyTitle: 'Nothing new',
+  emptyMessage: 'Replies, announcements and reminders appear here.',
+  settings: 'Notification settings',
+  settingsHeading: 'Tell me about',
+  promptMessage: 'Get news on this device even when the app is closed.',
+  turnOn: 'Turn on',
+  deniedMessage: 'Notifications are blocked in this device’s settings, so news appears only inside the app.',
+  kinds: {
+    enrolment: 'Joining a batch',
+    content: 'New material, practice sets and tests',
+    marks: 'Marks and feedback',
+    doubts: 'Doubts and replies',
+    announcements: 'Announcements',
+    classReminders: 'Reminders before a class',
+    workReminders: 'Reminders before work is due',
+    timetable: 'Timetable changes',
+    live: 'Live classes and meetings',
+    fees: 'Fees',
+    workspace: 'Plan, storage and team',
+  },
+};

@@ -24,13 +24,13 @@ export async function listChannels(scope: AccountScope): Promise<Channel[]> {
     getUnscopedCollection(scope, memberCollection).find({ userId }),
     getUnscopedCollection(scope, enrolmentCollection).find(
       { userId },
-      { fields: ['studentId', 'batchId', 'status'] },
+      { fields: ['workspaceId', 'studentId', 'batchId', 'status'] },
     ),
   ]);
   const staffChannels = await Promise.all(members.map((member) => listStaffChannels(scope, member)));
-  const studentChannels = enrolments.flatMap(({ studentId, batchId, status }): Channel[] =>
+  const studentChannels = enrolments.flatMap(({ workspaceId, studentId, batchId, status }): Channel[] =>
     status === 'active'
-      ? [`student:${studentId}`, `batch:${batchId}`, `doubt:${batchId}`]
+      ? [`student:${studentId}`, `students:${workspaceId}`, `batch:${batchId}`, `doubt:${batchId}`]
       : [`student:${studentId}`],
   );
   return [`user:${userId}`, `session:${sessionId}`, ...staffChannels.flat(), ...studentChannels];

@@ -1,0 +1,1 @@
+export { listRecentAnnouncements } from './studentAnnouncements';

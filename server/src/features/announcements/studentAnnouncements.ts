@@ -1,0 +1,168 @@
+import type { PageRequest } from '@tuition/core/common';
+import { getEffectiveStatus } from '@tuition/core/enrolments';
+import { subDays } from 'date-fns/subDays';
+import { groupBy, uniq } from 'es-toolkit';
+import {
+  enrolmentCollection,
+  getCollection,
+  workspaceCollection,
+  type EnrolmentDocument,
+  type WorkspaceDocument,
+} from '../../access';
+import { createWorkspaceScope, getUnscopedCollection } from '../../access/crossWorkspace';
+import { createId, findPage } from '../../db';
+import type { AccountScope, Scope, StudentScope, WorkspaceScope } from '../../scope';
+import { batchCollection, findBatches, type BatchDocument } from '../batches';
+import { markPathRead } from '../notifications';
+import { announcementCollection, receiptCollection, type AnnouncementDocument } from './store';
+import { buildAnnouncementPath, toAnnouncement } from './views';
+
+const RECENT_ANNOUNCEMENT_COUNT = 3;
+const RECENT_WINDOW_DAYS = 14;
+
+interface Reader {
+  workspace: WorkspaceDocument;
+  studentId: string;
+}
+
+function buildAudienceFilter(batchIds: string[]) {
+  return { batchId: { $in: [...batchIds, null] } };
+}
+
+function isInAudience(enrolment: EnrolmentDocument, { workspaceId, batchId }: AnnouncementDocument): boolean {
+  return enrolment.workspaceId === workspaceId && (batchId === null || enrolment.batchId === batchId);
+}
+
+/** Returns the ids of those `announcements` that one of `readers` has opened. */
+async function findReadIds(
+  scope: Scope,
+  readers: Reader[],
+  announcements: AnnouncementDocument[],
+): Promise<Set<string>> {
+  if (announcements.length === 0) return new Set();
+  const receipts = await getUnscopedCollection(scope, receiptCollection).find(
+    {
+      workspaceId: { $in: readers.map(({ workspace }) => workspace._id) },
+      studentId: { $in: readers.map(({ studentId }) => studentId) },
+      announcementId: { $in: announcements.map(({ _id }) => _id) },
+    },
+    { fields: ['announcementId'] },
+  );
+  return new Set(receipts.map(({ announcementId }) => announcementId));
+}
+
+function toStudentAnnouncement(
+  announcement: AnnouncementDocument,
+  { workspace, studentId }: Reader,
+  batches: BatchDocument[],
+  readIds: Set<string>,
+) {
+  const isRead = readIds.has(announcement._id);
+  return { ...toAnnouncement(announcement, batches), workspaceName: workspace.name, studentId, isRead };
+}
+
+/** Lists the newest announcements for Student Home. `batches` are the student's active batches. */
+export async function listRecentAnnouncements(
+  scope: WorkspaceScope,
+  studentId: string,
+  batches: BatchDocument[],
+) {
+  if (batches.length === 0) return [];
+  const announcements = await getCollection(scope, announcementCollection).find(
+    {
+      ...buildAudienceFilter(batches.map(({ _id }) => _id)),
+      sentAt: { $gte: subDays(scope.now, RECENT_WINDOW_DAYS) },
+    },
+    { sort: { sentAt: -1, _id: -1 }, limit: RECENT_ANNOUNCEMENT_COUNT },
+  );
+  const reader = { workspace: scope.workspace, studentId };
+  const readIds = await findReadIds(scope, [reader], announcements);
+  return announcements.map((announcement) => toStudentAnnouncement(announcement, reader, batches, readIds));
+}
+
+async function listActiveEnrolments(scope: AccountScope): Promise<(EnrolmentDocument & Reader)[]> {
+  const enrolments = await getUnscopedCollection(scope, enrolmentCollection).aggregate<
+    EnrolmentDocument & Reader
+  >([
+    { $match: { userId: scope.userId } },
+    {
+      $lookup: {
+        from: workspaceCollection.name,
+        localField: 'workspaceId',
+        foreignField: '_id',
+        as: 'workspace',
+      },
+    },
+    { $unwind: '$workspace' },
+  ]);
+  return enrolments.filter(
+    (enrolment) =>
+      getEffectiveStatus(enrolment, createWorkspaceScope(scope, enrolment.workspace).today) === 'active',
+  );
+}
+
+/** Lists the announcements to all of the login's Students, across workspaces. */
+export async function listStudentAnnouncements(scope: AccountScope, request: PageRequest) {
+  const enrolments = await listActiveEnrolments(scope);
+  if (enrolments.length === 0) return { items: [], nextCursor: null };
+  const audienceFilters = Object.entries(groupBy(enrolments, ({ workspaceId }) => workspaceId)).map(
+    ([workspaceId, group]) => ({ workspaceId, ...buildAudienceFilter(group.map(({ batchId }) => batchId)) }),
+  );
+  const [page, batches] = await Promise.all([
+    findPage(
+      getUnscopedCollection(scope, announcementCollection),
+      { filter: { $or: audienceFilters }, sortField: 'sentAt', direction: -1 },
+      request,
+    ),
+    getUnscopedCollection(scope, batchCollection).find({
+      _id: { $in: enrolments.map(({ batchId }) => batchId) },
+    }),
+  ]);
+  const readIds = await findReadIds(scope, enrolments, page.items);
+  const items = page.items.flatMap((announcement) => {
+    const reader = enrolments.find((enrolment) => isInAudience(enrolment, announcement));
+    return reader ? [toStudentAnnouncement(announcement, reader, batches, readIds)] : [];
+  });
+  return { items, nextCursor: page.nextCursor };
+}
+
+function loadVisibleAnnouncement(scope: StudentScope, announcementId: string): Promise<AnnouncementDocument> {
+  return getCollection(scope, announcementCollection).findOneOrThrow({
+    _id: announcementId,
+    ...buildAudienceFilter(scope.enrolments.map(({ batchId }) => batchId)),
+  });
+}
+
+export async function getStudentAnnouncement(scope: StudentScope, announcementId: string) {
+  const announcement = await loadVisibleAnnouncement(scope, announcementId);
+  const reader = { workspace: scope.workspace, studentId: scope.enrolment.studentId };
+  const [batches, readIds] = await Promise.all([
+    announcement.batchId ? findBatches(scope, [announcement.batchId]) : [],
+    findReadIds(scope, [reader], [announcement]),
+  ]);
+  return toStudentAnnouncement(announcement, reader, batches, readIds);
+}
+
+/** Records a receipt for each of the login's Students in the audience, because siblings share one list. */
+export async function markAnnouncementRead(scope: StudentScope, announcementId: string): Promise<void> {
+  const announcement = await loadVisibleAnnouncement(scope, announcementId);
+  const studentIds = uniq(
+    scope.enrolments
+      .filter((enrolment) => isInAudience(enrolment, announcement))
+      .map(({ studentId }) => studentId),
+  );
+  // There is no transaction: thousands of readers would conflict on the one counter.
+  for (const studentId of studentIds) {
+    const { upsertedCount } = await getCollection(scope, receiptCollection).updateOne(
+      { studentId, announcementId },
+      { $setOnInsert: { _id: createId(), readAt: scope.now } },
+      { upsert: true },
+    );
+    if (upsertedCount > 0)
+      await getCollection(scope, announcementCollection).updateOne(
+        { _id: announcementId },
+        { $inc: { readCount: 1 } },
+      );
+  }
+  await markPathRead(scope, studentIds, buildAnnouncementPath(announcementId));
+}
