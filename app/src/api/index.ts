@@ -6,3 +6,4 @@ export * from './routes';
 export * from './useApiQuery';
 export * from './useApiWrite';
 export * from './useIsOnline';
+export * from './usePrefetch';

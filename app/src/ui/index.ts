@@ -17,6 +17,7 @@ export * from './layout';
 export * from './ListRow';
 export * from './Notice';
 export * from './Panel';
+export * from './PeriodStepper';
 export * from './ProgressBar';
 export * from './QrCode';
 export * from './QueryView';

@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit';
 
+const MIN_EXPECTED_PERCENTAGE = 75;
 const MIN_LIVE_SECONDS = 300;
 
 export interface AttendanceTotals {
@@ -27,6 +28,10 @@ export function getAttendancePercentage({ presentCount, absentCount }: Attendanc
   if (absentCount === 0) return presentCount === 0 ? null : 100;
   if (presentCount === 0) return 0;
   return Math.min(99, Math.max(1, Math.round((100 * presentCount) / (presentCount + absentCount))));
+}
+
+export function isAttendanceLow(totals: AttendanceTotals): boolean {
+  return (getAttendancePercentage(totals) ?? 100) < MIN_EXPECTED_PERCENTAGE;
 }
 
 export function formatAttendancePercentage(totals: AttendanceTotals): string {

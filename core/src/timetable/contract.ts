@@ -50,6 +50,7 @@ export const timetableClassSchema = z.object({
 export type TimetableClass = z.infer<typeof timetableClassSchema>;
 
 export const staffClassSchema = timetableClassSchema.extend({
+  studentCount: z.number(),
   attendance: z.object({ presentCount: z.number(), absentCount: z.number() }).nullable(),
 });
 export type StaffClass = z.infer<typeof staffClassSchema>;
@@ -149,7 +150,7 @@ export const timetableContract = {
 
   getFeed: defineRoute('GET', FEED_PATH, feedMeta)
     .input(feedParamsSchema)
-    .output(z.object({ url: z.string().nullable() })),
+    .output(z.object({ calendarName: z.string(), url: z.string().nullable() })),
   createFeed: defineRoute('PUT', FEED_PATH, feedMeta).input(feedParamsSchema).output(emptyResponseSchema),
   revokeFeed: defineRoute('POST', `${FEED_PATH}/revoke`, feedMeta)
     .input(feedParamsSchema)

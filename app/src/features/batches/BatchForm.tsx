@@ -3,17 +3,21 @@ import type * as z from 'zod';
 import { FormBody, TextField, useFieldBinding, useZodForm } from '../../forms';
 import { useTranslate } from '../../i18n';
 import { Row, Stack } from '../../ui';
+import { ScheduleClashNotice } from '../timetable';
 import { ScheduleInput } from './ScheduleInput';
 
 interface BatchFormProps {
   defaultValues: z.input<typeof batchFieldsSchema>;
+  /** Absent for a new batch. */
+  batchId?: string;
   feeHint?: string;
   onSubmit: (fields: BatchFields) => Promise<void>;
 }
 
-export function BatchForm({ defaultValues, feeHint, onSubmit }: BatchFormProps) {
+export function BatchForm({ defaultValues, batchId, feeHint, onSubmit }: BatchFormProps) {
   const t = useTranslate();
   const form = useZodForm({ schema: batchFieldsSchema, defaultValues, onSubmit });
+  const scheduleField = useFieldBinding(form, 'schedule');
   return (
     <FormBody form={form} submitLabel={t('batches.save')}>
       <Row gap="md" align="flex-start">
@@ -55,7 +59,8 @@ export function BatchForm({ defaultValues, feeHint, onSubmit }: BatchFormProps) 
           <TextField form={form} name="capacity" label={t('batches.capacity')} inputMode="numeric" />
         </Stack>
       </Row>
-      <ScheduleInput {...useFieldBinding(form, 'schedule')} />
+      <ScheduleInput {...scheduleField} />
+      <ScheduleClashNotice batchId={batchId} schedule={scheduleField.value} />
     </FormBody>
   );
 }

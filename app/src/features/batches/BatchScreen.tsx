@@ -1,6 +1,7 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Pencil from 'lucide-react-native/icons/pencil';
 import QrCode from 'lucide-react-native/icons/qr-code';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import { Suspense } from 'react';
 import { useApiQuery, useApiWrite } from '../../api';
 import { useTranslate } from '../../i18n';
@@ -46,6 +47,11 @@ export default function BatchScreen({ params: { section: sectionName, ...params 
           },
       ]}
       menu={[
+        {
+          label: t('attendance.register'),
+          icon: UserCheck,
+          onPress: () => navigation.navigate('Register', params),
+        },
         canManage && {
           label: t('batches.edit'),
           icon: Pencil,

@@ -22,6 +22,7 @@ export default function EditBatchScreen({ params }: ScreenProps<'EditBatch'>) {
         {(batch) => (
           <BatchForm
             defaultValues={{ ...batch, feeMonthlyInr: batch.admission?.feeMonthlyInr ?? '' }}
+            batchId={params.batchId}
             feeHint={t('batches.feeChangeHint')}
             onSubmit={saveBatch}
           />

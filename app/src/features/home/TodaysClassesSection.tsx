@@ -1,25 +1,61 @@
-import type { TutorHome } from '@tuition/core/home';
+import { buildClassId, type StaffClass } from '@tuition/core/timetable';
+import { usePrefetch } from '../../api';
 import { useFormat, useTranslate } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
-import { useWorkspace } from '../../session';
-import { BatchAvatar, ListRow, RowGroup, Section } from '../../ui';
+import { useWorkspace, useWorkspaceToday } from '../../session';
+import { BatchAvatar, joinDetails, ListRow, Row, RowGroup, Section, Text } from '../../ui';
+import { AttendanceBadge } from '../attendance';
 
-export function TodaysClassesSection({ classes }: { classes: TutorHome['todaysClasses'] }) {
+function ClassRow({ details }: { details: StaffClass }) {
   const t = useTranslate();
   const navigation = useAppNavigation();
-  const { formatTime } = useFormat();
+  const { formatTime, formatRelativeDay } = useFormat();
   const { workspaceId } = useWorkspace();
+  // Offline, Home may show the classes that it saved on an earlier day.
+  const isOutdated = details.time.date !== useWorkspaceToday();
+  const { batchId, classKey, startsAt, endsAt, status } = details;
   return (
-    <Section title={t('home.todaysClasses')}>
+    <ListRow
+      leading={<BatchAvatar {...details} />}
+      title={details.batchTitle}
+      subtitle={joinDetails(
+        isOutdated && formatRelativeDay(startsAt),
+        `${formatTime(startsAt)} – ${formatTime(endsAt)}`,
+        status !== 'weekly' && t(`timetable.statuses.${status}`),
+      )}
+      onPress={() => navigation.navigate('Attendance', { workspaceId, batchId, classKey })}
+    >
+      <Row>
+        <AttendanceBadge
+          details={details}
+          fallback={
+            <Text variant="label" color="brand">
+              {t('attendance.take')}
+            </Text>
+          }
+        />
+      </Row>
+    </ListRow>
+  );
+}
+
+export function TodaysClassesSection({ classes }: { classes: StaffClass[] }) {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  const { workspaceId } = useWorkspace();
+  // The rosters are fetched again whenever a class, its number of students or its attendance changes.
+  usePrefetch('attendance.listTodaysRosters', { workspaceId }, JSON.stringify(classes));
+  return (
+    <Section
+      title={t('home.todaysClasses')}
+      action={{
+        label: t('timetable.seeWeek'),
+        onPress: () => navigation.navigate('Timetable', { workspaceId }),
+      }}
+    >
       <RowGroup emptyText={t('home.noClassesToday')}>
-        {classes.map(({ batchId, batchTitle, startsAt, endsAt, subject, colorIndex }) => (
-          <ListRow
-            key={batchId + startsAt}
-            leading={<BatchAvatar subject={subject} colorIndex={colorIndex} />}
-            title={batchTitle}
-            subtitle={`${formatTime(startsAt)} – ${formatTime(endsAt)}`}
-            onPress={() => navigation.navigate('Batch', { workspaceId, batchId })}
-          />
+        {classes.map((details) => (
+          <ClassRow key={buildClassId(details)} details={details} />
         ))}
       </RowGroup>
     </Section>

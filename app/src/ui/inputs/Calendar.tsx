@@ -1,14 +1,12 @@
-import { addDaysToDate, addMonthsToMonth, getMonthOfDate, getWeekday } from '@tuition/core/common';
+import { addDaysToDate, getMonthOfDate, getWeekday } from '@tuition/core/common';
 import { format } from 'date-fns/format';
 import { range } from 'es-toolkit';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useFormat, useTranslate } from '../../i18n';
+import { useFormat } from '../../i18n';
 import { useNow } from '../../react/useNow';
-import { IconButton } from '../Button';
 import { Row } from '../layout';
+import { MonthStepper } from '../PeriodStepper';
 import { Text } from '../Text';
 import { createStyles, RADIUS, TOUCH_TARGET_SIZE } from '../theme';
 import { Touchable } from '../Touchable';
@@ -18,9 +16,8 @@ const WEEKDAYS = range(7);
 const WEEK_INDEXES = range(6);
 
 export function Calendar({ value, onChange }: { value: string | null; onChange: (date: string) => void }) {
-  const t = useTranslate();
   const styles = useStyles();
-  const { formatDate, formatMonth, formatWeekday } = useFormat();
+  const { formatDate, formatWeekday } = useFormat();
   const today = format(useNow(), 'yyyy-MM-dd');
   const [month, setMonth] = useState(getMonthOfDate(value ?? today));
   const firstCellDate = addDaysToDate(`${month}-01`, -getWeekday(`${month}-01`));
@@ -41,21 +38,7 @@ export function Calendar({ value, onChange }: { value: string | null; onChange: 
 
   return (
     <View>
-      <Row justify="space-between">
-        <IconButton
-          icon={ChevronLeft}
-          label={t('common.previousMonth')}
-          onPress={() => setMonth(addMonthsToMonth(month, -1))}
-        />
-        <Text variant="heading" aria-live="polite">
-          {formatMonth(month)}
-        </Text>
-        <IconButton
-          icon={ChevronRight}
-          label={t('common.nextMonth')}
-          onPress={() => setMonth(addMonthsToMonth(month, 1))}
-        />
-      </Row>
+      <MonthStepper value={month} onChange={setMonth} />
       <Row gap="none">
         {WEEKDAYS.map((weekday) => (
           <Text key={weekday} variant="caption" align="center" numberOfLines={1} style={styles.weekday}>

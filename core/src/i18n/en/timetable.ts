@@ -1,6 +1,7 @@
 export const timetable = {
   title: 'Timetable',
   classes: 'Classes',
+  seeWeek: 'See week',
   previousWeek: 'Previous week',
   nextWeek: 'Next week',
   thisWeek: 'Go to this week',
@@ -57,13 +58,13 @@ export const timetable = {
   feed: {
     title: 'Add to my calendar',
     intro:
-      'See these classes in Google Calendar, Apple Calendar or Outlook. Changes follow by themselves, within about a day.',
+      'See these classes in Google Calendar, Apple Calendar or Outlook. Changes appear whenever your calendar refreshes.',
     create: 'Create calendar link',
     instructions: 'In your calendar, choose “From URL” or “Add subscription” and paste this link.',
-    privacy: 'Anyone with this link can see the class times.',
+    privacy:
+      'Anyone with this link can see the class times. Turning it off stops every calendar that uses it.',
     copy: 'Copy link',
     revoke: 'Turn off link',
-    revokeMessage: 'Every calendar that uses this link stops getting these classes.',
   },
   notifications: {
     added: 'Extra class of {{batch}} on {{time}}. {{note}}',

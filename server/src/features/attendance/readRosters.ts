@@ -94,18 +94,17 @@ export async function getRoster(scope: StaffScope, { batchId, classKey }: ClassP
   const details = describeClass(scope, batch, await getClassPlan(scope, batch, classKey));
   const [roster] = await loadRosters(scope, [details]);
   if (!roster) throw new Error(`No roster was built for class ${buildClassId(details)}`);
-  if (!details.attendance?.absentCount || !hasPermission(scope.member.role, 'students.manage')) return roster;
+  if (!hasPermission(scope.member.role, 'students.manage')) return roster;
 
-  const absentIds = roster.students.filter((student) => !student.isPresent).map((student) => student.id);
-  const absenteesById = indexById(
+  const contactsById = indexById(
     await getCollection(scope, studentCollection).find(
-      { _id: { $in: absentIds } },
+      { _id: { $in: roster.students.map((student) => student.id) }, guardianPhone: { $ne: null } },
       { fields: ['guardianPhone'] },
     ),
   );
   const students = roster.students.map((student) => ({
     ...student,
-    guardianPhone: absenteesById.get(student.id)?.guardianPhone,
+    guardianPhone: contactsById.get(student.id)?.guardianPhone,
   }));
   return { ...roster, students };
 }

@@ -48,7 +48,7 @@ export const timetableRoutes = {
     const feed = await getCollection(context, calendarFeedCollection).findOne(
       buildFeedFilter(context, input),
     );
-    return { url: feed && buildFeedUrl(context, feed._id) };
+    return { calendarName: context.workspace.name, url: feed && buildFeedUrl(context, feed._id) };
   }),
   createFeed: callerApi.timetable.createFeed.handler(async ({ context, input }) => {
     await getCollection(context, calendarFeedCollection).updateOne(

@@ -10,6 +10,7 @@ export const TIMETABLE_BATCH_FIELDS = [
   'grade',
   'name',
   'colorIndex',
+  'activeCount',
   'schedule',
   'createdAt',
 ] as const;
@@ -28,6 +29,7 @@ export function describeClass({ workspace }: WorkspaceScope, batch: TimetableBat
     batchTitle: formatBatchTitle(batch),
     subject: batch.subject,
     colorIndex: batch.colorIndex,
+    studentCount: batch.activeCount,
     startsAt: getInstantInZone(time.date, time.start, workspace.timeZone),
     endsAt: getInstantInZone(time.date, time.end, workspace.timeZone),
     status: getClassStatus(plan),

@@ -1,0 +1,2 @@
+export * from './AttendanceBadge';
+export * from './StudentAttendance';

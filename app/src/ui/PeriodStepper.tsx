@@ -1,0 +1,40 @@
+import { addMonthsToMonth } from '@tuition/core/common';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useFormat, useTranslate } from '../i18n';
+import { IconButton } from './Button';
+import { Row } from './layout';
+import { Text } from './Text';
+
+interface PeriodStepperProps {
+  title: string;
+  previousLabel: string;
+  nextLabel: string;
+  onStep: (direction: -1 | 1) => void;
+}
+
+/** The name of a week or a month, between the arrows that lead to its neighbours. */
+export function PeriodStepper({ title, previousLabel, nextLabel, onStep }: PeriodStepperProps) {
+  return (
+    <Row justify="space-between">
+      <IconButton icon={ChevronLeft} label={previousLabel} onPress={() => onStep(-1)} />
+      <Text variant="heading" align="center" aria-live="polite">
+        {title}
+      </Text>
+      <IconButton icon={ChevronRight} label={nextLabel} onPress={() => onStep(1)} />
+    </Row>
+  );
+}
+
+/** `value` is `YYYY-MM`. */
+export function MonthStepper({ value, onChange }: { value: string; onChange: (month: string) => void }) {
+  const t = useTranslate();
+  return (
+    <PeriodStepper
+      title={useFormat().formatMonth(value)}
+      previousLabel={t('common.previousMonth')}
+      nextLabel={t('common.nextMonth')}
+      onStep={(direction) => onChange(addMonthsToMonth(value, direction))}
+    />
+  );
+}
