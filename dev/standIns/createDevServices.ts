@@ -3,18 +3,24 @@ import { createSmtpMailer } from '../../server/adapters/smtpMailer';
 import type { Services } from '../../server/src/ports/Services';
 import type { MailCatcher } from '../support/mailCatcher';
 import { AdjustableClock } from './AdjustableClock';
+import { localGoogleIdentity } from './localGoogleIdentity';
+import { createLocalPlanBilling } from './localPlanBilling';
 import { LoggingPushSender } from './LoggingPushSender';
 import { sampleFeedbackModel } from './sampleFeedbackModel';
 import { StubLiveRoom } from './StubLiveRoom';
 
 /** The services of the dev server and of tests: real adapters where they run locally, stand-ins otherwise. */
 export function createDevServices(filesDirectory: string, mailCatcher: MailCatcher) {
+  const clock = new AdjustableClock();
   return {
-    clock: new AdjustableClock(),
+    clock,
     feedbackModel: sampleFeedbackModel,
     fileStore: createDiskFileStore(filesDirectory),
     liveRoom: new StubLiveRoom(),
+    googleIdentity: localGoogleIdentity,
     mailer: createSmtpMailer(mailCatcher.environment),
     pushSender: new LoggingPushSender(),
+    planBilling: { play: createLocalPlanBilling(clock) },
+    supportDesk: { email: 'priority@tuition.example', phone: '+919000000100' },
   } satisfies Services;
 }

@@ -19,6 +19,8 @@ export interface UserDocument extends BaseDocument {
   googleSubject?: string;
   phone?: string | null;
   photoId?: string | null;
+  /** The teams that the person has left, where their posts may remain. */
+  formerWorkspaceIds?: string[];
   createdAt: Date;
   /** Set when the person deletes the account. A job then erases it. */
   deletedAt?: Date;
@@ -59,18 +61,11 @@ export interface WorkspaceDocument extends TenantDocument {
   /** The counters that plan limits are enforced on. */
   usage: { batches: number; students: number; storageBytes: number; teamMembers: number };
   createdAt: Date;
-  /** Set when the owner deletes the workspace. A job then erases it. */
-  deletedAt?: Date;
 }
 
 export const workspaceCollection = defineTenantCollection<WorkspaceDocument>('workspaces', {
   indexes: [{ key: {} }],
-  crossWorkspaceIndexes: [
-    { key: { ownerId: 1 } },
-    { key: { timeZone: 1 } },
-    { key: { planExpiresAt: 1 } },
-    { key: { deletedAt: 1 }, sparse: true },
-  ],
+  crossWorkspaceIndexes: [{ key: { ownerId: 1 } }],
 });
 
 export interface MemberDocument extends TenantDocument {

@@ -1,6 +1,6 @@
 import type { AccountScope, Scope } from '../scope';
 import { getUnscopedCollection } from './crossWorkspace';
-import { userCollection } from './store';
+import { userCollection, type UserDocument } from './store';
 
 /** Writes to the user, so that two transactions that both lock this user conflict and run in turn. */
 export async function lockUser(scope: Scope & Pick<AccountScope, 'userId'>): Promise<void> {
@@ -19,4 +19,9 @@ export async function getUserNames(scope: Scope, userIds: (string | null)[]): Pr
     { fields: ['name'] },
   );
   return new Map(users.map((user) => [user._id, user.name]));
+}
+
+/** The path of `account.downloadPhoto`, or null when the user has no photo. */
+export function buildPhotoPath({ _id, photoId }: Pick<UserDocument, '_id' | 'photoId'>): string | null {
+  return photoId ? `/api/users/${_id}/photos/${photoId}` : null;
 }

@@ -1,5 +1,6 @@
 import type { ServerFeature } from '../feature';
 import type { ApiRouter } from '../http/createApiHandler';
+import { accountFeature } from './account/feature';
 import { accountRoutes } from './account/routes';
 import { activityFeature } from './activity/feature';
 import { activityRoutes } from './activity/routes';
@@ -50,6 +51,7 @@ import { timetableFeature } from './timetable/feature';
 import { timetableRoutes } from './timetable/routes';
 import { workspaceExportFeature } from './workspaceExport/feature';
 import { workspaceExportRoutes } from './workspaceExport/routes';
+import { workspacesFeature } from './workspaces/feature';
 import { workspacesRoutes } from './workspaces/routes';
 
 export const router: ApiRouter = {
@@ -84,6 +86,7 @@ export const router: ApiRouter = {
 };
 
 export const features: ServerFeature[] = [
+  accountFeature,
   activityFeature,
   analyticsFeature,
   announcementsFeature,
@@ -107,4 +110,5 @@ export const features: ServerFeature[] = [
   teamFeature,
   timetableFeature,
   workspaceExportFeature,
+  workspacesFeature,
 ];

@@ -1,9 +1,13 @@
+import type { StoreName } from '@tuition/core/plans';
 import type { Clock } from './Clock';
 import type { FeedbackModel } from './FeedbackModel';
 import type { FileStore } from './FileStore';
+import type { GoogleIdentity } from './GoogleIdentity';
 import type { LiveRoom } from './LiveRoom';
 import type { Mailer } from './Mailer';
+import type { PlanBilling } from './PlanBilling';
 import type { PushSender } from './PushSender';
+import type { SupportDesk } from './SupportDesk';
 
 /** The outside services, handed in by an entry point. An undefined service is switched off. */
 export interface Services {
@@ -11,6 +15,9 @@ export interface Services {
   feedbackModel?: FeedbackModel;
   fileStore: FileStore;
   liveRoom?: LiveRoom;
+  googleIdentity?: GoogleIdentity;
   mailer: Mailer;
+  planBilling?: Partial<Record<StoreName, PlanBilling>>;
   pushSender?: PushSender;
+  supportDesk?: SupportDesk;
 }

@@ -1,4 +1,4 @@
-import { PLAN_LIMITS, planSchema } from '@tuition/core/workspaces';
+import { planSchema } from '@tuition/core/workspaces';
 import { useTranslate } from '../../i18n';
 import { useWorkspace } from '../../session';
 import { Badge, ListRow, RowGroup, Screen, ScrollBody } from '../../ui';
@@ -14,7 +14,7 @@ export default function PlanScreen() {
             <ListRow
               key={plan}
               title={t(`workspaces.planNames.${plan}`)}
-              subtitle={t('plans.summary', PLAN_LIMITS[plan])}
+              subtitle={t(`plans.taglines.${plan}`)}
               trailing={plan === workspace.plan && <Badge tone="success" label={t('plans.current')} />}
             />
           ))}

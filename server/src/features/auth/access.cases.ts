@@ -11,5 +11,13 @@ export const accessCases: AccessCases = {
       return { email, code: findSignInCode(server.mailCatcher, email) };
     },
   },
+  'auth.getOptions': { allowed: ALL_CALLERS },
+  'auth.signInWithGoogle': {
+    allowed: ALL_CALLERS,
+    buildInput: () => ({
+      idToken: JSON.stringify({ sub: '1', email: 'asha@gmail.com', email_verified: true }),
+    }),
+  },
+  'auth.signOutEverywhere': { allowed: SIGNED_IN_CALLERS },
   'auth.signOut': { allowed: SIGNED_IN_CALLERS },
 };

@@ -4,13 +4,17 @@ import { createId } from '../../db';
 import type { Scope } from '../../scope';
 
 /** `email` must already be normalised by `emailSchema` and proven to belong to the caller. */
-export async function findOrCreateUserByEmail(scope: Scope, email: string): Promise<UserDocument> {
+export async function findOrCreateUserByEmail(
+  scope: Scope,
+  email: string,
+  authId = `email:${email}`,
+): Promise<UserDocument> {
   const users = getUnscopedCollection(scope, userCollection);
   const existingUser = await users.findOne({ email });
   if (existingUser) return existingUser;
   const user = {
     _id: createId(),
-    authId: `email:${email}`,
+    authId,
     email,
     name: '',
     kind: null,

@@ -1,1 +1,2 @@
 export { findOrCreateUserByEmail } from './findOrCreateUser';
+export * from './revokeCredentials';

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Session } from '@tuition/core/auth';
+import type { ApiInputs } from '@tuition/core/contract';
 import { sessionCollection, type SessionDocument } from '../../access';
 import { getUnscopedCollection } from '../../access/crossWorkspace';
 import { createSession, signSessionToken } from '../../access/sessions';
@@ -8,13 +9,14 @@ import type { Scope } from '../../scope';
 import { runTransaction } from '../../writes';
 import { hashSignInCode } from './codeHashes';
 import { findOrCreateUserByEmail } from './findOrCreateUser';
+import { linkGoogleAccount, verifyGoogleToken } from './googleSignIn';
 import { signInCodeCollection } from './store';
 
 const MAX_ATTEMPTS = 5;
 
 export async function redeemSignInCode(
   scope: Scope,
-  { email, code }: { email: string; code: string },
+  { email, code, googleIdToken }: ApiInputs['auth']['verifyCode'],
   idempotencyKey: string | undefined,
 ): Promise<Session> {
   const { emailHash, codeHash } = hashSignInCode(scope, email, code);
@@ -26,6 +28,7 @@ export async function redeemSignInCode(
   if (!attemptedCode) throw createFieldError('code', 'auth.expiredCode');
   if (attemptedCode.codeHash !== codeHash) throw createFieldError('code', 'auth.wrongCode');
 
+  const googleAccount = googleIdToken ? await verifyGoogleToken(scope, googleIdToken) : null;
   const requestKeyHash = scope.runtime.tokens.hashSecret('sign-in-request', idempotencyKey || randomUUID());
   const session = await runTransaction(scope, async (transactionScope): Promise<SessionDocument | null> => {
     const codes = getUnscopedCollection(transactionScope, signInCodeCollection);
@@ -38,6 +41,7 @@ export async function redeemSignInCode(
       });
     }
     const user = await findOrCreateUserByEmail(transactionScope, email);
+    if (googleAccount?.email === email) await linkGoogleAccount(transactionScope, user, googleAccount);
     const newSession = await createSession(transactionScope, user._id);
     await codes.updateOne(
       { _id: emailHash },

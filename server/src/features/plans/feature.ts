@@ -1,3 +1,8 @@
 import type { ServerFeature } from '../../feature';
+import { checkSubscriptionsJob } from './checkSubscriptions';
+import { subscriptionCollection } from './store';
 
-export const plansFeature: ServerFeature = {};
+export const plansFeature: ServerFeature = {
+  collections: [subscriptionCollection],
+  jobs: [checkSubscriptionsJob],
+};

@@ -3,22 +3,26 @@ import { lockUser, memberCollection, workspaceCollection } from '../../access';
 import { getUnscopedCollection } from '../../access/crossWorkspace';
 import { createId } from '../../db';
 import { createError } from '../../errors';
-import type { AccountScope } from '../../scope';
+import type { AccountScope, Scope } from '../../scope';
 
 const MAX_OWNED_WORKSPACES = 10;
+
+/** Call it in the transaction that has just given `userId` a workspace. Throwing rolls that back. */
+export async function requireOwnershipCapacity(scope: Scope, userId: string): Promise<void> {
+  await lockUser({ ...scope, userId });
+  const ownedCount = await getUnscopedCollection(scope, workspaceCollection).countDocuments({
+    ownerId: userId,
+  });
+  if (ownedCount > MAX_OWNED_WORKSPACES)
+    throw createError('CONFLICT', 'workspaces.tooMany', { limit: MAX_OWNED_WORKSPACES });
+}
 
 export async function createWorkspace(
   scope: AccountScope,
   fields: { name: string; city: string },
 ): Promise<string> {
-  const workspaces = getUnscopedCollection(scope, workspaceCollection);
-  await lockUser(scope);
-  if ((await workspaces.countDocuments({ ownerId: scope.userId })) >= MAX_OWNED_WORKSPACES) {
-    throw createError('CONFLICT', 'workspaces.tooMany', { limit: MAX_OWNED_WORKSPACES });
-  }
-
   const workspaceId = createId();
-  await workspaces.insertOne({
+  await getUnscopedCollection(scope, workspaceCollection).insertOne({
     ...fields,
     _id: workspaceId,
     workspaceId,
@@ -30,6 +34,7 @@ export async function createWorkspace(
     usage: { batches: 0, students: 0, storageBytes: 0, teamMembers: 0 },
     createdAt: scope.now,
   });
+  await requireOwnershipCapacity(scope, scope.userId);
   await getUnscopedCollection(scope, memberCollection).insertOne({
     _id: createId(),
     workspaceId,

@@ -1,1 +1,3 @@
+export { requireOwnershipCapacity } from './createWorkspace';
+export { buildLogoPath } from './logoPath';
 export * from './usage';

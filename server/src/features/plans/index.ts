@@ -1,0 +1,1 @@
+export { runSetPlanCommand } from './runSetPlanCommand';

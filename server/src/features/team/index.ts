@@ -1,0 +1,3 @@
+export { deleteInvitation } from './invitations';
+export { removeMember } from './members';
+export * from './store';

@@ -1,0 +1,7 @@
+import type { ServerFeature } from '../../feature';
+import { deletedWorkspaceCollection, eraseWorkspacesJob } from './deletion';
+
+export const workspacesFeature: ServerFeature = {
+  collections: [deletedWorkspaceCollection],
+  jobs: [eraseWorkspacesJob],
+};
