@@ -14,6 +14,7 @@ export { FieldFrame, type FieldFrameProps } from './inputs/FieldFrame';
 export * from './inputs/TextInput';
 export * from './inputs/TimeInput';
 export * from './layout';
+export * from './LineChart';
 export * from './ListRow';
 export * from './Notice';
 export * from './Panel';
