@@ -3,6 +3,7 @@ import { lazy, Suspense, useEffect } from 'react';
 import { StatusBar } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SignInScreen } from './features/auth';
+import { SignedOutAccountCleanup } from './offline/SignedOutAccountCleanup';
 import { DeviceAdaptersContext, type DeviceAdapters } from './ports/DeviceAdapters';
 import { useStoredSession } from './session/useStoredSession';
 import { Spinner, useColors } from './ui';
@@ -11,7 +12,7 @@ import { FeedbackProvider } from './ui/FeedbackProvider';
 const SignedInApp = lazy(() => import('./SignedInApp'));
 
 export function App({ adapters }: { adapters: DeviceAdapters }) {
-  const { isLoaded, session, initialUrl, startSession } = useStoredSession(adapters.sessionStore);
+  const { isLoaded, session, initialUrl, startSession } = useStoredSession(adapters);
 
   useEffect(
     () => onlineManager.setEventListener((setOnline) => adapters.network.subscribe(setOnline)),
@@ -22,6 +23,7 @@ export function App({ adapters }: { adapters: DeviceAdapters }) {
     <DeviceAdaptersContext value={adapters}>
       <SafeAreaProvider style={{ backgroundColor: useColors().ground }}>
         <StatusBar barStyle="light-content" />
+        {isLoaded && <SignedOutAccountCleanup currentUserId={session?.userId} />}
         <FeedbackProvider>
           {isLoaded && !session && <SignInScreen initialUrl={initialUrl} onSignedIn={startSession} />}
           {session && (

@@ -1,5 +1,4 @@
 import { focusManager, useQuery } from '@tanstack/react-query';
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { buildQueryKey, useApiClient } from './api';
@@ -7,12 +6,17 @@ import { ApiClientContext } from './api/ApiClientContext';
 import { createApiClient } from './api/createApiClient';
 import { useRealtimeUpdates } from './api/useRealtimeUpdates';
 import { AccountLoadingScreen } from './features/auth';
+import { UnsentWorkBanner } from './features/offline';
 import { features } from './features/registry';
 import { AppNavigator } from './navigation/AppNavigator';
+import { CachedContentLock } from './offline/CachedContentLock';
 import { OutboxProvider } from './offline/OutboxProvider';
-import { createPersistOptions, createQueryClient } from './offline/queryCache';
+import { QueryCacheProvider } from './offline/QueryCacheProvider';
 import { useAdapters } from './ports/DeviceAdapters';
 import { AccountContext, SessionContext, useSession, type ActiveSession } from './session';
+import { TabBannerContext } from './ui/Screen';
+
+const TAB_BANNER = <UnsentWorkBanner />;
 
 function AccountGate({ initialUrl }: { initialUrl: string | null }) {
   const client = useApiClient();
@@ -25,7 +29,10 @@ function AccountGate({ initialUrl }: { initialUrl: string | null }) {
   if (!query.data) return <AccountLoadingScreen query={query} />;
   return (
     <AccountContext value={query.data}>
-      <AppNavigator features={features} initialUrl={initialUrl} />
+      <CachedContentLock />
+      <TabBannerContext value={TAB_BANNER}>
+        <AppNavigator features={features} initialUrl={initialUrl} />
+      </TabBannerContext>
     </AccountContext>
   );
 }
@@ -38,12 +45,10 @@ export default function SignedInApp({
   session: ActiveSession;
   initialUrl: string | null;
 }) {
-  const { serverUrl, storage } = useAdapters();
+  const { serverUrl } = useAdapters();
   const [client] = useState(() =>
     createApiClient(serverUrl, { token: session.token, onExpired: () => void session.endSession() }),
   );
-  const [queryClient] = useState(createQueryClient);
-  const [persistOptions] = useState(() => createPersistOptions(storage, session.userId));
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) =>
@@ -55,11 +60,11 @@ export default function SignedInApp({
   return (
     <SessionContext value={session}>
       <ApiClientContext value={client}>
-        <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+        <QueryCacheProvider>
           <OutboxProvider>
             <AccountGate initialUrl={initialUrl} />
           </OutboxProvider>
-        </PersistQueryClientProvider>
+        </QueryCacheProvider>
       </ApiClientContext>
     </SessionContext>
   );

@@ -17,6 +17,7 @@ import { joiningContract } from './joining';
 import { liveContract } from './live';
 import { marksContract } from './marks';
 import { notificationsContract } from './notifications';
+import { offlineContract } from './offline';
 import { parentsContract } from './parents';
 import { paymentLinksContract } from './paymentLinks';
 import { plansContract } from './plans';
@@ -46,6 +47,7 @@ export const contract = {
   live: liveContract,
   marks: marksContract,
   notifications: notificationsContract,
+  offline: offlineContract,
   parents: parentsContract,
   paymentLinks: paymentLinksContract,
   plans: plansContract,

@@ -6,6 +6,7 @@ import {
   pick,
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
+import { JPEG_MIME_TYPE } from '@tuition/core/files';
 import { Platform } from 'react-native';
 import {
   launchCamera,
@@ -15,25 +16,33 @@ import {
 } from 'react-native-image-picker';
 import { VisionCamera } from 'react-native-vision-camera';
 import { CameraUnavailableError, type FilePicker, type PickedFile } from '../../src/ports/FilePicker';
+import { PREFERRED_PHOTO_STEP } from '../../src/ports/photoEncoding';
+import { shrinkPhoto } from './shrinkPhoto';
 
 // A quality below 1 and the compatible representation make iOS convert HEIC to real JPEG.
 const PHOTO_OPTIONS: OptionsCommon = {
   mediaType: 'photo',
-  quality: 0.6,
-  maxWidth: 1800,
-  maxHeight: 1800,
+  quality: PREFERRED_PHOTO_STEP.quality,
+  maxWidth: PREFERRED_PHOTO_STEP.maxEdgePixels,
+  maxHeight: PREFERRED_PHOTO_STEP.maxEdgePixels,
   assetRepresentationMode: 'compatible',
 };
 
-function toPickedPhotos({ assets = [], errorCode, errorMessage }: ImagePickerResponse): PickedFile[] {
+async function toPickedPhotos({
+  assets = [],
+  errorCode,
+  errorMessage,
+}: ImagePickerResponse): Promise<PickedFile[]> {
   if (errorCode === 'camera_unavailable' || errorCode === 'permission')
     throw new CameraUnavailableError(errorCode);
   if (errorCode) throw new Error(`Image picker failed: ${errorMessage}`);
-  return assets.flatMap(({ uri, fileName = 'photo.jpg', type = 'image/jpeg', fileSize = 0 }) =>
-    uri
-      ? [{ uri, name: fileName, mime: type === 'image/jpg' ? 'image/jpeg' : type, sizeBytes: fileSize }]
-      : [],
-  );
+  const photos: PickedFile[] = [];
+  for (const { uri, fileName = 'photo.jpg', type = JPEG_MIME_TYPE, fileSize = 0, width, height } of assets) {
+    const mime = type === 'image/jpg' ? JPEG_MIME_TYPE : type;
+    if (uri)
+      photos.push(await shrinkPhoto({ uri, name: fileName, mime, sizeBytes: fileSize, width, height }));
+  }
+  return photos;
 }
 
 async function copyDocument({ uri, name, type, size }: DocumentPickerResponse): Promise<PickedFile> {

@@ -1,9 +1,11 @@
 import { nanoid } from 'nanoid';
-import BlobUtil from 'react-native-blob-util';
+import BlobUtil, { type FetchBlobResponse, type StatefulPromise } from 'react-native-blob-util';
 import Share from 'react-native-share';
+import { runWithStallTimeout } from '../../src/offline/runWithStallTimeout';
 import type { FileStorage } from '../../src/ports/FileStorage';
 
 const { fs } = BlobUtil;
+const PROGRESS_OPTIONS = { interval: 200 };
 
 function getFilePath(key: string): string {
   return `${fs.dirs.DocumentDir}/files/${key}`;
@@ -23,12 +25,41 @@ async function prepareDestination(path: string): Promise<string> {
   return path;
 }
 
+export function convertUriToPath(fileUri: string): string {
+  return decodeURIComponent(fileUri.replace(/^file:\/\//, ''));
+}
+
+function awaitTransfer(
+  task: StatefulPromise<FetchBlobResponse>,
+  onUploadProgress?: (fraction: number) => void,
+) {
+  return runWithStallTimeout(({ signal, reportActivity }) => {
+    signal.addEventListener('abort', () => void task.cancel());
+    return task
+      .progress(PROGRESS_OPTIONS, reportActivity)
+      .uploadProgress(PROGRESS_OPTIONS, (sentBytes, totalBytes) => {
+        reportActivity();
+        onUploadProgress?.(sentBytes / totalBytes);
+      });
+  });
+}
+
 export const fileStorage: FileStorage = {
   async importFile(key, file) {
-    await fs.cp(
-      decodeURIComponent(file.uri.replace(/^file:\/\//, '')),
-      await prepareDestination(getFilePath(key)),
-    );
+    // The pickers return a copy in the app's cache, so moving it leaves the user's original alone.
+    await fs.mv(convertUriToPath(file.uri), await prepareDestination(getFilePath(key)));
+  },
+
+  async listFiles(directory) {
+    if (!(await fs.isDir(getFilePath(directory)))) return [];
+    return (await fs.lstat(getFilePath(directory)))
+      .filter(({ type }) => type === 'file')
+      .map(({ filename, size, lastModified }) => ({
+        key: `${directory}/${filename}`,
+        // Android reports both as strings.
+        sizeBytes: Number(size),
+        savedAt: Number(lastModified),
+      }));
   },
 
   getFileUri: async (key) => ((await fs.exists(getFilePath(key))) ? `file://${getFilePath(key)}` : null),
@@ -37,7 +68,9 @@ export const fileStorage: FileStorage = {
     // An interrupted download must not appear under `key`.
     const temporaryPath = `${fs.dirs.CacheDir}/${nanoid()}`;
     try {
-      const response = await BlobUtil.config({ path: temporaryPath }).fetch('GET', url, headers);
+      const response = await awaitTransfer(
+        BlobUtil.config({ path: temporaryPath }).fetch('GET', url, headers),
+      );
       const { status } = response.info();
       if (status !== 200) return { status, body: String(await response.text()) };
       await fs.mv(temporaryPath, await prepareDestination(getFilePath(key)));
@@ -49,12 +82,8 @@ export const fileStorage: FileStorage = {
 
   async uploadFile(key, url, onProgress) {
     const headers = { 'Content-Type': 'application/octet-stream' };
-    const response = await BlobUtil.fetch(
-      'PUT',
-      url,
-      headers,
-      BlobUtil.wrap(getFilePath(key)),
-    ).uploadProgress({ interval: 200 }, (sentBytes, totalBytes) => onProgress(sentBytes / totalBytes));
+    const task = BlobUtil.fetch('PUT', url, headers, BlobUtil.wrap(getFilePath(key)));
+    const response = await awaitTransfer(task, onProgress);
     return { status: response.info().status, body: String(await response.text()) };
   },
 

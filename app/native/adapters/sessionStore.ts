@@ -22,4 +22,6 @@ export const sessionStore: SessionStore = {
   async clearSession() {
     await resetGenericPassword({ service });
   },
+  // A phone runs one instance of the app, so nothing else changes the session.
+  subscribe: () => () => {},
 };

@@ -9,12 +9,14 @@ import { classworkFeature } from './classwork/feature';
 import { doubtsFeature } from './doubts/feature';
 import { enrolmentsFeature } from './enrolments/feature';
 import { feesFeature } from './fees/feature';
+import { filesFeature } from './files/feature';
 import { homeFeature } from './home/feature';
 import { importsFeature } from './imports/feature';
 import { joiningFeature } from './joining/feature';
 import { liveFeature } from './live/feature';
 import { marksFeature } from './marks/feature';
 import { notificationsFeature } from './notifications/feature';
+import { offlineFeature } from './offline/feature';
 import { parentsFeature } from './parents/feature';
 import { paymentLinksFeature } from './paymentLinks/feature';
 import { plansFeature } from './plans/feature';
@@ -35,12 +37,14 @@ export const features: AppFeature[] = [
   doubtsFeature,
   enrolmentsFeature,
   feesFeature,
+  filesFeature,
   homeFeature,
   importsFeature,
   joiningFeature,
   liveFeature,
   marksFeature,
   notificationsFeature,
+  offlineFeature,
   parentsFeature,
   paymentLinksFeature,
   plansFeature,

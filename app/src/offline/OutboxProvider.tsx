@@ -1,33 +1,31 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { createContext, useEffect, useMemo, type ReactNode } from 'react';
+import { focusManager, useQueryClient } from '@tanstack/react-query';
+import { createContext, useCallback, useEffect, useMemo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { refreshQueries, useApiClient, useIsOnline, type RouteName } from '../api';
+import { refreshQueries, useApiClient, type RouteName } from '../api';
 import { useAdapters } from '../ports/DeviceAdapters';
 import { useRequiredContext } from '../react/useRequiredContext';
-import { useSession } from '../session';
+import { useAccountStorage } from './accountStorage';
 import { Outbox, type OutboxItem } from './Outbox';
+import { useRepeatWhileOnline } from './useRepeatWhileOnline';
 
-const RETRY_INTERVAL_MS = 20_000;
 const OutboxContext = createContext<Outbox | null>(null);
 
 export function OutboxProvider({ children }: { children: ReactNode }) {
-  const { storage, fileStorage } = useAdapters();
-  const { userId } = useSession();
+  const { sessionStore } = useAdapters();
+  const accountStorage = useAccountStorage();
   const client = useApiClient();
   const queryClient = useQueryClient();
-  const isOnline = useIsOnline();
   const outbox = useMemo(
-    () => new Outbox({ userId, client, storage, fileStorage, onSent: () => refreshQueries(queryClient) }),
-    [userId, client, storage, fileStorage, queryClient],
+    () => new Outbox({ ...accountStorage, client, sessionStore, onSent: () => refreshQueries(queryClient) }),
+    [accountStorage, client, sessionStore, queryClient],
   );
 
   useEffect(() => {
     void outbox.loadItems();
-    if (!isOnline) return undefined;
-    void outbox.sendWaitingItems();
-    const timer = setInterval(() => void outbox.sendWaitingItems(), RETRY_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [outbox, isOnline]);
+    // Another tab may have changed the queue while this one was hidden.
+    return focusManager.subscribe(() => void outbox.loadItems());
+  }, [outbox]);
+  useRepeatWhileOnline(useCallback(() => outbox.sendWaitingItems(), [outbox]));
 
   return <OutboxContext value={outbox}>{children}</OutboxContext>;
 }
@@ -36,9 +34,14 @@ export function useOutbox(): Outbox {
   return useRequiredContext(OutboxContext, 'OutboxContext');
 }
 
+/** Every unsent item, oldest first. */
+export function useAllOutboxItems(): OutboxItem[] {
+  return useStore(useOutbox().store, (state) => state.items);
+}
+
 /** The unsent items of one endpoint, oldest first. */
 export function useOutboxItems<Name extends RouteName>(route: Name): OutboxItem<Name>[] {
-  const items = useStore(useOutbox().store, (state) => state.items);
+  const items = useAllOutboxItems();
   return useMemo(
     () => items.filter((item) => item.route === route) as unknown as OutboxItem<Name>[],
     [items, route],

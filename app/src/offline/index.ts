@@ -1,7 +1,9 @@
 export type { OutboxItem } from './Outbox';
 export * from './OutboxItemStatus';
-export { useOutbox, useOutboxItems } from './OutboxProvider';
-export { uploadLocalFile, type LocalFile } from './transferFiles';
-export * from './useDraft';
-export * from './useSavedFile';
+export { useAllOutboxItems, useOutbox, useOutboxItems } from './OutboxProvider';
 export { getDownloadsDirectory, getUnsentDirectory } from './storageKeys';
+export { completeTransfer, uploadLocalFile, type LocalFile } from './transferFiles';
+export { useReleaseFiles } from './unsentFiles';
+export * from './useDraft';
+export * from './useLeaveDevice';
+export * from './useSavedFile';

@@ -1,45 +1,49 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryCache, QueryClient } from '@tanstack/react-query';
-import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
+import { QueryCache, QueryClient, type Query } from '@tanstack/react-query';
+import type { PersistedClient } from '@tanstack/react-query-persist-client';
 import { DAY_MS } from '@tuition/core/common';
-import { hasErrorCode } from '../api';
-import type { KeyValueStore } from '../ports/KeyValueStore';
+import { orderBy } from 'es-toolkit';
+import { hasErrorCode } from '../api/errors';
+import type { AccountStorage } from './accountStorage';
+import { deleteReferencedDownloads } from './downloads';
 
 /** Increment when a response's shape changes incompatibly. The old cache is then dropped and refetched. */
-const CACHE_VERSION = '1';
-const CACHE_LIFETIME_MS = 60 * DAY_MS;
+export const CACHE_VERSION = '1';
+export const CACHE_LIFETIME_MS = 60 * DAY_MS;
+/** The whole cache is parsed at start, which a low-cost phone must do quickly. */
+export const MAX_CACHE_CHARACTERS = 2_000_000;
 
-export function createQueryClient(): QueryClient {
-  return new QueryClient({
+export function createQueryClient(accountStorage: AccountStorage): QueryClient {
+  const queryClient: QueryClient = new QueryClient({
     queryCache: new QueryCache({
+      // Content that the server now refuses must not stay readable from the cache.
       onError(error, query) {
-        // Content that the server now refuses must not stay readable from the cache.
-        if (hasErrorCode(error, 'FORBIDDEN', 'NOT_FOUND', 'PLAN_LIMIT')) query.setState({ data: undefined });
+        const { data } = query.state;
+        if (data === undefined || !hasErrorCode(error, 'FORBIDDEN', 'NOT_FOUND', 'PLAN_LIMIT')) return;
+        query.setState({ data: undefined });
+        void deleteReferencedDownloads(accountStorage, queryClient, data);
       },
     }),
     // The API client does the retrying.
     defaultOptions: { queries: { retry: false, gcTime: Infinity, staleTime: 2_000 } },
   });
+  return queryClient;
 }
 
-export function getQueryCacheKey(userId: string): string {
-  return `cache:${userId}`;
+/** The default rule would drop a query whose last refetch failed, which is when its data is needed most. */
+export function shouldPersistQuery({ state, meta }: Query): boolean {
+  return (
+    meta?.isPersisted !== false &&
+    state.data !== undefined &&
+    Date.now() - state.dataUpdatedAt < CACHE_LIFETIME_MS
+  );
 }
 
-export function createPersistOptions(
-  storage: KeyValueStore,
-  userId: string,
-): PersistQueryClientProviderProps['persistOptions'] {
-  return {
-    persister: createAsyncStoragePersister({ storage, key: getQueryCacheKey(userId), throttleTime: 500 }),
-    buster: CACHE_VERSION,
-    maxAge: CACHE_LIFETIME_MS,
-    dehydrateOptions: {
-      // The default would drop a query whose last refetch failed, which is when its data is needed most.
-      shouldDehydrateQuery: ({ state, meta }) =>
-        meta?.isPersisted !== false &&
-        state.data !== undefined &&
-        Date.now() - state.dataUpdatedAt < CACHE_LIFETIME_MS,
-    },
-  };
+/** Serialises the most recently fetched queries that fit in `MAX_CACHE_CHARACTERS`. */
+export function serializeCache({ clientState, ...envelope }: PersistedClient): string {
+  const completeJson = JSON.stringify({ ...envelope, clientState });
+  let excessCharacters = completeJson.length - MAX_CACHE_CHARACTERS;
+  if (excessCharacters <= 0) return completeJson;
+  const queries = orderBy(clientState.queries, [(query) => query.state.dataUpdatedAt], ['desc']);
+  while (excessCharacters > 0 && queries.length > 0) excessCharacters -= JSON.stringify(queries.pop()).length;
+  return JSON.stringify({ ...envelope, clientState: { ...clientState, queries } });
 }

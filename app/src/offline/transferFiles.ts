@@ -1,6 +1,7 @@
 import { createORPCErrorFromJson, isORPCErrorJson } from '@orpc/client';
 import { attempt } from 'es-toolkit';
-import { hasErrorCode, NetworkError, UserFacingError, type ApiClient } from '../api';
+import type { ApiClient } from '../api/createApiClient';
+import { hasErrorCode, NetworkError, UserFacingError } from '../api/errors';
 import type { FileStorage, TransferResponse } from '../ports/FileStorage';
 
 /** A picked file that has been copied into `FileStorage`. */
@@ -53,12 +54,23 @@ async function getUploadTicket({ client, workspaceId, file, onReserved }: Upload
   return ticket;
 }
 
-/** Uploads a local file, unless the server already has it, and returns its id. */
-export async function uploadLocalFile(upload: Upload): Promise<string> {
-  const { client, fileStorage, file, onProgress } = upload;
-  if (!(await fileStorage.getFileUri(file.key))) throw new UserFacingError({ key: 'files.notUploaded' });
-  const { fileId, uploadPath } = await getUploadTicket(upload);
+async function sendBytes({ client, fileStorage, file, onProgress }: Upload, uploadPath: string | null) {
   if (uploadPath)
     await completeTransfer(fileStorage.uploadFile(file.key, client.serverUrl + uploadPath, onProgress));
-  return fileId;
+}
+
+/** Uploads a local file, unless the server already has it, and returns its id. */
+export async function uploadLocalFile(upload: Upload): Promise<string> {
+  if (!(await upload.fileStorage.getFileUri(upload.file.key)))
+    throw new UserFacingError({ key: 'files.notUploaded' });
+  let ticket = await getUploadTicket(upload);
+  try {
+    await sendBytes(upload, ticket.uploadPath);
+  } catch (error) {
+    // The URL, or the whole reservation, expires while the phone keeps the app suspended.
+    if (!hasErrorCode(error, 'GONE', 'NOT_FOUND')) throw error;
+    ticket = await getUploadTicket({ ...upload, file: { ...upload.file, fileId: ticket.fileId } });
+    await sendBytes(upload, ticket.uploadPath);
+  }
+  return ticket.fileId;
 }

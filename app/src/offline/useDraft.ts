@@ -1,11 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 import { useAdapters } from '../ports/DeviceAdapters';
 import { useSession } from '../session';
+import { getDraftKeyPrefix } from './storageKeys';
 
 /** State that is written to the device on every change, so that it survives the app being killed. */
 export function useDraft<Draft extends object>(name: string, emptyDraft: Draft) {
   const { storage } = useAdapters();
-  const storageKey = `draft:v1:${useSession().userId}:${name}`;
+  const storageKey = getDraftKeyPrefix(useSession().userId) + name;
   const [loaded, setLoaded] = useState<{ storageKey: string; draft: Draft | null } | null>(null);
   // An update that follows an `await` must build on the newest draft, not on the one that its closure saw.
   const newestDraft = useRef<Draft | null>(null);

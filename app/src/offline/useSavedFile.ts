@@ -1,14 +1,12 @@
-import { onlineManager, useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import { onlineManager, useQuery, useQueryClient, type UseQueryOptions } from '@tanstack/react-query';
 import { nanoid } from 'nanoid';
 import { buildRoutePath, useApiClient, UserFacingError, type RouteInput, type RouteName } from '../api';
 import { useAdapters } from '../ports/DeviceAdapters';
 import { useSession } from '../session';
+import { useAccountStorage } from './accountStorage';
+import { buildFileQueryKey, deleteReferencedDownloads } from './downloads';
 import { getDownloadsDirectory } from './storageKeys';
 import { completeTransfer } from './transferFiles';
-
-export function buildFileQueryKey(key: string): string[] {
-  return ['savedFile', key];
-}
 
 function buildFileQuery(key: string, queryFn: () => Promise<string>) {
   return {
@@ -60,6 +58,13 @@ export function useFileQueries() {
 export function useSavedFile<Name extends RouteName>(fileKey: string, route: Name, input: RouteInput<Name>) {
   const key = `${getDownloadsDirectory(useSession().userId)}/${fileKey}`;
   return useQuery(useFileQueries().buildSavedFileQuery(key, route, input));
+}
+
+/** Returns a function that deletes this device's copies of a stored file. */
+export function useDeleteDownloads(): (fileId: string) => Promise<void> {
+  const accountStorage = useAccountStorage();
+  const queryClient = useQueryClient();
+  return (fileId) => deleteReferencedDownloads(accountStorage, queryClient, fileId);
 }
 
 /** Returns a function that downloads a generated file, such as an export, and shares or saves it. */

@@ -2,10 +2,10 @@ import type { Session } from '@tuition/core/auth';
 import { useEffect, useMemo, useState } from 'react';
 import { Linking } from 'react-native';
 import type { ActiveSession } from '.';
-import type { SessionStore } from '../ports/SessionStore';
+import type { DeviceAdapters } from '../ports/DeviceAdapters';
 
 /** Loads the stored session, and remembers a link that is opened before the user has signed in. */
-export function useStoredSession(sessionStore: SessionStore) {
+export function useStoredSession({ sessionStore, resetLocation }: DeviceAdapters) {
   const [state, setState] = useState<{ session: Session | null; initialUrl: string | null } | null>(null);
 
   useEffect(() => {
@@ -17,6 +17,15 @@ export function useStoredSession(sessionStore: SessionStore) {
     );
     return () => subscription.remove();
   }, [sessionStore]);
+
+  useEffect(() => {
+    async function followOtherTab(): Promise<void> {
+      const session = await sessionStore.readSession();
+      if (!session) resetLocation();
+      setState((current) => ({ session, initialUrl: session && (current?.initialUrl ?? null) }));
+    }
+    return sessionStore.subscribe(() => void followOtherTab());
+  }, [sessionStore, resetLocation]);
 
   const storedSession = state?.session;
   const activeSession = useMemo((): ActiveSession | null => {

@@ -16,6 +16,9 @@ const MAX_WIDTHS = { narrow: 680, regular: 1200, full: undefined };
 /** True inside a tab navigator, whose tab bar already clears the home indicator. */
 export const HasTabBarContext = createContext(false);
 
+/** Shown below the bar of every tab's screen. */
+export const TabBannerContext = createContext<ReactNode>(null);
+
 interface ScreenProps extends AppBarProps {
   /** The one main action: pinned below the content on a phone, and in the bar on a wide screen. */
   mainAction?: Action | false;
@@ -34,7 +37,9 @@ export function Screen({ mainAction, width = 'regular', tabs, children, ...appBa
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
   const isOnline = useIsOnline();
-  const paddingBottom = useContext(HasTabBarContext) && !isWide ? 0 : insets.bottom;
+  const hasTabBar = useContext(HasTabBarContext);
+  const tabBanner = useContext(TabBannerContext);
+  const paddingBottom = hasTabBar && !isWide ? 0 : insets.bottom;
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -50,6 +55,7 @@ export function Screen({ mainAction, width = 'regular', tabs, children, ...appBa
           </Text>
         </Row>
       )}
+      {hasTabBar && tabBanner}
       <View style={[styles.body, isWide && styles.wideBody, { maxWidth: MAX_WIDTHS[width], paddingBottom }]}>
         <View style={styles.body}>{children}</View>
         {!isWide && mainAction && (

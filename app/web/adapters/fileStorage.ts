@@ -1,28 +1,62 @@
-import { createStore, delMany, get, keys, set } from 'idb-keyval';
+import { createStore, delMany, entries, get, keys, set } from 'idb-keyval';
+import { runWithStallTimeout } from '../../src/offline/runWithStallTimeout';
 import type { FileStorage, TransferResponse } from '../../src/ports/FileStorage';
 
+interface TransferRequest {
+  method: 'GET' | 'PUT';
+  url: string;
+  headers?: Record<string, string>;
+  body?: Blob;
+  onUploadProgress?: (fraction: number) => void;
+}
+
 /** Uses XMLHttpRequest, because `fetch` reports no upload progress. */
-function putBlob(url: string, blob: Blob, onProgress: (fraction: number) => void): Promise<TransferResponse> {
-  return new Promise((resolve, reject) => {
-    const request = new XMLHttpRequest();
-    request.upload.addEventListener('progress', (event) => onProgress(event.loaded / blob.size));
-    request.addEventListener('loadend', () => {
-      if (request.status === 0) reject(new Error('Upload got no response'));
-      else resolve({ status: request.status, body: request.responseText });
-    });
-    request.open('PUT', url);
-    request.send(blob);
-  });
+function sendRequest({ method, url, headers = {}, body, onUploadProgress }: TransferRequest) {
+  return runWithStallTimeout(
+    ({ signal, reportActivity }) =>
+      new Promise<{ status: number; blob: Blob }>((resolve, reject) => {
+        const request = new XMLHttpRequest();
+        signal.addEventListener('abort', () => request.abort());
+        request.addEventListener('progress', reportActivity);
+        request.upload.addEventListener('progress', (event) => {
+          reportActivity();
+          onUploadProgress?.(event.loaded / event.total);
+        });
+        request.addEventListener('loadend', () => {
+          if (request.status === 0) reject(new Error(`${method} request got no response`));
+          else resolve({ status: request.status, blob: request.response as Blob });
+        });
+        request.open(method, url);
+        request.responseType = 'blob';
+        for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value);
+        request.send(body);
+      }),
+  );
+}
+
+async function toTransferResponse({
+  status,
+  blob,
+}: {
+  status: number;
+  blob: Blob;
+}): Promise<TransferResponse> {
+  return { status, body: status < 300 ? '' : await blob.text() };
 }
 
 export function createFileStorage(): FileStorage {
   const store = createStore('tuition-files', 'files');
   const objectUrlsByKey = new Map<string, string>();
 
+  /** Stores a `File`, whose `lastModified` records when it was saved. */
+  function saveBlob(key: string, blob: Blob): Promise<void> {
+    return set(key, new File([blob], key, { type: blob.type }), store);
+  }
+
   async function getFileUri(key: string): Promise<string | null> {
-    const blob = await get<Blob>(key, store);
-    if (!blob) return null;
-    const objectUrl = objectUrlsByKey.get(key) ?? URL.createObjectURL(blob);
+    const file = await get<File>(key, store);
+    if (!file) return null;
+    const objectUrl = objectUrlsByKey.get(key) ?? URL.createObjectURL(file);
     objectUrlsByKey.set(key, objectUrl);
     return objectUrl;
   }
@@ -31,21 +65,28 @@ export function createFileStorage(): FileStorage {
     getFileUri,
 
     async importFile(key, file) {
-      await set(key, await (await fetch(file.uri)).blob(), store);
+      await saveBlob(key, await (await fetch(file.uri)).blob());
       URL.revokeObjectURL(file.uri);
+      // Without this, a browser that is short of space may evict unsent work.
+      void navigator.storage.persist();
+    },
+
+    async listFiles(directory) {
+      return (await entries<string, File>(store))
+        .filter(([key]) => key.slice(0, key.lastIndexOf('/')) === directory)
+        .map(([key, file]) => ({ key, sizeBytes: file.size, savedAt: file.lastModified }));
     },
 
     async downloadFile(key, url, headers) {
-      const response = await fetch(url, { headers });
-      if (response.status !== 200) return { status: response.status, body: await response.text() };
-      await set(key, await response.blob(), store);
-      return { status: 200, body: '' };
+      const response = await sendRequest({ method: 'GET', url, headers });
+      if (response.status === 200) await saveBlob(key, response.blob);
+      return toTransferResponse(response);
     },
 
-    async uploadFile(key, url, onProgress) {
-      const blob = await get<Blob>(key, store);
-      if (!blob) throw new Error(`No stored file has key "${key}"`);
-      return putBlob(url, blob, onProgress);
+    async uploadFile(key, url, onUploadProgress) {
+      const body = await get<File>(key, store);
+      if (!body) throw new Error(`No stored file has key "${key}"`);
+      return toTransferResponse(await sendRequest({ method: 'PUT', url, body, onUploadProgress }));
     },
 
     async shareFile(key, { name }) {

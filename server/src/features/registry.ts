@@ -35,6 +35,7 @@ import { marksFeature } from './marks/feature';
 import { marksRoutes } from './marks/routes';
 import { notificationsFeature } from './notifications/feature';
 import { notificationsRoutes } from './notifications/routes';
+import { offlineRoutes } from './offline/routes';
 import { parentsFeature } from './parents/feature';
 import { parentsRoutes } from './parents/routes';
 import { paymentLinksFeature } from './paymentLinks/feature';
@@ -73,6 +74,7 @@ export const router: ApiRouter = {
   live: liveRoutes,
   marks: marksRoutes,
   notifications: notificationsRoutes,
+  offline: offlineRoutes,
   parents: parentsRoutes,
   paymentLinks: paymentLinksRoutes,
   plans: plansRoutes,

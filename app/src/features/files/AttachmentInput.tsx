@@ -1,12 +1,21 @@
-import { PDF_MIME_TYPE } from '@tuition/core/files';
+import { formatFileSize, MAX_ATTACHMENT_COUNT } from '@tuition/core/files';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Camera from 'lucide-react-native/icons/camera';
 import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
 import X from 'lucide-react-native/icons/x';
+import { useEffect, useRef, useState } from 'react';
+import { getErrorMessage } from '../../api';
 import { useTranslate } from '../../i18n';
-import { Button, IconButton, ListRow, Row, RowGroup, Stack } from '../../ui';
-import { isLocalFile, type Attachment } from './attachment';
-import { usePickFiles, type FileSource } from './usePickFiles';
+import { useReleaseFiles } from '../../offline';
+import { useAdapters } from '../../ports/DeviceAdapters';
+import type { PickedFile } from '../../ports/FilePicker';
+import { Button, IconButton, ListRow, Notice, Row, RowGroup, Stack } from '../../ui';
+import { getAttachmentKey, isLocalFile, isPdf, type Attachment } from './attachment';
+import { FileViewer } from './FileViewer';
+import { FileThumbnail } from './StoredImage';
+import { openPicker, useImportFile, type FileSource } from './usePickFiles';
 
 const SOURCE_BUTTONS = {
   camera: { icon: Camera, labelKey: 'files.takePhoto' },
@@ -24,38 +33,98 @@ interface AttachmentInputProps {
   maxCount?: number;
 }
 
+/** Picks photos and PDFs, and lets the user check, reorder and remove them. */
 export function AttachmentInput({
+  workspaceId,
   value,
   onChange,
   sources = ALL_SOURCES,
-  maxCount = 30,
+  maxCount = MAX_ATTACHMENT_COUNT,
 }: AttachmentInputProps) {
   const t = useTranslate();
-  const pickFiles = usePickFiles();
+  const { filePicker } = useAdapters();
+  const importFile = useImportFile();
+  const releaseFiles = useReleaseFiles();
+  const [refusals, setRefusals] = useState<string[]>([]);
+  const [viewedIndex, setViewedIndex] = useState<number | null>(null);
+  // The list can change while a picker is open or a photo is being shrunk.
+  const latestValue = useRef(value);
+  useEffect(() => {
+    latestValue.current = value;
+  }, [value]);
 
-  async function addFiles(source: FileSource) {
-    const files = await pickFiles(source);
-    if (files.length > 0) await onChange([...value, ...files].slice(0, maxCount));
+  function addRefusal(text: string) {
+    setRefusals((current) => [...current, text]);
+  }
+
+  function describeError(error: unknown): string {
+    const { key, params } = getErrorMessage(error);
+    return t(key, params);
+  }
+
+  async function attachFiles(pickedFiles: PickedFile[]) {
+    const addedFiles: Attachment[] = [];
+    for (const file of pickedFiles) {
+      if (latestValue.current.length + addedFiles.length >= maxCount) {
+        addRefusal(t('files.tooMany', { count: maxCount }));
+        break;
+      }
+      try {
+        addedFiles.push(await importFile(file));
+      } catch (error) {
+        addRefusal(t('files.refusedFile', { name: file.name, reason: describeError(error) }));
+      }
+    }
+    if (addedFiles.length > 0) await onChange([...latestValue.current, ...addedFiles]);
+  }
+
+  async function pickFiles(source: FileSource) {
+    setRefusals([]);
+    await openPicker(filePicker, source).then(attachFiles, (error: unknown) =>
+      addRefusal(describeError(error)),
+    );
+  }
+
+  async function removeFile(file: Attachment) {
+    setRefusals([]);
+    await onChange(value.filter((other) => other !== file));
+    if (isLocalFile(file)) await releaseFiles([file.key]);
+  }
+
+  function moveFile(file: Attachment, targetIndex: number) {
+    const otherFiles = value.filter((other) => other !== file);
+    void onChange([...otherFiles.slice(0, targetIndex), file, ...otherFiles.slice(targetIndex)]);
+  }
+
+  function renderRow(file: Attachment, index: number) {
+    const pictureName = maxCount === 1 ? t('files.photo') : t('files.page', { number: index + 1 });
+    const name = isPdf(file) ? file.name : pictureName;
+    // One arrow a row is enough to reach any order, and leaves room for the name on a narrow phone.
+    const move =
+      index === 0
+        ? { icon: ArrowDown, label: t('files.moveDown', { name }), onPress: () => moveFile(file, 1) }
+        : { icon: ArrowUp, label: t('files.moveUp', { name }), onPress: () => moveFile(file, index - 1) };
+    return (
+      <ListRow
+        key={getAttachmentKey(file)}
+        leading={<FileThumbnail workspaceId={workspaceId} file={file} />}
+        title={name}
+        subtitle={formatFileSize(file.sizeBytes)}
+        onPress={() => setViewedIndex(index)}
+        controls={
+          <>
+            {value.length > 1 && <IconButton {...move} />}
+            <IconButton icon={X} label={t('files.remove', { name })} onPress={() => removeFile(file)} />
+          </>
+        }
+      />
+    );
   }
 
   return (
     <Stack gap="sm">
-      <RowGroup>
-        {value.map((file) => (
-          <ListRow
-            key={isLocalFile(file) ? file.key : file.id}
-            icon={file.mime === PDF_MIME_TYPE ? FileText : Images}
-            title={file.name}
-            controls={
-              <IconButton
-                icon={X}
-                label={t('files.remove', { name: file.name })}
-                onPress={() => onChange(value.filter((other) => other !== file))}
-              />
-            }
-          />
-        ))}
-      </RowGroup>
+      <RowGroup>{value.map(renderRow)}</RowGroup>
+      {refusals.length > 0 && <Notice tone="danger" text={refusals.join('\n')} />}
       {value.length < maxCount && (
         <Row wraps>
           {sources.map((source) => (
@@ -64,10 +133,18 @@ export function AttachmentInput({
               variant="secondary"
               icon={SOURCE_BUTTONS[source].icon}
               label={t(SOURCE_BUTTONS[source].labelKey)}
-              onPress={() => addFiles(source)}
+              onPress={() => pickFiles(source)}
             />
           ))}
         </Row>
+      )}
+      {viewedIndex !== null && (
+        <FileViewer
+          workspaceId={workspaceId}
+          files={value}
+          initialIndex={viewedIndex}
+          onClose={() => setViewedIndex(null)}
+        />
       )}
     </Stack>
   );

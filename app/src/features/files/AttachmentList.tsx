@@ -1,4 +1,4 @@
-import { formatFileSize, type FileReference } from '@tuition/core/files';
+import { formatFileSize } from '@tuition/core/files';
 import { partition } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -16,12 +16,19 @@ import {
   Text,
   Touchable,
 } from '../../ui';
-import { getAspectRatio, isPdf, isSavedAutomatically, useAttachmentUri } from './attachment';
+import {
+  getAspectRatio,
+  getAttachmentKey,
+  isPdf,
+  isSavedAutomatically,
+  useAttachmentUri,
+  type Attachment,
+} from './attachment';
 import { FileViewer } from './FileViewer';
 import { FileThumbnail, StoredImage } from './StoredImage';
 
-const MAX_PICTURE_HEIGHT = 320;
-const MIN_PICTURE_WIDTH = 120;
+const DEFAULT_PICTURE_HEIGHT = 320;
+const MIN_PICTURE_WIDTH = 88;
 
 function PdfRow({
   workspaceId,
@@ -29,7 +36,7 @@ function PdfRow({
   onPress,
 }: {
   workspaceId: string;
-  file: FileReference;
+  file: Attachment;
   onPress: () => void;
 }) {
   const t = useTranslate();
@@ -53,18 +60,25 @@ function PdfRow({
   );
 }
 
-interface AttachmentListProps {
+interface AttachmentListProps<File extends Attachment> {
   workspaceId: string;
-  files: FileReference[];
+  files: File[];
+  /** The greatest height of a picture. */
+  pictureHeight?: number;
   /** Drawn over each picture, here and in the viewer, in a box of exactly the picture's shape. */
-  renderOverlay?: (file: FileReference) => ReactNode;
+  renderOverlay?: (file: File) => ReactNode;
 }
 
 /** Shows pictures in page order and PDFs as rows, saves them for offline use, and opens them in `FileViewer`. */
-export function AttachmentList({ workspaceId, files, renderOverlay }: AttachmentListProps) {
+export function AttachmentList<File extends Attachment>({
+  workspaceId,
+  files,
+  pictureHeight = DEFAULT_PICTURE_HEIGHT,
+  renderOverlay,
+}: AttachmentListProps<File>) {
   const t = useTranslate();
   const styles = useStyles();
-  const [viewer, setViewer] = useState<{ files: FileReference[]; initialIndex?: number } | null>(null);
+  const [viewer, setViewer] = useState<{ files: File[]; initialIndex?: number } | null>(null);
   const [pdfs, pictures] = partition(files, isPdf);
   const hasPages = pictures.length > 1;
   if (files.length === 0) return null;
@@ -75,7 +89,7 @@ export function AttachmentList({ workspaceId, files, renderOverlay }: Attachment
         <Row wraps align="flex-start">
           {pictures.map((file, index) => (
             <Touchable
-              key={file.id}
+              key={getAttachmentKey(file)}
               aria-label={t('files.open', {
                 name: hasPages ? t('files.page', { number: index + 1 }) : file.name,
               })}
@@ -83,7 +97,8 @@ export function AttachmentList({ workspaceId, files, renderOverlay }: Attachment
               style={[
                 styles.picture,
                 {
-                  width: Math.max(MIN_PICTURE_WIDTH, MAX_PICTURE_HEIGHT * getAspectRatio(file)),
+                  width: Math.max(MIN_PICTURE_WIDTH, pictureHeight * getAspectRatio(file)),
+                  maxHeight: pictureHeight,
                   maxWidth: hasPages ? '48%' : '100%',
                 },
               ]}
@@ -105,7 +120,7 @@ export function AttachmentList({ workspaceId, files, renderOverlay }: Attachment
       <RowGroup>
         {pdfs.map((file) => (
           <PdfRow
-            key={file.id}
+            key={getAttachmentKey(file)}
             workspaceId={workspaceId}
             file={file}
             onPress={() => setViewer({ files: [file] })}
@@ -126,7 +141,6 @@ export function AttachmentList({ workspaceId, files, renderOverlay }: Attachment
 
 const useStyles = createStyles((colors) => ({
   picture: {
-    maxHeight: MAX_PICTURE_HEIGHT,
     borderRadius: RADIUS,
     borderWidth: 1,
     borderColor: colors.rule,

@@ -33,8 +33,8 @@ export function getFileExtension(file: { mime: string }): string {
 }
 
 /** A larger file costs too much mobile data to download before the user opens it. */
-export function isSavedAutomatically(file: FileReference): boolean {
-  return file.sizeBytes <= MAX_AUTOMATIC_DOWNLOAD_BYTES;
+export function isSavedAutomatically(file: Attachment): boolean {
+  return !isLocalFile(file) && file.sizeBytes <= MAX_AUTOMATIC_DOWNLOAD_BYTES;
 }
 
 function getStorageKey(userId: string, file: Attachment, variant: FileVariant): string {

@@ -4,3 +4,4 @@ export * from './useUploadFiles';
 export { isLocalFile, isPdf, usePrefetchFiles, type Attachment } from './attachment';
 export * from './FileViewer';
 export * from './StoredImage';
+export { usePickFiles, type FileSource } from './usePickFiles';

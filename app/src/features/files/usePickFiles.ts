@@ -2,14 +2,15 @@ import { describeIssues } from '@tuition/core/common';
 import { PDF_MIME_TYPE, uploadFieldsSchema } from '@tuition/core/files';
 import { nanoid } from 'nanoid';
 import { UserFacingError } from '../../api';
-import type { LocalFile } from '../../offline';
+import { getUnsentDirectory, type LocalFile } from '../../offline';
 import { useAdapters } from '../../ports/DeviceAdapters';
 import { CameraUnavailableError, type FilePicker, type PickedFile } from '../../ports/FilePicker';
 import { useSession } from '../../session';
+import { getFileExtension } from './attachment';
 
 export type FileSource = 'camera' | 'photos' | 'pdf';
 
-async function openPicker(filePicker: FilePicker, source: FileSource): Promise<PickedFile[]> {
+export async function openPicker(filePicker: FilePicker, source: FileSource): Promise<PickedFile[]> {
   if (source === 'photos') return filePicker.choosePhotos();
   if (source === 'pdf') return filePicker.chooseDocuments([PDF_MIME_TYPE]);
   return filePicker.takePhoto().catch((error: unknown) => {
@@ -19,25 +20,25 @@ async function openPicker(filePicker: FilePicker, source: FileSource): Promise<P
   });
 }
 
-function validatePickedFile(file: PickedFile): void {
-  const [problem] = Object.values(describeIssues(uploadFieldsSchema.safeParse(file).error?.issues ?? []));
-  if (problem) throw new UserFacingError(problem);
+/** Returns a function that refuses a picked file that the server would, and otherwise saves it on the device. */
+export function useImportFile(): (file: PickedFile) => Promise<LocalFile> {
+  const { fileStorage } = useAdapters();
+  const { userId } = useSession();
+  return async (file) => {
+    const [problem] = Object.values(describeIssues(uploadFieldsSchema.safeParse(file).error?.issues ?? []));
+    if (problem) throw new UserFacingError(problem);
+    const key = `${getUnsentDirectory(userId)}/${nanoid()}.${getFileExtension(file)}`;
+    await fileStorage.importFile(key, file).catch(() => {
+      throw new UserFacingError({ key: 'files.notSavedLocally' });
+    });
+    const { uri: _uri, ...details } = file;
+    return { ...details, key };
+  };
 }
 
-/** Returns a function that opens a picker, refuses what the server would, and copies the rest to the device. */
+/** Returns a function that opens a picker and imports what the user chose. */
 export function usePickFiles(): (source: FileSource) => Promise<LocalFile[]> {
-  const { filePicker, fileStorage } = useAdapters();
-  const { userId } = useSession();
-
-  async function importFile(file: PickedFile): Promise<LocalFile> {
-    const key = `${userId}/unsent/${nanoid()}`;
-    await fileStorage.importFile(key, file);
-    return { key, name: file.name, mime: file.mime, sizeBytes: file.sizeBytes };
-  }
-
-  return async (source) => {
-    const pickedFiles = await openPicker(filePicker, source);
-    pickedFiles.forEach(validatePickedFile);
-    return Promise.all(pickedFiles.map(importFile));
-  };
+  const { filePicker } = useAdapters();
+  const importFile = useImportFile();
+  return async (source) => Promise.all((await openPicker(filePicker, source)).map(importFile));
 }

@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useApiClient } from '../../api';
-import { uploadLocalFile } from '../../offline';
+import { uploadLocalFile, useReleaseFiles } from '../../offline';
 import { useAdapters } from '../../ports/DeviceAdapters';
 import { isLocalFile, type Attachment } from './attachment';
 
@@ -10,6 +10,10 @@ export function useUploadFiles(workspaceId: string) {
   const { fileStorage } = useAdapters();
   const [progress, setProgress] = useState<number | null>(null);
   const [fileIdsByKey] = useState(() => new Map<string, string>());
+  const releaseFiles = useReleaseFiles();
+
+  // The local copies outlive the upload, because saving the form may still fail and be tried again.
+  useEffect(() => () => void releaseFiles([...fileIdsByKey.keys()]), [releaseFiles, fileIdsByKey]);
 
   function uploadAttachment(
     attachment: Attachment,

@@ -62,7 +62,7 @@ export const files = {
   unused: 'Not used. It is deleted within a day.',
   moreUses_one: 'and 1 more place',
   moreUses_other: 'and {{count}} more places',
-  columns: { name: 'File', uses: 'Used in', date: 'Uploaded', size: 'Size', bytes: 'Bytes' },
+  columns: { name: 'File', uses: 'Used in', date: 'Uploaded', size: 'Size' },
   emptyTitle: 'No files yet',
   emptyMessage: 'Photos and PDFs attached to content, submissions and doubts are listed here.',
   deleteFile: 'Delete {{name}}',

@@ -8,4 +8,12 @@ export const offline = {
   discard: 'Discard',
   discardTitle: 'Discard this unsent work?',
   discardMessage: 'Its text and photos will be deleted from this device.',
+  title: 'Unsent work',
+  intro: 'This work is safe on this device. It is sent in this order when there is a connection.',
+  unsentCount_one: '1 unsent item',
+  unsentCount_other: '{{count}} unsent items',
+  sendNow: 'Send now',
+  open: 'Open',
+  emptyTitle: 'Everything is sent',
+  emptyMessage: 'Work and doubts that you write without a signal wait here until they are sent.',
 };
