@@ -1,4 +1,11 @@
 import { createWebAdapters } from '../../app/web/adapters';
 import { mountApp } from '../../app/web/mountApp';
+import { stubWebRtc } from './stubWebRtc';
 
-mountApp(createWebAdapters());
+const adapters = createWebAdapters();
+
+mountApp({
+  ...adapters,
+  // `npm run dev:live` sets this variable, because its server has a real media server.
+  webRtc: import.meta.env.VITE_HAS_MEDIA_SERVER ? adapters.webRtc : stubWebRtc,
+});

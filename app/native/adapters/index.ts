@@ -7,6 +7,7 @@ import { QrScanner } from './QrScanner';
 import { sessionStore } from './sessionStore';
 import { sharing } from './sharing';
 import { createKeyValueStore } from './storage';
+import { webRtc } from './webRtc';
 
 export function createNativeAdapters(serverUrl: string): DeviceAdapters {
   return {
@@ -23,5 +24,6 @@ export function createNativeAdapters(serverUrl: string): DeviceAdapters {
     sessionStore,
     sharing,
     storage: createKeyValueStore(),
+    webRtc,
   };
 }

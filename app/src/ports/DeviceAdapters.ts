@@ -8,6 +8,7 @@ import type { PdfViewerProps } from './PdfViewer';
 import type { QrScannerProps } from './QrScanner';
 import type { SessionStore } from './SessionStore';
 import type { Sharing } from './Sharing';
+import type { WebRtc } from './WebRtc';
 
 /** Everything that differs between a phone and a browser. An entry point hands it to `App`. */
 export interface DeviceAdapters {
@@ -25,6 +26,7 @@ export interface DeviceAdapters {
   sessionStore: SessionStore;
   sharing: Sharing;
   storage: KeyValueStore;
+  webRtc: WebRtc;
 }
 
 export const DeviceAdaptersContext = createContext<DeviceAdapters | null>(null);

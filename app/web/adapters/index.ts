@@ -6,6 +6,7 @@ import { network } from './network';
 import { sessionStore } from './sessionStore';
 import { sharing } from './sharing';
 import { createKeyValueStore } from './storage';
+import { webRtc } from './webRtc';
 
 export function createWebAdapters(): DeviceAdapters {
   return {
@@ -20,5 +21,6 @@ export function createWebAdapters(): DeviceAdapters {
     sessionStore,
     sharing,
     storage: createKeyValueStore(),
+    webRtc,
   };
 }

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { studentBatchSchema } from '../batches';
 import { contentSummarySchema, pendingSubmissionSchema } from '../classwork';
 import { defineRoute, WORKSPACE_PATH, workspaceParamsSchema } from '../common';
+import { joinableSessionSchema } from '../live';
 import { staffClassSchema, timetableClassSchema } from '../timetable';
 
 /** A null section is one that the caller's role may not see. */
@@ -26,6 +27,7 @@ const studentProfileSchema = z.object({
   studentId: z.string(),
   studentName: z.string(),
   batches: z.array(studentBatchSchema),
+  liveSessions: z.array(joinableSessionSchema),
   nextClass: timetableClassSchema.nullable(),
   dueWork: z.array(contentSummarySchema),
 });

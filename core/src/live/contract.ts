@@ -17,10 +17,11 @@ import {
   workspaceParamsSchema,
 } from '../common';
 
-export const MAX_MEETING_STUDENTS = 50;
+const MAX_MEETING_STUDENTS = 50;
 const MAX_MEETING_STAFF = 25;
 
-const endReasonSchema = z.enum(['endedByHost', 'hostAbsent', 'mediaFailure']);
+export const LIVE_END_REASONS = ['endedByHost', 'hostAbsent', 'mediaFailure'] as const;
+const endReasonSchema = z.enum(LIVE_END_REASONS);
 export type LiveEndReason = z.infer<typeof endReasonSchema>;
 
 const sessionSummarySchema = z.object({
@@ -32,7 +33,6 @@ const sessionSummarySchema = z.object({
   startedAt: instantSchema,
   durationSeconds: z.number(),
 });
-export type LiveSessionSummary = z.infer<typeof sessionSummarySchema>;
 
 const staffSessionSchema = sessionSummarySchema.extend({ guestCount: z.number() });
 export type StaffLiveSession = z.infer<typeof staffSessionSchema>;

@@ -6,6 +6,7 @@ import { useApiQuery } from '../../api';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation, useExtensions, type ScreenProps } from '../../navigation';
 import { EmptyState, Notice, QueryPlaceholder, Screen, Spinner, Stack } from '../../ui';
+import { BatchJoinLiveBanners } from '../live';
 import { SectionTabs } from './SectionTabs';
 
 export default function StudentBatchScreen({
@@ -53,6 +54,7 @@ export default function StudentBatchScreen({
           <Notice tone="warning" text={t('batches.expiredNotice')} />
         </Stack>
       )}
+      <BatchJoinLiveBanners params={params} />
       {/* The section loads beside the batch, and stays hidden until the enrolment is known to allow it. */}
       <Stack fills gap="none" style={!batch && { display: 'none' }}>
         <Suspense fallback={<Spinner />}>{section && <section.Component params={params} />}</Suspense>

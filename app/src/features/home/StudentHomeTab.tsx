@@ -4,6 +4,7 @@ import { useTranslate } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { useAccount } from '../../session';
 import { Columns, EmptyState, QueryView, Screen, ScrollBody, Stack } from '../../ui';
+import { JoinLiveBanner } from '../live';
 import { DueWorkSection } from './DueWorkSection';
 import { MyBatchesSection } from './MyBatchesSection';
 import { NextClassSection } from './NextClassSection';
@@ -26,6 +27,11 @@ export default function StudentHomeTab() {
             />
           ) : (
             <ScrollBody>
+              {profiles.flatMap((profile) =>
+                profile.liveSessions.map((session) => (
+                  <JoinLiveBanner key={profile.studentId + session.id} student={profile} session={session} />
+                )),
+              )}
               <Columns>
                 <Stack gap="xl">
                   <NextClassSection profiles={profiles} />

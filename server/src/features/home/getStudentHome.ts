@@ -10,6 +10,7 @@ import { createWorkspaceScope, getUnscopedCollection } from '../../access/crossW
 import type { AccountScope } from '../../scope';
 import { batchCollection, toStudentBatch, type BatchDocument } from '../batches';
 import { listDueWork } from '../classwork';
+import { buildRunningSessionsLookup, selectJoinableSessions, type SessionAudience } from '../live';
 import { listClasses } from '../timetable';
 
 /** A week and a day, so that a weekly class that has just ended still has a successor in range. */
@@ -18,10 +19,11 @@ const NEXT_CLASS_WINDOW_DAYS = 8;
 interface JoinedEnrolment extends EnrolmentDocument {
   workspace: WorkspaceDocument;
   batch: BatchDocument;
+  runningSessions: SessionAudience[];
 }
 
 async function getProfile(accountScope: AccountScope, enrolments: JoinedEnrolment[]) {
-  const [{ workspace, studentId, studentName }] = enrolments as [JoinedEnrolment];
+  const [{ workspace, studentId, studentName, runningSessions }] = enrolments as [JoinedEnrolment];
   const scope = createWorkspaceScope(accountScope, workspace);
   const activeBatches = enrolments
     .filter((enrolment) => getEffectiveStatus(enrolment, scope.today) === 'active')
@@ -32,6 +34,7 @@ async function getProfile(accountScope: AccountScope, enrolments: JoinedEnrolmen
     studentId,
     studentName,
     batches: enrolments.map((enrolment) => toStudentBatch(scope, enrolment.batch, enrolment)),
+    liveSessions: selectJoinableSessions(scope, runningSessions, enrolments),
     nextClass: upcomingClasses.find(({ endsAt }) => endsAt > scope.now) ?? null,
     dueWork: await listDueWork(
       scope,
@@ -55,6 +58,7 @@ export async function getStudentHome(scope: AccountScope) {
     { $unwind: '$workspace' },
     { $lookup: { from: batchCollection.name, localField: 'batchId', foreignField: '_id', as: 'batch' } },
     { $unwind: '$batch' },
+    buildRunningSessionsLookup(),
   ]);
   const enrolmentsByStudent = Object.values(groupBy(enrolments, (enrolment) => enrolment.studentId));
   return { profiles: await Promise.all(enrolmentsByStudent.map((group) => getProfile(scope, group))) };

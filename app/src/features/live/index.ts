@@ -1,0 +1,1 @@
+export { BatchJoinLiveBanners, JoinLiveBanner } from './JoinLiveBanner';
