@@ -1,3 +1,4 @@
 export * from './contract';
+export * from './nextGrade';
 export * from './status';
 export * from './studentFields';

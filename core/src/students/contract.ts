@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { sessionSchema } from '../auth';
 import {
   createPageSchema,
   createTextSchema,
@@ -41,6 +42,8 @@ export type StudentDetails = z.infer<typeof studentDetailsSchema>;
 
 const ROLL_PATH = `${WORKSPACE_PATH}/students`;
 const ROLL_ENTRY_PATH = `${ROLL_PATH}/{studentId}`;
+const LINK_PATH = '/personal-links/{token}';
+const linkParamsSchema = z.object({ token: z.string().max(64) });
 const viewAccess = { staff: 'students.view' } as const;
 const manageAccess = { staff: 'students.manage' } as const;
 
@@ -54,4 +57,20 @@ export const studentsContract = {
   update: defineRoute('PUT', ROLL_ENTRY_PATH, { access: manageAccess })
     .input(studentParamsSchema.extend(studentFieldsSchema.shape))
     .output(emptyResponseSchema),
+  // `idempotent` keeps the response, which has the secret, out of the stored idempotency record.
+  createLink: defineRoute('POST', `${ROLL_ENTRY_PATH}/personal-link`, { access: manageAccess, write: 'idempotent' })
+    .input(studentParamsSchema)
+    .output(z.object({ url: z.string(), expiresAt: instantSchema })),
+  revokeAccess: defineRoute('DELETE', `${ROLL_ENTRY_PATH}/login`, { access: manageAccess })
+    .input(studentParamsSchema)
+    .output(emptyResponseSchema),
+  previewLink: defineRoute('GET', LINK_PATH, { access: 'public' })
+    .input(linkParamsSchema)
+    .output(z.object({ studentName: z.string(), workspaceName: z.string() })),
+  claimLink: defineRoute('POST', `${LINK_PATH}/claim`, { access: 'account' })
+    .input(linkParamsSchema)
+    .output(emptyResponseSchema),
+  signInByLink: defineRoute('POST', `${LINK_PATH}/session`, { access: 'public', write: 'idempotent' })
+    .input(linkParamsSchema)
+    .output(sessionSchema),
 };

@@ -1,4 +1,5 @@
 import type { Enrolment } from '@tuition/core/enrolments';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserX from 'lucide-react-native/icons/user-x';
@@ -7,23 +8,38 @@ import { useApiWrite } from '../../api';
 import { useTranslate } from '../../i18n';
 import { useWorkspace } from '../../session';
 import { ActionMenu, Button, useFeedback } from '../../ui';
+import { ChooseBatchSheet } from './ChooseBatchSheet';
 import { ExpirySheet } from './ExpirySheet';
+import { RollMatchSheet } from './RollMatchSheet';
 
-export function EnrolmentControls({ enrolment }: { enrolment: Enrolment }) {
+interface EnrolmentControlsProps {
+  enrolment: Enrolment;
+  /** The roll entries that approval offers. */
+  matchingStudentIds?: string[];
+}
+
+export function EnrolmentControls({ enrolment, matchingStudentIds = [] }: EnrolmentControlsProps) {
   const t = useTranslate();
   const { showToast, confirmAction } = useFeedback();
   const params = { workspaceId: useWorkspace().workspaceId, enrolmentId: enrolment.id };
   const approveEnrolment = useApiWrite('enrolments.approve');
   const endingWrites = { reject: useApiWrite('enrolments.reject'), remove: useApiWrite('enrolments.remove') };
-  const [isEditingExpiry, setIsEditingExpiry] = useState(false);
+  const moveEnrolment = useApiWrite('enrolments.move');
+  const [openSheet, setOpenSheet] = useState<'expiry' | 'move' | 'match' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
   const { status, studentName: name, batchTitle } = enrolment;
   const isPending = status === 'pending';
   const isEnrolled = status === 'active' || status === 'expired';
 
-  async function approveStudent() {
-    await approveEnrolment(params);
+  async function approveStudent(matchingStudentId?: string) {
+    await approveEnrolment({ ...params, matchingStudentId });
     showToast(t('enrolments.approved', { count: 1 }));
   }
+
+  async function moveStudent(targetBatchId: string) {
+ await moveEnrolment({ ...params, targetBatchId });
+ showToast(t('enrolments.moved', { name }));
+ }
 
   async function endEnrolment(action: 'reject' | 'remove') {
     const label = t(`enrolments.${action}`);
@@ -39,7 +55,7 @@ export function EnrolmentControls({ enrolment }: { enrolment: Enrolment }) {
           variant="secondary"
           label={t('enrolments.approve')}
           accessibleLabel={t('enrolments.approveStudent', { name })}
-          onPress={approveStudent}
+          onPress={() => (matchingStudentIds.length > 0 ? setOpenSheet('match') : approveStudent())}
         />
       )}
       <ActionMenu
@@ -49,12 +65,13 @@ export function EnrolmentControls({ enrolment }: { enrolment: Enrolment }) {
             status !== 'active' && {
               label: t('enrolments.reactivate'),
               icon: UserCheck,
-              onPress: approveStudent,
-            },
+              onPress: () => approveStudent(),
+ },
+ status === 'active' && { label: t('enrolments.move'), icon: ArrowRightLeft, onPress: () => setOpenSheet('move') },
           isEnrolled && {
             label: t('enrolments.setExpiry'),
             icon: CalendarClock,
-            onPress: () => setIsEditingExpiry(true),
+            onPress: () => setOpenSheet('expiry'),
           },
           isEnrolled && {
             label: t('enrolments.remove'),
@@ -70,7 +87,9 @@ export function EnrolmentControls({ enrolment }: { enrolment: Enrolment }) {
           },
         ]}
       />
-      {isEditingExpiry && <ExpirySheet enrolment={enrolment} onClose={() => setIsEditingExpiry(false)} />}
+      {openSheet === 'expiry' && <ExpirySheet enrolment={enrolment} onClose={closeSheet} />}
+{openSheet === 'move' && <ChooseBatchSheet title={name} label={t('enrolments.moveTo')} hint={t('enrolments.moveHint')} submitLabel={t('enrolments.moveConfirm')} excludedBatchIds={[enrolment.batchId]} onChoose={moveStudent} onClose={closeSheet} />}
+{openSheet === 'match' && <RollMatchSheet request={enrolment} matchingStudentIds={matchingStudentIds} onApprove={approveStudent} onClose={closeSheet} />}
     </>
   );
 }

@@ -1,24 +1,26 @@
-import type { Enrolment, EnrolmentStatus } from '@tuition/core/enrolments';
+import type { EnrolmentStatus, ListedEnrolment } from '@tuition/core/enrolments';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
 import { useApiWrite, usePagedQuery } from '../../api';
 import { useFormat, useTranslate } from '../../i18n';
+import { useAppNavigation } from '../../navigation';
 import { useWorkspace } from '../../session';
-import { Avatar, Button, Chips, DataList, joinDetails, ListRow, Row, useFeedback } from '../../ui';
+import { Avatar, Button, DataList, joinDetails, ListRow, Row, useFeedback } from '../../ui';
 import { EnrolmentControls } from './EnrolmentControls';
 import { EnrolmentStatusBadge } from './EnrolmentStatusBadge';
-
-const STATUS_FILTERS: EnrolmentStatus[] = ['active', 'pending', 'expired', 'removed', 'rejected'];
 
 interface EnrolmentListProps {
   /** Lists every batch when omitted. */
   batchId?: string;
   status: EnrolmentStatus;
-  onChangeStatus: (status: EnrolmentStatus) => void;
+  /** The controls above the list. */
+  filter: ReactNode;
 }
 
-export function EnrolmentList({ batchId, status, onChangeStatus }: EnrolmentListProps) {
+export function EnrolmentList({ batchId, status, filter }: EnrolmentListProps) {
   const t = useTranslate();
+  const navigation = useAppNavigation();
   const { formatDate } = useFormat();
   const { showToast } = useFeedback();
   const { workspaceId, hasPermission } = useWorkspace();
@@ -28,17 +30,22 @@ export function EnrolmentList({ batchId, status, onChangeStatus }: EnrolmentList
   const canApproveAll = canManage && status === 'pending' && (query.data?.items.length ?? 0) > 1;
 
   async function approveAllPending() {
-    const { approvedCount, remainingCount } = await approveAll({ workspaceId, batchId });
+    const { approvedCount, remainingCount, matchedCount } = await approveAll({ workspaceId, batchId });
     showToast(
       joinDetails(
         t('enrolments.approved', { count: approvedCount }),
         remainingCount > 0 && t('enrolments.notAdmitted', { count: remainingCount }),
+ matchedCount > 0 && t('enrolments.matched', { count: matchedCount }),
       ),
     );
   }
 
-  function renderControls(enrolment: Enrolment) {
-    return canManage && <EnrolmentControls key={enrolment.id} enrolment={enrolment} />;
+  function openStudent({ studentId }: ListedEnrolment) {
+ navigation.navigate('Student', { workspaceId, studentId });
+ }
+
+  function renderControls(enrolment: ListedEnrolment) {
+    return canManage && <EnrolmentControls key={enrolment.id} enrolment={enrolment} matchingStudentIds={enrolment.matchingStudentIds} />;
   }
 
   return (
@@ -47,13 +54,7 @@ export function EnrolmentList({ batchId, status, onChangeStatus }: EnrolmentList
       empty={{ icon: Users, title: t(`enrolments.empty.${status}`), message: t('enrolments.emptyMessage') }}
       header={
         <>
-          <Chips
-            scrolls
-            label={t('enrolments.status')}
-            options={STATUS_FILTERS.map((value) => ({ value, label: t(`enrolments.statuses.${value}`) }))}
-            value={status}
-            onChange={onChangeStatus}
-          />
+          {filter}
           {canApproveAll && (
             <Row>
               <Button
@@ -72,13 +73,15 @@ export function EnrolmentList({ batchId, status, onChangeStatus }: EnrolmentList
           title={enrolment.studentName}
           subtitle={joinDetails(
             !batchId && enrolment.batchTitle,
+ enrolment.matchingStudentIds.length > 0 && t('enrolments.match.hint'),
             enrolment.validUntil && t('enrolments.validUntil', { date: formatDate(enrolment.validUntil) }),
           )}
           controls={renderControls(enrolment)}
+ onPress={() => openStudent(enrolment)}
         />
       )}
       columns={[
-        { title: t('enrolments.student'), flex: 2, renderCell: (enrolment) => enrolment.studentName },
+        { title: t('enrolments.student'), flex: 2, renderCell: (enrolment) => enrolment.studentName, onPress: openStudent },
         { title: t('batches.batch'), flex: 2, renderCell: (enrolment) => enrolment.batchTitle },
         {
           title: t('enrolments.status'),

@@ -1,24 +1,16 @@
-import Users from 'lucide-react-native/icons/users';
+import type { BatchParams } from '@tuition/core/common';
 import { lazy } from 'react';
-import type { AppFeature } from '../../navigation';
+import { defineScreen, STAFF_BATCH_PATH, type AppFeature } from '../../navigation';
+
+declare module '../../navigation/screens' {
+  interface ScreenParams {
+    PromoteBatch: BatchParams;
+  }
+}
 
 export const enrolmentsFeature: AppFeature = {
-  staffTabs: [
-    {
-      name: 'Students',
-      path: 'students',
-      order: 30,
-      labelKey: 'enrolments.title',
-      icon: Users,
-      Component: lazy(() => import('./StudentsTab')),
-    },
-  ],
+  screens: [defineScreen('PromoteBatch', `${STAFF_BATCH_PATH}/promote`, () => import('./PromoteBatchScreen'))],
   batchSections: [
-    {
-      name: 'students',
-      order: 20,
-      labelKey: 'enrolments.title',
-      Component: lazy(() => import('./BatchStudentsSection')),
-    },
+    { name: 'students', order: 20, labelKey: 'enrolments.title', Component: lazy(() => import('./BatchStudentsSection')) },
   ],
 };

@@ -1,1 +1,4 @@
+export * from './EnrolmentList';
 export * from './EnrolmentStatusBadge';
+export * from './options';
+export * from './StudentBatchesSection';

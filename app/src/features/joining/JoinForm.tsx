@@ -6,24 +6,33 @@ import { useTranslate } from '../../i18n';
 import { useAccount } from '../../session';
 import { Notice, RowGroup, ScrollBody, Stack, Text } from '../../ui';
 import { BatchRow } from '../batches';
+import { useSelectedStudents, useSelectStudent } from '../students';
 
 export function JoinForm({
   code,
   preview,
+  isForSibling,
   onJoined,
 }: {
   code: string;
   preview: JoinPreview;
+  isForSibling: boolean;
   onJoined: (params: StudentBatchParams) => void;
 }) {
   const t = useTranslate();
   const account = useAccount();
+  const [selectedStudent] = useSelectedStudents();
+  const selectStudent = useSelectStudent();
   const joinBatch = useApiWrite('joining.join');
   const knownNames = preview.students.filter((student) => !student.isEnrolled).map((student) => student.name);
   const form = useZodForm({
     schema: joinFieldsSchema.pick({ studentName: true }),
-    defaultValues: { studentName: knownNames[0] ?? account.name },
-    onSubmit: async ({ studentName }) => onJoined(await joinBatch({ code, studentName })),
+    defaultValues: { studentName: isForSibling ? '' : (knownNames[0] ?? selectedStudent?.name ?? account.name) },
+    async onSubmit({ studentName }) {
+ const params = await joinBatch({ code, studentName });
+ await selectStudent(studentName);
+ onJoined(params);
+ },
   });
 
   return (

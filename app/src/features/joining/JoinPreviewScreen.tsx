@@ -9,7 +9,7 @@ import { EmptyState, QueryView, Screen } from '../../ui';
 import { JoinForm } from './JoinForm';
 import { buildPreviewQuery } from './queries';
 
-export default function JoinPreviewScreen({ params: { code } }: ScreenProps<'JoinPreview'>) {
+export default function JoinPreviewScreen({ params: { code, joiner } }: ScreenProps<'JoinPreview'>) {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const query = useQuery(buildPreviewQuery(useApiClient(), code));
@@ -22,12 +22,12 @@ export default function JoinPreviewScreen({ params: { code } }: ScreenProps<'Joi
   );
 
   useEffect(() => {
-    if (!query.data) return;
+    if (!query.data || joiner === 'sibling') return;
     const { workspaceId, batch, students } = query.data;
     // With a sibling who is not yet in the batch, the form is shown for that sibling.
     if (students[0] && students.every((student) => student.isEnrolled))
       openBatch({ workspaceId, studentId: students[0].id, batchId: batch.id });
-  }, [query.data, openBatch]);
+  }, [query.data, joiner, openBatch]);
 
   return (
     <Screen width="narrow" title={t('joining.title')}>
@@ -39,7 +39,7 @@ export default function JoinPreviewScreen({ params: { code } }: ScreenProps<'Joi
         />
       ) : (
         <QueryView query={query}>
-          {(preview) => <JoinForm code={code} preview={preview} onJoined={openBatch} />}
+          {(preview) => <JoinForm code={code} preview={preview} isForSibling={joiner === 'sibling'} onJoined={openBatch} />}
         </QueryView>
       )}
     </Screen>

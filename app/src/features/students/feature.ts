@@ -1,12 +1,30 @@
-import type { StudentParams } from '@tuition/core/common';
+import type { StudentParams, WorkspaceParams } from '@tuition/core/common';
+import Users from 'lucide-react-native/icons/users';
+import { lazy } from 'react';
 import { defineScreen, STAFF_PATH, type AppFeature } from '../../navigation';
 
 declare module '../../navigation/screens' {
   interface ScreenParams {
     Student: StudentParams & { section?: string };
+    AddStudent: WorkspaceParams & { batchId?: string };
+    EditStudent: StudentParams;
+    ConnectStudent: { token: string };
   }
 }
 
+const STUDENT_PAGE_PATH = `${STAFF_PATH}/students/:studentId`;
+
 export const studentsFeature: AppFeature = {
-  screens: [defineScreen('Student', `${STAFF_PATH}/students/:studentId`, () => import('./StudentScreen'))],
+  screens: [
+    defineScreen('Student', STUDENT_PAGE_PATH, () => import('./StudentScreen')),
+    defineScreen('AddStudent', `${STAFF_PATH}/new-student`, () => import('./AddStudentScreen')),
+    defineScreen('EditStudent', `${STUDENT_PAGE_PATH}/edit`, () => import('./EditStudentScreen')),
+    defineScreen('ConnectStudent', 'connect/:token', () => import('./ConnectStudentScreen')),
+  ],
+  staffTabs: [
+    { name: 'Students', path: 'students', order: 30, labelKey: 'enrolments.title', icon: Users, Component: lazy(() => import('./StudentsTab')) },
+  ],
+  studentPageSections: [
+    { name: 'overview', order: 0, labelKey: 'students.overview', Component: lazy(() => import('./OverviewSection')) },
+  ],
 };

@@ -1,1 +1,3 @@
+export * from './PersonalLinkGate';
+export * from './StudentSwitcher';
 export * from './useSelectedStudents';

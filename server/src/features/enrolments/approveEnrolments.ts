@@ -1,7 +1,7 @@
 import { enrolmentCollection, getCollection, type EnrolmentDocument } from '../../access';
 import type { WorkspaceScope } from '../../scope';
 import { findBatches } from '../batches';
-import { studentCollection } from '../students';
+import { findRollMatches, studentCollection } from '../students';
 import { getRemainingUsage } from '../workspaces';
 import { setEnrolmentStatus } from './setEnrolmentStatus';
 
@@ -26,7 +26,8 @@ export async function approveEnrolments(
   await setEnrolmentStatus(scope, current, 'active');
 }
 
-async function selectAdmissible(
+/** Returns those of `pending`, in order, that batch capacity and the plan have room for. */
+export async function selectAdmissible(
   scope: WorkspaceScope,
   pending: EnrolmentDocument[],
 ): Promise<EnrolmentDocument[]> {
@@ -55,14 +56,19 @@ async function selectAdmissible(
   return admissible;
 }
 
-/** Approves pending enrolments in order of joining, as far as capacity and the plan allow. */
+/**
+ * Approves pending enrolments in order of joining, as far as capacity and the plan allow. A request that matches
+ * a roll entry is left for staff to decide.
+ */
 export async function approveAllPending(scope: WorkspaceScope, batchId: string | undefined) {
-  const pending = await getCollection(scope, enrolmentCollection).find(
+  const requests = await getCollection(scope, enrolmentCollection).find(
     { status: 'pending', ...(batchId && { batchId }) },
     { sort: { joinedAt: 1, _id: 1 } },
   );
+  const matchesByStudentId = await findRollMatches(scope, requests.map((request) => request.studentId));
+  const pending = requests.filter((request) => !matchesByStudentId.get(request.studentId)?.length);
   const admissible = await selectAdmissible(scope, pending);
   // When nobody fits, approving the first request throws the error that names the limit.
   await approveEnrolments(scope, admissible.length > 0 ? admissible : pending.slice(0, 1));
-  return { approvedCount: admissible.length, remainingCount: pending.length - admissible.length };
+  return { approvedCount: admissible.length, remainingCount: pending.length - admissible.length, matchedCount: requests.length - pending.length };
 }

@@ -1,16 +1,18 @@
+import { isOpenStatus } from '@tuition/core/enrolments';
 import { countBy } from 'es-toolkit';
 import { enrolmentCollection, getCollection, type EnrolmentDocument } from '../../access';
 import { createId } from '../../db';
 import type { WorkspaceScope } from '../../scope';
 import { batchCollection } from '../batches';
 import type { StudentDocument } from '../students';
+import { setEnrolmentStatus } from './setEnrolmentStatus';
 
 /** Inserts a pending enrolment for each request. No enrolment of that student in that batch may exist. */
 export async function createPendingEnrolments(
   scope: WorkspaceScope,
-  requests: { student: StudentDocument; batchId: string }[],
+  requests: { student: StudentDocument; batchId: string; joinedAt?: Date }[],
 ): Promise<EnrolmentDocument[]> {
-  const enrolments = requests.map(({ student, batchId }): EnrolmentDocument => ({
+  const enrolments = requests.map(({ student, batchId, joinedAt = scope.now }): EnrolmentDocument => ({
     _id: createId(),
     workspaceId: scope.workspace._id,
     batchId,
@@ -20,7 +22,7 @@ export async function createPendingEnrolments(
     studentSortName: student.sortName,
     status: 'pending',
     validUntil: null,
-    joinedAt: scope.now,
+    joinedAt,
   }));
   await getCollection(scope, enrolmentCollection).insertMany(enrolments);
   const countsByBatchId = countBy(requests, (request) => request.batchId);
@@ -31,4 +33,17 @@ export async function createPendingEnrolments(
     })),
   );
   return enrolments;
+}
+
+/** Makes `student` pending in a batch, unless `enrolment`, their existing one in that batch, is open. */
+export async function requestEnrolment(
+  scope: WorkspaceScope,
+  { student, batchId, enrolment }: { student: StudentDocument; batchId: string; enrolment: EnrolmentDocument | null },
+): Promise<void> {
+  if (!enrolment) {
+    await createPendingEnrolments(scope, [{ student, batchId }]);
+  } else if (!isOpenStatus(enrolment.status)) {
+    await getCollection(scope, enrolmentCollection).updateOne({ _id: enrolment._id }, { $set: { validUntil: null } });
+    await setEnrolmentStatus(scope, [enrolment], 'pending');
+  }
 }

@@ -74,6 +74,7 @@ test('approve-all admits the earliest requests that fit', async () => {
   expect(await classroom.owner.api.enrolments.approveAll(classroom.params)).toMatchObject({
     approvedCount: 2,
     remainingCount: 1,
+    matchedCount: 0,
   });
   const { items } = await classroom.owner.api.enrolments.list({ ...classroom.params, status: 'pending' });
   expect(items).toMatchObject([{ studentName: 'Student 2' }]);

@@ -1,5 +1,6 @@
 import { enrolmentCollection, getCollection } from '../../access';
 import type { ServerFeature } from '../../feature';
+import { addBatchTitles } from '../batches';
 import { expireEnrolmentsJob } from './expiry';
 import { setEnrolmentStatus } from './setEnrolmentStatus';
 
@@ -11,5 +12,13 @@ export const enrolmentsFeature: ServerFeature = {
       await setEnrolmentStatus(scope, await enrolments.find({ batchId, status: 'active' }), 'expired');
       await setEnrolmentStatus(scope, await enrolments.find({ batchId, status: 'pending' }), 'rejected');
     },
+  },
+
+  async exportPerson(scope, { studentIds }) {
+    const enrolments = await getCollection(scope, enrolmentCollection).find(
+      { studentId: { $in: studentIds } },
+      { fields: ['studentName', 'batchId', 'status', 'validUntil', 'joinedAt'] },
+    );
+    return { enrolments: await addBatchTitles(scope, enrolments) };
   },
 };

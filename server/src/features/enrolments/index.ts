@@ -1,2 +1,4 @@
-export { createPendingEnrolments } from './createEnrolments';
+export { selectAdmissible } from './approveEnrolments';
+export { createPendingEnrolments, requestEnrolment } from './createEnrolments';
 export { setEnrolmentStatus } from './setEnrolmentStatus';
+export { setExpiryDate } from './expiry';

@@ -1,12 +1,14 @@
 import { enrolmentStatusSchema, getEffectiveStatus, type EnrolmentStatus } from '@tuition/core/enrolments';
-import { buildBatchAccessFilter, enrolmentCollection, getCollection } from '../../access';
-import { addId, findPage } from '../../db';
+import { enrolmentCollection, getCollection } from '../../access';
 import { createError } from '../../errors';
 import { staffApi } from '../../http';
 import type { WorkspaceScope } from '../../scope';
-import { addBatchTitles } from '../batches';
 import { approveAllPending, approveEnrolments } from './approveEnrolments';
+import { enrolStudent, addStudent } from './enrolStudent';
 import { setExpiryDate } from './expiry';
+import { listEnrolments } from './listEnrolments';
+import { approveAsRollEntry } from './mergeApplicant';
+import { moveEnrolments, promoteBatch } from './moveEnrolments';
 import { setEnrolmentStatus } from './setEnrolmentStatus';
 
 async function getEnrolment(scope: WorkspaceScope, enrolmentId: string, expectedStatuses: EnrolmentStatus[]) {
@@ -16,25 +18,27 @@ async function getEnrolment(scope: WorkspaceScope, enrolmentId: string, expected
 }
 
 export const enrolmentsRoutes = {
-  list: staffApi.enrolments.list.handler(async ({ context, input }) => {
-    const batchFilter = input.batchId ? { batchId: input.batchId } : buildBatchAccessFilter(context.member);
-    const page = await findPage(
-      getCollection(context, enrolmentCollection),
-      { filter: { status: input.status, ...batchFilter }, sortField: 'studentSortName', direction: 1 },
-      input,
-    );
-    const rows = page.items.map((enrolment) => ({
-      ...addId(enrolment),
-      status: getEffectiveStatus(enrolment, context.today),
-    }));
-    return { ...page, items: await addBatchTitles(context, rows) };
-  }),
+  list: staffApi.enrolments.list.handler(({ context, input }) => listEnrolments(context, input)),
 
   approve: staffApi.enrolments.approve.handler(async ({ context, input }) => {
-    await approveEnrolments(context, [
-      await getEnrolment(context, input.enrolmentId, enrolmentStatusSchema.options),
-    ]);
+    const enrolment = await getEnrolment(context, input.enrolmentId, enrolmentStatusSchema.options);
+    if (input.matchingStudentId) await approveAsRollEntry(context, enrolment, input.matchingStudentId);
+    else await approveEnrolments(context, [enrolment]);
   }),
+
+  addStudent: staffApi.enrolments.addStudent.handler(async ({ context, input: { batchId, ...fields } }) => ({
+    id: await addStudent(context, fields, batchId),
+  })),
+
+  enrol: staffApi.enrolments.enrol.handler(({ context, input }) => enrolStudent(context, input.studentId, input.batchId)),
+
+  move: staffApi.enrolments.move.handler(async ({ context, input }) => {
+    const enrolment = await getEnrolment(context, input.enrolmentId, ['active']);
+    if (getEffectiveStatus(enrolment, context.today) !== 'active') throw createError('CONFLICT', 'enrolments.statusChanged');
+    await moveEnrolments(context, [enrolment], input.targetBatchId);
+  }),
+
+  promote: staffApi.enrolments.promote.handler(({ context, input }) => promoteBatch(context, input)),
 
   approveAll: staffApi.enrolments.approveAll.handler(({ context, input }) =>
     approveAllPending(context, input.batchId),

@@ -13,7 +13,7 @@ async function notifyAdmittedStudents(
   scope: WorkspaceScope,
   enrolments: (EnrolmentDocument & { batchTitle: string })[],
 ) {
-  const enrolmentsByBatchId = groupBy(enrolments, (enrolment) => enrolment.batchId);
+  const enrolmentsByBatchId = groupBy(enrolments.filter((enrolment) => enrolment.userId), (enrolment) => enrolment.batchId);
   await queueNotifications(
     scope,
     Object.entries(enrolmentsByBatchId).map(([batchId, admitted]) => ({
@@ -43,7 +43,7 @@ export async function setEnrolmentStatus(
     { $set: { status } },
   );
   resetSubscriptions(scope, listUserChannels(changing));
-  publishChange(scope, [`staff:${scope.workspace._id}`], ['batches', 'enrolments', 'home']);
+  publishChange(scope, [`staff:${scope.workspace._id}`], ['batches', 'enrolments', 'home', 'students']);
 
   const deactivated = changing.filter((enrolment) => enrolment.status === 'active');
   if (deactivated.length > 0) await emitEvent(scope, 'enrolmentsDeactivated', { enrolments: deactivated });

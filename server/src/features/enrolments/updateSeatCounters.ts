@@ -62,9 +62,12 @@ async function updateStudentCounters(
 
   await reserveUsage(scope, 'students', counts.filter(({ before }) => before === 0).length);
   await releaseUsage(scope, 'students', counts.filter(({ after }) => after === 0).length);
-  await collection.bulkUpdate(
-    counts.map(({ _id, after }) => ({ filter: { _id }, update: { $set: { activeEnrolmentCount: after } } })),
-  );
+  for (const [count, group] of Object.entries(groupBy(counts, ({ after }) => after))) {
+    await collection.updateMany(
+      { _id: { $in: group.map((student) => student._id) } },
+      { $set: { activeEnrolmentCount: Number(count), isApplicant: false } },
+    );
+  }
 }
 
 /** Updates the batch and plan counters for moving `enrolments` to `status`. Throws when a limit is exceeded. */

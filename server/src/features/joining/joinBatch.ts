@@ -6,9 +6,9 @@ import { createError } from '../../errors';
 import { publishChange } from '../../realtime';
 import type { WorkspaceScope } from '../../scope';
 import { getBatch } from '../batches';
-import { createPendingEnrolments, setEnrolmentStatus } from '../enrolments';
+import { requestEnrolment } from '../enrolments';
 import { queueNotification } from '../notifications';
-import { buildStudent, normalizeName, studentCollection, type StudentDocument } from '../students';
+import { buildStudent, nameNewUser, normalizeName, studentCollection, type StudentDocument } from '../students';
 
 type JoinScope = WorkspaceScope & { userId: string };
 
@@ -17,13 +17,11 @@ async function findOrCreateStudent(scope: JoinScope, name: string): Promise<Stud
   const existingStudent = await students.findOne({ userId: scope.userId, sortName: normalizeName(name) });
   if (existingStudent) return existingStudent;
 
-  const student = buildStudent(scope, { name, userId: scope.userId });
+  // Staff see the email, so that they can tell who is asking.
+  const { email } = await getUnscopedCollection(scope, userCollection).findOneOrThrow({ _id: scope.userId }, { fields: ['email'] });
+  const student = buildStudent(scope, { name, email, userId: scope.userId, isApplicant: true });
   await students.insertOne(student);
-  // Someone who came by an invite link has not seen the welcome screen.
-  await getUnscopedCollection(scope, userCollection).updateOne(
-    { _id: scope.userId, name: '' },
-    { $set: { name, kind: 'student' } },
-  );
+  await nameNewUser(scope, name);
   return student;
 }
 
@@ -39,12 +37,7 @@ export async function joinBatch(scope: JoinScope, batchId: string, studentName: 
   if (batch.archived) throw createError('NOT_FOUND', 'joining.codeNotFound');
   if (batch.activeCount >= batch.capacity) throw createError('CONFLICT', 'joining.batchFull');
 
-  if (enrolment) {
-    await enrolments.updateOne({ _id: enrolment._id }, { $set: { validUntil: null } });
-    await setEnrolmentStatus(scope, [enrolment], 'pending');
-  } else {
-    await createPendingEnrolments(scope, [{ student, batchId }]);
-  }
+  await requestEnrolment(scope, { student, batchId, enrolment });
   await queueNotification(scope, {
     kind: 'enrolment',
     audience: { type: 'staff', permission: 'students.manage' },

@@ -1,12 +1,9 @@
 import type { StudentFields } from '@tuition/core/enrolments';
+import { normalizeName } from '@tuition/core/students';
 import { createId } from '../../db';
 import type { WorkspaceScope } from '../../scope';
 import { buildSearchTerms } from './searchTerms';
 import type { StudentDocument } from './store';
-
-export function normalizeName(name: string): string {
-  return name.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim();
-}
 
 /** Returns a student's own fields, with null for the omitted ones, and the fields that derive from them. */
 export function buildStoredFields({

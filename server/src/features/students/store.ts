@@ -20,6 +20,8 @@ export interface StudentDocument extends TenantDocument, StudentFields {
   personalLink: PersonalLink | null;
   /** True from a first request by code until a first admission. An applicant has no history. */
   isApplicant: boolean;
+  /** The guardian's latest answer on the parents' page. */
+  consent?: { isGiven: boolean; guardianName: string; at: Date };
   /** The plan counts a student once while this is above zero. */
   activeEnrolmentCount: number;
   createdAt: Date;

@@ -1,7 +1,7 @@
 import { enrolmentCollection, getCollection, sessionCollection, userCollection } from '../../access';
 import { getUnscopedCollection } from '../../access/crossWorkspace';
 import { listUserChannels, publishChange, resetSubscriptions } from '../../realtime';
-import type { WorkspaceScope } from '../../scope';
+import type { Scope, WorkspaceScope } from '../../scope';
 import { studentCollection, type StudentDocument } from './store';
 
 /** The `authId` of the login that a student's personal link signs in to. */
@@ -30,7 +30,7 @@ export async function setStudentLogin(
   if (student.hasLinkLogin && student.userId)
     await getUnscopedCollection(scope, sessionCollection).deleteMany({ userId: student.userId });
   resetSubscriptions(scope, listUserChannels([student, { userId }]));
-  publishChange(scope, [`staff:${scope.workspace._id}`], ['students']);
+  publishChange(scope, [`staff:${scope.workspace._id}`], ['students', 'enrolments', 'batches', 'home']);
 }
 
 /** Deletes the logins that the personal links of these students created, with their sessions. */
@@ -43,4 +43,9 @@ export async function deleteLinkLogins(scope: WorkspaceScope, studentIds: string
   const userIds = linkUsers.map((user) => user._id);
   await getUnscopedCollection(scope, sessionCollection).deleteMany({ userId: { $in: userIds } });
   await users.deleteMany({ _id: { $in: userIds } });
+}
+
+/** Names a login that has no name, because someone who came by a link has not seen the welcome screen. */
+export async function nameNewUser(scope: Scope & { userId: string }, name: string): Promise<void> {
+  await getUnscopedCollection(scope, userCollection).updateOne({ _id: scope.userId, name: '' }, { $set: { name, kind: 'student' } });
 }

@@ -1,3 +1,4 @@
 import type { ServerFeature } from '../../feature';
+import { createDownloadRouter } from './download';
 
-export const workspaceExportFeature: ServerFeature = {};
+export const workspaceExportFeature: ServerFeature = { createHttpRouter: createDownloadRouter };

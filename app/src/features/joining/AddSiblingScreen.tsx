@@ -1,0 +1,5 @@
+import { FindBatchScreen } from './FindBatchScreen';
+
+export default function AddSiblingScreen() {
+  return <FindBatchScreen joiner="sibling" />;
+}
