@@ -8,11 +8,18 @@ export async function addRollStudent(
   { owner, params }: Pick<Classroom, 'owner' | 'params'>,
   fields: Partial<StudentFields> = {},
 ): Promise<StudentBatchParams> {
-  const { id: studentId } = await owner.api.enrolments.addStudent({ ...params, name: 'Kabir Rao', ...fields });
+  const { id: studentId } = await owner.api.enrolments.addStudent({
+    ...params,
+    name: 'Kabir Rao',
+    ...fields,
+  });
   return { ...params, studentId };
 }
 
-export async function createLinkToken({ owner }: Institute, { workspaceId, studentId }: StudentParams): Promise<string> {
+export async function createLinkToken(
+  { owner }: Institute,
+  { workspaceId, studentId }: StudentParams,
+): Promise<string> {
   const { url } = await owner.api.students.createLink({ workspaceId, studentId });
   const token = parsePersonalLinkToken(url);
   if (!token) throw new Error(`URL "${url}" is not a personal link`);

@@ -35,7 +35,10 @@ export const expiryFieldsSchema = z.object({ validUntil: dateSchema.nullable() }
 export const newStudentFieldsSchema = studentFieldsSchema.extend({ batchId: createOptionalSchema(idSchema) });
 
 /** What differs between a batch and the copy that it is promoted to. */
-export const nextBatchFieldsSchema = z.object({ grade: createTextSchema(0, 40), feeMonthlyInr: rupeesSchema });
+export const nextBatchFieldsSchema = z.object({
+  grade: createTextSchema(0, 40),
+  feeMonthlyInr: rupeesSchema,
+});
 
 const listedEnrolmentSchema = enrolmentSchema.extend({
   /** For a pending request, the roll entries that may be the same person. */

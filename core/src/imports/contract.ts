@@ -73,13 +73,20 @@ const importPreviewSchema = z.object({
   /** Null when no date of the source depends on it. */
   dateOrder: dateOrderSchema.nullable(),
   columns: z.array(
-    z.object({ title: z.string(), example: z.string(), field: importFieldSchema.nullable(), isAadhaar: z.boolean() }),
+    z.object({
+      title: z.string(),
+      example: z.string(),
+      field: importFieldSchema.nullable(),
+      isAadhaar: z.boolean(),
+    }),
   ),
   summary: importSummarySchema,
   /** Limits that the import would exceed. Nothing can be imported while there is one. */
   blockers: z.array(z.object({ message: messageSchema, isPlanLimit: z.boolean() })),
   problems: z.array(problemSchema),
-  batches: z.array(z.object({ title: z.string(), isNew: z.boolean(), feeMonthlyInr: z.number(), studentCount: z.number() })),
+  batches: z.array(
+    z.object({ title: z.string(), isNew: z.boolean(), feeMonthlyInr: z.number(), studentCount: z.number() }),
+  ),
   /** The first rows that change something, as they were understood. */
   sampleRows: z.array(
     z.object({

@@ -58,7 +58,10 @@ export const studentsContract = {
     .input(studentParamsSchema.extend(studentFieldsSchema.shape))
     .output(emptyResponseSchema),
   // `idempotent` keeps the response, which has the secret, out of the stored idempotency record.
-  createLink: defineRoute('POST', `${ROLL_ENTRY_PATH}/personal-link`, { access: manageAccess, write: 'idempotent' })
+  createLink: defineRoute('POST', `${ROLL_ENTRY_PATH}/personal-link`, {
+    access: manageAccess,
+    write: 'idempotent',
+  })
     .input(studentParamsSchema)
     .output(z.object({ url: z.string(), expiresAt: instantSchema })),
   revokeAccess: defineRoute('DELETE', `${ROLL_ENTRY_PATH}/login`, { access: manageAccess })

@@ -1,2 +1,3 @@
 export * from './AccountLoadingScreen';
+export * from './SignInLayout';
 export * from './SignInScreen';

@@ -23,20 +23,49 @@ export default function BatchStudentsSection({ params }: { params: BatchParams }
 
   const filter = (
     <Stack gap="none">
-      <Chips scrolls label={t('enrolments.status')} options={statusOptions} value={status} onChange={setChosenStatus} />
+      <Chips
+        scrolls
+        label={t('enrolments.status')}
+        options={statusOptions}
+        value={status}
+        onChange={setChosenStatus}
+      />
       {canAdmit && (
         <Row wraps gap="none">
-          <Button variant="text" icon={Plus} label={t('enrolments.addByName')} onPress={() => navigation.navigate('AddStudent', params)} />
-          <Button variant="text" icon={FileUp} label={t('enrolments.import')} onPress={() => navigation.navigate('Import', params)} />
+          <Button
+            variant="text"
+            icon={Plus}
+            label={t('enrolments.addByName')}
+            onPress={() => navigation.navigate('AddStudent', params)}
+          />
+          <Button
+            variant="text"
+            icon={FileUp}
+            label={t('enrolments.import')}
+            onPress={() => navigation.navigate('Import', params)}
+          />
           {Boolean(batch?.activeCount) && (
-            <Button variant="text" icon={GraduationCap} label={t('enrolments.promote')} onPress={() => navigation.navigate('PromoteBatch', params)} />
+            <Button
+              variant="text"
+              icon={GraduationCap}
+              label={t('enrolments.promote')}
+              onPress={() => navigation.navigate('PromoteBatch', params)}
+            />
           )}
         </Row>
       )}
     </Stack>
   );
   return (
-    <TabPanel mainAction={canAdmit && { label: t('batches.invite'), icon: UserPlus, onPress: () => navigation.navigate('BatchInvite', params) }}>
+    <TabPanel
+      mainAction={
+        canAdmit && {
+          label: t('batches.invite'),
+          icon: UserPlus,
+          onPress: () => navigation.navigate('BatchInvite', params),
+        }
+      }
+    >
       <EnrolmentList batchId={params.batchId} status={status} filter={filter} />
     </TabPanel>
   );

@@ -18,7 +18,15 @@ interface ChooseBatchSheetProps {
   onClose: () => void;
 }
 
-export function ChooseBatchSheet({ title, label, hint, submitLabel, excludedBatchIds, onChoose, onClose }: ChooseBatchSheetProps) {
+export function ChooseBatchSheet({
+  title,
+  label,
+  hint,
+  submitLabel,
+  excludedBatchIds,
+  onChoose,
+  onClose,
+}: ChooseBatchSheetProps) {
   const t = useTranslate();
   const query = useApiQuery('batches.list', { workspaceId: useWorkspace().workspaceId });
   const options = (query.data ?? [])

@@ -37,9 +37,9 @@ export function EnrolmentControls({ enrolment, matchingStudentIds = [] }: Enrolm
   }
 
   async function moveStudent(targetBatchId: string) {
- await moveEnrolment({ ...params, targetBatchId });
- showToast(t('enrolments.moved', { name }));
- }
+    await moveEnrolment({ ...params, targetBatchId });
+    showToast(t('enrolments.moved', { name }));
+  }
 
   async function endEnrolment(action: 'reject' | 'remove') {
     const label = t(`enrolments.${action}`);
@@ -66,8 +66,12 @@ export function EnrolmentControls({ enrolment, matchingStudentIds = [] }: Enrolm
               label: t('enrolments.reactivate'),
               icon: UserCheck,
               onPress: () => approveStudent(),
- },
- status === 'active' && { label: t('enrolments.move'), icon: ArrowRightLeft, onPress: () => setOpenSheet('move') },
+            },
+          status === 'active' && {
+            label: t('enrolments.move'),
+            icon: ArrowRightLeft,
+            onPress: () => setOpenSheet('move'),
+          },
           isEnrolled && {
             label: t('enrolments.setExpiry'),
             icon: CalendarClock,
@@ -88,8 +92,25 @@ export function EnrolmentControls({ enrolment, matchingStudentIds = [] }: Enrolm
         ]}
       />
       {openSheet === 'expiry' && <ExpirySheet enrolment={enrolment} onClose={closeSheet} />}
-{openSheet === 'move' && <ChooseBatchSheet title={name} label={t('enrolments.moveTo')} hint={t('enrolments.moveHint')} submitLabel={t('enrolments.moveConfirm')} excludedBatchIds={[enrolment.batchId]} onChoose={moveStudent} onClose={closeSheet} />}
-{openSheet === 'match' && <RollMatchSheet request={enrolment} matchingStudentIds={matchingStudentIds} onApprove={approveStudent} onClose={closeSheet} />}
+      {openSheet === 'move' && (
+        <ChooseBatchSheet
+          title={name}
+          label={t('enrolments.moveTo')}
+          hint={t('enrolments.moveHint')}
+          submitLabel={t('enrolments.moveConfirm')}
+          excludedBatchIds={[enrolment.batchId]}
+          onChoose={moveStudent}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'match' && (
+        <RollMatchSheet
+          request={enrolment}
+          matchingStudentIds={matchingStudentIds}
+          onApprove={approveStudent}
+          onClose={closeSheet}
+        />
+      )}
     </>
   );
 }

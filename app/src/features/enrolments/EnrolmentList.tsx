@@ -35,17 +35,25 @@ export function EnrolmentList({ batchId, status, filter }: EnrolmentListProps) {
       joinDetails(
         t('enrolments.approved', { count: approvedCount }),
         remainingCount > 0 && t('enrolments.notAdmitted', { count: remainingCount }),
- matchedCount > 0 && t('enrolments.matched', { count: matchedCount }),
+        matchedCount > 0 && t('enrolments.matched', { count: matchedCount }),
       ),
     );
   }
 
   function openStudent({ studentId }: ListedEnrolment) {
- navigation.navigate('Student', { workspaceId, studentId });
- }
+    navigation.navigate('Student', { workspaceId, studentId });
+  }
 
   function renderControls(enrolment: ListedEnrolment) {
-    return canManage && <EnrolmentControls key={enrolment.id} enrolment={enrolment} matchingStudentIds={enrolment.matchingStudentIds} />;
+    return (
+      canManage && (
+        <EnrolmentControls
+          key={enrolment.id}
+          enrolment={enrolment}
+          matchingStudentIds={enrolment.matchingStudentIds}
+        />
+      )
+    );
   }
 
   return (
@@ -73,15 +81,20 @@ export function EnrolmentList({ batchId, status, filter }: EnrolmentListProps) {
           title={enrolment.studentName}
           subtitle={joinDetails(
             !batchId && enrolment.batchTitle,
- enrolment.matchingStudentIds.length > 0 && t('enrolments.match.hint'),
+            enrolment.matchingStudentIds.length > 0 && t('enrolments.match.hint'),
             enrolment.validUntil && t('enrolments.validUntil', { date: formatDate(enrolment.validUntil) }),
           )}
           controls={renderControls(enrolment)}
- onPress={() => openStudent(enrolment)}
+          onPress={() => openStudent(enrolment)}
         />
       )}
       columns={[
-        { title: t('enrolments.student'), flex: 2, renderCell: (enrolment) => enrolment.studentName, onPress: openStudent },
+        {
+          title: t('enrolments.student'),
+          flex: 2,
+          renderCell: (enrolment) => enrolment.studentName,
+          onPress: openStudent,
+        },
         { title: t('batches.batch'), flex: 2, renderCell: (enrolment) => enrolment.batchTitle },
         {
           title: t('enrolments.status'),

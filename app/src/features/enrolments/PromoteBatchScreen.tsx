@@ -11,7 +11,13 @@ export default function PromoteBatchScreen({ params }: ScreenProps<'PromoteBatch
   return (
     <Screen width="narrow" title={t('enrolments.promotion.title')} subtitle={query.data?.title}>
       <QueryView query={query}>
-        {(batch) => (batch.activeCount === 0 ? <EmptyState icon={Users} title={t('enrolments.promotion.nobody')} /> : <PromotionForm params={params} batch={batch} />)}
+        {(batch) =>
+          batch.activeCount === 0 ? (
+            <EmptyState icon={Users} title={t('enrolments.promotion.nobody')} />
+          ) : (
+            <PromotionForm params={params} batch={batch} />
+          )
+        }
       </QueryView>
     </Screen>
   );

@@ -47,7 +47,9 @@ export function PromotionForm({ params, batch }: { params: BatchParams; batch: S
     <FormBody
       form={form}
       hasOtherChanges={excludedEnrolmentIds.length > 0}
-      submitLabel={t('enrolments.promotion.confirm', { count: batch.activeCount - excludedEnrolmentIds.length })}
+      submitLabel={t('enrolments.promotion.confirm', {
+        count: batch.activeCount - excludedEnrolmentIds.length,
+      })}
     >
       <SelectField
         form={form}
@@ -55,12 +57,21 @@ export function PromotionForm({ params, batch }: { params: BatchParams; batch: S
         label={t('enrolments.promotion.target')}
         hint={isNewBatch ? t('enrolments.promotion.newBatchHint') : undefined}
         placeholder={t('enrolments.chooseBatch')}
-        options={canCreateBatch ? [{ value: NEW_BATCH, label: t('enrolments.promotion.newBatch') }, ...otherBatches] : otherBatches}
+        options={
+          canCreateBatch
+            ? [{ value: NEW_BATCH, label: t('enrolments.promotion.newBatch') }, ...otherBatches]
+            : otherBatches
+        }
       />
       {isNewBatch && (
         <>
           <TextField form={form} name="grade" label={t('enrolments.promotion.grade')} />
-          <TextField form={form} name="feeMonthlyInr" label={t('enrolments.promotion.fee')} inputMode="numeric" />
+          <TextField
+            form={form}
+            name="feeMonthlyInr"
+            label={t('enrolments.promotion.fee')}
+            inputMode="numeric"
+          />
         </>
       )}
       <Notice text={t('enrolments.moveHint')} />
@@ -77,7 +88,13 @@ export function PromotionForm({ params, batch }: { params: BatchParams; batch: S
                     onChange={() => setExcludedEnrolmentIds(xor(excludedEnrolmentIds, [id]))}
                   />
                 ))}
-                {enrolmentsQuery.hasNextPage && <Button variant="text" label={t('common.showMore')} onPress={() => enrolmentsQuery.fetchNextPage()} />}
+                {enrolmentsQuery.hasNextPage && (
+                  <Button
+                    variant="text"
+                    label={t('common.showMore')}
+                    onPress={() => enrolmentsQuery.fetchNextPage()}
+                  />
+                )}
               </Stack>
             </Panel>
           )}

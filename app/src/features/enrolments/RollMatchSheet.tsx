@@ -25,7 +25,11 @@ function RollMatch({ studentId, onChoose }: { studentId: string; onChoose: () =>
               )}
             </Text>
           </Stack>
-          <Button label={t('enrolments.match.choose')} accessibleLabel={t('enrolments.match.chooseStudent', { name })} onPress={onChoose} />
+          <Button
+            label={t('enrolments.match.choose')}
+            accessibleLabel={t('enrolments.match.chooseStudent', { name })}
+            onPress={onChoose}
+          />
         </Panel>
       )}
     </QueryView>
@@ -42,7 +46,10 @@ interface RollMatchSheetProps {
 
 export function RollMatchSheet({ request, matchingStudentIds, onApprove, onClose }: RollMatchSheetProps) {
   const t = useTranslate();
-  const { data: applicant } = useApiQuery('students.get', { workspaceId: useWorkspace().workspaceId, studentId: request.studentId });
+  const { data: applicant } = useApiQuery('students.get', {
+    workspaceId: useWorkspace().workspaceId,
+    studentId: request.studentId,
+  });
   const [error, setError] = useState<unknown>(null);
   const email = applicant?.contact?.email;
 

@@ -21,7 +21,10 @@ export function StudentBatchesSection({ student }: { student: StudentDetails }) 
   const canManage = hasPermission('students.manage');
   const enrolments = sortBy(student.enrolments, [({ status }) => STATUSES_IN_ORDER.indexOf(status)]);
   return (
-    <Section title={t('batches.title')} action={canManage ? { label: t('enrolments.addToBatch'), onPress: () => setIsAdding(true) } : undefined}>
+    <Section
+      title={t('batches.title')}
+      action={canManage ? { label: t('enrolments.addToBatch'), onPress: () => setIsAdding(true) } : undefined}
+    >
       <RowGroup emptyText={t('students.noBatches')}>
         {enrolments.map((enrolment) => (
           <ListRow
@@ -33,8 +36,12 @@ export function StudentBatchesSection({ student }: { student: StudentDetails }) 
             )}
             trailing={<EnrolmentStatusBadge status={enrolment.status} />}
             // A request is decided in its batch's list, which offers the matching roll entries.
-            controls={canManage && enrolment.status !== 'pending' && <EnrolmentControls enrolment={enrolment} />}
-            onPress={() => navigation.navigate('Batch', { workspaceId, batchId: enrolment.batchId, section: 'students' })}
+            controls={
+              canManage && enrolment.status !== 'pending' && <EnrolmentControls enrolment={enrolment} />
+            }
+            onPress={() =>
+              navigation.navigate('Batch', { workspaceId, batchId: enrolment.batchId, section: 'students' })
+            }
           />
         ))}
       </RowGroup>
@@ -43,7 +50,9 @@ export function StudentBatchesSection({ student }: { student: StudentDetails }) 
           title={student.name}
           label={t('batches.batch')}
           submitLabel={t('enrolments.addToBatch')}
-          excludedBatchIds={enrolments.filter(({ status }) => status === 'active').map(({ batchId }) => batchId)}
+          excludedBatchIds={enrolments
+            .filter(({ status }) => status === 'active')
+            .map(({ batchId }) => batchId)}
           onChoose={(batchId) => enrolStudent({ workspaceId, studentId: student.id, batchId })}
           onClose={() => setIsAdding(false)}
         />

@@ -9,8 +9,15 @@ declare module '../../navigation/screens' {
 }
 
 export const enrolmentsFeature: AppFeature = {
-  screens: [defineScreen('PromoteBatch', `${STAFF_BATCH_PATH}/promote`, () => import('./PromoteBatchScreen'))],
+  screens: [
+    defineScreen('PromoteBatch', `${STAFF_BATCH_PATH}/promote`, () => import('./PromoteBatchScreen')),
+  ],
   batchSections: [
-    { name: 'students', order: 20, labelKey: 'enrolments.title', Component: lazy(() => import('./BatchStudentsSection')) },
+    {
+      name: 'students',
+      order: 20,
+      labelKey: 'enrolments.title',
+      Component: lazy(() => import('./BatchStudentsSection')),
+    },
   ],
 };

@@ -18,7 +18,10 @@ export function ChangesSections({ preview: { batches, sampleRows } }: { preview:
               <ListRow
                 key={title}
                 title={title}
-                subtitle={joinDetails(t('imports.studentCount', { count: studentCount }), formatFee(feeMonthlyInr))}
+                subtitle={joinDetails(
+                  t('imports.studentCount', { count: studentCount }),
+                  formatFee(feeMonthlyInr),
+                )}
                 trailing={isNew && <Badge tone="info" label={t('imports.newBatch')} />}
               />
             ))}

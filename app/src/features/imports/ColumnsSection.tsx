@@ -15,7 +15,8 @@ export function ColumnsSection({ columns, onChangeFields }: ColumnsSectionProps)
   const t = useTranslate();
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
   const getTitle = (index: number) => columns[index]?.title || t('imports.column', { number: index + 1 });
-  const getFieldLabel = (field: ImportField | null) => t(field ? `students.fields.${field}` : 'imports.skipColumn');
+  const getFieldLabel = (field: ImportField | null) =>
+    t(field ? `students.fields.${field}` : 'imports.skipColumn');
 
   function assignField(chosenField: ImportField | null) {
     // A field belongs to one column, so the column that had it loses it.
@@ -33,7 +34,12 @@ export function ColumnsSection({ columns, onChangeFields }: ColumnsSectionProps)
             key={index}
             title={getTitle(index)}
             subtitle={example}
-            trailing={<Badge tone={field ? 'brand' : 'muted'} label={isAadhaar ? t('imports.aadhaarColumn') : getFieldLabel(field)} />}
+            trailing={
+              <Badge
+                tone={field ? 'brand' : 'muted'}
+                label={isAadhaar ? t('imports.aadhaarColumn') : getFieldLabel(field)}
+              />
+            }
             onPress={isAadhaar ? undefined : () => setEditedIndex(index)}
           />
         ))}

@@ -27,7 +27,11 @@ export default function ImportScreen({ params }: ScreenProps<'Import'>) {
   const [summary, setSummary] = useState<ImportSummary | null>(null);
 
   usePreventRemove(!summary && (previewed !== null || pastedText !== ''), async ({ data }) => {
-    const request = { title: t('common.discardTitle'), message: t('imports.leaveMessage'), confirmLabel: t('common.discard') };
+    const request = {
+      title: t('common.discardTitle'),
+      message: t('imports.leaveMessage'),
+      confirmLabel: t('common.discard'),
+    };
     if (await confirmAction(request)) navigation.dispatch(data.action);
   });
 
@@ -58,7 +62,11 @@ export default function ImportScreen({ params }: ScreenProps<'Import'>) {
   }
 
   return (
-    <Screen width={previewed && !summary ? 'regular' : 'narrow'} title={t('imports.title')} subtitle={previewed?.sourceName}>
+    <Screen
+      width={previewed && !summary ? 'regular' : 'narrow'}
+      title={t('imports.title')}
+      subtitle={previewed?.sourceName}
+    >
       {renderStep()}
     </Screen>
   );

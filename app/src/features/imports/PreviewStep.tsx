@@ -16,7 +16,13 @@ interface PreviewStepProps {
   onStartAgain: () => void;
 }
 
-export function PreviewStep({ request, preview, onChangeRequest, onConfirm, onStartAgain }: PreviewStepProps) {
+export function PreviewStep({
+  request,
+  preview,
+  onChangeRequest,
+  onConfirm,
+  onStartAgain,
+}: PreviewStepProps) {
   const t = useTranslate();
   const openPlans = useContext(OpenPlansContext);
   const [runningTask, setRunningTask] = useState<'reading' | 'saving' | null>(null);
@@ -47,24 +53,38 @@ export function PreviewStep({ request, preview, onChangeRequest, onConfirm, onSt
                   key={index}
                   tone="danger"
                   text={t(message.key, message.params)}
-                  action={isPlanLimit && openPlans ? { label: t('common.seePlans'), onPress: openPlans } : undefined}
+                  action={
+                    isPlanLimit && openPlans ? { label: t('common.seePlans'), onPress: openPlans } : undefined
+                  }
                 />
               ))}
-              {sheetNames.length > 1 && <Notice text={t('imports.oneSheet', { sheet: sheetNames[sheetIndex] ?? '' })} />}
-              {hasNameColumn ? <SummaryGrid summary={summary} /> : <Notice tone="warning" text={t('imports.noNameColumn')} />}
+              {sheetNames.length > 1 && (
+                <Notice text={t('imports.oneSheet', { sheet: sheetNames[sheetIndex] ?? '' })} />
+              )}
+              {hasNameColumn ? (
+                <SummaryGrid summary={summary} />
+              ) : (
+                <Notice tone="warning" text={t('imports.noNameColumn')} />
+              )}
             </Stack>
             {hasNameColumn && <ProblemsSection preview={preview} />}
             <ChangesSections preview={preview} />
           </Stack>
           <Stack style={runningTask !== null && { pointerEvents: 'none' }}>
-            <ReadingOptions request={request} preview={preview} onChange={(changes) => void changeRequest(changes)} />
+            <ReadingOptions
+              request={request}
+              preview={preview}
+              onChange={(changes) => void changeRequest(changes)}
+            />
             <Button variant="text" label={t('imports.startAgain')} onPress={onStartAgain} />
           </Stack>
         </Columns>
       </ScrollBody>
       <Footer>
         <ErrorNotice error={error} />
-        <Text role="status" variant="caption" align="center">{t(`imports.${runningTask ?? 'notSavedYet'}`)}</Text>
+        <Text role="status" variant="caption" align="center">
+          {t(`imports.${runningTask ?? 'notSavedYet'}`)}
+        </Text>
         {blockers.length > 0 ? (
           <Button variant="secondary" label={t('imports.checkAgain')} onPress={() => changeRequest({})} />
         ) : (

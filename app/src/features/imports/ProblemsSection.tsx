@@ -16,11 +16,19 @@ export function ProblemsSection({ preview: { problems, summary } }: { preview: I
       <RowGroup>
         {problems.slice(0, shownCount).map(({ rowNumber, name, message }, index) => (
           <ListRow key={index} title={joinDetails(t('imports.row', { rowNumber }), name)}>
-            <Text variant="caption" color="danger">{t(message.key, message.params)}</Text>
+            <Text variant="caption" color="danger">
+              {t(message.key, message.params)}
+            </Text>
           </ListRow>
         ))}
       </RowGroup>
-      {problems.length > shownCount && <Button variant="text" label={t('common.showMore')} onPress={() => setShownCount(shownCount + PAGE_SIZE)} />}
+      {problems.length > shownCount && (
+        <Button
+          variant="text"
+          label={t('common.showMore')}
+          onPress={() => setShownCount(shownCount + PAGE_SIZE)}
+        />
+      )}
     </Section>
   );
 }

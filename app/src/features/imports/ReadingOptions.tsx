@@ -21,15 +21,24 @@ export function ReadingOptions({ request, preview, onChange }: ReadingOptionsPro
           label={t('imports.sheet')}
           options={preview.sheetNames.map((label, value) => ({ label, value }))}
           value={preview.sheetIndex}
-          onChange={(sheetIndex) => onChange({ sheetIndex, fields: undefined, hasHeader: undefined, dateOrder: undefined })}
+          onChange={(sheetIndex) =>
+            onChange({ sheetIndex, fields: undefined, hasHeader: undefined, dateOrder: undefined })
+          }
         />
       )}
       <ColumnsSection columns={preview.columns} onChangeFields={(fields) => onChange({ fields })} />
-      <Checkbox label={t('imports.hasHeader')} value={preview.hasHeader} onChange={(hasHeader) => onChange({ hasHeader })} />
+      <Checkbox
+        label={t('imports.hasHeader')}
+        value={preview.hasHeader}
+        onChange={(hasHeader) => onChange({ hasHeader })}
+      />
       {preview.dateOrder !== null && (
         <ChoiceInput
           label={t('imports.dateOrder')}
-          options={dateOrderSchema.options.map((value) => ({ value, label: t(`imports.dateOrders.${value}`) }))}
+          options={dateOrderSchema.options.map((value) => ({
+            value,
+            label: t(`imports.dateOrders.${value}`),
+          }))}
           value={preview.dateOrder}
           onChange={(dateOrder) => onChange({ dateOrder })}
         />

@@ -21,7 +21,10 @@ export function ResultStep({ summary }: { summary: ImportSummary }) {
       <SummaryGrid summary={summary} />
       <Button label={t('imports.openStudents')} onPress={() => openTab('Students')} />
       {summary.newBatchCount > 0 && (
-        <Notice text={t('imports.timingsNotice')} action={{ label: t('imports.openBatches'), onPress: () => openTab('Batches') }} />
+        <Notice
+          text={t('imports.timingsNotice')}
+          action={{ label: t('imports.openBatches'), onPress: () => openTab('Batches') }}
+        />
       )}
     </ScrollBody>
   );

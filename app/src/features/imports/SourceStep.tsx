@@ -26,7 +26,9 @@ export function SourceStep({ pastedText, onChangePastedText, onChooseSource }: S
   return (
     <ScrollBody gap="lg">
       <Stack gap="xs">
-        <Text role="heading" aria-level={2} variant="title">{t('imports.headline')}</Text>
+        <Text role="heading" aria-level={2} variant="title">
+          {t('imports.headline')}
+        </Text>
         <Text color="muted">{t('imports.intro')}</Text>
       </Stack>
       <Stack gap="xs">

@@ -11,5 +11,7 @@ declare module '../../navigation/screens' {
 
 export const importsFeature: AppFeature = {
   screens: [defineScreen('Import', `${STAFF_PATH}/import`, () => import('./ImportScreen'))],
-  staffMenuItems: [{ order: 70, labelKey: 'imports.title', icon: FileUp, screen: 'Import', permission: 'students.manage' }],
+  staffMenuItems: [
+    { order: 70, labelKey: 'imports.title', icon: FileUp, screen: 'Import', permission: 'students.manage' },
+  ],
 };

@@ -71,7 +71,13 @@ export function FindBatchScreen({ joiner }: { joiner?: 'sibling' }) {
             style={{ fontSize: 22, letterSpacing: 3 }}
           />
           <SubmitButton form={form} submitLabel={t('joining.find')} />
-{!joiner && hasStudents && <Button variant="text" label={t('joining.forSibling')} onPress={() => navigation.replace('AddSibling')} />}
+          {!joiner && hasStudents && (
+            <Button
+              variant="text"
+              label={t('joining.forSibling')}
+              onPress={() => navigation.replace('AddSibling')}
+            />
+          )}
         </ScrollBody>
       )}
     </Screen>

@@ -27,12 +27,14 @@ export function JoinForm({
   const knownNames = preview.students.filter((student) => !student.isEnrolled).map((student) => student.name);
   const form = useZodForm({
     schema: joinFieldsSchema.pick({ studentName: true }),
-    defaultValues: { studentName: isForSibling ? '' : (knownNames[0] ?? selectedStudent?.name ?? account.name) },
+    defaultValues: {
+      studentName: isForSibling ? '' : (knownNames[0] ?? selectedStudent?.name ?? account.name),
+    },
     async onSubmit({ studentName }) {
- const params = await joinBatch({ code, studentName });
- await selectStudent(studentName);
- onJoined(params);
- },
+      const params = await joinBatch({ code, studentName });
+      await selectStudent(studentName);
+      onJoined(params);
+    },
   });
 
   return (

@@ -39,7 +39,14 @@ export default function JoinPreviewScreen({ params: { code, joiner } }: ScreenPr
         />
       ) : (
         <QueryView query={query}>
-          {(preview) => <JoinForm code={code} preview={preview} isForSibling={joiner === 'sibling'} onJoined={openBatch} />}
+          {(preview) => (
+            <JoinForm
+              code={code}
+              preview={preview}
+              isForSibling={joiner === 'sibling'}
+              onJoined={openBatch}
+            />
+          )}
         </QueryView>
       )}
     </Screen>

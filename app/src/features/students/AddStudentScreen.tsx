@@ -12,7 +12,9 @@ import { StudentDetailFields } from './StudentDetailFields';
 
 const EMPTY_FIELDS = { name: '', rollNumber: '', phone: '', email: '', guardianName: '', guardianPhone: '' };
 
-export default function AddStudentScreen({ params: { workspaceId, batchId = '' } }: ScreenProps<'AddStudent'>) {
+export default function AddStudentScreen({
+  params: { workspaceId, batchId = '' },
+}: ScreenProps<'AddStudent'>) {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const client = useApiClient();
@@ -51,8 +53,20 @@ export default function AddStudentScreen({ params: { workspaceId, batchId = '' }
     <Screen width="narrow" title={t('students.add')}>
       <FormBody form={form} submitLabel={t('students.save')}>
         <Text color="muted">{t('students.addIntro')}</Text>
-        <TextField form={form} name="name" label={t('students.fields.name')} autoCapitalize="words" autoComplete="off" onSubmitEditing={form.submitForm} />
-        <SelectField form={form} name="batchId" label={t('students.fields.batch')} options={[...batchOptions, { value: '', label: t('students.noBatch') }]} />
+        <TextField
+          form={form}
+          name="name"
+          label={t('students.fields.name')}
+          autoCapitalize="words"
+          autoComplete="off"
+          onSubmitEditing={form.submitForm}
+        />
+        <SelectField
+          form={form}
+          name="batchId"
+          label={t('students.fields.batch')}
+          options={[...batchOptions, { value: '', label: t('students.noBatch') }]}
+        />
         <Checkbox label={t('students.addAnother')} value={addsAnother} onChange={setAddsAnother} />
         <StudentDetailFields form={form} />
       </FormBody>

@@ -35,7 +35,11 @@ export default function ConnectStudentScreen({ params: { token } }: ScreenProps<
   return (
     <Screen width="narrow" title={t('students.link.title')}>
       {hasEnded ? (
-        <EmptyState icon={Unlink} title={t('students.link.ended')} action={{ label: t('common.goHome'), onPress: () => navigation.popTo('Start') }} />
+        <EmptyState
+          icon={Unlink}
+          title={t('students.link.ended')}
+          action={{ label: t('common.goHome'), onPress: () => navigation.popTo('Start') }}
+        />
       ) : (
         <QueryView query={query}>
           {(preview) => (
@@ -45,7 +49,10 @@ export default function ConnectStudentScreen({ params: { token } }: ScreenProps<
                 <Notice tone="warning" text={t('students.link.needsAccount', { name: account.name })} />
               ) : (
                 <Stack gap="xs">
-                  <Button label={t('students.link.connect')} onPress={() => connectStudent(preview.studentName)} />
+                  <Button
+                    label={t('students.link.connect')}
+                    onPress={() => connectStudent(preview.studentName)}
+                  />
                   <Text variant="caption" align="center">
                     {t('students.link.connectHint', { account: account.email ?? account.name })}
                   </Text>

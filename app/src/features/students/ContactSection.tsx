@@ -7,7 +7,15 @@ import { useTranslate } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { IconButton, joinDetails, ListRow, RowGroup, Section } from '../../ui';
 
-function ContactRow({ name, relation, phone }: { name: string; relation: string | null; phone: string | null }) {
+function ContactRow({
+  name,
+  relation,
+  phone,
+}: {
+  name: string;
+  relation: string | null;
+  phone: string | null;
+}) {
   const t = useTranslate();
   return (
     <ListRow
@@ -16,7 +24,12 @@ function ContactRow({ name, relation, phone }: { name: string; relation: string 
       controls={
         phone !== null && (
           <>
-            <IconButton icon={Phone} color="brand" label={t('students.call', { name })} onPress={() => Linking.openURL(`tel:${phone}`)} />
+            <IconButton
+              icon={Phone}
+              color="brand"
+              label={t('students.call', { name })}
+              onPress={() => Linking.openURL(`tel:${phone}`)}
+            />
             <IconButton
               icon={MessageCircle}
               color="success"
@@ -44,7 +57,11 @@ export function ContactSection({ params, name, contact }: ContactSectionProps) {
     <Section title={t('students.contact')}>
       <RowGroup>
         {(guardianName ?? guardianPhone) !== null && (
-          <ContactRow name={guardianName ?? t('students.guardian')} relation={guardianName && t('students.guardian')} phone={guardianPhone} />
+          <ContactRow
+            name={guardianName ?? t('students.guardian')}
+            relation={guardianName && t('students.guardian')}
+            phone={guardianPhone}
+          />
         )}
         {phone !== null && <ContactRow name={name} relation={t('enrolments.student')} phone={phone} />}
         {email !== null && <ListRow title={email} subtitle={t('students.fields.email')} />}

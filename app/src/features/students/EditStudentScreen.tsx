@@ -8,7 +8,13 @@ import { useAppNavigation, type ScreenProps } from '../../navigation';
 import { QueryView, Screen } from '../../ui';
 import { StudentDetailFields } from './StudentDetailFields';
 
-function EditStudentForm({ params, student: { name, rollNumber, contact } }: { params: StudentParams; student: StudentDetails }) {
+function EditStudentForm({
+  params,
+  student: { name, rollNumber, contact },
+}: {
+  params: StudentParams;
+  student: StudentDetails;
+}) {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const updateStudent = useApiWrite('students.update');
@@ -28,7 +34,13 @@ function EditStudentForm({ params, student: { name, rollNumber, contact } }: { p
   });
   return (
     <FormBody form={form} submitLabel={t('students.save')}>
-      <TextField form={form} name="name" label={t('students.fields.name')} autoCapitalize="words" autoComplete="off" />
+      <TextField
+        form={form}
+        name="name"
+        label={t('students.fields.name')}
+        autoCapitalize="words"
+        autoComplete="off"
+      />
       <StudentDetailFields form={form} />
     </FormBody>
   );
@@ -39,7 +51,9 @@ export default function EditStudentScreen({ params }: ScreenProps<'EditStudent'>
   const query = useApiQuery('students.get', params);
   return (
     <Screen width="narrow" title={t('students.edit')}>
-      <QueryView query={query}>{(student) => <EditStudentForm params={params} student={student} />}</QueryView>
+      <QueryView query={query}>
+        {(student) => <EditStudentForm params={params} student={student} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -1,7 +1,13 @@
 import { useTranslate } from '../../i18n';
 import { Stack, Text } from '../../ui';
 
-export function LinkInvitation({ studentName, workspaceName }: { studentName: string; workspaceName: string }) {
+export function LinkInvitation({
+  studentName,
+  workspaceName,
+}: {
+  studentName: string;
+  workspaceName: string;
+}) {
   const t = useTranslate();
   return (
     <Stack gap="xs">

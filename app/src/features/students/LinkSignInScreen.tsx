@@ -42,8 +42,13 @@ export default function LinkSignInScreen({ token, onSignedIn, onChooseEmail }: L
             <>
               <LinkInvitation {...preview} />
               <Stack gap="xs">
-                <Button label={t('students.link.continueAs', { name: preview.studentName })} onPress={signIn} />
-                <Text variant="caption" align="center">{t('students.link.continueHint')}</Text>
+                <Button
+                  label={t('students.link.continueAs', { name: preview.studentName })}
+                  onPress={signIn}
+                />
+                <Text variant="caption" align="center">
+                  {t('students.link.continueHint')}
+                </Text>
               </Stack>
             </>
           )}
@@ -51,7 +56,9 @@ export default function LinkSignInScreen({ token, onSignedIn, onChooseEmail }: L
       )}
       <Stack gap="xs">
         <Button variant="secondary" label={t('students.link.useEmail')} onPress={onChooseEmail} />
-        <Text variant="caption" align="center">{t('students.link.useEmailHint')}</Text>
+        <Text variant="caption" align="center">
+          {t('students.link.useEmailHint')}
+        </Text>
       </Stack>
     </SignInLayout>
   );

@@ -20,17 +20,23 @@ export function LoginSection({ params, student }: { params: StudentParams; stude
 
   async function confirmRevocation() {
     const message = t('students.login.revokeMessage', { name });
-    if (await confirmAction({ title: revokeLabel, message, confirmLabel: revokeLabel })) await revokeAccess(params);
+    if (await confirmAction({ title: revokeLabel, message, confirmLabel: revokeLabel }))
+      await revokeAccess(params);
   }
 
   return (
-    <Section title={t('students.login.title')} action={hasAccess ? { label: revokeLabel, onPress: confirmRevocation } : undefined}>
+    <Section
+      title={t('students.login.title')}
+      action={hasAccess ? { label: revokeLabel, onPress: confirmRevocation } : undefined}
+    >
       <Panel>
         <Stack gap="none">
           <Text variant="strong">{t(`students.login.${login}`)}</Text>
           <Text variant="caption">{t(`students.login.${login}Hint`)}</Text>
         </Stack>
-        {linkExpiresAt !== null && <Notice text={t('students.login.linkWaiting', { date: formatDate(linkExpiresAt) })} />}
+        {linkExpiresAt !== null && (
+          <Notice text={t('students.login.linkWaiting', { date: formatDate(linkExpiresAt) })} />
+        )}
         {login !== 'account' && (
           <Button
             variant="secondary"

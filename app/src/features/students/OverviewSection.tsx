@@ -14,7 +14,9 @@ export default function OverviewSection({ params }: { params: StudentParams }) {
       {(student) => (
         <ScrollBody>
           <Columns>
-            {student.contact && <ContactSection params={params} name={student.name} contact={student.contact} />}
+            {student.contact && (
+              <ContactSection params={params} name={student.name} contact={student.contact} />
+            )}
             <Stack gap="xl">
               <StudentBatchesSection student={student} />
               {canManage && <LoginSection params={params} student={student} />}

@@ -19,7 +19,12 @@ export function PersonalLinkGate({ initialUrl, onSignedIn, children }: PersonalL
   if (!token || token === declinedToken) return children;
   return (
     <Suspense fallback={<Spinner />}>
-      <LinkSignInScreen key={token} token={token} onSignedIn={onSignedIn} onChooseEmail={() => setDeclinedToken(token)} />
+      <LinkSignInScreen
+        key={token}
+        token={token}
+        onSignedIn={onSignedIn}
+        onChooseEmail={() => setDeclinedToken(token)}
+      />
     </Suspense>
   );
 }

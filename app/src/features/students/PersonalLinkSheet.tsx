@@ -18,7 +18,11 @@ export function PersonalLinkSheet({ student: { name, contact }, link, onClose }:
   const t = useTranslate();
   const { formatDate } = useFormat();
   const { shareText } = useSharing();
-  const message = t('students.link.message', { name, workspace: useWorkspace().workspaceName, link: link.url });
+  const message = t('students.link.message', {
+    name,
+    workspace: useWorkspace().workspaceName,
+    link: link.url,
+  });
   const phone = contact?.phone ?? contact?.guardianPhone ?? null;
   return (
     <Sheet title={t('students.link.title')} onClose={onClose}>
@@ -30,8 +34,17 @@ export function PersonalLinkSheet({ student: { name, contact }, link, onClose }:
         </Text>
       </Stack>
       <Stack gap="sm">
-        <Button icon={MessageCircle} label={t('students.link.sendOnWhatsApp')} onPress={() => Linking.openURL(buildWhatsAppUrl(phone, message))} />
-        <Button variant="secondary" icon={Share2} label={t('students.link.share')} onPress={() => shareText(message)} />
+        <Button
+          icon={MessageCircle}
+          label={t('students.link.sendOnWhatsApp')}
+          onPress={() => Linking.openURL(buildWhatsAppUrl(phone, message))}
+        />
+        <Button
+          variant="secondary"
+          icon={Share2}
+          label={t('students.link.share')}
+          onPress={() => shareText(message)}
+        />
       </Stack>
     </Sheet>
   );

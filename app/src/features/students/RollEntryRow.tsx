@@ -9,12 +9,17 @@ import { EnrolmentStatusBadge, STATUSES_IN_ORDER } from '../enrolments';
 export function useFormatBatches(): (student: RollEntry) => string {
   const t = useTranslate();
   return ({ enrolments }) =>
-    enrolments.filter(({ status }) => isOpenStatus(status)).map(({ batchTitle }) => batchTitle).join(', ') || t('students.noBatch');
+    enrolments
+      .filter(({ status }) => isOpenStatus(status))
+      .map(({ batchTitle }) => batchTitle)
+      .join(', ') || t('students.noBatch');
 }
 
 /** Shows the status of a student who is active in no batch. */
 export function RollEntryBadge({ student }: { student: RollEntry }) {
-  const status = STATUSES_IN_ORDER.find((candidate) => student.enrolments.some((enrolment) => enrolment.status === candidate));
+  const status = STATUSES_IN_ORDER.find((candidate) =>
+    student.enrolments.some((enrolment) => enrolment.status === candidate),
+  );
   return status && status !== 'active' ? <EnrolmentStatusBadge status={status} /> : null;
 }
 

@@ -24,13 +24,21 @@ export function RollList({ search, header }: { search: string; header: ReactNode
   const canManage = hasPermission('students.manage');
 
   function getEmptyState(): EmptyStateProps {
-    if (search) return { icon: SearchX, title: t('students.noMatchTitle', { search }), message: t('students.noMatchMessage') };
+    if (search)
+      return {
+        icon: SearchX,
+        title: t('students.noMatchTitle', { search }),
+        message: t('students.noMatchMessage'),
+      };
     const emptyRoll = { icon: Users, title: t('students.emptyTitle') };
     if (!canManage) return { ...emptyRoll, message: t('students.emptyTeacherMessage') };
     return {
       ...emptyRoll,
       message: t('students.emptyMessage'),
-      action: { label: t('imports.fromSheet'), onPress: () => navigation.navigate('Import', { workspaceId }) },
+      action: {
+        label: t('imports.fromSheet'),
+        onPress: () => navigation.navigate('Import', { workspaceId }),
+      },
     };
   }
 
@@ -51,10 +59,19 @@ export function RollList({ search, header }: { search: string; header: ReactNode
           renderCell: (student) => student.name,
           onPress: (student) => navigation.navigate('Student', { workspaceId, studentId: student.id }),
         },
-        { title: t('students.fields.rollNumber'), width: 90, renderCell: (student) => student.rollNumber ?? '–' },
+        {
+          title: t('students.fields.rollNumber'),
+          width: 90,
+          renderCell: (student) => student.rollNumber ?? '–',
+        },
         { title: t('batches.title'), flex: 3, renderCell: formatBatches },
         ...(canManage ? contactColumns : []),
-        { title: '', width: 80, alignsRight: true, renderCell: (student) => <RollEntryBadge student={student} /> },
+        {
+          title: '',
+          width: 80,
+          alignsRight: true,
+          renderCell: (student) => <RollEntryBadge student={student} />,
+        },
       ]}
     />
   );

@@ -15,11 +15,10 @@ const DETAIL_INPUTS: ({ name: DetailName } & Partial<TextInputProps>)[] = [
 ];
 
 /** The optional fields of a student form. Autofill is off, because it would offer the tutor's own details. */
-export function StudentDetailFields<Values extends FieldValues & Partial<Record<DetailName, unknown>>, Parsed>({
-  form,
-}: {
-  form: ZodForm<Values, Parsed>;
-}) {
+export function StudentDetailFields<
+  Values extends FieldValues & Partial<Record<DetailName, unknown>>,
+  Parsed,
+>({ form }: { form: ZodForm<Values, Parsed> }) {
   const t = useTranslate();
   return DETAIL_INPUTS.map(({ name, ...inputProps }) => (
     <TextField

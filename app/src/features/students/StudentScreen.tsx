@@ -7,7 +7,9 @@ import { useWorkspace } from '../../session';
 import { Screen, Spinner } from '../../ui';
 import { SectionTabs } from '../batches';
 
-export default function StudentScreen({ params: { section: sectionName, ...params } }: ScreenProps<'Student'>) {
+export default function StudentScreen({
+  params: { section: sectionName, ...params },
+}: ScreenProps<'Student'>) {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const { hasPermission } = useWorkspace();
@@ -17,9 +19,15 @@ export default function StudentScreen({ params: { section: sectionName, ...param
   return (
     <Screen
       title={student?.name ?? t('enrolments.student')}
-      subtitle={student?.rollNumber ? t('students.rollNumber', { rollNumber: student.rollNumber }) : undefined}
+      subtitle={
+        student?.rollNumber ? t('students.rollNumber', { rollNumber: student.rollNumber }) : undefined
+      }
       actions={[
-        hasPermission('students.manage') && { label: t('students.edit'), icon: Pencil, onPress: () => navigation.navigate('EditStudent', params) },
+        hasPermission('students.manage') && {
+          label: t('students.edit'),
+          icon: Pencil,
+          onPress: () => navigation.navigate('EditStudent', params),
+        },
       ]}
       tabs={section && <SectionTabs sections={sections} selectedName={section.name} />}
     >

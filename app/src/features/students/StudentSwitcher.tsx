@@ -8,7 +8,10 @@ import { useSelectedStudents, useSelectStudent } from './useSelectedStudents';
 /** A tab for each sibling who shares the login, for a `Screen`'s `tabs`. It renders nothing for one person. */
 export function StudentSwitcher() {
   const t = useTranslate();
-  const names = uniqBy(useAccount().students.map((student) => student.name), normalizeName);
+  const names = uniqBy(
+    useAccount().students.map((student) => student.name),
+    normalizeName,
+  );
   const [selectedStudent] = useSelectedStudents();
   const selectStudent = useSelectStudent();
   if (!selectedStudent || names.length < 2) return null;

@@ -32,13 +32,29 @@ export default function StudentsTab({ params }: TabProps) {
   return (
     <Screen
       title={t('enrolments.title')}
-      actions={[canManage && { label: t('imports.title'), icon: FileUp, onPress: () => navigation.navigate('Import', { workspaceId }) }]}
-      mainAction={canManage && { label: t('students.add'), icon: UserPlus, onPress: () => navigation.navigate('AddStudent', { workspaceId }) }}
+      actions={[
+        canManage && {
+          label: t('imports.title'),
+          icon: FileUp,
+          onPress: () => navigation.navigate('Import', { workspaceId }),
+        },
+      ]}
+      mainAction={
+        canManage && {
+          label: t('students.add'),
+          icon: UserPlus,
+          onPress: () => navigation.navigate('AddStudent', { workspaceId }),
+        }
+      }
     >
       <Stack padding="lg" style={{ paddingBottom: search ? spacing.lg : 0 }}>
         <SearchInput label={t('students.search')} onSearch={setSearch} />
       </Stack>
-      {status && !search ? <EnrolmentList status={status} filter={filter} /> : <RollList search={search} header={search ? null : filter} />}
+      {status && !search ? (
+        <EnrolmentList status={status} filter={filter} />
+      ) : (
+        <RollList search={search} header={search ? null : filter} />
+      )}
     </Screen>
   );
 }

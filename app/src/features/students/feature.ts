@@ -22,9 +22,21 @@ export const studentsFeature: AppFeature = {
     defineScreen('ConnectStudent', 'connect/:token', () => import('./ConnectStudentScreen')),
   ],
   staffTabs: [
-    { name: 'Students', path: 'students', order: 30, labelKey: 'enrolments.title', icon: Users, Component: lazy(() => import('./StudentsTab')) },
+    {
+      name: 'Students',
+      path: 'students',
+      order: 30,
+      labelKey: 'enrolments.title',
+      icon: Users,
+      Component: lazy(() => import('./StudentsTab')),
+    },
   ],
   studentPageSections: [
-    { name: 'overview', order: 0, labelKey: 'students.overview', Component: lazy(() => import('./OverviewSection')) },
+    {
+      name: 'overview',
+      order: 0,
+      labelKey: 'students.overview',
+      Component: lazy(() => import('./OverviewSection')),
+    },
   ],
 };

@@ -23,14 +23,25 @@ export default function WorkspaceExportScreen() {
   }
 
   return (
-    <Screen width="narrow" title={t('workspaceExport.title')} mainAction={{ label: t('workspaceExport.download'), icon: Download, onPress: startDownload }}>
+    <Screen
+      width="narrow"
+      title={t('workspaceExport.title')}
+      mainAction={{ label: t('workspaceExport.download'), icon: Download, onPress: startDownload }}
+    >
       <ScrollBody gap="lg">
         <Stack gap="xs">
-          <Text role="heading" aria-level={2} variant="title">{t('workspaceExport.headline')}</Text>
+          <Text role="heading" aria-level={2} variant="title">
+            {t('workspaceExport.headline')}
+          </Text>
           <Text color="muted">{t('workspaceExport.intro', { workspace: workspaceName })}</Text>
         </Stack>
         <Panel>
-          <Checkbox label={t('workspaceExport.includeFiles')} hint={t('workspaceExport.includeFilesHint')} value={includesFiles} onChange={setIncludesFiles} />
+          <Checkbox
+            label={t('workspaceExport.includeFiles')}
+            hint={t('workspaceExport.includeFilesHint')}
+            value={includesFiles}
+            onChange={setIncludesFiles}
+          />
         </Panel>
         <Notice tone="muted" icon={Lock} text={t('workspaceExport.privacy')} />
         {startedUrl !== null && (

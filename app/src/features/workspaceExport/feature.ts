@@ -11,6 +11,12 @@ declare module '../../navigation/screens' {
 export const workspaceExportFeature: AppFeature = {
   screens: [defineScreen('WorkspaceExport', `${STAFF_PATH}/export`, () => import('./WorkspaceExportScreen'))],
   staffMenuItems: [
-    { order: 75, labelKey: 'workspaceExport.title', icon: Download, screen: 'WorkspaceExport', permission: 'workspace.manage' },
+    {
+      order: 75,
+      labelKey: 'workspaceExport.title',
+      icon: Download,
+      screen: 'WorkspaceExport',
+      permission: 'workspace.manage',
+    },
   ],
 };

@@ -40,7 +40,8 @@ export const enrolments = {
   match: {
     hint: 'May already be on your roll',
     title: 'Already on your roll?',
-    intro: '{{name}} asked to join. If they are a student below, their login opens that student’s fees, attendance and marks.',
+    intro:
+      '{{name}} asked to join. If they are a student below, their login opens that student’s fees, attendance and marks.',
     email: 'They signed in as {{email}}.',
     choose: 'Same student',
     chooseStudent: 'Same student as {{name}}',

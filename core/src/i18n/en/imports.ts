@@ -60,7 +60,8 @@ export const imports = {
   limits: {
     students: 'Your plan has room for {{remaining}} more active students, and this sheet adds {{needed}}.',
     batches: 'Your plan has room for {{remaining}} more batches, and this sheet adds {{needed}}.',
-    capacity: '{{batch}} has room for {{remaining}} more, and this sheet adds {{needed}}. Raise its capacity first.',
+    capacity:
+      '{{batch}} has room for {{remaining}} more, and this sheet adds {{needed}}. Raise its capacity first.',
   },
   errors: {
     empty: 'No students were found in this sheet.',
@@ -73,7 +74,8 @@ export const imports = {
     workbookTooLarge: 'This workbook is too large to open. Copy the students to a new one.',
   },
   problems: {
-    aadhaar: 'A cell looks like an Aadhaar number, which is never stored. Remove it, or leave its column out.',
+    aadhaar:
+      'A cell looks like an Aadhaar number, which is never stored. Remove it, or leave its column out.',
     ambiguousBatch: 'Several batches match “{{value}}”. Add the batch’s name to the cell.',
     extraCells: 'There are more cells than headings. Look for a stray comma.',
     feeWithoutBatch: 'There is a fee or balance, but no batch. Choose a batch for such rows.',
@@ -87,8 +89,10 @@ export const imports = {
     negativeAmount: '“{{value}}” is negative. Record an advance as a payment after the import.',
     noName: 'There is no name.',
     notName: '“{{value}}” does not look like a name.',
-    repeatedRow: 'Row {{rowNumber}} has the same student and batch. If they are two people, give each a roll number.',
-    roundedPhone: 'Excel rounded the phone number to “{{value}}”. Format the column as text and type it again.',
+    repeatedRow:
+      'Row {{rowNumber}} has the same student and batch. If they are two people, give each a roll number.',
+    roundedPhone:
+      'Excel rounded the phone number to “{{value}}”. Format the column as text and type it again.',
     tooLong: '“{{value}}” is too long.',
     unknownBatch: 'There is no batch “{{value}}”. Only the owner can create one.',
   },

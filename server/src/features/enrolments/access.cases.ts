@@ -29,14 +29,20 @@ export const accessCases: AccessCases = {
       validUntil: '2099-01-31',
     }),
   },
-  'enrolments.addStudent': { allowed: ['owner', 'manager'], buildInput: ({ params }) => ({ ...params, name: 'Kabir Rao' }) },
+  'enrolments.addStudent': {
+    allowed: ['owner', 'manager'],
+    buildInput: ({ params }) => ({ ...params, name: 'Kabir Rao' }),
+  },
   'enrolments.enrol': {
     allowed: ['owner', 'manager'],
     buildInput: ({ student, otherBatch }) => ({ ...student.params, batchId: otherBatch.batchId }),
   },
   'enrolments.move': {
     allowed: ['owner', 'manager'],
-    buildInput: async (fixture) => ({ ...(await buildActiveInput(fixture)), targetBatchId: fixture.otherBatch.batchId }),
+    buildInput: async (fixture) => ({
+      ...(await buildActiveInput(fixture)),
+      targetBatchId: fixture.otherBatch.batchId,
+    }),
   },
   'enrolments.promote': {
     allowed: ['owner', 'manager'],

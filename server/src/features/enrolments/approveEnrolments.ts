@@ -65,10 +65,17 @@ export async function approveAllPending(scope: WorkspaceScope, batchId: string |
     { status: 'pending', ...(batchId && { batchId }) },
     { sort: { joinedAt: 1, _id: 1 } },
   );
-  const matchesByStudentId = await findRollMatches(scope, requests.map((request) => request.studentId));
+  const matchesByStudentId = await findRollMatches(
+    scope,
+    requests.map((request) => request.studentId),
+  );
   const pending = requests.filter((request) => !matchesByStudentId.get(request.studentId)?.length);
   const admissible = await selectAdmissible(scope, pending);
   // When nobody fits, approving the first request throws the error that names the limit.
   await approveEnrolments(scope, admissible.length > 0 ? admissible : pending.slice(0, 1));
-  return { approvedCount: admissible.length, remainingCount: pending.length - admissible.length, matchedCount: requests.length - pending.length };
+  return {
+    approvedCount: admissible.length,
+    remainingCount: pending.length - admissible.length,
+    matchedCount: requests.length - pending.length,
+  };
 }

@@ -38,12 +38,19 @@ export async function createPendingEnrolments(
 /** Makes `student` pending in a batch, unless `enrolment`, their existing one in that batch, is open. */
 export async function requestEnrolment(
   scope: WorkspaceScope,
-  { student, batchId, enrolment }: { student: StudentDocument; batchId: string; enrolment: EnrolmentDocument | null },
+  {
+    student,
+    batchId,
+    enrolment,
+  }: { student: StudentDocument; batchId: string; enrolment: EnrolmentDocument | null },
 ): Promise<void> {
   if (!enrolment) {
     await createPendingEnrolments(scope, [{ student, batchId }]);
   } else if (!isOpenStatus(enrolment.status)) {
-    await getCollection(scope, enrolmentCollection).updateOne({ _id: enrolment._id }, { $set: { validUntil: null } });
+    await getCollection(scope, enrolmentCollection).updateOne(
+      { _id: enrolment._id },
+      { $set: { validUntil: null } },
+    );
     await setEnrolmentStatus(scope, [enrolment], 'pending');
   }
 }

@@ -16,13 +16,19 @@ export async function enrolStudent(scope: WorkspaceScope, studentId: string, bat
 }
 
 /** Adds a student who has no login to the roll, and to a batch when `batchId` is given. Returns the id. */
-export async function addStudent(scope: WorkspaceScope, fields: StudentFields, batchId: string | null): Promise<string> {
+export async function addStudent(
+  scope: WorkspaceScope,
+  fields: StudentFields,
+  batchId: string | null,
+): Promise<string> {
   const student = buildStudent(scope, fields);
   await getCollection(scope, studentCollection).insertOne(student);
   if (batchId) {
     await approveEnrolments(scope, await createPendingEnrolments(scope, [{ student, batchId }]));
   } else {
-    await recordActivity(scope, [{ category: 'students', studentId: student._id, message: { key: 'students.activity.added' } }]);
+    await recordActivity(scope, [
+      { category: 'students', studentId: student._id, message: { key: 'students.activity.added' } },
+    ]);
     publishChange(scope, [`staff:${scope.workspace._id}`], ['students']);
   }
   return student._id;

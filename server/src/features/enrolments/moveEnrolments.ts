@@ -1,5 +1,5 @@
-import type { ApiInputs } from '@tuition/core/contract';
 import { hasPermission } from '@tuition/core/access';
+import type { ApiInputs } from '@tuition/core/contract';
 import { getEffectiveStatus } from '@tuition/core/enrolments';
 import { enrolmentCollection, getCollection, type EnrolmentDocument } from '../../access';
 import { createError, createFieldError, createForbiddenError } from '../../errors';
@@ -11,7 +11,11 @@ import { createPendingEnrolments } from './createEnrolments';
 import { setEnrolmentStatus } from './setEnrolmentStatus';
 
 /** Returns each student's enrolment in the batch, created if need be, except those that are already active. */
-async function prepareTargets(scope: WorkspaceScope, studentIds: string[], batchId: string): Promise<EnrolmentDocument[]> {
+async function prepareTargets(
+  scope: WorkspaceScope,
+  studentIds: string[],
+  batchId: string,
+): Promise<EnrolmentDocument[]> {
   const enrolments = getCollection(scope, enrolmentCollection);
   const filter = { studentId: { $in: studentIds }, batchId };
   // The expiry job may not have run yet.
@@ -22,17 +26,28 @@ async function prepareTargets(scope: WorkspaceScope, studentIds: string[], batch
   const newcomers = await getCollection(scope, studentCollection).find({
     _id: { $in: studentIds, $nin: existing.map((enrolment) => enrolment.studentId) },
   });
-  const created = await createPendingEnrolments(scope, newcomers.map((student) => ({ student, batchId })));
+  const created = await createPendingEnrolments(
+    scope,
+    newcomers.map((student) => ({ student, batchId })),
+  );
   return [...existing.filter((enrolment) => enrolment.status !== 'active'), ...created];
 }
 
 /** Moves active enrolments to another batch. Each keeps its expiry date, and its history stays with the source. */
-export async function moveEnrolments(scope: WorkspaceScope, sources: EnrolmentDocument[], targetBatchId: string): Promise<void> {
+export async function moveEnrolments(
+  scope: WorkspaceScope,
+  sources: EnrolmentDocument[],
+  targetBatchId: string,
+): Promise<void> {
   await getBatch(scope, targetBatchId);
   if (sources.some((source) => source.batchId === targetBatchId))
     throw createFieldError('targetBatchId', 'enrolments.sameBatch');
 
-  const targets = await prepareTargets(scope, sources.map((source) => source.studentId), targetBatchId);
+  const targets = await prepareTargets(
+    scope,
+    sources.map((source) => source.studentId),
+    targetBatchId,
+  );
   const targetsByStudentId = new Map(targets.map((target) => [target.studentId, target]));
   const moves = sources.flatMap((source) => {
     const target = targetsByStudentId.get(source.studentId);
@@ -43,7 +58,11 @@ export async function moveEnrolments(scope: WorkspaceScope, sources: EnrolmentDo
   );
   await emitEvent(scope, 'enrolmentsMoving', { moves });
   // Activating first keeps each student counted, so a workspace above its plan's limit can still move them.
-  await setEnrolmentStatus(scope, moves.map((move) => move.target), 'active');
+  await setEnrolmentStatus(
+    scope,
+    moves.map((move) => move.target),
+    'active',
+  );
   await setEnrolmentStatus(scope, sources, 'removed');
 }
 

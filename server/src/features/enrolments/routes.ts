@@ -30,11 +30,14 @@ export const enrolmentsRoutes = {
     id: await addStudent(context, fields, batchId),
   })),
 
-  enrol: staffApi.enrolments.enrol.handler(({ context, input }) => enrolStudent(context, input.studentId, input.batchId)),
+  enrol: staffApi.enrolments.enrol.handler(({ context, input }) =>
+    enrolStudent(context, input.studentId, input.batchId),
+  ),
 
   move: staffApi.enrolments.move.handler(async ({ context, input }) => {
     const enrolment = await getEnrolment(context, input.enrolmentId, ['active']);
-    if (getEffectiveStatus(enrolment, context.today) !== 'active') throw createError('CONFLICT', 'enrolments.statusChanged');
+    if (getEffectiveStatus(enrolment, context.today) !== 'active')
+      throw createError('CONFLICT', 'enrolments.statusChanged');
     await moveEnrolments(context, [enrolment], input.targetBatchId);
   }),
 

@@ -13,7 +13,10 @@ async function notifyAdmittedStudents(
   scope: WorkspaceScope,
   enrolments: (EnrolmentDocument & { batchTitle: string })[],
 ) {
-  const enrolmentsByBatchId = groupBy(enrolments.filter((enrolment) => enrolment.userId), (enrolment) => enrolment.batchId);
+  const enrolmentsByBatchId = groupBy(
+    enrolments.filter((enrolment) => enrolment.userId),
+    (enrolment) => enrolment.batchId,
+  );
   await queueNotifications(
     scope,
     Object.entries(enrolmentsByBatchId).map(([batchId, admitted]) => ({

@@ -2,4 +2,4 @@ export * from './attachFiles';
 export { deleteFiles } from './deleteFiles';
 export { normalizeImage } from './normalizeImage';
 export * from './readFileBytes';
-export type { FileUse } from './store';
+export { fileCollection, getObjectKey, type FileUse } from './store';

@@ -5,7 +5,8 @@ import { splitWords } from '../students';
 import type { ParsedRow } from './parseRow';
 
 const GRADE_FILLER_WORDS = new Set(['class', 'std', 'standard', 'grade', 'कक्षा', 'st', 'nd', 'rd', 'th']);
-const GRADE_PREFIX_PATTERN = /^((?:class|std\.?|grade|कक्षा) ?(?:\d{1,2}(?:st|nd|rd|th)?|[ivx]+)|\d{1,2}(?:st|nd|rd|th))[ ,-]+(.+)$/i;
+const GRADE_PREFIX_PATTERN =
+  /^((?:class|std\.?|grade|कक्षा) ?(?:\d{1,2}(?:st|nd|rd|th)?|[ivx]+)|\d{1,2}(?:st|nd|rd|th))[ ,-]+(.+)$/i;
 const titleFieldsSchema = batchFieldsSchema.pick({ grade: true, subject: true, name: true });
 
 /** A batch that rows name: one of the workspace, or one that the import creates. */
@@ -34,7 +35,9 @@ function splitTitle(title: string): TargetBatch['fields'] {
 
 /** Capitalises a title that was typed in lower case, and leaves any other as it is. */
 function capitalizeTitle(title: string): string {
-  return title === title.toLowerCase() ? title.replace(/(?<=^| )\p{Ll}/gu, (letter) => letter.toUpperCase()) : title;
+  return title === title.toLowerCase()
+    ? title.replace(/(?<=^| )\p{Ll}/gu, (letter) => letter.toUpperCase())
+    : title;
 }
 
 /** Finds the batch that a row names, and plans a new one for an unknown title. */
@@ -52,8 +55,10 @@ export class BatchIndex {
   private listExisting(key: string): TargetBatch[] {
     const exactMatches = this.batches.filter(({ fields }) => this.getKey(formatBatchTitle(fields)) === key);
     if (exactMatches.length > 0 || !key) return exactMatches;
-    return this.batches.filter(({ fields: { grade, subject, name } }) =>
-      name && uniq([`${grade} ${subject}`, `${grade} ${name}`, name]).some((alias) => this.getKey(alias) === key),
+    return this.batches.filter(
+      ({ fields: { grade, subject, name } }) =>
+        name &&
+        uniq([`${grade} ${subject}`, `${grade} ${name}`, name]).some((alias) => this.getKey(alias) === key),
     );
   }
 
@@ -64,7 +69,9 @@ export class BatchIndex {
   /** Returns several batches for an ambiguous title, and none for a new title that a batch cannot have. */
   resolveBatches(row: Pick<ParsedRow, 'grade' | 'batch'>): TargetBatch[] {
     const title = buildTitle(row);
-    const existing = compact([title, row.batch]).map((text) => this.findExisting(text)).find((matches) => matches.length > 0);
+    const existing = compact([title, row.batch])
+      .map((text) => this.findExisting(text))
+      .find((matches) => matches.length > 0);
     if (existing) return existing;
 
     const key = this.getKey(title);

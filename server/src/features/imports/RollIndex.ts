@@ -26,11 +26,18 @@ function hasPhone(student: StudentFields, phone: string | null): boolean {
 function compareDetails(first: StudentFields, second: StudentFields): 'same' | 'different' | 'unknown' {
   if (hasPhone(first, second.phone) || hasPhone(first, second.guardianPhone)) return 'same';
   if (first.email && first.email === second.email) return 'same';
-  if (first.guardianName && second.guardianName && buildNameKey(first.guardianName) !== buildNameKey(second.guardianName))
+  if (
+    first.guardianName &&
+    second.guardianName &&
+    buildNameKey(first.guardianName) !== buildNameKey(second.guardianName)
+  )
     return 'different';
-  if (first.rollNumber && second.rollNumber) return first.rollNumber === second.rollNumber ? 'same' : 'different';
+  if (first.rollNumber && second.rollNumber)
+    return first.rollNumber === second.rollNumber ? 'same' : 'different';
   if (first.guardianName && second.guardianName) return 'same';
-  const isContradicted = (['phone', 'guardianPhone', 'email'] as const).some((field) => first[field] && second[field]);
+  const isContradicted = (['phone', 'guardianPhone', 'email'] as const).some(
+    (field) => first[field] && second[field],
+  );
   return isContradicted ? 'different' : 'unknown';
 }
 
@@ -39,7 +46,13 @@ export class RollIndex {
   private readonly peopleByNameKey = new Map<string, RollPerson[]>();
 
   addPerson(fields: StudentFields, existing: StudentDocument | null, batches: TargetBatch[]): RollPerson {
-    const person = { fields: { ...fields }, existing, batches: new Set(batches), rowNumbers: new Map(), hasNewDetails: false };
+    const person = {
+      fields: { ...fields },
+      existing,
+      batches: new Set(batches),
+      rowNumbers: new Map(),
+      hasNewDetails: false,
+    };
     const nameKey = buildNameKey(fields.name);
     const namesakes = this.peopleByNameKey.get(nameKey) ?? [];
     namesakes.push(person);

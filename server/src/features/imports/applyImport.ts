@@ -14,8 +14,13 @@ const MIN_NEW_BATCH_CAPACITY = 40;
 const MAX_BATCH_CAPACITY = 5_000;
 
 /** Inserts the new people and fills in the details of the others. Returns each person's document. */
-async function saveStudents(scope: WorkspaceScope, people: RollPerson[]): Promise<Map<RollPerson, StudentDocument>> {
-  const entries = people.map((person) => [person, person.existing ?? buildStudent(scope, person.fields)] as const);
+async function saveStudents(
+  scope: WorkspaceScope,
+  people: RollPerson[],
+): Promise<Map<RollPerson, StudentDocument>> {
+  const entries = people.map(
+    (person) => [person, person.existing ?? buildStudent(scope, person.fields)] as const,
+  );
   const students = getCollection(scope, studentCollection);
   await students.insertMany(entries.filter(([person]) => !person.existing).map(([, student]) => student));
   await students.bulkUpdate(
@@ -27,9 +32,16 @@ async function saveStudents(scope: WorkspaceScope, people: RollPerson[]): Promis
 }
 
 /** Returns the batch's id. A new batch gets a quarter more seats than it needs, rounded up to ten. */
-async function saveBatch(scope: WorkspaceScope, { target, feeMonthlyInr, additions }: PlannedBatch): Promise<string> {
+async function saveBatch(
+  scope: WorkspaceScope,
+  { target, feeMonthlyInr, additions }: PlannedBatch,
+): Promise<string> {
   if (target.existing) return target.existing._id;
-  const capacity = clamp(Math.ceil((additions.length * 1.25) / 10) * 10, MIN_NEW_BATCH_CAPACITY, MAX_BATCH_CAPACITY);
+  const capacity = clamp(
+    Math.ceil((additions.length * 1.25) / 10) * 10,
+    MIN_NEW_BATCH_CAPACITY,
+    MAX_BATCH_CAPACITY,
+  );
   return (await createBatch(scope, { ...target.fields, feeMonthlyInr, capacity, schedule: [] }))._id;
 }
 
@@ -48,7 +60,9 @@ export async function applyImport(scope: WorkspaceScope, plan: ImportPlan): Prom
       requests.push({
         student,
         batchId,
-        joinedAt: row.joinedOn ? getInstantInZone(row.joinedOn, '00:00', scope.workspace.timeZone) : scope.now,
+        joinedAt: row.joinedOn
+          ? getInstantInZone(row.joinedOn, '00:00', scope.workspace.timeZone)
+          : scope.now,
         ownFeeInr: row.feeInr === batch.feeMonthlyInr ? null : row.feeInr,
         balanceInr: row.balanceInr,
       });
@@ -57,6 +71,8 @@ export async function applyImport(scope: WorkspaceScope, plan: ImportPlan): Prom
 
   const enrolments = await createPendingEnrolments(scope, requests);
   await setEnrolmentStatus(scope, enrolments, 'active');
-  await recordActivity(scope, [{ category: 'students', studentId: null, message: { key: 'imports.activity', params: { count } } }]);
+  await recordActivity(scope, [
+    { category: 'students', studentId: null, message: { key: 'imports.activity', params: { count } } },
+  ]);
   publishChange(scope, [`staff:${scope.workspace._id}`], ['students']);
 }

@@ -5,7 +5,10 @@ import { getRemainingUsage } from '../workspaces';
 import type { ImportPlan } from './planImport';
 
 /** Lists every plan limit and batch capacity that `plan` would exceed. */
-export async function listBlockers(scope: WorkspaceScope, plan: ImportPlan): Promise<ImportPreview['blockers']> {
+export async function listBlockers(
+  scope: WorkspaceScope,
+  plan: ImportPlan,
+): Promise<ImportPreview['blockers']> {
   const uncountedPeople = plan.additions
     .filter(({ person, batch }) => batch && !person.existing?.activeEnrolmentCount)
     .map((addition) => addition.person);
@@ -17,9 +20,16 @@ export async function listBlockers(scope: WorkspaceScope, plan: ImportPlan): Pro
     if (params.needed > params.remaining)
       blockers.push({ isPlanLimit: true, message: { key: `imports.limits.${counter}`, params } });
   }
-  for (const { target: { existing }, additions } of plan.batches) {
+  for (const {
+    target: { existing },
+    additions,
+  } of plan.batches) {
     if (!existing) continue;
-    const params = { batch: formatBatchTitle(existing), needed: additions.length, remaining: existing.capacity - existing.activeCount };
+    const params = {
+      batch: formatBatchTitle(existing),
+      needed: additions.length,
+      remaining: existing.capacity - existing.activeCount,
+    };
     if (params.needed > params.remaining)
       blockers.push({ isPlanLimit: false, message: { key: 'imports.limits.capacity', params } });
   }

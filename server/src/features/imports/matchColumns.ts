@@ -6,7 +6,11 @@ import { splitWords } from '../students';
 export const HEADER_SEARCH_ROW_COUNT = 30;
 const MAX_HEADING_LENGTH = 80;
 
-const FILLER_WORDS = new Set('s of the in no num number id address rs inr rupees amount amt dd mm yy yyyy का की के नंबर नं संख्या राशि'.split(' '));
+const FILLER_WORDS = new Set(
+  's of the in no num number id address rs inr rupees amount amt dd mm yy yyyy का की के नंबर नं संख्या राशि'.split(
+    ' ',
+  ),
+);
 const STUDENT = '(students?|childs?|candidates?|pupils?|छात्रा?|विद्यार्थी)';
 const GUARDIAN = '((fathers?|mothers?|parents?|guardians?|पिता|माता|अभिभावक|पालक)(or)?)+';
 const PHONE = '(phone|ph|mobile|mob|cell|contact|tel|telephone|whatsapp|मोबाइल|फोन|संपर्क)+[12]?';
@@ -23,9 +27,12 @@ const HEADING_PATTERNS: Record<ImportField, RegExp> = {
   guardianPhone: new RegExp(`^(${GUARDIAN}${PHONE}|${PHONE}${GUARDIAN})$`),
   grade: /^(class|std|standard|grade|कक्षा)$/,
   batch: /^(batch|course|subject|group|बैच|विषय)(name|नाम)?$/,
-  joinedOn: /^(doj|doa|joined(on)?|joining|date(joined|joining|admission)|(join|joined|joining|admission|start|enroll?ment)date|प्रवेश(तिथि|दिनांक|तारीख))$/,
+  joinedOn:
+    /^(doj|doa|joined(on)?|joining|date(joined|joining|admission)|(join|joined|joining|admission|start|enroll?ment)date|प्रवेश(तिथि|दिनांक|तारीख))$/,
   monthlyFee: new RegExp(`^(monthly|मासिक)?(tuition)?${FEE}(monthly|month|permonth|pm)?$`),
-  balance: new RegExp(`^(opening|old|previous|total)?${FEE}?(balance|bal|pending|dues?|arrears?|outstanding|बकाया|शेष)+${FEE}?$`),
+  balance: new RegExp(
+    `^(opening|old|previous|total)?${FEE}?(balance|bal|pending|dues?|arrears?|outstanding|बकाया|शेष)+${FEE}?$`,
+  ),
   status: /^(status|स्थिति)$/,
 };
 

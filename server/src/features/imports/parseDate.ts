@@ -1,13 +1,18 @@
 import { addDaysToDate, dateSchema } from '@tuition/core/common';
 import type { DateOrder } from '@tuition/core/imports';
 
-const MONTH_NAMES = 'january february march april may june july august september october november december'.split(' ');
+const MONTH_NAMES =
+  'january february march april may june july august september october november december'.split(' ');
 const SPREADSHEET_EPOCH = '1899-12-30';
 const TIME_OF_DAY_PATTERN = /[t\s,]+\d{1,2}:\d\d.*$/;
 const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
 
 function splitDate(text: string): string[] {
-  const dateText = text.slice(0, 60).toLowerCase().replace(TIME_OF_DAY_PATTERN, '').replace(WEEKDAY_PATTERN, '');
+  const dateText = text
+    .slice(0, 60)
+    .toLowerCase()
+    .replace(TIME_OF_DAY_PATTERN, '')
+    .replace(WEEKDAY_PATTERN, '');
   return dateText.replace(/(?<=\d)(st|nd|rd|th)\b/, '').match(/\d+|[^\d\s,./'-]+/g) ?? [];
 }
 
@@ -25,7 +30,8 @@ export function inferDateOrder(texts: string[]): DateOrder | null {
 
 function buildDate(year: string, month: string, day: string): string {
   const century = Number(year) < 90 ? '20' : '19';
-  const monthNumber = month.length < 3 ? month : String(MONTH_NAMES.findIndex((name) => name.startsWith(month)) + 1);
+  const monthNumber =
+    month.length < 3 ? month : String(MONTH_NAMES.findIndex((name) => name.startsWith(month)) + 1);
   return `${year.length === 2 ? century + year : year}-${monthNumber.padStart(2, '0')}-${day.padStart(2, '0')}`;
 }
 

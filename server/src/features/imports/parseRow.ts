@@ -81,7 +81,10 @@ export function isInactiveRow({ cells }: TableRow): boolean {
 }
 
 /** Parses every cell of a row. The row can be imported only when `problems` is empty. */
-export function parseRow({ rowNumber, cells, hasExtraCells }: TableRow, dateOrder: DateOrder): { row: ParsedRow; problems: Message[] } {
+export function parseRow(
+  { rowNumber, cells, hasExtraCells }: TableRow,
+  dateOrder: DateOrder,
+): { row: ParsedRow; problems: Message[] } {
   const problems: Message[] = [];
 
   function getText(field: ImportField): string {

@@ -49,25 +49,37 @@ async function loadPlanContext(scope: StaffScope, defaultBatchId: string | undef
   if (defaultBatch === undefined) throw createError('CONFLICT', 'batches.archivedNotice');
 
   // Anyone with a join code can apply under any name, so approval, not the import, matches an applicant.
-  const students = await getCollection(scope, studentCollection).find({ isApplicant: { $ne: true } }, { sort: { sortName: 1, _id: 1 } });
-  const enrolments = await getCollection(scope, enrolmentCollection).find({}, { fields: ['studentId', 'batchId'] });
+  const students = await getCollection(scope, studentCollection).find(
+    { isApplicant: { $ne: true } },
+    { sort: { sortName: 1, _id: 1 } },
+  );
+  const enrolments = await getCollection(scope, enrolmentCollection).find(
+    {},
+    { fields: ['studentId', 'batchId'] },
+  );
   const enrolmentsByStudentId = groupBy(enrolments, (enrolment) => enrolment.studentId);
   const roll = new RollIndex();
   for (const student of students) {
-    const batches = (enrolmentsByStudentId[student._id] ?? []).map(({ batchId }) => batchIndex.findBatchById(batchId));
+    const batches = (enrolmentsByStudentId[student._id] ?? []).map(({ batchId }) =>
+      batchIndex.findBatchById(batchId),
+    );
     roll.addPerson(student, student, compact(batches));
   }
   const canCreateBatches = hasPermission(scope.member.role, 'batches.manage');
   return { roll, batchIndex, defaultBatch, canCreateBatches, additions: [] };
 }
 
-function resolveBatch(context: PlanContext, row: ParsedRow): { batch: TargetBatch | null } | { problem: Message } {
+function resolveBatch(
+  context: PlanContext,
+  row: ParsedRow,
+): { batch: TargetBatch | null } | { problem: Message } {
   if (!row.grade && !row.batch) return { batch: context.defaultBatch };
   const params = { value: compact([row.grade, row.batch]).join(' ') };
   const [batch, otherBatch] = context.batchIndex.resolveBatches(row);
   if (!batch) return { problem: { key: 'imports.problems.tooLong', params } };
   if (otherBatch) return { problem: { key: 'imports.problems.ambiguousBatch', params } };
-  if (!batch.existing && !context.canCreateBatches) return { problem: { key: 'imports.problems.unknownBatch', params } };
+  if (!batch.existing && !context.canCreateBatches)
+    return { problem: { key: 'imports.problems.unknownBatch', params } };
   return { batch };
 }
 
@@ -89,7 +101,8 @@ function planRow(context: PlanContext, row: ParsedRow): Message[] {
 
   const knownPerson = context.roll.findPerson(row.student, batch);
   const earlierRowNumber = knownPerson?.rowNumbers.get(batch);
-  if (earlierRowNumber) return [{ key: 'imports.problems.repeatedRow', params: { rowNumber: earlierRowNumber } }];
+  if (earlierRowNumber)
+    return [{ key: 'imports.problems.repeatedRow', params: { rowNumber: earlierRowNumber } }];
 
   const person = knownPerson ?? context.roll.addPerson(row.student, null, []);
   person.rowNumbers.set(batch, row.rowNumber);
@@ -122,14 +135,20 @@ function listPlannedBatches(allAdditions: Addition[]): PlannedBatch[] {
 }
 
 /** Works out what importing `table` would change. It writes nothing. */
-export async function planImport(scope: StaffScope, table: Table, defaultBatchId: string | undefined): Promise<ImportPlan> {
+export async function planImport(
+  scope: StaffScope,
+  table: Table,
+  defaultBatchId: string | undefined,
+): Promise<ImportPlan> {
   const context = await loadPlanContext(scope, defaultBatchId);
   const activeRows = table.rows.filter((tableRow) => !isInactiveRow(tableRow));
   const problems: ImportProblem[] = [];
   for (const tableRow of activeRows) {
     const { row, problems: cellProblems } = parseRow(tableRow, table.dateOrder ?? 'dayFirst');
     const messages = cellProblems.length > 0 ? cellProblems : planRow(context, row);
-    problems.push(...messages.map((message) => ({ rowNumber: row.rowNumber, name: row.student.name, message })));
+    problems.push(
+      ...messages.map((message) => ({ rowNumber: row.rowNumber, name: row.student.name, message })),
+    );
   }
 
   const { additions } = context;
@@ -137,7 +156,9 @@ export async function planImport(scope: StaffScope, table: Table, defaultBatchId
   const batches = listPlannedBatches(additions);
   const addedPeople = new Set(additions.map((addition) => addition.person));
   const existingPeople = people.filter((person) => person.existing);
-  const updatedStudentCount = existingPeople.filter((person) => person.hasNewDetails || addedPeople.has(person)).length;
+  const updatedStudentCount = existingPeople.filter(
+    (person) => person.hasNewDetails || addedPeople.has(person),
+  ).length;
   const summary = {
     newStudentCount: people.length - existingPeople.length,
     updatedStudentCount,

@@ -1,5 +1,10 @@
 import { formatInteger } from '@tuition/core/common';
-import { MAX_IMPORT_BYTES, MAX_IMPORT_MEGABYTES, MAX_IMPORT_ROWS, type ImportRequest } from '@tuition/core/imports';
+import {
+  MAX_IMPORT_BYTES,
+  MAX_IMPORT_MEGABYTES,
+  MAX_IMPORT_ROWS,
+  type ImportRequest,
+} from '@tuition/core/imports';
 import { detect as detectEncoding } from 'chardet';
 import { CsvError, parse as parseCsv } from 'csv-parse/sync';
 import { maxBy } from 'es-toolkit';
@@ -17,7 +22,8 @@ const MAX_LINE_COUNT = 100_000;
 function chooseDelimiter(text: string): string {
   const lines = text.slice(0, 64 * 1024).split(/[\r\n]+/, HEADER_SEARCH_ROW_COUNT);
   const candidates = DELIMITERS.filter((delimiter) => lines.some((line) => line.includes(delimiter)));
-  const getHeadingCount = (delimiter: string) => Math.max(...lines.map((line) => countKnownHeadings(line.split(delimiter))));
+  const getHeadingCount = (delimiter: string) =>
+    Math.max(...lines.map((line) => countKnownHeadings(line.split(delimiter))));
   return maxBy(candidates, getHeadingCount) ?? '\t';
 }
 
@@ -35,12 +41,16 @@ function readDelimitedText(text: string): SourceSheet[] {
     return [{ name: '', rows }];
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    throw createError('BAD_REQUEST', 'imports.errors.unclosedQuote', { rowNumber: Number(error.records) + 1 });
+    throw createError('BAD_REQUEST', 'imports.errors.unclosedQuote', {
+      rowNumber: Number(error.records) + 1,
+    });
   }
 }
 
 export function createTooManyRowsError() {
-  return createError('PAYLOAD_TOO_LARGE', 'imports.errors.tooManyRows', { limit: formatInteger(MAX_IMPORT_ROWS) });
+  return createError('PAYLOAD_TOO_LARGE', 'imports.errors.tooManyRows', {
+    limit: formatInteger(MAX_IMPORT_ROWS),
+  });
 }
 
 function checkSize(byteCount: number): void {
@@ -59,10 +69,13 @@ export async function readSource(source: ImportRequest['source']): Promise<Sourc
   const extension = (await fileTypeFromBuffer(bytes))?.ext;
   if (extension !== 'xlsx' && extension !== 'zip') {
     const encoding = detectEncoding(bytes) ?? 'utf-8';
-    if (extension === 'pdf' || !iconv.encodingExists(encoding)) throw createError('UNSUPPORTED_MEDIA_TYPE', 'imports.errors.unreadable');
+    if (extension === 'pdf' || !iconv.encodingExists(encoding))
+      throw createError('UNSUPPORTED_MEDIA_TYPE', 'imports.errors.unreadable');
     return readDelimitedText(iconv.decode(bytes, encoding));
   }
   return readWorkbook(bytes).catch((error: unknown) => {
-    throw hasErrorCode(error, 'PAYLOAD_TOO_LARGE') ? error : createError('UNSUPPORTED_MEDIA_TYPE', 'imports.errors.unreadable');
+    throw hasErrorCode(error, 'PAYLOAD_TOO_LARGE')
+      ? error
+      : createError('UNSUPPORTED_MEDIA_TYPE', 'imports.errors.unreadable');
   });
 }

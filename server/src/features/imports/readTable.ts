@@ -1,7 +1,19 @@
-import { MAX_IMPORT_COLUMNS, MAX_IMPORT_ROWS, type ImportField, type ImportPreview, type ImportRequest } from '@tuition/core/imports';
+import {
+  MAX_IMPORT_COLUMNS,
+  MAX_IMPORT_ROWS,
+  type ImportField,
+  type ImportPreview,
+  type ImportRequest,
+} from '@tuition/core/imports';
 import { isEqual, range } from 'es-toolkit';
 import { createError } from '../../errors';
-import { dropRepeatedFields, findHeaderIndex, isAadhaarHeading, matchColumnsByHeading, matchColumnsByValue } from './matchColumns';
+import {
+  dropRepeatedFields,
+  findHeaderIndex,
+  isAadhaarHeading,
+  matchColumnsByHeading,
+  matchColumnsByValue,
+} from './matchColumns';
 import { inferDateOrder } from './parseDate';
 import { createTooManyRowsError, readSource } from './readSource';
 import type { SourceSheet } from './readWorkbook';
@@ -16,7 +28,10 @@ export interface TableRow {
   hasExtraCells: boolean;
 }
 
-export interface Table extends Pick<ImportPreview, 'sheetNames' | 'sheetIndex' | 'hasHeader' | 'dateOrder' | 'columns'> {
+export interface Table extends Pick<
+  ImportPreview,
+  'sheetNames' | 'sheetIndex' | 'hasHeader' | 'dateOrder' | 'columns'
+> {
   rows: TableRow[];
 }
 
@@ -35,7 +50,9 @@ function isTotalRow(cells: string[]): boolean {
 }
 
 function chooseSheetIndex(sheets: SourceSheet[]): number {
-  const rollIndex = sheets.findIndex(({ rows }) => matchColumnsByHeading(rows[findHeaderIndex(rows)] ?? []).includes('name'));
+  const rollIndex = sheets.findIndex(({ rows }) =>
+    matchColumnsByHeading(rows[findHeaderIndex(rows)] ?? []).includes('name'),
+  );
   return Math.max(0, rollIndex);
 }
 
@@ -51,7 +68,9 @@ function splitSheet(sheet: SourceSheet | undefined, hasHeader: boolean | undefin
   const detectedIndex = findHeaderIndex(rows.map((row) => row.cells));
   const headerIndex = (hasHeader ?? detectedIndex >= 0) ? Math.max(0, detectedIndex) : -1;
   const headings = rows[headerIndex]?.cells;
-  const dataRows = rows.slice(headerIndex + 1).filter(({ cells }) => !isTotalRow(cells) && !isEqual(cells, headings));
+  const dataRows = rows
+    .slice(headerIndex + 1)
+    .filter(({ cells }) => !isTotalRow(cells) && !isEqual(cells, headings));
   if (dataRows.length === 0) throw createError('BAD_REQUEST', 'imports.errors.empty');
   if (dataRows.length > MAX_IMPORT_ROWS) throw createTooManyRowsError();
   return { headings, dataRows, columnCount };
@@ -67,11 +86,20 @@ export async function readTable(request: Omit<ImportRequest, 'workspaceId'>): Pr
     const title = headings?.[index] ?? '';
     const isAadhaar = isAadhaarHeading(title);
     const example = isAadhaar ? '' : (dataRows.find(({ cells }) => cells[index])?.cells[index] ?? '');
-    return { title: title.slice(0, MAX_SHOWN_LENGTH), example: example.slice(0, MAX_SHOWN_LENGTH), isAadhaar };
+    return {
+      title: title.slice(0, MAX_SHOWN_LENGTH),
+      example: example.slice(0, MAX_SHOWN_LENGTH),
+      isAadhaar,
+    };
   });
   const chosenFields =
-    request.fields ?? (headings ? matchColumnsByHeading(headings) : matchColumnsByValue(columns.map((column) => column.example)));
-  const fields = dropRepeatedFields(columns.map(({ isAadhaar }, index) => (isAadhaar ? null : (chosenFields[index] ?? null))));
+    request.fields ??
+    (headings
+      ? matchColumnsByHeading(headings)
+      : matchColumnsByValue(columns.map((column) => column.example)));
+  const fields = dropRepeatedFields(
+    columns.map(({ isAadhaar }, index) => (isAadhaar ? null : (chosenFields[index] ?? null))),
+  );
 
   const rows = dataRows.map(({ rowNumber, cells }): TableRow => ({
     rowNumber,

@@ -55,7 +55,11 @@ function countGridCells(sheetXml: string): number {
 
 function checkGridSize(parts: Map<string, Buffer>): void {
   // Several sheets can name one part, so the largest part is counted for each sheet.
-  const sheetCount = parts.get('xl/workbook.xml')?.toString().match(/[<:]sheet\s/g)?.length ?? 1;
+  const sheetCount =
+    parts
+      .get('xl/workbook.xml')
+      ?.toString()
+      .match(/[<:]sheet\s/g)?.length ?? 1;
   const sheetParts = [...parts.values()].filter((part) => part.includes('sheetData'));
   if (sheetParts.some((part) => sheetCount * countGridCells(part.toString()) > MAX_GRID_CELLS))
     throw createTooLargeError();
@@ -76,5 +80,7 @@ export async function readWorkbook(bytes: Buffer): Promise<SourceSheet[]> {
   for (const [name, part] of parts) checkedArchive.addBuffer(part, name, { compress: false });
   checkedArchive.end();
   const sheets = await readXlsxFile(await readBuffer(checkedArchive.outputStream));
-  return sheets.filter(({ data }) => data.length > 0).map(({ sheet, data }) => ({ name: sheet, rows: data.map((row) => row.map(formatCell)) }));
+  return sheets
+    .filter(({ data }) => data.length > 0)
+    .map(({ sheet, data }) => ({ name: sheet, rows: data.map((row) => row.map(formatCell)) }));
 }

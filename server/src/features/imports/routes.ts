@@ -32,9 +32,11 @@ export const importsRoutes = {
         feeMonthlyInr,
         studentCount: additions.length,
       })),
-      sampleRows: plan.additions
-        .slice(0, SAMPLE_ROW_COUNT)
-        .map(({ row, batch }) => ({ ...row, ...row.student, batchTitle: batch && formatBatchTitle(batch.fields) })),
+      sampleRows: plan.additions.slice(0, SAMPLE_ROW_COUNT).map(({ row, batch }) => ({
+        ...row,
+        ...row.student,
+        batchTitle: batch && formatBatchTitle(batch.fields),
+      })),
     };
   }),
 
@@ -43,7 +45,12 @@ export const importsRoutes = {
     return runSerialTransaction(context, async (scope) => {
       const plan = await planImport(scope, table, input.batchId);
       const [blocker] = await listBlockers(scope, plan);
-      if (blocker) throw createError(blocker.isPlanLimit ? 'PLAN_LIMIT' : 'CONFLICT', blocker.message.key, blocker.message.params);
+      if (blocker)
+        throw createError(
+          blocker.isPlanLimit ? 'PLAN_LIMIT' : 'CONFLICT',
+          blocker.message.key,
+          blocker.message.params,
+        );
       await applyImport(scope, plan);
       return plan.summary;
     });

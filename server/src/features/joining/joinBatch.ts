@@ -8,7 +8,13 @@ import type { WorkspaceScope } from '../../scope';
 import { getBatch } from '../batches';
 import { requestEnrolment } from '../enrolments';
 import { queueNotification } from '../notifications';
-import { buildStudent, nameNewUser, normalizeName, studentCollection, type StudentDocument } from '../students';
+import {
+  buildStudent,
+  nameNewUser,
+  normalizeName,
+  studentCollection,
+  type StudentDocument,
+} from '../students';
 
 type JoinScope = WorkspaceScope & { userId: string };
 
@@ -18,7 +24,10 @@ async function findOrCreateStudent(scope: JoinScope, name: string): Promise<Stud
   if (existingStudent) return existingStudent;
 
   // Staff see the email, so that they can tell who is asking.
-  const { email } = await getUnscopedCollection(scope, userCollection).findOneOrThrow({ _id: scope.userId }, { fields: ['email'] });
+  const { email } = await getUnscopedCollection(scope, userCollection).findOneOrThrow(
+    { _id: scope.userId },
+    { fields: ['email'] },
+  );
   const student = buildStudent(scope, { name, email, userId: scope.userId, isApplicant: true });
   await students.insertOne(student);
   await nameNewUser(scope, name);

@@ -17,7 +17,11 @@ export const accessCases: AccessCases = {
     buildInput: (fixture) => ({ ...buildStudentInput(fixture), name: 'Aarav R Mehta' }),
   },
   'students.createLink': { allowed: ['owner', 'manager'], buildInput: (fixture) => addRollStudent(fixture) },
-  'students.revokeAccess': { allowed: ['owner', 'manager'], buildInput: buildStudentInput, isDestructive: true },
+  'students.revokeAccess': {
+    allowed: ['owner', 'manager'],
+    buildInput: buildStudentInput,
+    isDestructive: true,
+  },
   'students.previewLink': { allowed: ALL_CALLERS, buildInput: buildLinkInput },
   'students.claimLink': { allowed: SIGNED_IN_CALLERS, buildInput: buildLinkInput },
   'students.signInByLink': { allowed: ALL_CALLERS, buildInput: buildLinkInput },

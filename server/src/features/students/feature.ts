@@ -19,6 +19,9 @@ export const studentsFeature: ServerFeature = {
 
   async eraseWorkspace(scope) {
     const students = await getCollection(scope, studentCollection).find({}, { fields: ['_id'] });
-    await deleteLinkLogins(scope, students.map((student) => student._id));
+    await deleteLinkLogins(
+      scope,
+      students.map((student) => student._id),
+    );
   },
 };

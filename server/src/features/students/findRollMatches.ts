@@ -33,14 +33,19 @@ export function isUnclaimed(student: StudentDocument): boolean {
  * Maps each applicant among `studentIds` to the unclaimed roll entries that may be the same person, best first:
  * those with the same email, or where one name has every word of the other, in any script.
  */
-export async function findRollMatches(scope: WorkspaceScope, studentIds: string[]): Promise<Map<string, StudentDocument[]>> {
+export async function findRollMatches(
+  scope: WorkspaceScope,
+  studentIds: string[],
+): Promise<Map<string, StudentDocument[]>> {
   if (studentIds.length === 0) return new Map();
   const students = getCollection(scope, studentCollection);
   const applicants = (await students.find({ _id: { $in: studentIds }, isApplicant: true })).map(addWordTerms);
   const lookupTerms = applicants.flatMap(({ wordTerms: [firstWordTerms = []], email }) =>
     email ? [...firstWordTerms, buildEmailTerm(email)] : firstWordTerms,
   );
-  const entries = (await students.find({ searchTerms: { $in: lookupTerms } })).filter(isUnclaimed).map(addWordTerms);
+  const entries = (await students.find({ searchTerms: { $in: lookupTerms } }))
+    .filter(isUnclaimed)
+    .map(addWordTerms);
   return new Map(
     applicants.map((applicant) => [
       applicant._id,

@@ -45,7 +45,11 @@ async function loadPersonalLink(scope: Scope, token: string) {
     'personalLink.tokenHash': hashToken(scope, token),
   });
   if (!student?.personalLink || student.personalLink.expiresAt <= scope.now) throw createLinkEndedError();
-  return { student, link: student.personalLink, workspaceScope: await loadWorkspaceScope(scope, student.workspaceId) };
+  return {
+    student,
+    link: student.personalLink,
+    workspaceScope: await loadWorkspaceScope(scope, student.workspaceId),
+  };
 }
 
 export async function previewPersonalLink(scope: Scope, token: string) {
@@ -72,11 +76,22 @@ async function findOrCreateLinkUser(scope: Scope, student: StudentDocument): Pro
   const existingUser = await users.findOne({ authId }, { fields: ['_id'] });
   if (existingUser) return existingUser._id;
   const _id = createId();
-  await users.insertOne({ _id, authId, email: null, name: student.name, kind: 'student', createdAt: scope.now });
+  await users.insertOne({
+    _id,
+    authId,
+    email: null,
+    name: student.name,
+    kind: 'student',
+    createdAt: scope.now,
+  });
   return _id;
 }
 
-async function redeemPersonalLink(scope: Scope, token: string, requestKeyHash: string): Promise<SessionDocument | null> {
+async function redeemPersonalLink(
+  scope: Scope,
+  token: string,
+  requestKeyHash: string,
+): Promise<SessionDocument | null> {
   const { student, link, workspaceScope } = await loadPersonalLink(scope, token);
   if (link.redemption) {
     if (link.redemption.requestKeyHash !== requestKeyHash) return null;
@@ -95,8 +110,15 @@ async function redeemPersonalLink(scope: Scope, token: string, requestKeyHash: s
   return session;
 }
 
-export async function signInByPersonalLink(scope: Scope, token: string, idempotencyKey: string | undefined): Promise<Session> {
-  const requestKeyHash = scope.runtime.tokens.hashSecret('personal-link-request', idempotencyKey || randomUUID());
+export async function signInByPersonalLink(
+  scope: Scope,
+  token: string,
+  idempotencyKey: string | undefined,
+): Promise<Session> {
+  const requestKeyHash = scope.runtime.tokens.hashSecret(
+    'personal-link-request',
+    idempotencyKey || randomUUID(),
+  );
   const session = await runTransaction(scope, (transactionScope) =>
     redeemPersonalLink(transactionScope, token, requestKeyHash),
   );

@@ -10,9 +10,19 @@ import { studentCollection } from './store';
 async function* generateRollRows(scope: WorkspaceScope): AsyncGenerator<Cell[]> {
   const enrolments = await addBatchTitles(scope, await getCollection(scope, enrolmentCollection).find({}));
   const enrolmentsByStudentId = groupBy(enrolments, (enrolment) => enrolment.studentId);
-  for await (const student of getCollection(scope, studentCollection).iterate({}, { sort: { sortName: 1, _id: 1 } })) {
+  for await (const student of getCollection(scope, studentCollection).iterate(
+    {},
+    { sort: { sortName: 1, _id: 1 } },
+  )) {
     const { name, rollNumber, phone, email, guardianName, guardianPhone } = student;
-    const studentCells = [name, rollNumber, phone && formatPhone(phone), email, guardianName, guardianPhone && formatPhone(guardianPhone)];
+    const studentCells = [
+      name,
+      rollNumber,
+      phone && formatPhone(phone),
+      email,
+      guardianName,
+      guardianPhone && formatPhone(guardianPhone),
+    ];
     const studentEnrolments = enrolmentsByStudentId[student._id] ?? [];
     if (studentEnrolments.length === 0) yield [...studentCells, null, null, null, null];
     for (const enrolment of studentEnrolments) {
@@ -29,7 +39,16 @@ async function* generateRollRows(scope: WorkspaceScope): AsyncGenerator<Cell[]> 
 
 /** One row for each student and batch, under headings that the import recognises. */
 export function buildRollSheet(scope: WorkspaceScope): Sheet {
-  const fields = ['name', 'rollNumber', 'phone', 'email', 'guardianName', 'guardianPhone', 'batch', 'joinedOn'] as const;
+  const fields = [
+    'name',
+    'rollNumber',
+    'phone',
+    'email',
+    'guardianName',
+    'guardianPhone',
+    'batch',
+    'joinedOn',
+  ] as const;
   return {
     name: scope.translate('enrolments.title'),
     columns: [

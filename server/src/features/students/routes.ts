@@ -1,7 +1,12 @@
 import { getCollection } from '../../access';
 import { accountApi, publicApi, staffApi } from '../../http';
 import { recordActivity } from '../activity';
-import { claimPersonalLink, createPersonalLink, previewPersonalLink, signInByPersonalLink } from './personalLinks';
+import {
+  claimPersonalLink,
+  createPersonalLink,
+  previewPersonalLink,
+  signInByPersonalLink,
+} from './personalLinks';
 import { getStudentDetails, listRoll } from './readRoll';
 import { studentCollection } from './store';
 import { setStudentLogin } from './studentLogin';
@@ -20,17 +25,25 @@ export const studentsRoutes = {
     ]);
   }),
 
-  createLink: staffApi.students.createLink.handler(({ context, input }) => createPersonalLink(context, input.studentId)),
+  createLink: staffApi.students.createLink.handler(({ context, input }) =>
+    createPersonalLink(context, input.studentId),
+  ),
 
   revokeAccess: staffApi.students.revokeAccess.handler(async ({ context, input: { studentId } }) => {
     const student = await getCollection(context, studentCollection).findOneOrThrow({ _id: studentId });
     await setStudentLogin(context, student, null);
-    await recordActivity(context, [{ category: 'students', studentId, message: { key: 'students.activity.revoked' } }]);
+    await recordActivity(context, [
+      { category: 'students', studentId, message: { key: 'students.activity.revoked' } },
+    ]);
   }),
 
-  previewLink: publicApi.students.previewLink.handler(({ context, input }) => previewPersonalLink(context, input.token)),
+  previewLink: publicApi.students.previewLink.handler(({ context, input }) =>
+    previewPersonalLink(context, input.token),
+  ),
 
-  claimLink: accountApi.students.claimLink.handler(({ context, input }) => claimPersonalLink(context, input.token)),
+  claimLink: accountApi.students.claimLink.handler(({ context, input }) =>
+    claimPersonalLink(context, input.token),
+  ),
 
   signInByLink: publicApi.students.signInByLink.handler(({ context, input }) =>
     signInByPersonalLink(context, input.token, context.request.idempotencyKey),

@@ -47,5 +47,8 @@ export async function deleteLinkLogins(scope: WorkspaceScope, studentIds: string
 
 /** Names a login that has no name, because someone who came by a link has not seen the welcome screen. */
 export async function nameNewUser(scope: Scope & { userId: string }, name: string): Promise<void> {
-  await getUnscopedCollection(scope, userCollection).updateOne({ _id: scope.userId, name: '' }, { $set: { name, kind: 'student' } });
+  await getUnscopedCollection(scope, userCollection).updateOne(
+    { _id: scope.userId, name: '' },
+    { $set: { name, kind: 'student' } },
+  );
 }

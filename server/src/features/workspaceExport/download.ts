@@ -24,7 +24,12 @@ interface DownloadClaims {
 
 export async function createDownloadPath(scope: StaffScope, includesFiles: boolean): Promise<string> {
   const { userId, sessionId } = scope;
-  const claims = { workspaceId: scope.workspace._id, userId, sessionId, includesFiles } satisfies DownloadClaims;
+  const claims = {
+    workspaceId: scope.workspace._id,
+    userId,
+    sessionId,
+    includesFiles,
+  } satisfies DownloadClaims;
   const expiresAt = new Date(scope.now.getTime() + TOKEN_LIFETIME_MS);
   return `${DOWNLOAD_PATH}/${await scope.runtime.tokens.signToken(TOKEN_PURPOSE, claims, expiresAt)}`;
 }
@@ -32,15 +37,25 @@ export async function createDownloadPath(scope: StaffScope, includesFiles: boole
 export function createDownloadRouter(runtime: Runtime): Router {
   return Router().get(`${DOWNLOAD_PATH}/:token`, async (request, response) => {
     const requestScope = createScope(runtime, EXPORT_TIMEOUT_MS);
-    const claims = await runtime.tokens.verifyToken<DownloadClaims>(TOKEN_PURPOSE, request.params.token, requestScope.now);
+    const claims = await runtime.tokens.verifyToken<DownloadClaims>(
+      TOKEN_PURPOSE,
+      request.params.token,
+      requestScope.now,
+    );
     if (!claims) throw createError('GONE', 'workspaceExport.expired');
     const { workspaceId, userId, sessionId, includesFiles } = claims;
     // The guard runs again, because the owner may have signed out or transferred the workspace.
-    const scope = await authorizeCaller({ ...requestScope, userId, sessionId }, { staff: 'workspace.manage' }, { workspaceId });
+    const scope = await authorizeCaller(
+      { ...requestScope, userId, sessionId },
+      { staff: 'workspace.manage' },
+      { workspaceId },
+    );
     await getRateCounter(scope, DOWNLOAD_LIMIT, workspaceId).consumeAttempt();
 
     const archive = await streamArchive(scope, includesFiles);
-    response.attachment(`${toPathSegment(scope.workspace.name)} ${scope.today}.zip`).set('cache-control', 'no-store');
+    response
+      .attachment(`${toPathSegment(scope.workspace.name)} ${scope.today}.zip`)
+      .set('cache-control', 'no-store');
     await pipeline(archive, response).catch((error: unknown) =>
       runtime.logger.warn({ err: error, workspaceId }, 'Workspace export did not complete'),
     );

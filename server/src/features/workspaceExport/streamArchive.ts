@@ -22,17 +22,25 @@ export function toPathSegment(name: string): string {
 function listSheetEntries(scope: WorkspaceScope): ArchiveEntry[] {
   return scope.runtime.features
     .flatMap((feature) => feature.listExportSheets?.(scope) ?? [])
-    .map((sheet) => ({ path: `${sheet.name}.csv`, compress: true, openStream: async () => streamCsv(sheet) }));
+    .map((sheet) => ({
+      path: `${sheet.name}.csv`,
+      compress: true,
+      openStream: async () => streamCsv(sheet),
+    }));
 }
 
 async function listFileEntries(scope: WorkspaceScope): Promise<ArchiveEntry[]> {
-  const files = await getCollection(scope, fileCollection).find({ state: 'stored' }, { fields: ['name', 'workspaceId'] });
+  const files = await getCollection(scope, fileCollection).find(
+    { state: 'stored' },
+    { fields: ['name', 'workspaceId'] },
+  );
   return files.map((file) => ({
     path: `Files/${file._id} ${toPathSegment(file.name)}`,
     // Photos and PDFs are already compressed.
     compress: false,
     // A file that is deleted during the download becomes an empty entry.
-    openStream: async () => (await scope.runtime.services.fileStore.readObject(getObjectKey(file))) ?? Readable.from([]),
+    openStream: async () =>
+      (await scope.runtime.services.fileStore.readObject(getObjectKey(file))) ?? Readable.from([]),
   }));
 }
 
