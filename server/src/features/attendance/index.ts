@@ -1,1 +1,2 @@
 export { getStudentAttendance } from './getStudentAttendance';
+export { listAttendanceTotals } from './listAttendanceTotals';
