@@ -1,2 +1,6 @@
 export * from './contract';
-export * from './status';
+export * from './fields';
+export * from './receipts';
+export * from './records';
+export * from './statement';
+export * from './validity';

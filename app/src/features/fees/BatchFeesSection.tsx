@@ -1,5 +1,5 @@
 import { formatRupees, type BatchParams } from '@tuition/core/common';
-import { getFeeStatus, type FeeRecord } from '@tuition/core/fees';
+import { getFeeStatus, type StudentFeeRecord as FeeRecord } from '@tuition/core/fees';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import { useState } from 'react';
 import { usePagedQuery } from '../../api';
@@ -7,7 +7,7 @@ import { useFormat, useTranslate } from '../../i18n';
 import { Badge, DataList, joinDetails, ListRow, Stack, Text } from '../../ui';
 import { RecordPaymentSheet } from './RecordPaymentSheet';
 
-const TONES_BY_STATUS = { due: 'danger', partial: 'warning', paid: 'success' } as const;
+const TONES_BY_STATUS = { due: 'danger', partial: 'warning', paid: 'success', waived: 'muted', upcoming: 'info' } as const;
 
 export default function BatchFeesSection({ params }: { params: BatchParams }) {
   const t = useTranslate();
@@ -42,7 +42,7 @@ export default function BatchFeesSection({ params }: { params: BatchParams }) {
       <DataList
         query={query}
         renderRow={renderRow}
-        empty={{ icon: IndianRupee, title: t('fees.emptyTitle'), message: t('fees.emptyMessage') }}
+        empty={{ icon: IndianRupee, title: t('fees.months.emptyTitle'), message: t('fees.months.emptyMessage') }}
       />
       {selectedRecord && (
         <RecordPaymentSheet record={selectedRecord} onClose={() => setSelectedRecord(null)} />

@@ -1,5 +1,5 @@
 import { formatRupees } from '@tuition/core/common';
-import { paymentFieldsSchema, paymentModeSchema, type FeeRecord } from '@tuition/core/fees';
+import { paymentFieldsSchema, paymentModeSchema, type StudentFeeRecord as FeeRecord } from '@tuition/core/fees';
 import { useApiWrite } from '../../api';
 import { ChoiceField, DateField, SubmitButton, TextField, useZodForm } from '../../forms';
 import { useTranslate } from '../../i18n';
@@ -16,8 +16,8 @@ export function RecordPaymentSheet({ record, onClose }: { record: FeeRecord; onC
     schema: paymentFieldsSchema,
     defaultValues: { amountInr: record.balanceInr, mode: 'cash', paidOn: today, note: '' },
     async onSubmit(fields) {
-      await recordPayment({ workspaceId, feeRecordId: record.id, ...fields });
-      showToast(t('fees.recorded', { amount: formatRupees(fields.amountInr) }));
+      await recordPayment({ workspaceId, studentId: record.studentId, ...fields, feeRecordId: record.id });
+      showToast(t('fees.payment.recorded', { amount: formatRupees(fields.amountInr) }));
       onClose();
     },
   });
@@ -38,7 +38,7 @@ export function RecordPaymentSheet({ record, onClose }: { record: FeeRecord; onC
       />
       <DateField form={form} name="paidOn" label={t('fees.date')} />
       <TextField form={form} name="note" label={t('fees.note')} isOptional />
-      <SubmitButton form={form} submitLabel={t('fees.record')} />
+      <SubmitButton form={form} submitLabel={t('fees.payment.record')} />
     </Sheet>
   );
 }

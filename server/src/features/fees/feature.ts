@@ -1,8 +1,22 @@
 import type { ServerFeature } from '../../feature';
-import { createCurrentMonthDues } from './dues';
-import { feeRecordCollection, paymentCollection } from './store';
+import { feeListeners } from './listeners';
+import { erasePerson, exportPerson } from './personalData';
+import { postDuesJob } from './postDues';
+import { remindOfExpiryJob } from './remindOfExpiry';
+import { buildDuesSheet, buildPaymentsSheet, buildTermsSheet } from './sheets';
+import {
+  feeAccountCollection,
+  feeRecordCollection,
+  feeTotalsCollection,
+  ledgerEntryCollection,
+  receiptCounterCollection,
+} from './store';
 
 export const feesFeature: ServerFeature = {
-  collections: [feeRecordCollection, paymentCollection],
-  listeners: { enrolmentsActivated: (scope, { enrolments }) => createCurrentMonthDues(scope, enrolments) },
+  collections: [feeAccountCollection, feeRecordCollection, feeTotalsCollection, ledgerEntryCollection, receiptCounterCollection],
+  jobs: [postDuesJob, remindOfExpiryJob],
+  listeners: feeListeners,
+  listExportSheets: (scope) => [buildDuesSheet(scope), buildPaymentsSheet(scope), buildTermsSheet(scope)],
+  exportPerson,
+  erasePerson,
 };
