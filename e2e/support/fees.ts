@@ -5,4 +5,5 @@ export async function recordCashPayment(page, studentName, amountText) {
   await pressButton(page, new RegExp(studentName));
   await fillField(page, 'Amount (₹)', amountText);
   await pressButton(page, 'Record payment');
+  await pressButton(page, 'Done');
 }

@@ -1,14 +1,33 @@
+import type { StudentParams, WorkspaceParams } from '@tuition/core/common';
+import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import { lazy } from 'react';
-import type { AppFeature } from '../../navigation';
+import { defineScreen, STAFF_PATH, STUDY_PATH, type AppFeature } from '../../navigation';
+
+declare module '../../navigation/screens' {
+  interface ScreenParams {
+    Fees: WorkspaceParams & { section?: string };
+    StudentFees: StudentParams;
+  }
+}
+
+const staffSection = { name: 'fees', labelKey: 'fees.title', permission: 'fees.manage' } as const;
 
 export const feesFeature: AppFeature = {
-  batchSections: [
+  screens: [
+    defineScreen('Fees', `${STAFF_PATH}/fees`, () => import('./overview/FeesScreen')),
+    defineScreen('StudentFees', `${STUDY_PATH}/fees`, () => import('./student/StudentFeesScreen')),
+  ],
+  staffMenuItems: [{ screen: 'Fees', order: 10, labelKey: 'fees.title', icon: IndianRupee, permission: 'fees.manage' }],
+  batchSections: [{ ...staffSection, order: 50, Component: lazy(() => import('./overview/BatchFeesSection')) }],
+  studentPageSections: [{ ...staffSection, order: 20, Component: lazy(() => import('./statement/StatementSection')) }],
+  studentTabs: [
     {
-      name: 'fees',
-      order: 50,
+      name: 'MyFees',
+      path: 'fees',
+      order: 60,
       labelKey: 'fees.title',
-      permission: 'fees.manage',
-      Component: lazy(() => import('./BatchFeesSection')),
+      icon: IndianRupee,
+      Component: lazy(() => import('./student/MyFeesTab')),
     },
   ],
 };

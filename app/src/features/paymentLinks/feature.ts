@@ -1,3 +1,12 @@
-import type { AppFeature } from '../../navigation';
+import type { WorkspaceParams } from '@tuition/core/common';
+import { defineScreen, STAFF_PATH, type AppFeature } from '../../navigation';
 
-export const paymentLinksFeature: AppFeature = {};
+declare module '../../navigation/screens' {
+  interface ScreenParams {
+    PaymentSettings: WorkspaceParams;
+  }
+}
+
+export const paymentLinksFeature: AppFeature = {
+  screens: [defineScreen('PaymentSettings', `${STAFF_PATH}/online-payments`, () => import('./PaymentSettingsScreen'))],
+};

@@ -100,7 +100,6 @@ export const fees = {
     noEntries: 'No payments yet.',
     reversed: 'Reversed',
     reversalOf: 'Reversal of {{number}}',
-    byAt: '{{name}}, {{time}}',
     added: 'Added by {{name}}, {{time}}',
     adjusted: '{{from}} changed to {{to}} by {{name}}, {{time}}',
     downloadReceipt: 'Download receipt {{number}}',
@@ -153,6 +152,7 @@ export const fees = {
     concessionHint: 'Applies from this month on.',
     ownFee: 'Own monthly fee (₹)',
     ownFeeHint: 'Replaces the batch fee of {{amount}} from next month.',
+    changed: 'Last changed by {{name}}, {{time}}',
     aboveFee: 'The concession cannot be more than the fee of {{amount}}',
   },
   export: {

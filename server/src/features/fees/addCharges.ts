@@ -14,17 +14,17 @@ const MAX_RECORDS_PER_CHARGE = 20_000;
 /** Throws a 404 error when one of `students` is not in the workspace. */
 export async function addCharge(
   scope: WorkspaceScope,
-  students: { studentId: string }[],
+  students: { studentId: string; batchId: string | null }[],
   { title, instalments }: ChargeFields,
 ): Promise<void> {
   const count = instalments.length;
   const params = { title, amount: formatRupees(sumAmounts(instalments)) };
   const activity: ActivityEntry[] = [];
-  await updateLedgers(scope, students, (ledger, { studentId }) => {
+  await updateLedgers(scope, students, (ledger, { studentId, batchId }) => {
     requireAdmittedStudent(ledger);
     for (const [index, { dueOn, amountInr }] of sortBy(instalments, ['dueOn']).entries()) {
       const instalment = count > 1 ? { number: index + 1, count } : null;
-      ledger.records.push(buildRecord(scope, { kind: 'charge', studentId, title, instalment, dueOn, dueInr: amountInr }));
+      ledger.records.push(buildRecord(scope, { kind: 'charge', studentId, batchId, title, instalment, dueOn, dueInr: amountInr }));
     }
     activity.push({ category: 'money', studentId, message: { key: 'fees.activity.charge', params } });
   });
@@ -36,7 +36,7 @@ export async function addCharge(
 export async function addBatchCharge(scope: WorkspaceScope, batchId: string, charge: ChargeFields): Promise<number> {
   const enrolments = await getCollection(scope, enrolmentCollection).find(
     { batchId, status: 'active', validUntil: { $not: { $lt: scope.today } } },
-    { fields: ['studentId'] },
+    { fields: ['studentId', 'batchId'] },
   );
   if (enrolments.length === 0) throw createError('CONFLICT', 'fees.charge.noStudents');
   if (enrolments.length * charge.instalments.length > MAX_RECORDS_PER_CHARGE) {

@@ -47,7 +47,7 @@ export const feesRoutes = {
   })),
 
   addCharge: staffApi.fees.addCharge.handler(({ context, input }) =>
-    addCharge(context, [{ studentId: input.studentId }], input),
+    addCharge(context, [{ studentId: input.studentId, batchId: null }], input),
   ),
 
   addBatchCharge: staffApi.fees.addBatchCharge.handler(async ({ context, input }) => ({

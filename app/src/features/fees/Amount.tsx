@@ -1,0 +1,27 @@
+import { formatRupees } from '@tuition/core/common';
+import type { LedgerEntry } from '@tuition/core/fees';
+import { useTranslate } from '../../i18n';
+import { Badge, Stack, Text } from '../../ui';
+
+/** A figure at the end of a row. It never wraps: the row's title gives way. */
+export function Amount({ amountInr, isCancelled }: { amountInr: number; isCancelled?: boolean }) {
+  return (
+    <Text
+      variant="strong"
+      color={isCancelled ? 'muted' : 'text'}
+      style={{ flexShrink: 0, textDecorationLine: isCancelled ? 'line-through' : 'none' }}
+    >
+      {formatRupees(amountInr)}
+    </Text>
+  );
+}
+
+export function EntryAmount({ entry }: { entry: LedgerEntry }) {
+  const t = useTranslate();
+  return (
+    <Stack gap="none" align="flex-end">
+      <Amount amountInr={entry.amountInr} isCancelled={entry.isReversed} />
+      {entry.isReversed && <Badge label={t('fees.statement.reversed')} />}
+    </Stack>
+  );
+}

@@ -1,0 +1,2 @@
+export * from './overview/RevenueChart';
+export * from './student/FeesOwedNotice';
