@@ -6,8 +6,10 @@ import { createAiFeedbackModel } from './adapters/aiFeedbackModel';
 import { createDiskFileStore } from './adapters/diskFileStore';
 import { createJanusLiveRoom } from './adapters/janus/janusLiveRoom';
 import { createPushSender } from './adapters/push/createPushSender';
+import { createRazorpayPaymentLinks } from './adapters/razorpayPaymentLinks';
 import { createSmtpMailer } from './adapters/smtpMailer';
 import { systemClock } from './adapters/systemClock';
+import { upiPaymentLinks } from './adapters/upiPaymentLinks';
 import { createServer } from './src/createServer';
 import { serveWebBuild } from './src/http/serveWebBuild';
 import { parseEnvironment, SetupError } from './src/settings';
@@ -41,6 +43,7 @@ async function startProductionServer(): Promise<void> {
       fileStore: createDiskFileStore(environment.FILES_DIR),
       liveRoom: createJanusLiveRoom(process.env),
       mailer: createSmtpMailer(process.env),
+      paymentLinks: [upiPaymentLinks, createRazorpayPaymentLinks()],
       pushSender: createPushSender(process.env),
     },
     logger,

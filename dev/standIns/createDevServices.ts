@@ -1,5 +1,6 @@
 import { createDiskFileStore } from '../../server/adapters/diskFileStore';
 import { createSmtpMailer } from '../../server/adapters/smtpMailer';
+import { upiPaymentLinks } from '../../server/adapters/upiPaymentLinks';
 import type { Services } from '../../server/src/ports/Services';
 import type { MailCatcher } from '../support/mailCatcher';
 import { AdjustableClock } from './AdjustableClock';
@@ -8,6 +9,7 @@ import { createLocalPlanBilling } from './localPlanBilling';
 import { LoggingPushSender } from './LoggingPushSender';
 import { sampleFeedbackModel } from './sampleFeedbackModel';
 import { StubLiveRoom } from './StubLiveRoom';
+import { testPaymentLinks } from './testPaymentLinks';
 
 /** The services of the dev server and of tests: real adapters where they run locally, stand-ins otherwise. */
 export function createDevServices(filesDirectory: string, mailCatcher: MailCatcher) {
@@ -19,6 +21,7 @@ export function createDevServices(filesDirectory: string, mailCatcher: MailCatch
     liveRoom: new StubLiveRoom(),
     googleIdentity: localGoogleIdentity,
     mailer: createSmtpMailer(mailCatcher.environment),
+    paymentLinks: [upiPaymentLinks, testPaymentLinks],
     pushSender: new LoggingPushSender(),
     planBilling: { play: createLocalPlanBilling(clock) },
     supportDesk: { email: 'priority@tuition.example', phone: '+919000000100' },

@@ -33,7 +33,10 @@ function buildErrorBody(description: string) {
 
 export function buildRazorpayWebhook(event: string, payment: Payment, secret = RAZORPAY_KEYS.webhookSecret) {
   const body = JSON.stringify({ entity: 'event', event, payload: { payment: { entity: payment } } });
-  return { body, headers: { 'content-type': 'application/json', 'x-razorpay-signature': signText(secret, body) } };
+  return {
+    body,
+    headers: { 'content-type': 'application/json', 'x-razorpay-signature': signText(secret, body) },
+  };
 }
 
 /** Starts a fake of Razorpay's orders and payments API on loopback, and points the real adapter at it. */
@@ -48,7 +51,8 @@ export async function startFakeRazorpay() {
   });
   app.post('/v1/orders', (request, response) => {
     const order: Order = { ...request.body, id: `order_${randomUUID()}` };
-    const isReceiptValid = order.receipt.length <= 40 && orders.every(({ receipt }) => receipt !== order.receipt);
+    const isReceiptValid =
+      order.receipt.length <= 40 && orders.every(({ receipt }) => receipt !== order.receipt);
     if (!Number.isInteger(order.amount) || order.amount < 100 || !isReceiptValid) {
       response.status(400).json(buildErrorBody('The amount or the receipt is invalid'));
       return;
@@ -69,7 +73,10 @@ export async function startFakeRazorpay() {
     adapter: createRazorpayPaymentLinks((keys) => {
       const client = createRazorpayClient(keys);
       // The SDK has no option for its address, and its types omit the axios instance.
-      Object.assign((client.api as unknown as { rq: { defaults: object } }).rq.defaults, { baseURL, proxy: false });
+      Object.assign((client.api as unknown as { rq: { defaults: object } }).rq.defaults, {
+        baseURL,
+        proxy: false,
+      });
       return client;
     }),
     /** Returns the payment, and the fields that Razorpay's checkout hands to the payment page. */

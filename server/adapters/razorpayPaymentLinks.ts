@@ -36,7 +36,9 @@ form.addEventListener('submit', (event) => {
 const capturedPaymentSchema = z
   .object({ id: z.string(), order_id: z.string(), status: z.literal('captured') })
   .transform((payment): VerifiedPayment => ({ orderId: payment.order_id, paymentId: payment.id }));
-const captureEventSchema = z.object({ payload: z.object({ payment: z.object({ entity: capturedPaymentSchema }) }) });
+const captureEventSchema = z.object({
+  payload: z.object({ payment: z.object({ entity: capturedPaymentSchema }) }),
+});
 
 /** The SDK's own check does not compare in constant time. */
 function isSignedWith(secret: string, content: string | Buffer, signature = ''): boolean {
@@ -60,7 +62,12 @@ export function createRazorpayPaymentLinks(createClient = createRazorpayClient):
       if (!gatewayKeys) throw new Error('payee.gatewayKeys is null');
       const price = { amount: amountInr * PAISE_PER_RUPEE, currency: 'INR' };
       const order = await withTimeout(
-        () => createClient(gatewayKeys).orders.create({ ...price, receipt: checkoutId, notes: { student: studentName } }),
+        () =>
+          createClient(gatewayKeys).orders.create({
+            ...price,
+            receipt: checkoutId,
+            notes: { student: studentName },
+          }),
         REQUEST_TIMEOUT_MS,
       );
       const options = { ...price, key: gatewayKeys.keyId, order_id: order.id, name, description: purpose };
@@ -68,9 +75,13 @@ export function createRazorpayPaymentLinks(createClient = createRazorpayClient):
     },
 
     async verifyReturn({ gatewayKeys }, { orderId = '', paymentId = '', signature }) {
-      if (!gatewayKeys || !isSignedWith(gatewayKeys.keySecret, `${orderId}|${paymentId}`, signature)) return null;
+      if (!gatewayKeys || !isSignedWith(gatewayKeys.keySecret, `${orderId}|${paymentId}`, signature))
+        return null;
       // The signature proves only that the payment was authorised.
-      const payment = await withTimeout(() => createClient(gatewayKeys).payments.fetch(paymentId), REQUEST_TIMEOUT_MS);
+      const payment = await withTimeout(
+        () => createClient(gatewayKeys).payments.fetch(paymentId),
+        REQUEST_TIMEOUT_MS,
+      );
       return capturedPaymentSchema.safeParse(payment).data ?? null;
     },
 

@@ -71,7 +71,9 @@ const billedTotalsShape = { dueInr: z.number(), paidInr: z.number() };
 const revenueSchema = z.object({
   byMonth: z.array(monthlyRevenueSchema),
   /** For the requested month. `batchId` is null for the charges that belong to no batch. */
-  byBatch: z.array(z.object({ batchId: z.string().nullable(), batchTitle: z.string(), ...billedTotalsShape })),
+  byBatch: z.array(
+    z.object({ batchId: z.string().nullable(), batchTitle: z.string(), ...billedTotalsShape }),
+  ),
   duesByAge: z.array(z.object({ bucket: ageBucketSchema, balanceInr: z.number() })),
 });
 export type Revenue = z.infer<typeof revenueSchema>;

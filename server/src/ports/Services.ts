@@ -5,6 +5,7 @@ import type { FileStore } from './FileStore';
 import type { GoogleIdentity } from './GoogleIdentity';
 import type { LiveRoom } from './LiveRoom';
 import type { Mailer } from './Mailer';
+import type { PaymentLinks } from './PaymentLinks';
 import type { PlanBilling } from './PlanBilling';
 import type { PushSender } from './PushSender';
 import type { SupportDesk } from './SupportDesk';
@@ -17,6 +18,8 @@ export interface Services {
   liveRoom?: LiveRoom;
   googleIdentity?: GoogleIdentity;
   mailer: Mailer;
+  /** A workspace uses the first one that can collect with its own settings. */
+  paymentLinks: PaymentLinks[];
   planBilling?: Partial<Record<StoreName, PlanBilling>>;
   pushSender?: PushSender;
   supportDesk?: SupportDesk;

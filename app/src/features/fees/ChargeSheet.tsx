@@ -59,7 +59,9 @@ export function ChargeSheet({ notice, onSave, onClose }: ChargeSheetProps) {
             <DateField
               form={form}
               name={`instalments.${index}.dueOn`}
-              label={t(isSplit ? 'fees.charge.instalmentDate' : 'fees.columns.dueDate', { number: index + 1 })}
+              label={t(isSplit ? 'fees.charge.instalmentDate' : 'fees.columns.dueDate', {
+                number: index + 1,
+              })}
             />
           </Stack>
         </Row>
@@ -72,7 +74,13 @@ export function ChargeSheet({ notice, onSave, onClose }: ChargeSheetProps) {
           isDisabled={fields.length >= MAX_INSTALMENT_COUNT}
           onPress={addInstalment}
         />
-        {isSplit && <Button variant="text" label={t('fees.charge.removeInstalment')} onPress={() => remove(fields.length - 1)} />}
+        {isSplit && (
+          <Button
+            variant="text"
+            label={t('fees.charge.removeInstalment')}
+            onPress={() => remove(fields.length - 1)}
+          />
+        )}
       </Row>
       {isSplit && <Text variant="heading">{t('fees.charge.total', { amount: formatRupees(totalInr) })}</Text>}
       <SubmitButton form={form} submitLabel={t('common.save')} />

@@ -3,7 +3,13 @@ import { getFeeStatus, type FeeRecord } from '@tuition/core/fees';
 import { useTranslate } from '../../i18n';
 import { Badge, Stack, Text } from '../../ui';
 
-const TONES_BY_STATUS = { upcoming: 'info', due: 'danger', partial: 'warning', paid: 'success', waived: 'muted' } as const;
+const TONES_BY_STATUS = {
+  upcoming: 'info',
+  due: 'danger',
+  partial: 'warning',
+  paid: 'success',
+  waived: 'muted',
+} as const;
 
 export function FeeStatusBadge({ record }: { record: FeeRecord }) {
   const t = useTranslate();
@@ -19,7 +25,9 @@ export function FeeStatus({ record }: { record: FeeRecord }) {
     <Stack gap="xs" align="flex-end">
       <FeeStatusBadge record={record} />
       <Text variant="label">
-        {isPartial ? t('fees.balance', { amount: formatRupees(record.balanceInr) }) : formatRupees(record.dueInr)}
+        {isPartial
+          ? t('fees.balance', { amount: formatRupees(record.balanceInr) })
+          : formatRupees(record.dueInr)}
       </Text>
     </Stack>
   );

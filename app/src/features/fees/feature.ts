@@ -17,9 +17,15 @@ export const feesFeature: AppFeature = {
     defineScreen('Fees', `${STAFF_PATH}/fees`, () => import('./overview/FeesScreen')),
     defineScreen('StudentFees', `${STUDY_PATH}/fees`, () => import('./student/StudentFeesScreen')),
   ],
-  staffMenuItems: [{ screen: 'Fees', order: 10, labelKey: 'fees.title', icon: IndianRupee, permission: 'fees.manage' }],
-  batchSections: [{ ...staffSection, order: 50, Component: lazy(() => import('./overview/BatchFeesSection')) }],
-  studentPageSections: [{ ...staffSection, order: 20, Component: lazy(() => import('./statement/StatementSection')) }],
+  staffMenuItems: [
+    { screen: 'Fees', order: 10, labelKey: 'fees.title', icon: IndianRupee, permission: 'fees.manage' },
+  ],
+  batchSections: [
+    { ...staffSection, order: 50, Component: lazy(() => import('./overview/BatchFeesSection')) },
+  ],
+  studentPageSections: [
+    { ...staffSection, order: 20, Component: lazy(() => import('./statement/StatementSection')) },
+  ],
   studentTabs: [
     {
       name: 'MyFees',

@@ -8,7 +8,9 @@ export function useFeeTexts() {
 
   function describeEntry({ kind, receiptNumber }: LedgerEntry): string {
     if (receiptNumber === null) return t(`fees.entryKinds.${kind}`);
-    return t(kind === 'payment' ? 'fees.receiptTitle' : 'fees.statement.reversalOf', { number: receiptNumber });
+    return t(kind === 'payment' ? 'fees.receiptTitle' : 'fees.statement.reversalOf', {
+      number: receiptNumber,
+    });
   }
 
   return {

@@ -8,7 +8,9 @@ import { usePaymentWrite } from './usePaymentWrite';
 /** App Review can reject a Pay button for classes, so on iOS a link is only shared outside the app. */
 export function useCanPayOnline(workspaceId: string): boolean {
   const isEnabled = Platform.OS !== 'ios';
-  return useApiQuery('paymentLinks.getAvailability', { workspaceId }, { isEnabled }).data?.isAvailable ?? false;
+  return (
+    useApiQuery('paymentLinks.getAvailability', { workspaceId }, { isEnabled }).data?.isAvailable ?? false
+  );
 }
 
 /** Opens the student's own payment page. */

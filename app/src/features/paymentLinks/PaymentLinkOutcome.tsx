@@ -47,10 +47,24 @@ export function PaymentLinkOutcome({ payer, outcome, onRecordCash, onClose }: Pa
       <Panel>
         <Text selectable>{link.url}</Text>
       </Panel>
-      <Button icon={MessageCircle} label={t('paymentLinks.sendOnWhatsApp')} onPress={() => openWhatsApp(payer, link)} />
+      <Button
+        icon={MessageCircle}
+        label={t('paymentLinks.sendOnWhatsApp')}
+        onPress={() => openWhatsApp(payer, link)}
+      />
       <Row wraps justify="space-around">
-        <Button variant="text" icon={Copy} label={t('paymentLinks.copyLink')} onPress={() => copyText(link.url)} />
-        <Button variant="text" icon={Share2} label={t('common.share')} onPress={() => shareText(buildMessage(payer, link))} />
+        <Button
+          variant="text"
+          icon={Copy}
+          label={t('paymentLinks.copyLink')}
+          onPress={() => copyText(link.url)}
+        />
+        <Button
+          variant="text"
+          icon={Share2}
+          label={t('common.share')}
+          onPress={() => shareText(buildMessage(payer, link))}
+        />
       </Row>
     </>
   );

@@ -1,4 +1,8 @@
-import { paymentMethodSchema, paymentSettingsFieldsSchema, type PaymentSettings } from '@tuition/core/paymentLinks';
+import {
+  paymentMethodSchema,
+  paymentSettingsFieldsSchema,
+  type PaymentSettings,
+} from '@tuition/core/paymentLinks';
 import Copy from 'lucide-react-native/icons/copy';
 import { useApiQuery, useApiWrite } from '../../api';
 import { FormBody, TextField, useFieldBinding, useZodForm } from '../../forms';
@@ -18,7 +22,13 @@ function SettingsForm({ settings }: { settings: PaymentSettings }) {
   const saveSettings = useApiWrite('paymentLinks.saveSettings');
   const form = useZodForm({
     schema: paymentSettingsFieldsSchema,
-    defaultValues: { method: settings.method, upiId: settings.upiId ?? '', keyId: settings.keyId ?? '', keySecret: '', webhookSecret: '' },
+    defaultValues: {
+      method: settings.method,
+      upiId: settings.upiId ?? '',
+      keyId: settings.keyId ?? '',
+      keySecret: '',
+      webhookSecret: '',
+    },
     async onSubmit(fields) {
       await saveSettings({ workspaceId, ...fields });
       showToast(t('common.saved'));
@@ -40,7 +50,10 @@ function SettingsForm({ settings }: { settings: PaymentSettings }) {
     <FormBody form={form} submitLabel={t('common.save')}>
       <ChoiceInput
         label={t('paymentLinks.settings.method')}
-        options={paymentMethodSchema.options.map((value) => ({ value, label: t(`paymentLinks.settings.methods.${value}`) }))}
+        options={paymentMethodSchema.options.map((value) => ({
+          value,
+          label: t(`paymentLinks.settings.methods.${value}`),
+        }))}
         value={method.value}
         onChange={changeMethod}
       />
@@ -57,7 +70,12 @@ function SettingsForm({ settings }: { settings: PaymentSettings }) {
       )}
       {method.value === 'razorpay' && (
         <>
-          <TextField {...CODE_INPUT_PROPS} form={form} name="keyId" label={t('paymentLinks.settings.keyId')} />
+          <TextField
+            {...CODE_INPUT_PROPS}
+            form={form}
+            name="keyId"
+            label={t('paymentLinks.settings.keyId')}
+          />
           {(['keySecret', 'webhookSecret'] as const).map((name) => (
             <TextField
               key={name}
@@ -72,7 +90,12 @@ function SettingsForm({ settings }: { settings: PaymentSettings }) {
           <Panel>
             <Text variant="caption">{t('paymentLinks.settings.webhookHelp')}</Text>
             <Text selectable>{settings.webhookUrl}</Text>
-            <Button variant="secondary" icon={Copy} label={t('paymentLinks.settings.copyWebhookUrl')} onPress={() => copyText(settings.webhookUrl)} />
+            <Button
+              variant="secondary"
+              icon={Copy}
+              label={t('paymentLinks.settings.copyWebhookUrl')}
+              onPress={() => copyText(settings.webhookUrl)}
+            />
           </Panel>
         </>
       )}
@@ -86,7 +109,9 @@ export default function PaymentSettingsScreen({ params: { workspaceId } }: Scree
   return (
     <Screen width="narrow" title={t('paymentLinks.settings.title')}>
       {/* The key restarts the form when fresh settings replace cached ones. */}
-      <QueryView query={query}>{(settings) => <SettingsForm key={JSON.stringify(settings)} settings={settings} />}</QueryView>
+      <QueryView query={query}>
+        {(settings) => <SettingsForm key={JSON.stringify(settings)} settings={settings} />}
+      </QueryView>
     </Screen>
   );
 }

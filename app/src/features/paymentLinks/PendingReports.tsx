@@ -39,13 +39,22 @@ function ReportRow({ report }: { report: PaymentReport }) {
           />
           <ActionMenu
             title={name}
-            actions={[{ label: t('paymentLinks.reports.reject'), icon: X, isDestructive: true, onPress: rejectPayment }]}
+            actions={[
+              {
+                label: t('paymentLinks.reports.reject'),
+                icon: X,
+                isDestructive: true,
+                onPress: rejectPayment,
+              },
+            ]}
           />
         </>
       }
     >
       <Text variant="label">{joinDetails(amount, formatRelativeDay(report.reportedAt))}</Text>
-      <Text selectable variant="caption">{t('paymentLinks.reports.reference', { reference })}</Text>
+      <Text selectable variant="caption">
+        {t('paymentLinks.reports.reference', { reference })}
+      </Text>
     </ListRow>
   );
 }

@@ -8,5 +8,7 @@ declare module '../../navigation/screens' {
 }
 
 export const paymentLinksFeature: AppFeature = {
-  screens: [defineScreen('PaymentSettings', `${STAFF_PATH}/online-payments`, () => import('./PaymentSettingsScreen'))],
+  screens: [
+    defineScreen('PaymentSettings', `${STAFF_PATH}/online-payments`, () => import('./PaymentSettingsScreen')),
+  ],
 };

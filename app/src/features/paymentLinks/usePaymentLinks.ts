@@ -22,7 +22,12 @@ export function usePaymentLinks() {
   }
 
   function buildMessage({ studentName }: Payer, { url, amountInr }: PaymentLink): string {
-    return t('paymentLinks.message', { url, amount: formatRupees(amountInr), student: studentName, institute: workspaceName });
+    return t('paymentLinks.message', {
+      url,
+      amount: formatRupees(amountInr),
+      student: studentName,
+      institute: workspaceName,
+    });
   }
 
   async function openWhatsApp(payer: Payer, link: PaymentLink): Promise<void> {

@@ -1,4 +1,11 @@
-import { useApiWrite, useIsOnline, UserFacingError, type RouteInput, type RouteName, type RouteOutput } from '../../api';
+import {
+  useApiWrite,
+  useIsOnline,
+  UserFacingError,
+  type RouteInput,
+  type RouteName,
+  type RouteOutput,
+} from '../../api';
 
 /** As `useApiWrite`. Money is never queued, so offline it fails at once and says why. */
 export function usePaymentWrite<Name extends RouteName>(name: Name) {

@@ -70,7 +70,12 @@ export const fees = {
     byBatch: 'By batch',
     otherCharges: 'Other charges',
     byAge: 'Dues by age',
-    ages: { upTo30: 'Up to 30 days', upTo60: '31 to 60 days', upTo90: '61 to 90 days', over90: 'Over 90 days' },
+    ages: {
+      upTo30: 'Up to 30 days',
+      upTo60: '31 to 60 days',
+      upTo90: '61 to 90 days',
+      over90: 'Over 90 days',
+    },
     lockedTitle: 'Revenue comes with Growth',
     lockedMessage: 'See what you collected each month, what each batch brings in, and how old the dues are.',
   },
@@ -110,7 +115,8 @@ export const fees = {
     title: 'Refund',
     record: 'Record refund',
     recorded: '{{amount}} refunded',
-    limit: 'You can refund the advance of {{amount}}. To refund a fee that is paid, waive or reduce it first.',
+    limit:
+      'You can refund the advance of {{amount}}. To refund a fee that is paid, waive or reduce it first.',
   },
   reversal: {
     action: 'Reverse',

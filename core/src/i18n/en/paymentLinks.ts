@@ -9,7 +9,8 @@ export const paymentLinks = {
   recordCashInstead: 'Record as cash instead',
   notConfigured: 'Payment links are not set up yet. The owner can add a UPI id under Online payments.',
   nothingToPay: 'Nothing is due, so there is no link to send.',
-  creationFailed: 'The payment link could not be made. The payment service did not answer, or refused the keys.',
+  creationFailed:
+    'The payment link could not be made. The payment service did not answer, or refused the keys.',
   settings: {
     title: 'Online payments',
     method: 'How payment links collect money',
@@ -28,7 +29,8 @@ export const paymentLinks = {
     keySecret: 'Key secret',
     webhookSecret: 'Webhook secret',
     secretSaved: 'Saved. Leave it empty to keep it.',
-    webhookHelp: 'In the Razorpay dashboard, add a webhook for “payment.captured” with this address and the same secret.',
+    webhookHelp:
+      'In the Razorpay dashboard, add a webhook for “payment.captured” with this address and the same secret.',
     copyWebhookUrl: 'Copy address',
   },
   reports: {
@@ -51,7 +53,8 @@ export const paymentLinks = {
     scanHint: 'Or scan this QR, or pay to the UPI id below.',
     qrLabel: 'UPI QR code',
     reportTitle: 'Paid already?',
-    reportHint: 'Send the 12-digit UPI reference (UTR) from your payment app, so that {{institute}} can confirm it.',
+    reportHint:
+      'Send the 12-digit UPI reference (UTR) from your payment app, so that {{institute}} can confirm it.',
     reference: 'UPI reference',
     amountPaid: 'Amount paid (₹)',
     report: 'I have paid',
@@ -61,7 +64,8 @@ export const paymentLinks = {
     tooManyReports: 'Your earlier payments are still waiting to be confirmed. Please contact the institute.',
     gatewayHint: 'UPI, card or net banking',
     gatewayFailed: 'The payment window could not be opened. Check your signal and try again.',
-    unverified: 'The payment is not confirmed yet. If money has left your account, do not pay again: it will show here soon.',
+    unverified:
+      'The payment is not confirmed yet. If money has left your account, do not pay again: it will show here soon.',
     unavailable: 'Online payment is not available right now. Try again later, or pay at the institute.',
     notFoundTitle: 'This link no longer works',
     notFoundMessage: 'Ask the institute to send a new one.',

@@ -21,12 +21,19 @@ export const accessCases: AccessCases = {
     toDate: '2026-12-31',
   })),
   'fees.getStatement': buildStaffCase(({ student }) => student.params),
-  'fees.getOwnStatement': { allowed: ['pendingStudent', 'student', 'expiredStudent'], buildInput: getStudentParams },
+  'fees.getOwnStatement': {
+    allowed: ['pendingStudent', 'student', 'expiredStudent'],
+    buildInput: getStudentParams,
+  },
   'fees.downloadReceipt': {
     allowed: [...FEE_STAFF, 'student', 'expiredStudent'],
     async buildInput(fixture, caller) {
       const { params } = caller === 'expiredStudent' ? fixture.expiredStudent : fixture.student;
-      const { id } = await fixture.owner.api.fees.recordPayment({ ...params, ...TRANSFER, extendsValidity: false });
+      const { id } = await fixture.owner.api.fees.recordPayment({
+        ...params,
+        ...TRANSFER,
+        extendsValidity: false,
+      });
       return { ...params, paymentId: id };
     },
   },

@@ -24,7 +24,17 @@ export async function addCharge(
     requireAdmittedStudent(ledger);
     for (const [index, { dueOn, amountInr }] of sortBy(instalments, ['dueOn']).entries()) {
       const instalment = count > 1 ? { number: index + 1, count } : null;
-      ledger.records.push(buildRecord(scope, { kind: 'charge', studentId, batchId, title, instalment, dueOn, dueInr: amountInr }));
+      ledger.records.push(
+        buildRecord(scope, {
+          kind: 'charge',
+          studentId,
+          batchId,
+          title,
+          instalment,
+          dueOn,
+          dueInr: amountInr,
+        }),
+      );
     }
     activity.push({ category: 'money', studentId, message: { key: 'fees.activity.charge', params } });
   });
@@ -33,14 +43,20 @@ export async function addCharge(
 }
 
 /** Charges every active student of the batch, and returns their number. */
-export async function addBatchCharge(scope: WorkspaceScope, batchId: string, charge: ChargeFields): Promise<number> {
+export async function addBatchCharge(
+  scope: WorkspaceScope,
+  batchId: string,
+  charge: ChargeFields,
+): Promise<number> {
   const enrolments = await getCollection(scope, enrolmentCollection).find(
     { batchId, status: 'active', validUntil: { $not: { $lt: scope.today } } },
     { fields: ['studentId', 'batchId'] },
   );
   if (enrolments.length === 0) throw createError('CONFLICT', 'fees.charge.noStudents');
   if (enrolments.length * charge.instalments.length > MAX_RECORDS_PER_CHARGE) {
-    throw createError('BAD_REQUEST', 'fees.charge.tooLarge', { maximum: formatInteger(MAX_RECORDS_PER_CHARGE) });
+    throw createError('BAD_REQUEST', 'fees.charge.tooLarge', {
+      maximum: formatInteger(MAX_RECORDS_PER_CHARGE),
+    });
   }
   await addCharge(scope, enrolments, charge);
   return enrolments.length;

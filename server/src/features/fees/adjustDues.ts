@@ -28,10 +28,16 @@ export async function adjustRecord(
   const ledger = await openLedger(scope, studentId, { _id: feeRecordId });
   const record = getById(ledger.records, feeRecordId);
   if (dueInr === record.dueInr) return;
-  const params = { date: formatNumericDate(record.dueOn), from: formatRupees(record.dueInr), to: formatRupees(dueInr) };
+  const params = {
+    date: formatNumericDate(record.dueOn),
+    from: formatRupees(record.dueInr),
+    to: formatRupees(dueInr),
+  };
   setDueAmount(ledger, record, dueInr, buildChange(scope, reason));
   await saveLedgers(scope, [ledger]);
-  await recordActivity(scope, [{ category: 'money', studentId, message: { key: 'fees.activity.adjustment', params } }]);
+  await recordActivity(scope, [
+    { category: 'money', studentId, message: { key: 'fees.activity.adjustment', params } },
+  ]);
 }
 
 /** Sets an enrolment's own fee, from next month, and its concession, from this month. */
@@ -52,14 +58,18 @@ export async function setTerms(
   terms.lastChange = buildChange(scope, input.reason);
 
   // An amount that staff set for this month by hand stays.
-  const record = ledger.records.find((candidate) => candidate.enrolmentId === enrolmentId && candidate.month === month);
+  const record = ledger.records.find(
+    (candidate) => candidate.enrolmentId === enrolmentId && candidate.month === month,
+  );
   if (record && record.dueInr === record.grossInr - record.concessionInr) {
     record.concessionInr = Math.min(concessionInr, record.grossInr);
     setDueAmount(ledger, record, record.grossInr - record.concessionInr, terms.lastChange);
   }
   await saveLedgers(scope, [ledger]);
   const params = { batch: batchTitle, fee: formatRupees(feeInr), concession: formatRupees(concessionInr) };
-  await recordActivity(scope, [{ category: 'money', studentId, message: { key: 'fees.activity.terms', params } }]);
+  await recordActivity(scope, [
+    { category: 'money', studentId, message: { key: 'fees.activity.terms', params } },
+  ]);
 }
 
 /** Sets fees that replace the batch's. Called before activation, they also apply to the first month. */

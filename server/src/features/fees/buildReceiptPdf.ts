@@ -54,12 +54,19 @@ export async function getReceiptContent(scope: WorkspaceScope, { studentId, paym
       rows,
       totalRow: [translate('fees.receipt.total'), formatRupees(entry.amountInr)],
     },
-    { type: 'paragraph', text: translate('fees.receipt.balanceAfter', { amount: formatRupees(receipt.balanceInr) }) },
+    {
+      type: 'paragraph',
+      text: translate('fees.receipt.balanceAfter', { amount: formatRupees(receipt.balanceInr) }),
+    },
     { type: 'paragraph', text: translate('fees.receipt.footer'), color: 'muted' },
   ];
   if (reversal) {
     const date = formatNumericDate(getDateInZone(reversal.recordedAt, scope.workspace.timeZone));
-    blocks.unshift({ type: 'paragraph', text: translate('fees.receipt.cancelled', { date }), color: 'danger' });
+    blocks.unshift({
+      type: 'paragraph',
+      text: translate('fees.receipt.cancelled', { date }),
+      color: 'danger',
+    });
   }
   return { receiptNumber, blocks };
 }

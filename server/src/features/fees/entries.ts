@@ -35,7 +35,11 @@ export async function insertEntry(scope: WorkspaceScope, entry: LedgerEntryDocum
   await getCollection(scope, ledgerEntryCollection).insertOne(entry);
   const params = { amount: formatRupees(Math.abs(entry.amountInr)), number: entry.receiptNumber ?? '' };
   await recordActivity(scope, [
-    { category: 'money', studentId: entry.studentId, message: { key: `fees.activity.${entry.kind}`, params } },
+    {
+      category: 'money',
+      studentId: entry.studentId,
+      message: { key: `fees.activity.${entry.kind}`, params },
+    },
   ]);
 }
 

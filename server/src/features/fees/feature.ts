@@ -13,7 +13,13 @@ import {
 } from './store';
 
 export const feesFeature: ServerFeature = {
-  collections: [feeAccountCollection, feeRecordCollection, feeTotalsCollection, ledgerEntryCollection, receiptCounterCollection],
+  collections: [
+    feeAccountCollection,
+    feeRecordCollection,
+    feeTotalsCollection,
+    ledgerEntryCollection,
+    receiptCounterCollection,
+  ],
   jobs: [postDuesJob, remindOfExpiryJob],
   listeners: feeListeners,
   listExportSheets: (scope) => [buildDuesSheet(scope), buildPaymentsSheet(scope), buildTermsSheet(scope)],

@@ -37,7 +37,10 @@ export async function getDayCollection(scope: WorkspaceScope, request: PageReque
   ]);
   const [items, namesByUserId] = await Promise.all([
     addStudentNames(scope, page.items),
-    getUserNames(scope, [...staffTotals.map(({ _id }) => _id), ...page.items.map((entry) => entry.recordedBy)]),
+    getUserNames(scope, [
+      ...staffTotals.map(({ _id }) => _id),
+      ...page.items.map((entry) => entry.recordedBy),
+    ]),
   ]);
   const getName = (userId: string | null) => userId && (namesByUserId.get(userId) ?? '');
   const reversedIds = new Set(staffTotals.flatMap((totals) => totals.reversedIds));

@@ -24,7 +24,11 @@ function sumBalances(totals: { dueInr: number; paidInr: number }[]): number {
 }
 
 /** Returns up to `monthCount` months that end with the current one, from the first with any money in it. */
-function listRecentMonths(scope: WorkspaceScope, totals: MonthlyRevenue[], monthCount: number): MonthlyRevenue[] {
+function listRecentMonths(
+  scope: WorkspaceScope,
+  totals: MonthlyRevenue[],
+  monthCount: number,
+): MonthlyRevenue[] {
   const months = range(1 - monthCount, 1).map((offset) => {
     const month = addMonthsToMonth(getMonthOfDate(scope.today), offset);
     return totals.find((monthTotals) => monthTotals.month === month) ?? { month, dueInr: 0, collectedInr: 0 };
@@ -50,12 +54,19 @@ function groupDuesByAge(scope: WorkspaceScope, totals: FeeTotalsDocument[]): Rev
   const balances = totals.flatMap(({ balanceByDueDate = {} }) => Object.entries(balanceByDueDate));
   return ageBucketSchema.options.map((bucket) => ({
     bucket,
-    balanceInr: sumBy(balances, ([dueOn, balanceInr]) => (getAgeBucket(dueOn, scope.today) === bucket ? balanceInr : 0)),
+    balanceInr: sumBy(balances, ([dueOn, balanceInr]) =>
+      getAgeBucket(dueOn, scope.today) === bucket ? balanceInr : 0,
+    ),
   }));
 }
 
-async function listBatchRevenue(scope: WorkspaceScope, monthTotals: FeeTotalsDocument[]): Promise<Revenue['byBatch']> {
-  const batchTotals = monthTotals.flatMap(({ batchId, dueInr, paidInr }) => (batchId ? [{ batchId, dueInr, paidInr }] : []));
+async function listBatchRevenue(
+  scope: WorkspaceScope,
+  monthTotals: FeeTotalsDocument[],
+): Promise<Revenue['byBatch']> {
+  const batchTotals = monthTotals.flatMap(({ batchId, dueInr, paidInr }) =>
+    batchId ? [{ batchId, dueInr, paidInr }] : [],
+  );
   const workspaceTotals = monthTotals.find(({ batchId }) => batchId === null);
   const otherCharges = {
     batchId: null,
@@ -67,10 +78,16 @@ async function listBatchRevenue(scope: WorkspaceScope, monthTotals: FeeTotalsDoc
   return [...batches, otherCharges].filter(({ dueInr }) => dueInr > 0);
 }
 
-export async function getRevenue(scope: WorkspaceScope, month = getMonthOfDate(scope.today)): Promise<Revenue> {
+export async function getRevenue(
+  scope: WorkspaceScope,
+  month = getMonthOfDate(scope.today),
+): Promise<Revenue> {
   requirePlanFeature(scope, 'analytics');
   const collection = getCollection(scope, feeTotalsCollection);
-  const [workspaceTotals, monthTotals] = await Promise.all([collection.find({ batchId: null }), collection.find({ month })]);
+  const [workspaceTotals, monthTotals] = await Promise.all([
+    collection.find({ batchId: null }),
+    collection.find({ month }),
+  ]);
   return {
     byMonth: listRecentMonths(scope, workspaceTotals, REVENUE_MONTH_COUNT),
     byBatch: await listBatchRevenue(scope, monthTotals),

@@ -9,14 +9,16 @@ import type { Scope, WorkspaceScope } from '../../scope';
 import { listOwedRecords, sumAmounts } from './ledger/allocations';
 import { getById, getNetFeeInr, type Ledger } from './ledger/Ledger';
 import { readLedger } from './ledger/readLedgers';
-import { feeAccountCollection, ledgerEntryCollection, type FeeRecordDocument, type StaffChange } from './store';
+import {
+  feeAccountCollection,
+  ledgerEntryCollection,
+  type FeeRecordDocument,
+  type StaffChange,
+} from './store';
 import { listRenewals } from './validity';
 
 /** Says what a record is for, in text that the server renders. */
-export function describeRecord(
-  scope: Scope,
-  record: FeePurpose,
-): string {
+export function describeRecord(scope: Scope, record: FeePurpose): string {
   return describeFeeRecord(record, scope.translate, (month) => format(parseISO(month), 'MMMM yyyy'));
 }
 
@@ -36,7 +38,9 @@ async function readStatement(scope: WorkspaceScope, studentId: string) {
     creditInr: sumAmounts(ledger.account.credits),
     owingSince: ledger.account.owingSince,
     renewalInr: sumAmounts(listRenewals(scope, ledger)),
-    records: orderBy(ledger.records, ['dueOn', 'createdAt'], ['desc', 'desc']).map((record) => toFeeRecord(ledger, record)),
+    records: orderBy(ledger.records, ['dueOn', 'createdAt'], ['desc', 'desc']).map((record) =>
+      toFeeRecord(ledger, record),
+    ),
     entries: orderBy(entries, ['paidOn', 'recordedAt'], ['desc', 'desc']).map((entry) => ({
       ...addId(entry),
       isReversed: reversedIds.has(entry._id),
@@ -85,7 +89,10 @@ export async function getStaffStatement(scope: WorkspaceScope, studentId: string
 }
 
 export async function getBalanceInr(scope: WorkspaceScope, studentId: string): Promise<number> {
-  const account = await getCollection(scope, feeAccountCollection).findOne({ _id: studentId }, { fields: ['balanceInr'] });
+  const account = await getCollection(scope, feeAccountCollection).findOne(
+    { _id: studentId },
+    { fields: ['balanceInr'] },
+  );
   return account?.balanceInr ?? 0;
 }
 

@@ -6,7 +6,12 @@ import type { WorkspaceScope } from '../../scope';
 import { addBatchTitles } from '../batches';
 import { buildSearchFilter, studentCollection } from '../students';
 import { getTotalDuesInr } from './getRevenue';
-import { feeAccountCollection, feeRecordCollection, feeTotalsCollection, LISTED_RECORD_FIELDS } from './store';
+import {
+  feeAccountCollection,
+  feeRecordCollection,
+  feeTotalsCollection,
+  LISTED_RECORD_FIELDS,
+} from './store';
 
 interface SearchRequest extends PageRequest {
   search: string;
@@ -56,9 +61,16 @@ export async function listDues(scope: WorkspaceScope, request: SearchRequest) {
 }
 
 /** Lists one month's records, largest balance first, with the totals of those that are posted. */
-export async function listRecords(scope: WorkspaceScope, request: SearchRequest & { month?: string; batchId?: string }) {
+export async function listRecords(
+  scope: WorkspaceScope,
+  request: SearchRequest & { month?: string; batchId?: string },
+) {
   const { batchId, month = getMonthOfDate(scope.today) } = request;
-  const filter = { month, ...(batchId && { batchId }), ...(await buildStudentFilter(scope, 'studentId', request.search)) };
+  const filter = {
+    month,
+    ...(batchId && { batchId }),
+    ...(await buildStudentFilter(scope, 'studentId', request.search)),
+  };
   const [page, totals] = await Promise.all([
     findPage(
       getCollection(scope, feeRecordCollection),

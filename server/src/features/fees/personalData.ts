@@ -19,7 +19,10 @@ export async function exportPerson(scope: WorkspaceScope, { studentIds }: Person
 export async function erasePerson(scope: WorkspaceScope, { studentIds }: Person): Promise<void> {
   const studentId = { $in: studentIds };
   await getCollection(scope, ledgerEntryCollection).updateMany({ studentId }, { $set: { note: '' } });
-  await getCollection(scope, feeRecordCollection).updateMany({ studentId }, { $set: { 'adjustments.$[].reason': '' } });
+  await getCollection(scope, feeRecordCollection).updateMany(
+    { studentId },
+    { $set: { 'adjustments.$[].reason': '' } },
+  );
   const clearedTerms = {
     $cond: [
       '$$this.lastChange',

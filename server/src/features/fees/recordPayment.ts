@@ -1,4 +1,9 @@
-import { formatReceiptNumber, getFinancialYear, type PaymentFields, type RecordedPayment } from '@tuition/core/fees';
+import {
+  formatReceiptNumber,
+  getFinancialYear,
+  type PaymentFields,
+  type RecordedPayment,
+} from '@tuition/core/fees';
 import { sortBy } from 'es-toolkit';
 import { getCollection } from '../../access';
 import type { WorkspaceScope } from '../../scope';
@@ -40,7 +45,9 @@ export async function recordPayment(
   const ledger = await openLedger(scope, studentId, feeRecordId ? { _id: feeRecordId } : undefined);
 
   const funds = [{ paymentId, amountInr: entry.amountInr }];
-  ledger.account.credits.push(...(feeRecordId ? fillRecord(getById(ledger.records, feeRecordId), funds) : funds));
+  ledger.account.credits.push(
+    ...(feeRecordId ? fillRecord(getById(ledger.records, feeRecordId), funds) : funds),
+  );
   applyCredits(ledger);
   const subscriptions = input.extendsValidity ? addPaymentToValidity(scope, ledger, paymentId) : [];
   await saveLedgers(scope, [ledger], [entry]);
@@ -48,13 +55,22 @@ export async function recordPayment(
 
   // Reactivation bills the current month and pays it from this payment, which the receipt must show.
   const finalLedger =
-    extensions.length > 0 ? await readLedger(scope, studentId, { 'allocations.paymentId': paymentId }) : ledger;
+    extensions.length > 0
+      ? await readLedger(scope, studentId, { 'allocations.paymentId': paymentId })
+      : ledger;
   const receiptNumber = await issueReceiptNumber(scope, entry.paidOn);
-  await insertEntry(scope, { ...entry, reference, receiptNumber, receipt: buildReceipt(finalLedger, paymentId) });
+  await insertEntry(scope, {
+    ...entry,
+    reference,
+    receiptNumber,
+    receipt: buildReceipt(finalLedger, paymentId),
+  });
   return { id: paymentId, receiptNumber, extensions };
 }
 
 /** True when a payment with that UPI reference or gateway id exists, even if it was reversed. */
 export async function isReferenceRecorded(scope: WorkspaceScope, reference: string): Promise<boolean> {
-  return (await getCollection(scope, ledgerEntryCollection).findOne({ reference }, { fields: ['_id'] })) !== null;
+  return (
+    (await getCollection(scope, ledgerEntryCollection).findOne({ reference }, { fields: ['_id'] })) !== null
+  );
 }

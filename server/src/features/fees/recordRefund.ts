@@ -19,7 +19,10 @@ export async function recordRefund(
     throw createFieldError('amountInr', 'fees.refund.limit', { amount: formatRupees(creditInr) });
   }
 
-  const [keptCredits, refundedCredits] = splitAllocations(ledger.account.credits, creditInr - input.amountInr);
+  const [keptCredits, refundedCredits] = splitAllocations(
+    ledger.account.credits,
+    creditInr - input.amountInr,
+  );
   ledger.account.credits = keptCredits;
   const subscriptions = withdrawFromValidity(ledger, refundedCredits);
   await saveLedgers(scope, [ledger], [entry]);

@@ -12,7 +12,10 @@ import { RENEWAL_NOTICE_DAYS } from './validity';
 
 async function remindExpiringStudents(scope: WorkspaceScope): Promise<void> {
   const expiring = await getCollection(scope, enrolmentCollection).find(
-    { status: 'active', validUntil: { $gte: scope.today, $lte: addDaysToDate(scope.today, RENEWAL_NOTICE_DAYS) } },
+    {
+      status: 'active',
+      validUntil: { $gte: scope.today, $lte: addDaysToDate(scope.today, RENEWAL_NOTICE_DAYS) },
+    },
     { fields: ['studentId'] },
   );
   const expiringIds = new Set(expiring.map((enrolment) => enrolment._id));
@@ -46,7 +49,10 @@ export const remindOfExpiryJob: Job = {
   async run(scope) {
     // Every time zone's date is within a day of the UTC date.
     const utcDate = getDateInZone(scope.now, 'UTC');
-    const validUntil = { $gte: addDaysToDate(utcDate, -1), $lte: addDaysToDate(utcDate, RENEWAL_NOTICE_DAYS + 1) };
+    const validUntil = {
+      $gte: addDaysToDate(utcDate, -1),
+      $lte: addDaysToDate(utcDate, RENEWAL_NOTICE_DAYS + 1),
+    };
     const candidates = await getUnscopedCollection(scope, enrolmentCollection).find(
       { status: 'active', validUntil },
       { fields: ['workspaceId'] },

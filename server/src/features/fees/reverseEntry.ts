@@ -8,7 +8,8 @@ import type { LedgerEntryDocument } from './store';
 import { saveValidity, withdrawFromValidity } from './validity';
 
 function undoPayment(ledger: Ledger, { _id: paymentId, amountInr }: LedgerEntryDocument) {
-  if (removePayment(ledger, paymentId) < amountInr) throw createError('CONFLICT', 'fees.reversal.partlyRefunded');
+  if (removePayment(ledger, paymentId) < amountInr)
+    throw createError('CONFLICT', 'fees.reversal.partlyRefunded');
   return withdrawFromValidity(ledger, [{ paymentId, amountInr }]);
 }
 

@@ -18,7 +18,9 @@ export const feesRoutes = {
 
   listRecords: staffApi.fees.listRecords.handler(({ context, input }) => listRecords(context, input)),
 
-  getDayCollection: staffApi.fees.getDayCollection.handler(({ context, input }) => getDayCollection(context, input)),
+  getDayCollection: staffApi.fees.getDayCollection.handler(({ context, input }) =>
+    getDayCollection(context, input),
+  ),
 
   getRevenue: staffApi.fees.getRevenue.handler(({ context, input }) => getRevenue(context, input.month)),
 
@@ -28,9 +30,13 @@ export const feesRoutes = {
     return createSheetResponse(buildSheet(context, input), input.format);
   }),
 
-  getStatement: staffApi.fees.getStatement.handler(({ context, input }) => getStaffStatement(context, input.studentId)),
+  getStatement: staffApi.fees.getStatement.handler(({ context, input }) =>
+    getStaffStatement(context, input.studentId),
+  ),
 
-  getOwnStatement: studentApi.fees.getOwnStatement.handler(({ context, input }) => getStatement(context, input.studentId)),
+  getOwnStatement: studentApi.fees.getOwnStatement.handler(({ context, input }) =>
+    getStatement(context, input.studentId),
+  ),
 
   downloadReceipt: callerApi.fees.downloadReceipt.handler(async ({ context, input }) =>
     createDownloadResponse(await buildReceiptPdf(context, input)),

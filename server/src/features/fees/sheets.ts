@@ -11,7 +11,12 @@ import { batchCollection } from '../batches';
 import { studentCollection } from '../students';
 import { describeRecord } from './getStatement';
 import { readLedgers } from './ledger/readLedgers';
-import { feeAccountCollection, feeRecordCollection, ledgerEntryCollection, LISTED_RECORD_FIELDS } from './store';
+import {
+  feeAccountCollection,
+  feeRecordCollection,
+  ledgerEntryCollection,
+  LISTED_RECORD_FIELDS,
+} from './store';
 
 /** Both dates are inclusive. */
 interface DateRange {
@@ -21,21 +26,31 @@ interface DateRange {
 
 const ALL_DATES: DateRange = { fromDate: '0000-01-01', toDate: '9999-12-31' };
 
-function buildSheet(scope: WorkspaceScope, nameKey: MessageKey, columnKeys: MessageKey[], rows: Sheet['rows']): Sheet {
+function buildSheet(
+  scope: WorkspaceScope,
+  nameKey: MessageKey,
+  columnKeys: MessageKey[],
+  rows: Sheet['rows'],
+): Sheet {
   const keys: MessageKey[] = ['fees.columns.student', 'fees.columns.rollNumber', ...columnKeys];
   return { name: scope.translate(nameKey), columns: keys.map((key) => scope.translate(key)), rows };
 }
 
 /** Returns a function that gives the cells with which every row starts. */
 async function loadStudentCells(scope: WorkspaceScope): Promise<(studentId: string) => Cell[]> {
-  const studentsById = indexById(await getCollection(scope, studentCollection).find({}, { fields: ['name', 'rollNumber'] }));
+  const studentsById = indexById(
+    await getCollection(scope, studentCollection).find({}, { fields: ['name', 'rollNumber'] }),
+  );
   return (studentId) => {
     const student = studentsById.get(studentId);
     return [student?.name ?? null, student?.rollNumber ?? null];
   };
 }
 
-async function* generateDueRows(scope: WorkspaceScope, { fromDate, toDate }: DateRange): AsyncIterable<Cell[]> {
+async function* generateDueRows(
+  scope: WorkspaceScope,
+  { fromDate, toDate }: DateRange,
+): AsyncIterable<Cell[]> {
   const getStudentCells = await loadStudentCells(scope);
   const batchesById = indexById(await getCollection(scope, batchCollection).find({}));
   const records = getCollection(scope, feeRecordCollection).iterate(
@@ -78,10 +93,15 @@ export function buildDuesSheet(scope: WorkspaceScope, range = ALL_DATES): Sheet 
   return buildSheet(scope, 'fees.export.sheets.dues', columnKeys, generateDueRows(scope, range));
 }
 
-async function* generateEntryRows(scope: WorkspaceScope, { fromDate, toDate }: DateRange): AsyncIterable<Cell[]> {
+async function* generateEntryRows(
+  scope: WorkspaceScope,
+  { fromDate, toDate }: DateRange,
+): AsyncIterable<Cell[]> {
   const getStudentCells = await loadStudentCells(scope);
   const translateKey = memoize((key: MessageKey) => scope.translate(key));
-  const getStaffName = memoize(async (userId: string) => (await getUserNames(scope, [userId])).get(userId) ?? null);
+  const getStaffName = memoize(
+    async (userId: string) => (await getUserNames(scope, [userId])).get(userId) ?? null,
+  );
   const entries = getCollection(scope, ledgerEntryCollection).iterate(
     { paidOn: { $gte: fromDate, $lte: toDate } },
     { sort: { paidOn: 1, recordedAt: 1 } },
@@ -127,12 +147,18 @@ async function* generateTermsRows(scope: WorkspaceScope): AsyncIterable<Cell[]> 
   for (const { student, enrolments } of await readLedgers(scope, studentIds)) {
     for (const { batchTitle, terms } of enrolments) {
       const { ownFeeInr, concessionInr, lastChange } = terms;
-      if (lastChange) yield [student.name, student.rollNumber, batchTitle, ownFeeInr, concessionInr, lastChange.reason];
+      if (lastChange)
+        yield [student.name, student.rollNumber, batchTitle, ownFeeInr, concessionInr, lastChange.reason];
     }
   }
 }
 
 export function buildTermsSheet(scope: WorkspaceScope): Sheet {
-  const columnKeys: MessageKey[] = ['batches.batch', 'fees.terms.ownFee', 'fees.terms.concession', 'fees.reason'];
+  const columnKeys: MessageKey[] = [
+    'batches.batch',
+    'fees.terms.ownFee',
+    'fees.terms.concession',
+    'fees.reason',
+  ];
   return buildSheet(scope, 'fees.export.sheets.terms', columnKeys, generateTermsRows(scope));
 }

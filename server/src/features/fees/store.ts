@@ -30,7 +30,19 @@ export interface FeeRecordDocument extends TenantDocument, Omit<FeeRecord, 'id'>
 }
 
 /** What a list or a sheet shows of a record. */
-export const LISTED_RECORD_FIELDS = ['studentId','batchId','kind','title','instalment','month','dueOn','isPosted','dueInr','paidInr','balanceInr'] as const;
+export const LISTED_RECORD_FIELDS = [
+  'studentId',
+  'batchId',
+  'kind',
+  'title',
+  'instalment',
+  'month',
+  'dueOn',
+  'isPosted',
+  'dueInr',
+  'paidInr',
+  'balanceInr',
+] as const;
 
 export const feeRecordCollection = defineTenantCollection<FeeRecordDocument>('feeRecords', {
   indexes: [

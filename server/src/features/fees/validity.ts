@@ -1,6 +1,11 @@
 import { addDaysToDate } from '@tuition/core/common';
 import { getEffectiveStatus } from '@tuition/core/enrolments';
-import { computeValidity, rebaseValidity, type RecordedPayment, type ValidityHistory } from '@tuition/core/fees';
+import {
+  computeValidity,
+  rebaseValidity,
+  type RecordedPayment,
+  type ValidityHistory,
+} from '@tuition/core/fees';
 import { clamp, sortBy, sumBy } from 'es-toolkit';
 import { enrolmentCollection, getCollection } from '../../access';
 import type { WorkspaceScope } from '../../scope';
@@ -41,7 +46,10 @@ function getNextMonthPriceInr({ history, feeInr }: Subscription): number {
 export function listRenewals(scope: WorkspaceScope, ledger: Ledger) {
   const lastDate = addDaysToDate(scope.today, RENEWAL_NOTICE_DAYS);
   return loadSubscriptions(ledger)
-    .filter((subscription) => isRenewable(subscription) && computeValidity(subscription.history).validUntil <= lastDate)
+    .filter(
+      (subscription) =>
+        isRenewable(subscription) && computeValidity(subscription.history).validUntil <= lastDate,
+    )
     .map((subscription) => ({
       batchTitle: subscription.enrolment.batchTitle,
       amountInr: getNextMonthPriceInr(subscription),
@@ -52,7 +60,11 @@ export function listRenewals(scope: WorkspaceScope, ledger: Ledger) {
  * Counts an allocated payment toward validity. What paid a monthly fee counts for that enrolment, an advance
  * is shared month by month, and what paid a one-off charge does not count. Pass the result to `saveValidity`.
  */
-export function addPaymentToValidity(scope: WorkspaceScope, ledger: Ledger, paymentId: string): Subscription[] {
+export function addPaymentToValidity(
+  scope: WorkspaceScope,
+  ledger: Ledger,
+  paymentId: string,
+): Subscription[] {
   const subscriptions = loadSubscriptions(ledger).filter(isRenewable);
   const [firstToEnd] = subscriptions;
   if (!firstToEnd) return [];
@@ -68,7 +80,11 @@ export function addPaymentToValidity(scope: WorkspaceScope, ledger: Ledger, paym
       subscriptions.find(({ enrolment }) => enrolment.terms.previousEnrolmentId === record.enrolmentId);
     if (!subscription) continue;
     const billedFeeInr = record.grossInr - record.concessionInr;
-    addShare(subscription, sumPaymentShare(record.allocations, paymentId), billedFeeInr || subscription.feeInr);
+    addShare(
+      subscription,
+      sumPaymentShare(record.allocations, paymentId),
+      billedFeeInr || subscription.feeInr,
+    );
   }
 
   const advanceInr = sumPaymentShare(ledger.account.credits, paymentId);
@@ -100,13 +116,20 @@ export function withdrawFromValidity(ledger: Ledger, withdrawals: Allocation[]):
 }
 
 /** Sets the expiry date without failing for want of room. Returns whether the enrolment is then active. */
-async function moveExpiryDate(scope: WorkspaceScope, stored: LedgerEnrolment, validUntil: string): Promise<boolean> {
+async function moveExpiryDate(
+  scope: WorkspaceScope,
+  stored: LedgerEnrolment,
+  validUntil: string,
+): Promise<boolean> {
   const enrolment = { ...stored, status: getEffectiveStatus(stored, scope.today) };
   await setEnrolmentStatus(scope, [stored], enrolment.status);
   const isValid = validUntil >= scope.today;
   const needsSeat = isValid && enrolment.status === 'expired';
   if (needsSeat && (enrolment.isBatchArchived || (await selectAdmissible(scope, [enrolment])).length === 0)) {
-    await getCollection(scope, enrolmentCollection).updateOne({ _id: enrolment._id }, { $set: { validUntil } });
+    await getCollection(scope, enrolmentCollection).updateOne(
+      { _id: enrolment._id },
+      { $set: { validUntil } },
+    );
     return false;
   }
   await setExpiryDate(scope, enrolment, validUntil);

@@ -29,10 +29,14 @@ export const accessCases: AccessCases = {
     allowed: ['owner'],
     buildInput: ({ workspaceId }) => ({ workspaceId, method: 'upi', upiId: 'asha@okbank' }),
   },
-  'paymentLinks.getAvailability': { allowed: [...FEE_STAFF, ...STUDENT_CALLERS], buildInput: getWorkspaceParams },
+  'paymentLinks.getAvailability': {
+    allowed: [...FEE_STAFF, ...STUDENT_CALLERS],
+    buildInput: getWorkspaceParams,
+  },
   'paymentLinks.create': {
     allowed: [...FEE_STAFF, 'student', 'expiredStudent'],
-    buildInput: ({ student, expiredStudent }, caller) => (caller === 'expiredStudent' ? expiredStudent : student).params,
+    buildInput: ({ student, expiredStudent }, caller) =>
+      (caller === 'expiredStudent' ? expiredStudent : student).params,
   },
   'paymentLinks.listReports': { allowed: FEE_STAFF, buildInput: getWorkspaceParams },
   'paymentLinks.confirmReport': { allowed: FEE_STAFF, buildInput: addReport },

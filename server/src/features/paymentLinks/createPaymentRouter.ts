@@ -39,7 +39,10 @@ function createPageErrorHandler(runtime: Runtime): ErrorRequestHandler {
     if (status === 500) runtime.logger.error({ err: error }, 'Payment page failed');
     const isNotFound = status === 404;
     const heading = translate(isNotFound ? 'paymentLinks.page.notFoundTitle' : 'errors.loadFailed');
-    const text = translate(isNotFound ? 'paymentLinks.page.notFoundMessage' : data.message.key, data.message.params);
+    const text = translate(
+      isNotFound ? 'paymentLinks.page.notFoundMessage' : data.message.key,
+      data.message.params,
+    );
     sendPublicPage(response, { title: heading, heading, body: html`<section>${text}</section>` }, status);
   };
 }

@@ -1,10 +1,20 @@
 import { getCollection } from '../../access';
 import type { ServerFeature } from '../../feature';
 import { createPaymentRouter } from './createPaymentRouter';
-import { gatewayOrderCollection, paymentLinkCollection, paymentReportCollection, paymentSettingsCollection } from './store';
+import {
+  gatewayOrderCollection,
+  paymentLinkCollection,
+  paymentReportCollection,
+  paymentSettingsCollection,
+} from './store';
 
 export const paymentLinksFeature: ServerFeature = {
-  collections: [gatewayOrderCollection, paymentLinkCollection, paymentReportCollection, paymentSettingsCollection],
+  collections: [
+    gatewayOrderCollection,
+    paymentLinkCollection,
+    paymentReportCollection,
+    paymentSettingsCollection,
+  ],
   createHttpRouter: createPaymentRouter,
   exportPerson: async (scope, { studentIds }) => ({
     reportedPayments: await getCollection(scope, paymentReportCollection).find(

@@ -22,8 +22,15 @@ export interface LinkScope extends WorkspaceScope {
 
 /** Throws a 404 error for a token that is unknown or has expired. */
 export async function loadLinkScope(scope: Scope, token: string): Promise<LinkScope> {
-  const link = await getUnscopedCollection(scope, paymentLinkCollection).findOneOrThrow({ token, expiresAt: { $gt: scope.now } });
-  return { ...(await loadWorkspaceScope(scope, link.workspaceId)), studentId: link._id, pagePath: `${PAY_PATH}/${token}` };
+  const link = await getUnscopedCollection(scope, paymentLinkCollection).findOneOrThrow({
+    token,
+    expiresAt: { $gt: scope.now },
+  });
+  return {
+    ...(await loadWorkspaceScope(scope, link.workspaceId)),
+    studentId: link._id,
+    pagePath: `${PAY_PATH}/${token}`,
+  };
 }
 
 /** Reuses the student's unpaid order for that amount, if any. Returns null when the service fails. */
@@ -33,17 +40,25 @@ export async function prepareCheckout(
 ): Promise<Checkout | null> {
   const { amountInr, studentName, lines } = bill;
   const orders = getCollection(scope, gatewayOrderCollection);
-  const orderFields = { studentId, amountInr, adapterName: adapter.name, keyId: payee.gatewayKeys?.keyId ?? null, isPaid: false };
+  const orderFields = {
+    studentId,
+    amountInr,
+    adapterName: adapter.name,
+    keyId: payee.gatewayKeys?.keyId ?? null,
+    isPaid: false,
+  };
   const unpaidOrder = await orders.findOne(orderFields);
   if (unpaidOrder) return unpaidOrder.checkout;
 
   const [firstLine, secondLine] = lines;
   const purpose = firstLine && !secondLine ? firstLine.purpose : scope.translate('fees.title');
   const checkoutId = createId();
-  const checkout = await adapter.createCheckout(payee, { checkoutId, amountInr, studentName, purpose }).catch((error: unknown) => {
-    scope.runtime.logger.warn({ err: error, adapter: adapter.name }, 'Creating a checkout failed');
-    return null;
-  });
+  const checkout = await adapter
+    .createCheckout(payee, { checkoutId, amountInr, studentName, purpose })
+    .catch((error: unknown) => {
+      scope.runtime.logger.warn({ err: error, adapter: adapter.name }, 'Creating a checkout failed');
+      return null;
+    });
   if (checkout?.kind === 'gateway') await orders.insertOne({ ...orderFields, _id: checkoutId, checkout });
   return checkout;
 }
@@ -64,7 +79,11 @@ export async function createLink(scope: WorkspaceScope, studentId: string) {
     token: { $cond: [{ $gt: ['$expiresAt', scope.now] }, '$token', newToken] },
     expiresAt: new Date(scope.now.getTime() + LINK_LIFETIME_MS),
   };
-  const link = await getCollection(scope, paymentLinkCollection).findOneAndUpdate({ _id: studentId }, [{ $set: renewal }], { upsert: true });
+  const link = await getCollection(scope, paymentLinkCollection).findOneAndUpdate(
+    { _id: studentId },
+    [{ $set: renewal }],
+    { upsert: true },
+  );
   if (!link) throw new Error(`Upserting the payment link of student ${studentId} returned no document`);
   return { url: `${scope.runtime.settings.publicUrl}${PAY_PATH}/${link.token}`, amountInr: bill.amountInr };
 }

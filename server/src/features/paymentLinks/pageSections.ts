@@ -39,25 +39,40 @@ export function renderBill({ translate }: LinkScope, { studentName: student, amo
   };
   const rows = [earlierDues, ...lines.slice(-MAX_LISTED_LINES)]
     .filter((line) => line.amountInr > 0)
-    .map((line) => html`<tr><td>${line.purpose}</td><td class="number">${formatRupees(line.amountInr)}</td></tr>`);
+    .map(
+      (line) =>
+        html`<tr>
+          <td>${line.purpose}</td>
+          <td class="number">${formatRupees(line.amountInr)}</td>
+        </tr>`,
+    );
   return html`<section>
     <div>
       <h2>${translate('paymentLinks.page.feeFor', { student })}</h2>
       <p class="figure">${formatRupees(amountInr)}</p>
     </div>
-    <table>${rows}</table>
+    <table>
+      ${rows}
+    </table>
   </section>`;
 }
 
-export async function renderUpiCheckout({ translate }: LinkScope, { upiId, payUrl }: UpiCheckout): Promise<Html> {
+export async function renderUpiCheckout(
+  { translate }: LinkScope,
+  { upiId, payUrl }: UpiCheckout,
+): Promise<Html> {
   const qrSvg = await QRCode.toString(payUrl, { type: 'svg', errorCorrectionLevel: 'L', width: QR_SIZE });
   return html`<section>
     <a class="button" href="${payUrl}">${translate('paymentLinks.page.payWithUpi')}</a>
     <p class="caption">${translate('paymentLinks.page.scanHint')}</p>
-    <div class="picture" role="img" aria-label="${translate('paymentLinks.page.qrLabel')}">${new Html(qrSvg)}</div>
+    <div class="picture" role="img" aria-label="${translate('paymentLinks.page.qrLabel')}">
+      ${new Html(qrSvg)}
+    </div>
     <div class="row">
       <strong>${upiId}</strong>
-      <button id="copy" class="secondary" data-text="${upiId}" data-done="${translate('common.copied')}">${translate('common.copy')}</button>
+      <button id="copy" class="secondary" data-text="${upiId}" data-done="${translate('common.copied')}">
+        ${translate('common.copy')}
+      </button>
     </div>
   </section>`;
 }
@@ -70,11 +85,24 @@ export function renderReportForm(scope: LinkScope, amountInr: number, refused?: 
     <form method="post" action="${scope.pagePath}#report">
       <label>
         ${translate('paymentLinks.page.reference')}
-        <input name="reference" inputmode="numeric" autocomplete="off" maxlength="20" required value="${refused?.fields.reference}" />
+        <input
+          name="reference"
+          inputmode="numeric"
+          autocomplete="off"
+          maxlength="20"
+          required
+          value="${refused?.fields.reference}"
+        />
       </label>
       <label>
         ${translate('paymentLinks.page.amountPaid')}
-        <input name="amountInr" inputmode="numeric" maxlength="20" required value="${refused?.fields.amountInr ?? amountInr}" />
+        <input
+          name="amountInr"
+          inputmode="numeric"
+          maxlength="20"
+          required
+          value="${refused?.fields.amountInr ?? amountInr}"
+        />
       </label>
       ${refused && renderNotice('danger', refused.error)}
       <button class="secondary">${translate('paymentLinks.page.report')}</button>
@@ -86,7 +114,12 @@ export function renderGatewayCheckout(
   { translate, pagePath }: LinkScope,
   { adapterName, checkout, amountInr }: { adapterName: string; checkout: GatewayCheckout; amountInr: number },
 ): Html {
-  return html`<form id="checkout" method="post" action="${pagePath}/return/${adapterName}" data-options="${JSON.stringify(checkout.options)}">
+  return html`<form
+    id="checkout"
+    method="post"
+    action="${pagePath}/return/${adapterName}"
+    data-options="${JSON.stringify(checkout.options)}"
+  >
     <input type="hidden" name="orderId" value="${checkout.orderId}" />
     <input type="hidden" name="paymentId" />
     <input type="hidden" name="signature" />

@@ -11,11 +11,20 @@ export async function recordOnlinePayment(
   scope: WorkspaceScope,
   payment: { studentId: string; amountInr: number; paidOn: string; reference: string },
 ): Promise<void> {
-  await recordPayment(scope, { ...payment, mode: 'online', note: '', feeRecordId: null, extendsValidity: true });
+  await recordPayment(scope, {
+    ...payment,
+    mode: 'online',
+    note: '',
+    feeRecordId: null,
+    extendsValidity: true,
+  });
   await queueNotification(scope, {
     kind: 'fees',
     audience: { type: 'students', studentIds: [payment.studentId] },
-    message: { key: 'paymentLinks.notifications.received', params: { amount: formatRupees(payment.amountInr) } },
+    message: {
+      key: 'paymentLinks.notifications.received',
+      params: { amount: formatRupees(payment.amountInr) },
+    },
     path: '/fees',
   });
 }

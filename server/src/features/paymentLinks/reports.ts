@@ -1,4 +1,10 @@
-import { describeIssues, formatRupees, getDateInZone, positiveRupeesSchema, toValidationMessage } from '@tuition/core/common';
+import {
+  describeIssues,
+  formatRupees,
+  getDateInZone,
+  positiveRupeesSchema,
+  toValidationMessage,
+} from '@tuition/core/common';
 import type { Message } from '@tuition/core/i18n';
 import * as z from 'zod';
 import { getCollection } from '../../access';
@@ -36,20 +42,32 @@ export function listPendingReports(scope: WorkspaceScope, studentId?: string) {
 }
 
 /** Stores a payer's report for staff to confirm. Returns why it was refused, or null. A repeat is accepted. */
-export async function submitReport(linkScope: LinkScope, fields: Record<string, string>): Promise<Message | null> {
+export async function submitReport(
+  linkScope: LinkScope,
+  fields: Record<string, string>,
+): Promise<Message | null> {
   const parsed = reportFieldsSchema.safeParse(fields);
-  if (!parsed.success) return Object.values(describeIssues(parsed.error.issues))[0] ?? { key: 'errors.badRequest' };
+  if (!parsed.success)
+    return Object.values(describeIssues(parsed.error.issues))[0] ?? { key: 'errors.badRequest' };
   const { reference, amountInr } = parsed.data;
   const { studentId } = linkScope;
 
   return runSerialTransaction(linkScope, async (scope): Promise<Message | null> => {
     const pendingReports = await listPendingReports(scope, studentId);
     if (pendingReports.some((report) => report.reference === reference)) return null;
-    if (pendingReports.length >= MAX_PENDING_REPORTS_PER_STUDENT) return { key: 'paymentLinks.page.tooManyReports' };
+    if (pendingReports.length >= MAX_PENDING_REPORTS_PER_STUDENT)
+      return { key: 'paymentLinks.page.tooManyReports' };
     const reports = getCollection(scope, paymentReportCollection);
     if (await reports.findOne({ reference })) return { key: 'paymentLinks.page.duplicateReference' };
 
-    await reports.insertOne({ _id: createId(), studentId, amountInr, reference, status: 'pending', reportedAt: scope.now });
+    await reports.insertOne({
+      _id: createId(),
+      studentId,
+      amountInr,
+      reference,
+      status: 'pending',
+      reportedAt: scope.now,
+    });
     await queueNotification(scope, {
       kind: 'fees',
       audience: { type: 'staff', permission: 'fees.manage' },
@@ -69,7 +87,10 @@ async function getPendingReport(scope: WorkspaceScope, reportId: string) {
 
 export async function confirmReport(scope: WorkspaceScope, reportId: string): Promise<void> {
   const { studentId, amountInr, reference, reportedAt } = await getPendingReport(scope, reportId);
-  await getCollection(scope, paymentReportCollection).updateOne({ _id: reportId }, { $set: { status: 'confirmed' } });
+  await getCollection(scope, paymentReportCollection).updateOne(
+    { _id: reportId },
+    { $set: { status: 'confirmed' } },
+  );
   const paidOn = getDateInZone(reportedAt, scope.workspace.timeZone);
   await recordOnlinePayment(scope, { studentId, amountInr, reference, paidOn });
   publishReportChange(scope);
@@ -79,7 +100,9 @@ export async function rejectReport(scope: WorkspaceScope, reportId: string): Pro
   const { studentId, amountInr } = await getPendingReport(scope, reportId);
   await getCollection(scope, paymentReportCollection).deleteOne({ _id: reportId });
   const params = { amount: formatRupees(amountInr) };
-  await recordActivity(scope, [{ category: 'money', studentId, message: { key: 'paymentLinks.activity.rejected', params } }]);
+  await recordActivity(scope, [
+    { category: 'money', studentId, message: { key: 'paymentLinks.activity.rejected', params } },
+  ]);
   await queueNotification(scope, {
     kind: 'fees',
     audience: { type: 'students', studentIds: [studentId] },

@@ -13,7 +13,9 @@ export const paymentLinksRoutes = {
     return { method, upiId, keyId: gatewayKeys?.keyId ?? null, webhookUrl };
   }),
 
-  saveSettings: staffApi.paymentLinks.saveSettings.handler(({ context, input }) => saveSettings(context, input)),
+  saveSettings: staffApi.paymentLinks.saveSettings.handler(({ context, input }) =>
+    saveSettings(context, input),
+  ),
 
   getAvailability: callerApi.paymentLinks.getAvailability.handler(async ({ context }) => ({
     isAvailable: findCollectingAdapter(context, await getPayee(context)) !== undefined,
@@ -26,7 +28,11 @@ export const paymentLinksRoutes = {
     return addStudentNames(context, reports.map(addId));
   }),
 
-  confirmReport: staffApi.paymentLinks.confirmReport.handler(({ context, input }) => confirmReport(context, input.reportId)),
+  confirmReport: staffApi.paymentLinks.confirmReport.handler(({ context, input }) =>
+    confirmReport(context, input.reportId),
+  ),
 
-  rejectReport: staffApi.paymentLinks.rejectReport.handler(({ context, input }) => rejectReport(context, input.reportId)),
+  rejectReport: staffApi.paymentLinks.rejectReport.handler(({ context, input }) =>
+    rejectReport(context, input.reportId),
+  ),
 };

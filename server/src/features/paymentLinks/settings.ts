@@ -13,7 +13,9 @@ function deriveEncryptionKey({ runtime, workspace }: WorkspaceScope): Buffer {
 }
 
 function encryptKeys(scope: WorkspaceScope, keys: GatewayKeys): Promise<string> {
-  return new EncryptJWT({ ...keys }).setProtectedHeader({ alg: 'dir', enc: 'A256GCM' }).encrypt(deriveEncryptionKey(scope));
+  return new EncryptJWT({ ...keys })
+    .setProtectedHeader({ alg: 'dir', enc: 'A256GCM' })
+    .encrypt(deriveEncryptionKey(scope));
 }
 
 /** Returns null when the server's secret key has changed. The owner must then enter the keys again. */
@@ -50,7 +52,10 @@ async function mergeGatewayKeys(scope: WorkspaceScope, fields: PaymentSettingsFi
   const keyId = requireField('keyId', fields.keyId);
   return {
     keyId,
-    keySecret: requireField('keySecret', fields.keySecret ?? (stored?.keyId === keyId ? stored.keySecret : null)),
+    keySecret: requireField(
+      'keySecret',
+      fields.keySecret ?? (stored?.keyId === keyId ? stored.keySecret : null),
+    ),
     webhookSecret: requireField('webhookSecret', fields.webhookSecret ?? stored?.webhookSecret),
   };
 }
@@ -60,9 +65,15 @@ export async function saveSettings(scope: WorkspaceScope, fields: PaymentSetting
   const changes = {
     method,
     ...(method === 'upi' && { upiId: requireField('upiId', fields.upiId) }),
-    ...(method === 'razorpay' && { encryptedKeys: await encryptKeys(scope, await mergeGatewayKeys(scope, fields)) }),
+    ...(method === 'razorpay' && {
+      encryptedKeys: await encryptKeys(scope, await mergeGatewayKeys(scope, fields)),
+    }),
   };
-  await getCollection(scope, paymentSettingsCollection).updateOne({ _id: scope.workspace._id }, { $set: changes }, { upsert: true });
+  await getCollection(scope, paymentSettingsCollection).updateOne(
+    { _id: scope.workspace._id },
+    { $set: changes },
+    { upsert: true },
+  );
   const params = { account: (method === 'upi' ? fields.upiId : fields.keyId) ?? '' };
   await recordActivity(scope, [
     { category: 'money', studentId: null, message: { key: `paymentLinks.activity.${method}`, params } },

@@ -48,5 +48,9 @@ interface PaymentReportDocument extends TenantDocument {
 }
 
 export const paymentReportCollection = defineTenantCollection<PaymentReportDocument>('paymentReports', {
-  indexes: [{ key: { reference: 1 }, unique: true }, { key: { status: 1, _id: 1 } }, { key: { studentId: 1, status: 1 } }],
+  indexes: [
+    { key: { reference: 1 }, unique: true },
+    { key: { status: 1, _id: 1 } },
+    { key: { studentId: 1, status: 1 } },
+  ],
 });

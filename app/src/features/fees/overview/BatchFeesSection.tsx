@@ -15,7 +15,12 @@ export default function BatchFeesSection({ params: { workspaceId, batchId } }: {
     <>
       <MonthRecordList batchId={batchId}>
         <Row>
-          <Button variant="secondary" icon={Plus} label={t('fees.charge.addForBatch')} onPress={() => setIsCharging(true)} />
+          <Button
+            variant="secondary"
+            icon={Plus}
+            label={t('fees.charge.addForBatch')}
+            onPress={() => setIsCharging(true)}
+          />
         </Row>
       </MonthRecordList>
       {isCharging && (

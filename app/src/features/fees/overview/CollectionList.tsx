@@ -7,7 +7,19 @@ import { useState } from 'react';
 import { usePagedQuery } from '../../../api';
 import { useTranslate } from '../../../i18n';
 import { useWorkspace, useWorkspaceToday } from '../../../session';
-import { DataList, DateInput, IconButton, joinDetails, ListRow, Row, RowGroup, Section, Stack, StatGrid, Text } from '../../../ui';
+import {
+  DataList,
+  DateInput,
+  IconButton,
+  joinDetails,
+  ListRow,
+  Row,
+  RowGroup,
+  Section,
+  Stack,
+  StatGrid,
+  Text,
+} from '../../../ui';
 import { Amount, EntryAmount } from '../Amount';
 import { useFeeTexts } from '../useFeeTexts';
 import { useOpenStatement } from '../useOpenStatement';
@@ -29,7 +41,10 @@ function DayTotals({ collection: { cashInr, onlineInr, byStaff } }: { collection
             <ListRow
               key={staff.userId ?? 'gateway'}
               title={staff.name ?? t('fees.gateway')}
-              subtitle={t('fees.collection.byMode', { cash: formatRupees(staff.cashInr), online: formatRupees(staff.onlineInr) })}
+              subtitle={t('fees.collection.byMode', {
+                cash: formatRupees(staff.cashInr),
+                online: formatRupees(staff.onlineInr),
+              })}
               trailing={<Amount amountInr={staff.cashInr + staff.onlineInr} />}
             />
           ))}
@@ -53,15 +68,28 @@ export function CollectionList() {
   return (
     <DataList
       query={query}
-      empty={{ icon: Wallet, title: t('fees.collection.emptyTitle'), message: t('fees.collection.emptyMessage') }}
+      empty={{
+        icon: Wallet,
+        title: t('fees.collection.emptyTitle'),
+        message: t('fees.collection.emptyMessage'),
+      }}
       header={
         <>
           <Row align="flex-end">
             <Stack fills style={{ maxWidth: 240 }}>
               <DateInput label={t('fees.date')} value={date} onChange={(value) => setDate(value ?? today)} />
             </Stack>
-            <IconButton icon={ChevronLeft} label={t('fees.collection.previousDay')} onPress={() => setDate(addDaysToDate(date, -1))} />
-            <IconButton icon={ChevronRight} label={t('fees.collection.nextDay')} isDisabled={date >= today} onPress={() => setDate(addDaysToDate(date, 1))} />
+            <IconButton
+              icon={ChevronLeft}
+              label={t('fees.collection.previousDay')}
+              onPress={() => setDate(addDaysToDate(date, -1))}
+            />
+            <IconButton
+              icon={ChevronRight}
+              label={t('fees.collection.nextDay')}
+              isDisabled={date >= today}
+              onPress={() => setDate(addDaysToDate(date, 1))}
+            />
           </Row>
           {query.data && query.data.items.length > 0 && <DayTotals collection={query.data} />}
         </>
@@ -75,11 +103,24 @@ export function CollectionList() {
         />
       )}
       columns={[
-        { title: t('fees.columns.student'), flex: 2, renderCell: (entry) => entry.studentName, onPress: openStatement },
+        {
+          title: t('fees.columns.student'),
+          flex: 2,
+          renderCell: (entry) => entry.studentName,
+          onPress: openStatement,
+        },
         { title: t('fees.columns.type'), flex: 2, renderCell: describeEntry },
         { title: t('fees.mode'), renderCell: (entry) => t(`fees.modes.${entry.mode}`) },
-        { title: t('fees.columns.recordedBy'), flex: 2, renderCell: (entry) => entry.recordedByName ?? t('fees.gateway') },
-        { title: t('fees.columns.amount'), alignsRight: true, renderCell: (entry) => <EntryAmount entry={entry} /> },
+        {
+          title: t('fees.columns.recordedBy'),
+          flex: 2,
+          renderCell: (entry) => entry.recordedByName ?? t('fees.gateway'),
+        },
+        {
+          title: t('fees.columns.amount'),
+          alignsRight: true,
+          renderCell: (entry) => <EntryAmount entry={entry} />,
+        },
       ]}
     />
   );

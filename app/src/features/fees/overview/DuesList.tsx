@@ -38,7 +38,15 @@ export function DuesList() {
 
   function renderReminderButton(dues: StudentDues) {
     const label = t('paymentLinks.remind', { name: dues.studentName });
-    return <IconButton key={dues.id} icon={MessageCircle} color="success" label={label} onPress={() => sendReminder(dues)} />;
+    return (
+      <IconButton
+        key={dues.id}
+        icon={MessageCircle}
+        color="success"
+        label={label}
+        onPress={() => sendReminder(dues)}
+      />
+    );
   }
 
   function getAgeColor({ owingSince }: StudentDues) {
@@ -49,10 +57,18 @@ export function DuesList() {
     <>
       <DataList
         query={query}
-        empty={noMatchState ?? { icon: CircleCheck, title: t('fees.dues.emptyTitle'), message: t('fees.dues.emptyMessage') }}
+        empty={
+          noMatchState ?? {
+            icon: CircleCheck,
+            title: t('fees.dues.emptyTitle'),
+            message: t('fees.dues.emptyMessage'),
+          }
+        }
         header={
           <>
-            {query.data && <StatGrid stats={[{ label: t('fees.dues.total'), value: formatRupees(query.data.totalInr) }]} />}
+            {query.data && (
+              <StatGrid stats={[{ label: t('fees.dues.total'), value: formatRupees(query.data.totalInr) }]} />
+            )}
             <PendingReports reports={reportsQuery.data} />
             {query.data?.totalInr !== 0 || search !== '' ? searchInput : null}
           </>
@@ -70,12 +86,21 @@ export function DuesList() {
           </ListRow>
         )}
         columns={[
-          { title: t('fees.columns.student'), flex: 2, renderCell: (dues) => dues.studentName, onPress: openStatement },
+          {
+            title: t('fees.columns.student'),
+            flex: 2,
+            renderCell: (dues) => dues.studentName,
+            onPress: openStatement,
+          },
           {
             title: t('fees.columns.owingSince'),
             renderCell: (dues) => <Text color={getAgeColor(dues)}>{formatDate(dues.owingSince)}</Text>,
           },
-          { title: t('fees.columns.balance'), alignsRight: true, renderCell: (dues) => formatRupees(dues.balanceInr) },
+          {
+            title: t('fees.columns.balance'),
+            alignsRight: true,
+            renderCell: (dues) => formatRupees(dues.balanceInr),
+          },
           {
             title: '',
             width: 240,
@@ -89,7 +114,13 @@ export function DuesList() {
           },
         ]}
       />
-      {paymentRequest && <PaymentSheet request={paymentRequest} onClose={() => setPaymentRequest(null)} onOpenStatement={openStatement} />}
+      {paymentRequest && (
+        <PaymentSheet
+          request={paymentRequest}
+          onClose={() => setPaymentRequest(null)}
+          onOpenStatement={openStatement}
+        />
+      )}
     </>
   );
 }

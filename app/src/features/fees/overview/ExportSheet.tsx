@@ -13,10 +13,19 @@ export function ExportSheet({ onClose }: { onClose: () => void }) {
   const shareDownload = useShareDownload();
   const form = useZodForm({
     schema: feeExportFieldsSchema,
-    defaultValues: { sheet: 'payments', format: 'xlsx', fromDate: `${getFinancialYear(today)}-04-01`, toDate: today },
+    defaultValues: {
+      sheet: 'payments',
+      format: 'xlsx',
+      fromDate: `${getFinancialYear(today)}-04-01`,
+      toDate: today,
+    },
     async onSubmit(fields) {
       const name = `${fields.sheet}_${fields.fromDate}_${fields.toDate}.${fields.format}`;
-      await shareDownload('fees.exportSheet', { workspaceId, ...fields }, { name, mime: MIME_TYPES_BY_FORMAT[fields.format] });
+      await shareDownload(
+        'fees.exportSheet',
+        { workspaceId, ...fields },
+        { name, mime: MIME_TYPES_BY_FORMAT[fields.format] },
+      );
       onClose();
     },
   });

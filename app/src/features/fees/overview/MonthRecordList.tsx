@@ -25,7 +25,11 @@ export function MonthRecordList({ batchId, children }: { batchId?: string; child
   const { search, searchInput, noMatchState } = useStudentSearch();
   const [month, setMonth] = useState(getMonthOfDate(useWorkspaceToday()));
   const [paymentRequest, setPaymentRequest] = useState<PaymentRequest | null>(null);
-  const query = usePagedQuery('fees.listRecords', { workspaceId, batchId, month, search }, { keepsPreviousData: search !== '' });
+  const query = usePagedQuery(
+    'fees.listRecords',
+    { workspaceId, batchId, month, search },
+    { keepsPreviousData: search !== '' },
+  );
   const { data } = query;
 
   function startPayment(record: StudentFeeRecord) {
@@ -47,12 +51,22 @@ export function MonthRecordList({ batchId, children }: { batchId?: string; child
     <>
       <DataList
         query={query}
-        empty={noMatchState ?? { icon: IndianRupee, title: t('fees.months.emptyTitle'), message: t('fees.months.emptyMessage') }}
+        empty={
+          noMatchState ?? {
+            icon: IndianRupee,
+            title: t('fees.months.emptyTitle'),
+            message: t('fees.months.emptyMessage'),
+          }
+        }
         header={
           <>
             <MonthStepper value={month} onChange={setMonth} />
             {data && data.dueInr > 0 && (
-              <ProgressBar tone="success" label={describeProgress(data)} fraction={data.paidInr / data.dueInr} />
+              <ProgressBar
+                tone="success"
+                label={describeProgress(data)}
+                fraction={data.paidInr / data.dueInr}
+              />
             )}
             {(search !== '' || (data?.items.length ?? 0) >= MIN_SEARCHABLE_ROW_COUNT) && searchInput}
             {children}
@@ -61,25 +75,46 @@ export function MonthRecordList({ batchId, children }: { batchId?: string; child
         renderRow={(record) => (
           <ListRow
             title={record.studentName}
-            subtitle={joinDetails(getPurpose(record), getFeeStatus(record) === 'partial' && describeProgress(record))}
+            subtitle={joinDetails(
+              getPurpose(record),
+              getFeeStatus(record) === 'partial' && describeProgress(record),
+            )}
             trailing={<FeeStatus record={record} />}
             onPress={() => (record.balanceInr > 0 ? startPayment(record) : openStatement(record))}
           />
         )}
         columns={[
-          { title: t('fees.columns.student'), flex: 2, renderCell: (record) => record.studentName, onPress: openStatement },
+          {
+            title: t('fees.columns.student'),
+            flex: 2,
+            renderCell: (record) => record.studentName,
+            onPress: openStatement,
+          },
           { title: t('fees.columns.purpose'), flex: 2, renderCell: getPurpose },
           ...amountColumns,
-          { title: t('fees.columns.status'), width: 84, renderCell: (record) => <FeeStatusBadge record={record} /> },
+          {
+            title: t('fees.columns.status'),
+            width: 84,
+            renderCell: (record) => <FeeStatusBadge record={record} />,
+          },
           {
             title: '',
             width: 150,
             alignsRight: true,
-            renderCell: (record) => record.balanceInr > 0 && <RecordPaymentButton payer={record} onPress={() => startPayment(record)} />,
+            renderCell: (record) =>
+              record.balanceInr > 0 && (
+                <RecordPaymentButton payer={record} onPress={() => startPayment(record)} />
+              ),
           },
         ]}
       />
-      {paymentRequest && <PaymentSheet request={paymentRequest} onClose={() => setPaymentRequest(null)} onOpenStatement={openStatement} />}
+      {paymentRequest && (
+        <PaymentSheet
+          request={paymentRequest}
+          onClose={() => setPaymentRequest(null)}
+          onOpenStatement={openStatement}
+        />
+      )}
     </>
   );
 }

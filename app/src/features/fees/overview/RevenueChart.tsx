@@ -14,8 +14,17 @@ export function RevenueChart({ months, action }: { months: MonthlyRevenue[]; act
           labels={months.map(({ month }) => formatPattern(month, 'MMM'))}
           formatValue={formatRupees}
           series={[
-            { label: t('fees.columns.due'), color: 'muted', isDashed: true, values: months.map(({ dueInr }) => dueInr) },
-            { label: t('fees.revenue.collected'), color: 'brand', values: months.map(({ collectedInr }) => collectedInr) },
+            {
+              label: t('fees.columns.due'),
+              color: 'muted',
+              isDashed: true,
+              values: months.map(({ dueInr }) => dueInr),
+            },
+            {
+              label: t('fees.revenue.collected'),
+              color: 'brand',
+              values: months.map(({ collectedInr }) => collectedInr),
+            },
           ]}
         />
       </Panel>

@@ -8,7 +8,18 @@ import { useApiQuery } from '../../../api';
 import { useTranslate } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { useWorkspace, useWorkspaceToday } from '../../../session';
-import { Columns, EmptyState, MonthStepper, Panel, ProgressBar, QueryPlaceholder, QueryView, ScrollBody, Section, Text } from '../../../ui';
+import {
+  Columns,
+  EmptyState,
+  MonthStepper,
+  Panel,
+  ProgressBar,
+  QueryPlaceholder,
+  QueryView,
+  ScrollBody,
+  Section,
+  Text,
+} from '../../../ui';
 import { useFeeTexts } from '../useFeeTexts';
 import { RevenueChart } from './RevenueChart';
 
@@ -47,10 +58,17 @@ export function RevenueReport() {
   const { workspaceId, plan, hasPermission } = useWorkspace();
   const [month, setMonth] = useState(getMonthOfDate(useWorkspaceToday()));
   const isEnabled = hasPlanFeature(plan, 'analytics');
-  const query = useApiQuery('fees.getRevenue', { workspaceId, month }, { isEnabled, keepsPreviousData: true });
+  const query = useApiQuery(
+    'fees.getRevenue',
+    { workspaceId, month },
+    { isEnabled, keepsPreviousData: true },
+  );
 
   if (!isEnabled) {
-    const planAction = { label: t('common.seePlans'), onPress: () => navigation.navigate('Plan', { workspaceId }) };
+    const planAction = {
+      label: t('common.seePlans'),
+      onPress: () => navigation.navigate('Plan', { workspaceId }),
+    };
     return (
       <ScrollBody>
         <EmptyState
@@ -76,7 +94,11 @@ export function RevenueReport() {
             <Section title={t('fees.revenue.byBatch')}>
               <Panel>
                 <MonthStepper value={month} onChange={setMonth} />
-                {query.isPlaceholderData ? <QueryPlaceholder query={query} /> : <RevenueByBatch batches={revenue.byBatch} />}
+                {query.isPlaceholderData ? (
+                  <QueryPlaceholder query={query} />
+                ) : (
+                  <RevenueByBatch batches={revenue.byBatch} />
+                )}
               </Panel>
             </Section>
           </Columns>

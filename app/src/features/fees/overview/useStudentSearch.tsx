@@ -10,6 +10,9 @@ export function useStudentSearch() {
   return {
     search,
     searchInput: <SearchInput label={t('fees.searchStudents')} onSearch={setSearch} />,
-    noMatchState: search === '' ? null : { icon: SearchX, title: t('fees.noMatchTitle'), message: t('fees.noMatchMessage') },
+    noMatchState:
+      search === ''
+        ? null
+        : { icon: SearchX, title: t('fees.noMatchTitle'), message: t('fees.noMatchMessage') },
   };
 }

@@ -29,11 +29,18 @@ export function PaymentConfirmation({ params, payment, onClose }: PaymentConfirm
         <Notice
           key={enrolmentId}
           tone={isActive ? 'success' : 'warning'}
-          text={t(isActive ? 'fees.payment.extended' : 'fees.payment.extendedWithoutRoom', { date: formatDate(validUntil) })}
+          text={t(isActive ? 'fees.payment.extended' : 'fees.payment.extendedWithoutRoom', {
+            date: formatDate(validUntil),
+          })}
         />
       ))}
       <Stack gap="sm">
-        <Button variant="secondary" icon={Share2} label={t('fees.payment.shareReceipt')} onPress={() => shareReceipt(payment.id, payment.receiptNumber)} />
+        <Button
+          variant="secondary"
+          icon={Share2}
+          label={t('fees.payment.shareReceipt')}
+          onPress={() => shareReceipt(payment.id, payment.receiptNumber)}
+        />
         <Button label={t('common.done')} onPress={onClose} />
       </Stack>
     </>

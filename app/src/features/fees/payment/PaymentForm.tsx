@@ -23,7 +23,14 @@ export function PaymentForm({ params, amountInr, feeRecordId = '', onRecorded }:
   const statement = useApiQuery('fees.getStatement', params).data;
   const form = useZodForm({
     schema: paymentFieldsSchema,
-    defaultValues: { amountInr: amountInr || '', mode: 'cash', paidOn: useWorkspaceToday(), note: '', feeRecordId, extendsValidity: true },
+    defaultValues: {
+      amountInr: amountInr || '',
+      mode: 'cash',
+      paidOn: useWorkspaceToday(),
+      note: '',
+      feeRecordId,
+      extendsValidity: true,
+    },
     async onSubmit(fields) {
       onRecorded({ ...(await recordPayment({ ...params, ...fields })), amountInr: fields.amountInr });
     },
@@ -32,7 +39,10 @@ export function PaymentForm({ params, amountInr, feeRecordId = '', onRecorded }:
     .filter((record) => record.balanceInr > 0)
     .map((record) => ({
       value: record.id,
-      label: t('fees.payment.option', { purpose: describeRecord(record), amount: formatRupees(record.balanceInr) }),
+      label: t('fees.payment.option', {
+        purpose: describeRecord(record),
+        amount: formatRupees(record.balanceInr),
+      }),
     }))
     .reverse();
 
@@ -48,7 +58,12 @@ export function PaymentForm({ params, amountInr, feeRecordId = '', onRecorded }:
         />
       )}
       {statement?.terms.some(({ validUntil }) => validUntil !== null) && (
-        <CheckboxField form={form} name="extendsValidity" label={t('fees.payment.extendValidity')} hint={t('fees.payment.extendValidityHint')} />
+        <CheckboxField
+          form={form}
+          name="extendsValidity"
+          label={t('fees.payment.extendValidity')}
+          hint={t('fees.payment.extendValidityHint')}
+        />
       )}
       <SubmitButton form={form} submitLabel={t('fees.payment.record')} />
     </>

@@ -40,14 +40,32 @@ export function PaymentSheet({ request, onClose, onOpenStatement }: PaymentSheet
   function renderStep() {
     if (payment) return <PaymentConfirmation params={params} payment={payment} onClose={onClose} />;
     if (linkOutcome) {
-      return <PaymentLinkOutcome payer={payer} outcome={linkOutcome} onRecordCash={() => setLinkOutcome(undefined)} onClose={onClose} />;
+      return (
+        <PaymentLinkOutcome
+          payer={payer}
+          outcome={linkOutcome}
+          onRecordCash={() => setLinkOutcome(undefined)}
+          onClose={onClose}
+        />
+      );
     }
     return (
       <>
-        <PaymentForm params={params} amountInr={amountInr} feeRecordId={feeRecordId} onRecorded={setPayment} />
+        <PaymentForm
+          params={params}
+          amountInr={amountInr}
+          feeRecordId={feeRecordId}
+          onRecorded={setPayment}
+        />
         <Row wraps justify="space-around">
-          <Button variant="text" label={t('paymentLinks.send')} onPress={async () => setLinkOutcome(await requestLink(payer))} />
-          {onOpenStatement && <Button variant="text" label={t('fees.statement.title')} onPress={openStatement} />}
+          <Button
+            variant="text"
+            label={t('paymentLinks.send')}
+            onPress={async () => setLinkOutcome(await requestLink(payer))}
+          />
+          {onOpenStatement && (
+            <Button variant="text" label={t('fees.statement.title')} onPress={openStatement} />
+          )}
         </Row>
       </>
     );

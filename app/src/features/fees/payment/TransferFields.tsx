@@ -18,7 +18,14 @@ export function TransferFields({ form, amountHint }: TransferFieldsProps) {
   const modeOptions = paymentModeSchema.options.map((value) => ({ value, label: t(`fees.modes.${value}`) }));
   return (
     <>
-      <TextField selectTextOnFocus form={form} name="amountInr" inputMode="numeric" label={t('fees.amount')} hint={amountHint} />
+      <TextField
+        selectTextOnFocus
+        form={form}
+        name="amountInr"
+        inputMode="numeric"
+        label={t('fees.amount')}
+        hint={amountHint}
+      />
       <Row gap="md" align="flex-start">
         <Stack fills>
           <ChoiceField form={form} name="mode" label={t('fees.mode')} options={modeOptions} />

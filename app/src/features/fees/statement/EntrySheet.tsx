@@ -61,7 +61,11 @@ function ReversalForm({ params, entry, onClose }: EntrySheetProps) {
       <Notice tone="warning" text={t('fees.reversal.message')} />
       <TextField form={form} name="reason" label={t('fees.reason')} />
       <ErrorNotice error={form.submitError} />
-      <Button variant="danger" label={t('fees.reversal.title', { amount: formatRupees(Math.abs(entry.amountInr)) })} onPress={form.submitForm} />
+      <Button
+        variant="danger"
+        label={t('fees.reversal.title', { amount: formatRupees(Math.abs(entry.amountInr)) })}
+        onPress={form.submitForm}
+      />
     </>
   );
 }
@@ -80,7 +84,11 @@ export function EntrySheet({ params, entry, onClose }: EntrySheetProps) {
       ) : (
         <Stack gap="sm">
           {kind === 'payment' && receiptNumber !== null && (
-            <Button icon={Share2} label={t('fees.payment.shareReceipt')} onPress={() => shareReceipt(id, receiptNumber)} />
+            <Button
+              icon={Share2}
+              label={t('fees.payment.shareReceipt')}
+              onPress={() => shareReceipt(id, receiptNumber)}
+            />
           )}
           {kind !== 'reversal' && !isReversed && (
             <Button variant="text" label={t('fees.reversal.action')} onPress={() => setIsReversing(true)} />

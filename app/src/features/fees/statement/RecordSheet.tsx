@@ -34,22 +34,41 @@ export function RecordSheet({ params, record, onClose }: StatementSheetProps & {
       <Stack gap="xs">
         <Text variant="strong">{describeProgress(record)}</Text>
         {record.createdByName !== null && (
-          <Text variant="caption">{t('fees.statement.added', { name: record.createdByName, time: formatDateTime(record.createdAt) })}</Text>
+          <Text variant="caption">
+            {t('fees.statement.added', {
+              name: record.createdByName,
+              time: formatDateTime(record.createdAt),
+            })}
+          </Text>
         )}
         {record.adjustments.map(({ fromInr, toInr, byName, at, reason }, index) => (
           <Text key={index} variant="caption">
             {joinDetails(
-              t('fees.statement.adjusted', { from: formatRupees(fromInr), to: formatRupees(toInr), name: byName ?? '', time: formatDateTime(at) }),
+              t('fees.statement.adjusted', {
+                from: formatRupees(fromInr),
+                to: formatRupees(toInr),
+                name: byName ?? '',
+                time: formatDateTime(at),
+              }),
               reason,
             )}
           </Text>
         ))}
       </Stack>
-      <TextField selectTextOnFocus form={form} name="dueInr" inputMode="numeric" label={t('fees.adjustment.newAmount')} hint={t('fees.adjustment.hint')} />
+      <TextField
+        selectTextOnFocus
+        form={form}
+        name="dueInr"
+        inputMode="numeric"
+        label={t('fees.adjustment.newAmount')}
+        hint={t('fees.adjustment.hint')}
+      />
       <TextField isOptional form={form} name="reason" label={t('fees.reason')} />
       <Stack gap="sm">
         <SubmitButton form={form} submitLabel={t('fees.adjustment.change')} />
-        {record.dueInr > 0 && <Button variant="secondary" label={t('fees.adjustment.waive')} onPress={waiveRecord} />}
+        {record.dueInr > 0 && (
+          <Button variant="secondary" label={t('fees.adjustment.waive')} onPress={waiveRecord} />
+        )}
       </Stack>
     </Sheet>
   );

@@ -16,7 +16,11 @@ function GrowingList({ title, emptyText, rows }: { title: string; emptyText: str
       <RowGroup emptyText={emptyText}>
         {rows.slice(0, visibleCount)}
         {rows.length > visibleCount && (
-          <Button variant="text" label={t('common.showMore')} onPress={() => setVisibleCount(visibleCount * 2)} />
+          <Button
+            variant="text"
+            label={t('common.showMore')}
+            onPress={() => setVisibleCount(visibleCount * 2)}
+          />
         )}
       </RowGroup>
     </Section>
@@ -66,8 +70,16 @@ export function StatementLists<Due extends FeeRecord, Entry extends LedgerEntry>
   ));
   return (
     <Columns>
-      <GrowingList title={t('fees.statement.records')} emptyText={t('fees.statement.noRecords')} rows={recordRows} />
-      <GrowingList title={t('fees.statement.entries')} emptyText={t('fees.statement.noEntries')} rows={entryRows} />
+      <GrowingList
+        title={t('fees.statement.records')}
+        emptyText={t('fees.statement.noRecords')}
+        rows={recordRows}
+      />
+      <GrowingList
+        title={t('fees.statement.entries')}
+        emptyText={t('fees.statement.noEntries')}
+        rows={entryRows}
+      />
     </Columns>
   );
 }

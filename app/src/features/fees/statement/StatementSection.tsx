@@ -36,7 +36,12 @@ function TermsRow({ terms, onEdit }: { terms: EnrolmentTerms; onEdit: () => void
         validUntil && t('enrolments.validUntil', { date: formatDate(validUntil) }),
       )}
       controls={
-        <Button variant="text" label={t('fees.terms.edit')} accessibleLabel={t('fees.terms.editFor', { batch: batchTitle })} onPress={onEdit} />
+        <Button
+          variant="text"
+          label={t('fees.terms.edit')}
+          accessibleLabel={t('fees.terms.editFor', { batch: batchTitle })}
+          onPress={onEdit}
+        />
       }
     />
   );
@@ -66,17 +71,31 @@ function StatementView({ params, statement, reports }: StatementViewProps) {
       <ScrollBody gap="lg">
         <BalancePanel statement={statement}>
           <Row wraps>
-            {amountInr > 0 && <Button variant="secondary" label={t('paymentLinks.send')} onPress={sendLink} />}
-            <Button variant="secondary" label={t('fees.charge.add')} onPress={() => setSheet({ name: 'charge' })} />
+            {amountInr > 0 && (
+              <Button variant="secondary" label={t('paymentLinks.send')} onPress={sendLink} />
+            )}
+            <Button
+              variant="secondary"
+              label={t('fees.charge.add')}
+              onPress={() => setSheet({ name: 'charge' })}
+            />
             {statement.balanceInr === 0 && statement.entries.length > 0 && (
-              <Button variant="secondary" label={t('fees.refund.title')} onPress={() => setSheet({ name: 'refund' })} />
+              <Button
+                variant="secondary"
+                label={t('fees.refund.title')}
+                onPress={() => setSheet({ name: 'refund' })}
+              />
             )}
           </Row>
         </BalancePanel>
         <PendingReports reports={reports} />
         <RowGroup>
           {statement.terms.map((terms) => (
-            <TermsRow key={terms.enrolmentId} terms={terms} onEdit={() => setSheet({ name: 'terms', terms })} />
+            <TermsRow
+              key={terms.enrolmentId}
+              terms={terms}
+              onEdit={() => setSheet({ name: 'terms', terms })}
+            />
           ))}
         </RowGroup>
         <StatementLists
@@ -86,8 +105,15 @@ function StatementView({ params, statement, reports }: StatementViewProps) {
           onPressEntry={(entry) => setSheet({ name: 'entry', entry })}
         />
       </ScrollBody>
-      {sheet?.name === 'payment' && <PaymentSheet request={{ payer, amountInr, linkOutcome: sheet.linkOutcome }} onClose={sheetProps.onClose} />}
-      {sheet?.name === 'charge' && <ChargeSheet onSave={(charge) => addCharge({ ...params, ...charge })} onClose={sheetProps.onClose} />}
+      {sheet?.name === 'payment' && (
+        <PaymentSheet
+          request={{ payer, amountInr, linkOutcome: sheet.linkOutcome }}
+          onClose={sheetProps.onClose}
+        />
+      )}
+      {sheet?.name === 'charge' && (
+        <ChargeSheet onSave={(charge) => addCharge({ ...params, ...charge })} onClose={sheetProps.onClose} />
+      )}
       {sheet?.name === 'refund' && <RefundSheet {...sheetProps} creditInr={statement.creditInr} />}
       {sheet?.name === 'record' && <RecordSheet {...sheetProps} record={sheet.record} />}
       {sheet?.name === 'entry' && <EntrySheet {...sheetProps} entry={sheet.entry} />}

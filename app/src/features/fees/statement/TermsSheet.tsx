@@ -23,7 +23,14 @@ export function TermsSheet({ params, terms, onClose }: StatementSheetProps & { t
   });
   return (
     <Sheet title={terms.batchTitle} onClose={onClose}>
-      <TextField selectTextOnFocus form={form} name="concessionInr" inputMode="numeric" label={t('fees.terms.concession')} hint={t('fees.terms.concessionHint')} />
+      <TextField
+        selectTextOnFocus
+        form={form}
+        name="concessionInr"
+        inputMode="numeric"
+        label={t('fees.terms.concession')}
+        hint={t('fees.terms.concessionHint')}
+      />
       <TextField
         isOptional
         form={form}
@@ -34,7 +41,9 @@ export function TermsSheet({ params, terms, onClose }: StatementSheetProps & { t
       />
       <TextField isOptional form={form} name="reason" label={t('fees.reason')} />
       {lastChange && (
-        <Text variant="caption">{t('fees.terms.changed', { name: lastChange.byName ?? '', time: formatDateTime(lastChange.at) })}</Text>
+        <Text variant="caption">
+          {t('fees.terms.changed', { name: lastChange.byName ?? '', time: formatDateTime(lastChange.at) })}
+        </Text>
       )}
       <SubmitButton form={form} submitLabel={t('common.save')} />
     </Sheet>

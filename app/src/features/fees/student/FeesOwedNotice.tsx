@@ -15,7 +15,10 @@ export function FeesOwedNotice({ profiles }: { profiles: { feeBalanceInr: number
       tone="warning"
       icon={IndianRupee}
       text={t('fees.home.owed', { amount: formatRupees(balanceInr) })}
-      action={{ label: t('fees.home.view'), onPress: () => navigation.navigate('StudentTabs', { screen: 'MyFees' }) }}
+      action={{
+        label: t('fees.home.view'),
+        onPress: () => navigation.navigate('StudentTabs', { screen: 'MyFees' }),
+      }}
     />
   );
 }

@@ -12,7 +12,11 @@ export default function MyFeesTab() {
     <Screen title={t('fees.title')} subtitle={students.length === 1 ? titles[0] : undefined}>
       <ScrollBody gap="xxl">
         {students.length === 0 && (
-          <EmptyState icon={IndianRupee} title={t('fees.statement.emptyTitle')} message={t('fees.statement.emptyMessage')} />
+          <EmptyState
+            icon={IndianRupee}
+            title={t('fees.statement.emptyTitle')}
+            message={t('fees.statement.emptyMessage')}
+          />
         )}
         {students.map(({ workspaceId, studentId }, index) => (
           <Stack key={studentId}>

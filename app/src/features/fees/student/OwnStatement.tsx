@@ -19,7 +19,14 @@ export function OwnStatement({ workspaceId, studentId }: StudentParams) {
   function renderReceiptButton({ id, kind, receiptNumber }: LedgerEntry) {
     if (kind !== 'payment' || receiptNumber === null) return null;
     const label = t('fees.statement.downloadReceipt', { number: receiptNumber });
-    return <IconButton icon={Download} color="brand" label={label} onPress={() => shareReceipt(id, receiptNumber)} />;
+    return (
+      <IconButton
+        icon={Download}
+        color="brand"
+        label={label}
+        onPress={() => shareReceipt(id, receiptNumber)}
+      />
+    );
   }
 
   return (
@@ -30,7 +37,9 @@ export function OwnStatement({ workspaceId, studentId }: StudentParams) {
         return (
           <>
             <BalancePanel statement={statement}>
-              {balanceInr === 0 && renewalInr > 0 && <Notice text={t('fees.statement.renewal', { amount: formatRupees(renewalInr) })} />}
+              {balanceInr === 0 && renewalInr > 0 && (
+                <Notice text={t('fees.statement.renewal', { amount: formatRupees(renewalInr) })} />
+              )}
               {canPayOnline && amountInr > 0 && <PayButton params={params} amountInr={amountInr} />}
             </BalancePanel>
             <StatementLists records={records} entries={entries} renderEntryControls={renderReceiptButton} />

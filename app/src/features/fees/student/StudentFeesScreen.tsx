@@ -5,7 +5,9 @@ import { joinDetails, Screen, ScrollBody } from '../../../ui';
 import { OwnStatement } from './OwnStatement';
 
 /** One Student's fees. A notification opens it, since a login may have several Students. */
-export default function StudentFeesScreen({ params: { workspaceId, studentId } }: ScreenProps<'StudentFees'>) {
+export default function StudentFeesScreen({
+  params: { workspaceId, studentId },
+}: ScreenProps<'StudentFees'>) {
   const t = useTranslate();
   const student = useAccount().students.find((candidate) => candidate.studentId === studentId);
   return (

@@ -6,7 +6,10 @@ import type { WorkspaceScope } from '../../../scope';
 import type { StudentDocument } from '../../students';
 import type { BillingTerms, FeeAccountDocument, FeeRecordDocument } from '../store';
 
-export type LedgerStudent = Pick<StudentDocument, '_id' | 'name' | 'rollNumber' | 'phone' | 'guardianPhone' | 'isApplicant'>;
+export type LedgerStudent = Pick<
+  StudentDocument,
+  '_id' | 'name' | 'rollNumber' | 'phone' | 'guardianPhone' | 'isApplicant'
+>;
 
 export interface LedgerEnrolment extends EnrolmentDocument {
   batchTitle: string;

@@ -19,7 +19,8 @@ export function splitAllocations(allocations: Allocation[], amountInr: number): 
     const takenInr = Math.min(remainingInr, allocation.amountInr);
     remainingInr -= takenInr;
     if (takenInr > 0) head.push({ ...allocation, amountInr: takenInr });
-    if (takenInr < allocation.amountInr) tail.push({ ...allocation, amountInr: allocation.amountInr - takenInr });
+    if (takenInr < allocation.amountInr)
+      tail.push({ ...allocation, amountInr: allocation.amountInr - takenInr });
   }
   return [head, tail];
 }

@@ -30,7 +30,11 @@ interface LedgerDocuments {
 
 function buildPipeline(scope: WorkspaceScope, studentIds: string[], extraRecords?: RecordFilter): Document[] {
   const studentId = { $in: studentIds };
-  const recordFilters = [{ balanceInr: { $gt: 0 } }, { isPosted: false }, ...(extraRecords ? [extraRecords] : [])];
+  const recordFilters = [
+    { balanceInr: { $gt: 0 } },
+    { isPosted: false },
+    ...(extraRecords ? [extraRecords] : []),
+  ];
   function buildLookup(as: string, from: string, filter: Document) {
     return { $lookup: { as, from, pipeline: [{ $match: { workspaceId: scope.workspace._id, ...filter } }] } };
   }
@@ -38,10 +42,24 @@ function buildPipeline(scope: WorkspaceScope, studentIds: string[], extraRecords
     { $match: { _id: studentId } },
     { $project: { name: 1, rollNumber: 1, phone: 1, guardianPhone: 1 } },
     { $group: { _id: null, students: { $push: '$$ROOT' } } },
-    { $lookup: { as: 'accounts', from: feeAccountCollection.name, localField: 'students._id', foreignField: '_id' } },
+    {
+      $lookup: {
+        as: 'accounts',
+        from: feeAccountCollection.name,
+        localField: 'students._id',
+        foreignField: '_id',
+      },
+    },
     buildLookup('records', feeRecordCollection.name, { studentId, $or: recordFilters }),
     buildLookup('enrolments', enrolmentCollection.name, { studentId }),
-    { $lookup: { as: 'batches', from: batchCollection.name, localField: 'enrolments.batchId', foreignField: '_id' } },
+    {
+      $lookup: {
+        as: 'batches',
+        from: batchCollection.name,
+        localField: 'enrolments.batchId',
+        foreignField: '_id',
+      },
+    },
   ];
 }
 

@@ -17,7 +17,9 @@ function listRecordChanges({ records, storedRecordsById }: Ledger): RecordChange
 }
 
 async function notifyOfNewDues(scope: WorkspaceScope, changes: RecordChange[]): Promise<void> {
-  const postings = changes.filter(({ before, after }) => !before?.isPosted && after.isPosted && after.balanceInr > 0);
+  const postings = changes.filter(
+    ({ before, after }) => !before?.isPosted && after.isPosted && after.balanceInr > 0,
+  );
   const dues = Object.entries(groupBy(postings, ({ after }) => after.studentId)).map(
     ([studentId, studentPostings]) => ({
       studentId,

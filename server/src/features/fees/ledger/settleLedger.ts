@@ -5,7 +5,12 @@ import { applyCredits, listOwedRecords } from './allocations';
 import { buildRecord, getGrossFeeInr, getNetFeeInr, type Ledger, type LedgerEnrolment } from './Ledger';
 
 /** Adds the enrolment's fee for the month of `dueOn`. A free batch gets no record. */
-export function billMonth(scope: WorkspaceScope, ledger: Ledger, enrolment: LedgerEnrolment, dueOn: string): void {
+export function billMonth(
+  scope: WorkspaceScope,
+  ledger: Ledger,
+  enrolment: LedgerEnrolment,
+  dueOn: string,
+): void {
   enrolment.terms.nextMonth = addMonthsToMonth(getMonthOfDate(dueOn), 1);
   const grossInr = getGrossFeeInr(enrolment);
   if (grossInr === 0) return;

@@ -31,14 +31,18 @@ export async function updateTotals(
     if (!record?.isPosted) return;
     const amounts = { dueInr: sign * record.dueInr, paidInr: sign * record.paidInr };
     if (record.batchId) addAmounts(record.batchId, record.month, amounts);
-    addAmounts(null, record.month, { ...amounts, [`balanceByDueDate.${record.dueOn}`]: sign * record.balanceInr });
+    addAmounts(null, record.month, {
+      ...amounts,
+      [`balanceByDueDate.${record.dueOn}`]: sign * record.balanceInr,
+    });
   }
 
   for (const { before, after } of changes) {
     addRecord(before, -1);
     addRecord(after, 1);
   }
-  for (const entry of entries) addAmounts(null, getMonthOfDate(entry.paidOn), { collectedInr: entry.amountInr });
+  for (const entry of entries)
+    addAmounts(null, getMonthOfDate(entry.paidOn), { collectedInr: entry.amountInr });
 
   await getCollection(scope, feeTotalsCollection).bulkUpdate(
     Array.from(rollups.values(), ({ batchId, month, $inc }) => ({
