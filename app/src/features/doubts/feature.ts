@@ -1,3 +1,34 @@
-import type { AppFeature } from '../../navigation';
+import type { BatchParams, StudentBatchParams } from '@tuition/core/common';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import { lazy } from 'react';
+import { defineScreen, STAFF_BATCH_PATH, STUDY_BATCH_PATH, type AppFeature } from '../../navigation';
 
-export const doubtsFeature: AppFeature = {};
+declare module '../../navigation/screens' {
+  interface ScreenParams {
+    AskDoubt: StudentBatchParams;
+    Doubt: BatchParams & { doubtId: string };
+    StudentDoubt: StudentBatchParams & { doubtId: string };
+  }
+}
+
+const doubtsSection = { name: 'doubts', order: 30, labelKey: 'doubts.title' } as const;
+
+export const doubtsFeature: AppFeature = {
+  screens: [
+    defineScreen('AskDoubt', `${STUDY_BATCH_PATH}/ask-doubt`, () => import('./AskDoubtScreen')),
+    defineScreen('Doubt', `${STAFF_BATCH_PATH}/doubts/:doubtId`, () => import('./DoubtScreen')),
+    defineScreen('StudentDoubt', `${STUDY_BATCH_PATH}/doubts/:doubtId`, () => import('./DoubtScreen')),
+  ],
+  staffTabs: [
+    {
+      name: 'Messages',
+      path: 'messages',
+      order: 50,
+      labelKey: 'doubts.messages',
+      icon: MessagesSquare,
+      Component: lazy(() => import('./MessagesTab')),
+    },
+  ],
+  batchSections: [{ ...doubtsSection, permission: 'doubts.answer', Component: lazy(() => import('./DoubtInbox')) }],
+  studentBatchSections: [{ ...doubtsSection, Component: lazy(() => import('./StudentDoubtsSection')) }],
+};

@@ -7,7 +7,6 @@ export const announcements = {
   sent: 'Announcement sent',
   audienceLabel: 'Send to',
   titleLabel: 'Title',
-  titlePlaceholder: 'No class on Friday',
   bodyLabel: 'Message',
   allStudents: 'All students',
   audienceSize_one: 'Goes to 1 active student.',

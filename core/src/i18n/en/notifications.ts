@@ -9,6 +9,7 @@ export const notifications = {
   settings: 'Notification settings',
   settingsHeading: 'Tell me about',
   promptMessage: 'Get news on this device even when the app is closed.',
+  dismiss: 'Got it',
   turnOn: 'Turn on',
   deniedMessage: 'Notifications are blocked in this device’s settings, so news appears only inside the app.',
   kinds: {

@@ -1,0 +1,31 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useApiQuery, useApiWrite } from '../../api';
+import { useTranslate } from '../../i18n';
+import type { ScreenProps } from '../../navigation';
+import { QueryView, Screen, ScrollBody } from '../../ui';
+import { AnnouncementPanel } from './AnnouncementPanel';
+
+export default function StudentAnnouncementScreen({ params }: ScreenProps<'StudentAnnouncement'>) {
+  const t = useTranslate();
+  const { workspaceId, announcementId } = params;
+  const query = useApiQuery('announcements.getForStudent', params);
+  const { mutate: markRead } = useMutation({ mutationFn: useApiWrite('announcements.markRead') });
+  const isUnread = query.data?.isRead === false;
+
+  useEffect(() => {
+    if (isUnread) markRead({ workspaceId, announcementId });
+  }, [isUnread, markRead, workspaceId, announcementId]);
+
+  return (
+    <Screen width="narrow" title={t('announcements.announcement')} subtitle={query.data?.workspaceName}>
+      <QueryView query={query}>
+        {(announcement) => (
+          <ScrollBody>
+            <AnnouncementPanel announcement={announcement} />
+          </ScrollBody>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+export { SentAnnouncements } from './SentAnnouncements';
+export { StudentAnnouncementRow } from './StudentAnnouncementRow';
