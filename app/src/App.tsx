@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SignInScreen } from './features/auth';
 import { SignedOutAccountCleanup } from './offline/SignedOutAccountCleanup';
 import { DeviceAdaptersContext, type DeviceAdapters } from './ports/DeviceAdapters';
+import { useStopPushWhileSignedOut } from './session/useStopPushWhileSignedOut';
 import { useStoredSession } from './session/useStoredSession';
 import { Spinner, useColors } from './ui';
 import { FeedbackProvider } from './ui/FeedbackProvider';
@@ -13,6 +14,7 @@ const SignedInApp = lazy(() => import('./SignedInApp'));
 
 export function App({ adapters }: { adapters: DeviceAdapters }) {
   const { isLoaded, session, initialUrl, startSession } = useStoredSession(adapters);
+  useStopPushWhileSignedOut(adapters, isLoaded && !session);
 
   useEffect(
     () => onlineManager.setEventListener((setOnline) => adapters.network.subscribe(setOnline)),

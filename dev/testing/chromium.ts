@@ -40,5 +40,7 @@ export function createDeviceContext(
     serviceWorkers: 'block',
     storageState: { cookies: [], origins: [{ origin: serverUrl, localStorage }] },
     ...options,
+    // Without this permission, each notification covers part of the screen as an in-app banner.
+    permissions: ['notifications', ...(options?.permissions ?? [])],
   });
 }

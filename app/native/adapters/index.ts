@@ -3,6 +3,7 @@ import { filePicker } from './filePicker';
 import { fileStorage } from './fileStorage';
 import { network } from './network';
 import { PdfViewer } from './PdfViewer';
+import { createPush } from './push';
 import { QrScanner } from './QrScanner';
 import { sessionStore } from './sessionStore';
 import { sharing } from './sharing';
@@ -10,6 +11,7 @@ import { createKeyValueStore } from './storage';
 import { webRtc } from './webRtc';
 
 export function createNativeAdapters(serverUrl: string): DeviceAdapters {
+  const storage = createKeyValueStore();
   return {
     serverUrl,
     filePicker,
@@ -18,12 +20,13 @@ export function createNativeAdapters(serverUrl: string): DeviceAdapters {
     PdfViewer,
     // The viewer is part of the installed app.
     preparePdfViewer: async () => {},
+    push: createPush(storage),
     QrScanner,
     // A phone keeps no URL outside the navigator, which is unmounted on sign-out.
     resetLocation: () => {},
     sessionStore,
     sharing,
-    storage: createKeyValueStore(),
+    storage,
     webRtc,
   };
 }

@@ -56,7 +56,8 @@ export function createPush(storage: KeyValueStore): Push {
       if (!isFirebaseConfigured()) return noop;
       function reportOpen(message: RemoteMessage | null) {
         const { notificationId, path } = message?.data ?? {};
-        if (typeof notificationId === 'string' && typeof path === 'string') listener({ notificationId, path });
+        if (typeof notificationId === 'string' && typeof path === 'string')
+          listener({ notificationId, path });
       }
       void getInitialNotification(getMessaging()).then(reportOpen);
       return onNotificationOpenedApp(getMessaging(), reportOpen);

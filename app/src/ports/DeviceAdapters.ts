@@ -5,6 +5,7 @@ import type { FileStorage } from './FileStorage';
 import type { KeyValueStore } from './KeyValueStore';
 import type { Network } from './Network';
 import type { PdfViewerProps } from './PdfViewer';
+import type { Push } from './Push';
 import type { QrScannerProps } from './QrScanner';
 import type { SessionStore } from './SessionStore';
 import type { Sharing } from './Sharing';
@@ -20,6 +21,7 @@ export interface DeviceAdapters {
   PdfViewer: ComponentType<PdfViewerProps>;
   /** Resolves once `PdfViewer` can start without a network. */
   preparePdfViewer: () => Promise<void>;
+  push: Push;
   QrScanner: ComponentType<QrScannerProps>;
   /** Forgets the current screen's URL, so that the next account does not start there. */
   resetLocation: () => void;

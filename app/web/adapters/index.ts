@@ -3,6 +3,7 @@ import type { DeviceAdapters } from '../../src/ports/DeviceAdapters';
 import { filePicker } from './filePicker';
 import { createFileStorage } from './fileStorage';
 import { network } from './network';
+import { createPush } from './push';
 import { sessionStore } from './sessionStore';
 import { sharing } from './sharing';
 import { createKeyValueStore } from './storage';
@@ -16,6 +17,7 @@ export function createWebAdapters(): DeviceAdapters {
     network,
     PdfViewer: lazy(() => import('./PdfViewer')),
     preparePdfViewer: async () => (await import('./PdfViewer')).prefetchPdfWorker(),
+    push: createPush(),
     QrScanner: lazy(() => import('./QrScanner')),
     resetLocation: () => window.history.replaceState(null, '', '/'),
     sessionStore,

@@ -16,11 +16,14 @@ export function createPush(): Push {
   let unreportedPush: OpenedPush | null = null;
 
   if (isSupported) {
-    navigator.serviceWorker.addEventListener('message', ({ data }: MessageEvent<OpenedPush & { type: string }>) => {
-      if (data.type !== PUSH_OPENED_MESSAGE_TYPE) return;
-      if (openListener) openListener(data);
-      else unreportedPush = data;
-    });
+    navigator.serviceWorker.addEventListener(
+      'message',
+      ({ data }: MessageEvent<OpenedPush & { type: string }>) => {
+        if (data.type !== PUSH_OPENED_MESSAGE_TYPE) return;
+        if (openListener) openListener(data);
+        else unreportedPush = data;
+      },
+    );
   }
 
   return {
@@ -31,7 +34,10 @@ export function createPush(): Push {
 
     async subscribe({ webPushPublicKey }) {
       const { pushManager } = await navigator.serviceWorker.ready;
-      const subscription = await pushManager.subscribe({ userVisibleOnly: true, applicationServerKey: webPushPublicKey });
+      const subscription = await pushManager.subscribe({
+        userVisibleOnly: true,
+        applicationServerKey: webPushPublicKey,
+      });
       return pushTargetSchema.parse({ type: 'webPush', ...subscription.toJSON() });
     },
 

@@ -5,7 +5,12 @@ declare const self: ServiceWorkerGlobalScope;
 
 function showPush(message: PushMessage): Promise<void> {
   const { title, body, notificationId } = message;
-  return self.registration.showNotification(title, { body, tag: notificationId, icon: '/icon-192.png', data: message });
+  return self.registration.showNotification(title, {
+    body,
+    tag: notificationId,
+    icon: '/icon-192.png',
+    data: message,
+  });
 }
 
 async function openPush({ notificationId, path }: PushMessage): Promise<void> {

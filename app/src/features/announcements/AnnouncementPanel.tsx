@@ -2,7 +2,11 @@ import type { Announcement } from '@tuition/core/announcements';
 import { useFormat, useTranslate } from '../../i18n';
 import { joinDetails, Panel, Stack, Text } from '../../ui';
 
-export function AnnouncementPanel({ announcement: { title, body, batchTitle, sentAt } }: { announcement: Announcement }) {
+export function AnnouncementPanel({
+  announcement: { title, body, batchTitle, sentAt },
+}: {
+  announcement: Announcement;
+}) {
   const t = useTranslate();
   const { formatDateTime } = useFormat();
   return (
@@ -11,7 +15,9 @@ export function AnnouncementPanel({ announcement: { title, body, batchTitle, sen
         <Text role="heading" aria-level={2} variant="title">
           {title}
         </Text>
-        <Text variant="caption">{joinDetails(batchTitle ?? t('announcements.allStudents'), formatDateTime(sentAt))}</Text>
+        <Text variant="caption">
+          {joinDetails(batchTitle ?? t('announcements.allStudents'), formatDateTime(sentAt))}
+        </Text>
       </Stack>
       <Text selectable>{body}</Text>
     </Panel>

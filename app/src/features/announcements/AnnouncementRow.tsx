@@ -12,7 +12,12 @@ interface AnnouncementRowProps {
   onPress: () => void;
 }
 
-export function AnnouncementRow({ announcement, workspaceLabel, children, ...rowProps }: AnnouncementRowProps) {
+export function AnnouncementRow({
+  announcement,
+  workspaceLabel,
+  children,
+  ...rowProps
+}: AnnouncementRowProps) {
   const { formatDateTime } = useFormat();
   const { title, body, batchTitle, sentAt } = announcement;
   return (

@@ -21,7 +21,11 @@ export default function AnnouncementScreen({ params }: ScreenProps<'Announcement
   const deleteAnnouncement = useApiWrite('announcements.delete');
 
   async function confirmDeletion() {
-    const request = { title: t('announcements.delete'), message: t('announcements.deleteMessage'), confirmLabel: t('common.delete') };
+    const request = {
+      title: t('announcements.delete'),
+      message: t('announcements.deleteMessage'),
+      confirmLabel: t('common.delete'),
+    };
     if (!(await confirmAction(request))) return;
     await deleteAnnouncement(params);
     navigation.goBack();
@@ -31,7 +35,14 @@ export default function AnnouncementScreen({ params }: ScreenProps<'Announcement
     <Screen
       width="narrow"
       title={t('announcements.announcement')}
-      menu={[query.data?.canDelete === true && { label: t('announcements.delete'), icon: Trash, isDestructive: true, onPress: confirmDeletion }]}
+      menu={[
+        query.data?.canDelete === true && {
+          label: t('announcements.delete'),
+          icon: Trash,
+          isDestructive: true,
+          onPress: confirmDeletion,
+        },
+      ]}
     >
       <QueryView query={query}>
         {({ readCount, recipientCount, ...announcement }) => (
@@ -40,18 +51,31 @@ export default function AnnouncementScreen({ params }: ScreenProps<'Announcement
             header={
               <>
                 <AnnouncementPanel announcement={announcement} />
-                <ProgressBar label={t('announcements.readBy', { readCount, recipientCount })} fraction={readCount / Math.max(1, recipientCount)} />
+                <ProgressBar
+                  label={t('announcements.readBy', { readCount, recipientCount })}
+                  fraction={readCount / Math.max(1, recipientCount)}
+                />
                 <Chips
                   label={t('announcements.receipts')}
-                  options={RECEIPT_STATUSES.map((value) => ({ value, label: t(`announcements.receiptStatus.${value}`) }))}
+                  options={RECEIPT_STATUSES.map((value) => ({
+                    value,
+                    label: t(`announcements.receiptStatus.${value}`),
+                  }))}
                   value={status}
                   onChange={setStatus}
                 />
               </>
             }
-            empty={{ icon: status === 'read' ? Eye : CheckCheck, title: t(`announcements.noReceipts.${status}`) }}
+            empty={{
+              icon: status === 'read' ? Eye : CheckCheck,
+              title: t(`announcements.noReceipts.${status}`),
+            }}
             renderRow={({ studentName, readAt }) => (
-              <ListRow leading={<Avatar name={studentName} />} title={studentName} subtitle={readAt ? formatDateTime(readAt) : undefined} />
+              <ListRow
+                leading={<Avatar name={studentName} />}
+                title={studentName}
+                subtitle={readAt ? formatDateTime(readAt) : undefined}
+              />
             )}
           />
         )}

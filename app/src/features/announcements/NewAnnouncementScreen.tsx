@@ -19,7 +19,9 @@ function AnnouncementForm({ batches }: { batches: StaffBatch[] }) {
   const { workspaceId, hasPermission } = useWorkspace();
   const sendAnnouncement = useApiWrite('announcements.send');
   const audienceOptions = [
-    ...(hasPermission('announcements.workspace') ? [{ value: ALL_STUDENTS_VALUE, label: t('announcements.allStudents') }] : []),
+    ...(hasPermission('announcements.workspace')
+      ? [{ value: ALL_STUDENTS_VALUE, label: t('announcements.allStudents') }]
+      : []),
     ...batches.map(({ id, title }) => ({ value: id, label: title })),
   ];
   const form = useZodForm({
@@ -41,10 +43,20 @@ function AnnouncementForm({ batches }: { batches: StaffBatch[] }) {
         name="batchId"
         label={t('announcements.audienceLabel')}
         options={audienceOptions}
-        hint={batch ? t('announcements.audienceSize', { count: batch.activeCount }) : t('announcements.allStudentsHint')}
+        hint={
+          batch
+            ? t('announcements.audienceSize', { count: batch.activeCount })
+            : t('announcements.allStudentsHint')
+        }
       />
       <TextField form={form} name="title" label={t('announcements.titleLabel')} />
-      <TextField form={form} name="body" label={t('announcements.bodyLabel')} multiline style={{ minHeight: 180 }} />
+      <TextField
+        form={form}
+        name="body"
+        label={t('announcements.bodyLabel')}
+        multiline
+        style={{ minHeight: 180 }}
+      />
     </FormBody>
   );
 }
@@ -60,7 +72,11 @@ export default function NewAnnouncementScreen({ params: { workspaceId } }: Scree
           batches.length > 0 || hasPermission('announcements.workspace') ? (
             <AnnouncementForm batches={batches} />
           ) : (
-            <EmptyState icon={LibraryBig} title={t('announcements.noBatchesTitle')} message={t('announcements.noBatchesMessage')} />
+            <EmptyState
+              icon={LibraryBig}
+              title={t('announcements.noBatchesTitle')}
+              message={t('announcements.noBatchesMessage')}
+            />
           )
         }
       </QueryView>

@@ -14,12 +14,18 @@ export function SentAnnouncements() {
   return (
     <DataList
       query={query}
-      empty={{ icon: Megaphone, title: t('announcements.emptyTitle'), message: t('announcements.emptyStaffMessage') }}
+      empty={{
+        icon: Megaphone,
+        title: t('announcements.emptyTitle'),
+        message: t('announcements.emptyStaffMessage'),
+      }}
       renderRow={({ readCount, recipientCount, ...announcement }) => (
         <AnnouncementRow
           announcement={announcement}
           workspaceLabel={t('announcements.allStudents')}
-          onPress={() => navigation.navigate('Announcement', { workspaceId, announcementId: announcement.id })}
+          onPress={() =>
+            navigation.navigate('Announcement', { workspaceId, announcementId: announcement.id })
+          }
         >
           <Text variant="label" color={readCount === recipientCount ? 'success' : 'info'}>
             {t('announcements.readBy', { readCount, recipientCount })}

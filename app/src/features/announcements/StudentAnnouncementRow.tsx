@@ -13,7 +13,9 @@ export function StudentAnnouncementRow({ announcement }: { announcement: Student
       announcement={announcement}
       workspaceLabel={workspaceName}
       trailing={isRead ? undefined : <Badge tone="brand" label={t('announcements.unread')} />}
-      onPress={() => navigation.navigate('StudentAnnouncement', { workspaceId, studentId, announcementId: id })}
+      onPress={() =>
+        navigation.navigate('StudentAnnouncement', { workspaceId, studentId, announcementId: id })
+      }
     />
   );
 }

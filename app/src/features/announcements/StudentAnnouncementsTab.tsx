@@ -12,7 +12,11 @@ export default function StudentAnnouncementsTab() {
     <Screen width="narrow" title={t('announcements.title')} accessory={<NotificationBell />}>
       <DataList
         query={query}
-        empty={{ icon: Megaphone, title: t('announcements.emptyTitle'), message: t('announcements.emptyStudentMessage') }}
+        empty={{
+          icon: Megaphone,
+          title: t('announcements.emptyTitle'),
+          message: t('announcements.emptyStudentMessage'),
+        }}
         renderRow={(announcement) => <StudentAnnouncementRow announcement={announcement} />}
       />
     </Screen>

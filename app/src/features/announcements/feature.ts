@@ -13,9 +13,21 @@ declare module '../../navigation/screens' {
 
 export const announcementsFeature: AppFeature = {
   screens: [
-    defineScreen('NewAnnouncement', `${STAFF_PATH}/new-announcement`, () => import('./NewAnnouncementScreen')),
-    defineScreen('Announcement', `${STAFF_PATH}/announcements/:announcementId`, () => import('./AnnouncementScreen')),
-    defineScreen('StudentAnnouncement', `${STUDY_PATH}/announcements/:announcementId`, () => import('./StudentAnnouncementScreen')),
+    defineScreen(
+      'NewAnnouncement',
+      `${STAFF_PATH}/new-announcement`,
+      () => import('./NewAnnouncementScreen'),
+    ),
+    defineScreen(
+      'Announcement',
+      `${STAFF_PATH}/announcements/:announcementId`,
+      () => import('./AnnouncementScreen'),
+    ),
+    defineScreen(
+      'StudentAnnouncement',
+      `${STUDY_PATH}/announcements/:announcementId`,
+      () => import('./StudentAnnouncementScreen'),
+    ),
   ],
   studentTabs: [
     {

@@ -26,7 +26,11 @@ export default function AskDoubtScreen({ params }: ScreenProps<'AskDoubt'>) {
   }
 
   return (
-    <Screen width="narrow" title={t('doubts.ask')} mainAction={isLoaded && { label: t('doubts.post'), onPress: postDoubt }}>
+    <Screen
+      width="narrow"
+      title={t('doubts.ask')}
+      mainAction={isLoaded && { label: t('doubts.post'), onPress: postDoubt }}
+    >
       {isLoaded && (
         <ScrollBody gap="lg">
           <TextInput

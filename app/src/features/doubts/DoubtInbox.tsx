@@ -15,13 +15,19 @@ export default function DoubtInbox({ params }: { params: WorkspaceParams & { bat
   return (
     <DataList
       query={query}
-      header={unansweredCount > 0 && <Text variant="strong">{t('doubts.unansweredCount', { count: unansweredCount })}</Text>}
+      header={
+        unansweredCount > 0 && (
+          <Text variant="strong">{t('doubts.unansweredCount', { count: unansweredCount })}</Text>
+        )
+      }
       empty={{ icon: MessagesSquare, title: t('doubts.emptyTitle'), message: t('doubts.emptyStaffMessage') }}
       renderRow={(doubt) => (
         <DoubtRow
           doubt={doubt}
           batchTitle={params.batchId ? undefined : doubt.batchTitle}
-          onPress={() => navigation.navigate('Doubt', { ...params, batchId: doubt.batchId, doubtId: doubt.id })}
+          onPress={() =>
+            navigation.navigate('Doubt', { ...params, batchId: doubt.batchId, doubtId: doubt.id })
+          }
         />
       )}
     />

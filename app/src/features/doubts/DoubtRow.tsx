@@ -3,7 +3,15 @@ import { useFormat, useTranslate } from '../../i18n';
 import { Avatar, Badge, joinDetails, ListRow, Row, spacing, Text } from '../../ui';
 import { DoubtStatusBadge } from './DoubtStatusBadge';
 
-export function DoubtRow({ doubt, batchTitle, onPress }: { doubt: DoubtSummary; batchTitle?: string; onPress: () => void }) {
+export function DoubtRow({
+  doubt,
+  batchTitle,
+  onPress,
+}: {
+  doubt: DoubtSummary;
+  batchTitle?: string;
+  onPress: () => void;
+}) {
   const t = useTranslate();
   const { formatDateTime } = useFormat();
   const { studentName, excerpt, hasPhoto, replyCount } = doubt;
@@ -20,7 +28,10 @@ export function DoubtRow({ doubt, batchTitle, onPress }: { doubt: DoubtSummary; 
         <DoubtStatusBadge status={doubt.status} />
         {doubt.isPrivate && <Badge label={t('doubts.private')} />}
         <Text variant="caption">
-          {joinDetails(hasPhoto && excerpt && t('doubts.photo'), replyCount > 0 && t('doubts.replyCount', { count: replyCount }))}
+          {joinDetails(
+            hasPhoto && excerpt && t('doubts.photo'),
+            replyCount > 0 && t('doubts.replyCount', { count: replyCount }),
+          )}
         </Text>
       </Row>
     </ListRow>

@@ -5,7 +5,17 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useApiQuery, useApiWrite } from '../../api';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
-import { Badge, Button, createStyles, QueryView, Row, Screen, spacing, TOUCH_TARGET_SIZE, useConfirm } from '../../ui';
+import {
+  Badge,
+  Button,
+  createStyles,
+  QueryView,
+  Row,
+  Screen,
+  spacing,
+  TOUCH_TARGET_SIZE,
+  useConfirm,
+} from '../../ui';
 import { DoubtStatusBadge } from './DoubtStatusBadge';
 import { ThreadView } from './ThreadView';
 
@@ -46,7 +56,11 @@ export default function DoubtScreen({ params }: { params: DoubtParams }) {
   const canDelete = query.data !== undefined && canManageDoubt(params, query.data);
 
   async function confirmDeletion() {
-    const request = { title: t('doubts.delete'), message: t('doubts.deleteMessage'), confirmLabel: t('common.delete') };
+    const request = {
+      title: t('doubts.delete'),
+      message: t('doubts.deleteMessage'),
+      confirmLabel: t('common.delete'),
+    };
     if (!(await confirmAction(request))) return;
     await deleteDoubt(params);
     navigation.goBack();
@@ -57,7 +71,14 @@ export default function DoubtScreen({ params }: { params: DoubtParams }) {
       width="narrow"
       title={t('doubts.doubt')}
       subtitle={query.data?.batchTitle}
-      menu={[canDelete && { label: t('doubts.delete'), icon: Trash, isDestructive: true, onPress: confirmDeletion }]}
+      menu={[
+        canDelete && {
+          label: t('doubts.delete'),
+          icon: Trash,
+          isDestructive: true,
+          onPress: confirmDeletion,
+        },
+      ]}
       tabs={query.data && <StatusBar params={params} thread={query.data} />}
     >
       <QueryView query={query}>{(thread) => <ThreadView params={params} thread={thread} />}</QueryView>

@@ -21,10 +21,19 @@ export default function MessagesTab({ params }: TabProps) {
   return (
     <Screen
       title={t('doubts.messages')}
-      mainAction={{ label: t('announcements.create'), icon: Megaphone, onPress: () => navigation.navigate('NewAnnouncement', { workspaceId }) }}
+      mainAction={{
+        label: t('announcements.create'),
+        icon: Megaphone,
+        onPress: () => navigation.navigate('NewAnnouncement', { workspaceId }),
+      }}
       tabs={
         canAnswerDoubts && (
-          <Tabs label={t('doubts.messages')} options={sections} value={selectedSection} onChange={(section) => tabNavigation.setParams({ section })} />
+          <Tabs
+            label={t('doubts.messages')}
+            options={sections}
+            value={selectedSection}
+            onChange={(section) => tabNavigation.setParams({ section })}
+          />
         )
       }
     >

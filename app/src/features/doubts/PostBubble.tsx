@@ -14,7 +14,15 @@ export function Bubble({ isMine, children }: { isMine: boolean; children: ReactN
   );
 }
 
-export function PostBubble({ workspaceId, post, menu }: { workspaceId: string; post: Post; menu?: ReactNode }) {
+export function PostBubble({
+  workspaceId,
+  post,
+  menu,
+}: {
+  workspaceId: string;
+  post: Post;
+  menu?: ReactNode;
+}) {
   const t = useTranslate();
   const styles = useStyles();
   const { formatDateTime } = useFormat();

@@ -18,7 +18,12 @@ export function ReplyComposer({ params, postDraft }: { params: DoubtParams; post
 
   async function sendReply() {
     const { text, files } = postDraft.getPostContent();
-    await outbox.enqueueItem({ route: 'doubts.reply', input: { ...params, text }, files, label: { key: 'doubts.replyOutboxLabel' } });
+    await outbox.enqueueItem({
+      route: 'doubts.reply',
+      input: { ...params, text },
+      files,
+      label: { key: 'doubts.replyOutboxLabel' },
+    });
     setIsAddingPhoto(false);
     await postDraft.clearDraft();
   }
@@ -31,7 +36,11 @@ export function ReplyComposer({ params, postDraft }: { params: DoubtParams; post
         </ScrollView>
       )}
       <Row gap="none" align="flex-end" style={styles.row}>
-        <IconButton icon={Camera} label={t('doubts.addPhoto')} onPress={() => setIsAddingPhoto(!isAddingPhoto)} />
+        <IconButton
+          icon={Camera}
+          label={t('doubts.addPhoto')}
+          onPress={() => setIsAddingPhoto(!isAddingPhoto)}
+        />
         <BareTextInput
           label={t('doubts.replyLabel')}
           placeholder={t('doubts.replyLabel')}

@@ -51,14 +51,23 @@ export default function StudentDoubtsSection({ params }: { params: StudentBatchP
     );
   }
   return (
-    <TabPanel mainAction={{ label: t('doubts.ask'), icon: Plus, onPress: () => navigation.navigate('AskDoubt', params) }}>
+    <TabPanel
+      mainAction={{
+        label: t('doubts.ask'),
+        icon: Plus,
+        onPress: () => navigation.navigate('AskDoubt', params),
+      }}
+    >
       <DataList
         query={query}
         header={
           <>
             <Chips
               label={t('doubts.askedBy')}
-              options={ASKED_BY_VALUES.map((value) => ({ value, label: t(`doubts.askedByOptions.${value}`) }))}
+              options={ASKED_BY_VALUES.map((value) => ({
+                value,
+                label: t(`doubts.askedByOptions.${value}`),
+              }))}
               value={askedBy}
               onChange={setAskedBy}
             />
@@ -71,7 +80,10 @@ export default function StudentDoubtsSection({ params }: { params: StudentBatchP
           message: t('doubts.emptyStudentMessage'),
         }}
         renderRow={(doubt) => (
-          <DoubtRow doubt={doubt} onPress={() => navigation.navigate('StudentDoubt', { ...params, doubtId: doubt.id })} />
+          <DoubtRow
+            doubt={doubt}
+            onPress={() => navigation.navigate('StudentDoubt', { ...params, doubtId: doubt.id })}
+          />
         )}
       />
     </TabPanel>

@@ -17,13 +17,19 @@ function ReplyMenu({ params, reply }: { params: DoubtParams; reply: Post }) {
   const deleteReply = useApiWrite('doubts.deleteReply');
 
   async function confirmDeletion() {
-    const request = { title: t('doubts.deleteReply'), message: t('doubts.deleteReplyMessage'), confirmLabel: t('common.delete') };
+    const request = {
+      title: t('doubts.deleteReply'),
+      message: t('doubts.deleteReplyMessage'),
+      confirmLabel: t('common.delete'),
+    };
     if (await confirmAction(request)) await deleteReply({ ...params, replyId: reply.id });
   }
   return (
     <ActionMenu
       title={t('doubts.replyBy', { name: reply.authorName })}
-      actions={[{ label: t('doubts.deleteReply'), icon: Trash, isDestructive: true, onPress: confirmDeletion }]}
+      actions={[
+        { label: t('doubts.deleteReply'), icon: Trash, isDestructive: true, onPress: confirmDeletion },
+      ]}
     />
   );
 }
@@ -31,7 +37,9 @@ function ReplyMenu({ params, reply }: { params: DoubtParams; reply: Post }) {
 export function ThreadView({ params, thread }: { params: DoubtParams; thread: DoubtThread }) {
   const { workspaceId, doubtId, studentId } = params;
   const postDraft = usePostDraft(`reply:${studentId ?? 'staff'}:${doubtId}`);
-  const unsentReplies = useOutboxItems('doubts.reply').filter(({ input }) => input.doubtId === doubtId && input.studentId === studentId);
+  const unsentReplies = useOutboxItems('doubts.reply').filter(
+    ({ input }) => input.doubtId === doubtId && input.studentId === studentId,
+  );
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const shownReplyCount = useRef(0);
   const isStaff = studentId === undefined;
@@ -44,7 +52,11 @@ export function ThreadView({ params, thread }: { params: DoubtParams; thread: Do
 
   return (
     <>
-      <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" onContentSizeChange={scrollToNewReply}>
+      <ScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        onContentSizeChange={scrollToNewReply}
+      >
         <Stack gap="sm" padding="lg">
           <PostBubble workspaceId={workspaceId} post={thread.question} />
           {thread.replies.map((reply) => (

@@ -29,6 +29,8 @@ export const doubtsFeature: AppFeature = {
       Component: lazy(() => import('./MessagesTab')),
     },
   ],
-  batchSections: [{ ...doubtsSection, permission: 'doubts.answer', Component: lazy(() => import('./DoubtInbox')) }],
+  batchSections: [
+    { ...doubtsSection, permission: 'doubts.answer', Component: lazy(() => import('./DoubtInbox')) },
+  ],
   studentBatchSections: [{ ...doubtsSection, Component: lazy(() => import('./StudentDoubtsSection')) }],
 };

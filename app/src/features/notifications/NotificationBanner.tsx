@@ -4,7 +4,18 @@ import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '../../i18n';
-import { Button, createStyles, Icon, IconButton, RADIUS, Row, spacing, Stack, Text, useIsWideLayout } from '../../ui';
+import {
+  Button,
+  createStyles,
+  Icon,
+  IconButton,
+  RADIUS,
+  Row,
+  spacing,
+  Stack,
+  Text,
+  useIsWideLayout,
+} from '../../ui';
 import { ICONS_BY_KIND } from './kindIcons';
 
 const DISPLAY_DURATION_MS = 10_000;
@@ -17,7 +28,11 @@ interface NotificationBannerProps {
   onDismiss: () => void;
 }
 
-export function NotificationBanner({ notification: { id, kind, message }, onOpen, onDismiss }: NotificationBannerProps) {
+export function NotificationBanner({
+  notification: { id, kind, message },
+  onOpen,
+  onDismiss,
+}: NotificationBannerProps) {
   const t = useTranslate();
   const styles = useStyles();
   const isWide = useIsWideLayout();
@@ -30,7 +45,11 @@ export function NotificationBanner({ notification: { id, kind, message }, onOpen
   }, [id]);
 
   return (
-    <View role="status" aria-live="polite" style={[styles.banner, isWide ? styles.wideBanner : styles.phoneBanner, { top }]}>
+    <View
+      role="status"
+      aria-live="polite"
+      style={[styles.banner, isWide ? styles.wideBanner : styles.phoneBanner, { top }]}
+    >
       <Row gap="none">
         <Icon icon={ICONS_BY_KIND[kind]} color="brand" size={22} />
         <Stack fills padding="md">

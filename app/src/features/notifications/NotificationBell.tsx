@@ -18,7 +18,11 @@ export function NotificationBell() {
   const countText = unreadCount < MAX_UNREAD_COUNT ? String(unreadCount) : `${MAX_UNREAD_COUNT - 1}+`;
   return (
     <Touchable
-      aria-label={unreadCount > 0 ? t('notifications.bellWithUnread', { unreadCount: countText }) : t('notifications.title')}
+      aria-label={
+        unreadCount > 0
+          ? t('notifications.bellWithUnread', { unreadCount: countText })
+          : t('notifications.title')
+      }
       onPress={() => navigation.navigate('Notifications')}
       style={styles.bell}
     >

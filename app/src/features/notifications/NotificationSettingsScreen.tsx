@@ -25,16 +25,22 @@ function KindCheckbox({ kind, isSavedAsEnabled }: { kind: NotificationKind; isSa
       showError(error);
     }
   }
-  return <Checkbox label={t(`notifications.kinds.${kind}`)} value={chosenValue ?? isSavedAsEnabled} onChange={saveChoice} />;
+  return (
+    <Checkbox
+      label={t(`notifications.kinds.${kind}`)}
+      value={chosenValue ?? isSavedAsEnabled}
+      onChange={saveChoice}
+    />
+  );
 }
 
 export default function NotificationSettingsScreen() {
   const t = useTranslate();
   const { memberships, students } = useAccount();
   const query = useApiQuery('notifications.getPreferences', undefined);
-  const kinds = NOTIFICATION_KINDS.filter((kind) => memberships.length > 0 || !STAFF_ONLY_KINDS.has(kind)).filter(
-    (kind) => students.length > 0 || !STUDENT_ONLY_KINDS.has(kind),
-  );
+  const kinds = NOTIFICATION_KINDS.filter(
+    (kind) => memberships.length > 0 || !STAFF_ONLY_KINDS.has(kind),
+  ).filter((kind) => students.length > 0 || !STUDENT_ONLY_KINDS.has(kind));
   return (
     <Screen width="narrow" title={t('notifications.settings')}>
       <QueryView query={query}>

@@ -30,8 +30,20 @@ export default function NotificationsScreen() {
     <Screen
       width="narrow"
       title={t('notifications.title')}
-      actions={[{ label: t('notifications.settings'), icon: Settings, onPress: () => navigation.navigate('NotificationSettings') }]}
-      mainAction={unreadCount > 0 && { label: t('notifications.markAllRead'), icon: CheckCheck, onPress: () => markAllRead(undefined) }}
+      actions={[
+        {
+          label: t('notifications.settings'),
+          icon: Settings,
+          onPress: () => navigation.navigate('NotificationSettings'),
+        },
+      ]}
+      mainAction={
+        unreadCount > 0 && {
+          label: t('notifications.markAllRead'),
+          icon: CheckCheck,
+          onPress: () => markAllRead(undefined),
+        }
+      }
     >
       <DataList
         query={query}

@@ -16,6 +16,16 @@ export function PushPermissionNotice({ isDismissible = false }: { isDismissible?
     return <Notice icon={BellRing} text={t('notifications.promptMessage')} action={action} />;
   }
   if (permission !== 'denied' || !isLoaded || (isDismissible && draft.isDismissed)) return null;
-  const closeAction = { label: t('notifications.dismiss'), onPress: () => updateDraft({ isDismissed: true }) };
-  return <Notice tone="warning" icon={BellOff} text={t('notifications.deniedMessage')} action={isDismissible ? closeAction : undefined} />;
+  const closeAction = {
+    label: t('notifications.dismiss'),
+    onPress: () => updateDraft({ isDismissed: true }),
+  };
+  return (
+    <Notice
+      tone="warning"
+      icon={BellOff}
+      text={t('notifications.deniedMessage')}
+      action={isDismissible ? closeAction : undefined}
+    />
+  );
 }

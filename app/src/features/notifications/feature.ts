@@ -14,8 +14,14 @@ const menuItem = { order: 85, labelKey: 'notifications.title', icon: Bell, scree
 export const notificationsFeature: AppFeature = {
   screens: [
     defineScreen('Notifications', 'notifications', () => import('./NotificationsScreen')),
-    defineScreen('NotificationSettings', 'notifications/settings', () => import('./NotificationSettingsScreen')),
+    defineScreen(
+      'NotificationSettings',
+      'notifications/settings',
+      () => import('./NotificationSettingsScreen'),
+    ),
   ],
   studentMenuItems: [menuItem],
-  backgroundComponents: [{ name: 'notifications', order: 10, Component: lazy(() => import('./NotificationListener')) }],
+  backgroundComponents: [
+    { name: 'notifications', order: 10, Component: lazy(() => import('./NotificationListener')) },
+  ],
 };
