@@ -48,6 +48,7 @@ export async function startDevServer(realServices: Partial<Services> = {}): Prom
   const { mongod, mongodbUrl } = await prepareDatabase(environment.MONGODB_URL, dataDirectory);
   const mailCatcher = await startMailCatcher((mail) => console.log(`Mail to ${mail.to}: ${mail.subject}`));
   const standIns = createDevServices(path.join(dataDirectory, 'files'), mailCatcher);
+  standIns.pushSender.onPush = ({ title, body }) => console.log(`Push from ${title}: ${body}`);
 
   const webApp = express.Router().get('/dev/mail', (_request, response) => {
     response.send(renderMailPage(mailCatcher.mails));

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { studentAnnouncementSchema } from '../announcements';
 import { studentBatchSchema } from '../batches';
 import { contentSummarySchema, pendingSubmissionSchema } from '../classwork';
 import { defineRoute, WORKSPACE_PATH, workspaceParamsSchema } from '../common';
@@ -29,6 +30,7 @@ const studentProfileSchema = z.object({
   batches: z.array(studentBatchSchema),
   liveSessions: z.array(joinableSessionSchema),
   nextClass: timetableClassSchema.nullable(),
+  announcements: z.array(studentAnnouncementSchema),
   dueWork: z.array(contentSummarySchema),
 });
 export type StudentProfile = z.infer<typeof studentProfileSchema>;

@@ -1,3 +1,4 @@
 export * from './contract';
 export * from './kinds';
+export * from './paths';
 export * from './push';

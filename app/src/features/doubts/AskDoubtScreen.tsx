@@ -1,4 +1,5 @@
 import { MAX_POST_LENGTH } from '@tuition/core/doubts';
+import { buildRecipientPath } from '@tuition/core/notifications';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
 import { useOutbox } from '../../offline';
@@ -20,6 +21,11 @@ export default function AskDoubtScreen({ params }: ScreenProps<'AskDoubt'>) {
       input: { ...params, text, isPrivate: draft.isPrivate },
       files,
       label: { key: 'doubts.doubtOutboxLabel' },
+      screenPath: buildRecipientPath(
+        params.workspaceId,
+        params.studentId,
+        `/batches/${params.batchId}?section=doubts`,
+      ),
     });
     await postDraft.clearDraft();
     navigation.popTo('StudentBatch', { ...params, section: 'doubts' });

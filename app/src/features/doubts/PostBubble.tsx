@@ -36,7 +36,9 @@ export function PostBubble({
         {menu ? <View style={styles.menu}>{menu}</View> : null}
       </Row>
       {post.text ? <Text selectable>{post.text}</Text> : null}
-      {post.files.length > 0 && <AttachmentList workspaceId={workspaceId} files={post.files} />}
+      {post.files.length > 0 && (
+        <AttachmentList workspaceId={workspaceId} files={post.files} pictureHeight={200} />
+      )}
       <Text variant="caption" align="right">
         {formatDateTime(post.createdAt)}
       </Text>

@@ -1,4 +1,5 @@
 import { MAX_POST_LENGTH, type DoubtParams } from '@tuition/core/doubts';
+import { buildRecipientPath } from '@tuition/core/notifications';
 import Camera from 'lucide-react-native/icons/camera';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useState } from 'react';
@@ -23,6 +24,11 @@ export function ReplyComposer({ params, postDraft }: { params: DoubtParams; post
       input: { ...params, text },
       files,
       label: { key: 'doubts.replyOutboxLabel' },
+      screenPath: buildRecipientPath(
+        params.workspaceId,
+        params.studentId ?? null,
+        `/batches/${params.batchId}/doubts/${params.doubtId}`,
+      ),
     });
     setIsAddingPhoto(false);
     await postDraft.clearDraft();

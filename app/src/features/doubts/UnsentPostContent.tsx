@@ -1,9 +1,7 @@
 import { OutboxItemStatus } from '../../offline';
-import { Row, Stack, Text } from '../../ui';
-import { StoredImage } from '../files';
+import { Stack, Text } from '../../ui';
+import { AttachmentList } from '../files';
 import type { UnsentPost } from './usePostDraft';
-
-const THUMBNAIL_STYLE = { width: 72 };
 
 export function UnsentPostContent({ item, onEdit }: { item: UnsentPost; onEdit: () => unknown }) {
   const { workspaceId, text } = item.input;
@@ -11,13 +9,7 @@ export function UnsentPostContent({ item, onEdit }: { item: UnsentPost; onEdit: 
     <Stack gap="sm">
       {text ? <Text>{text}</Text> : null}
       {item.files.length > 0 && (
-        <Row wraps align="flex-start">
-          {item.files.map((file) => (
-            <Stack key={file.key} style={THUMBNAIL_STYLE}>
-              <StoredImage workspaceId={workspaceId} file={file} />
-            </Stack>
-          ))}
-        </Row>
+        <AttachmentList workspaceId={workspaceId} files={item.files} pictureHeight={120} />
       )}
       <OutboxItemStatus item={item} onEdit={onEdit} />
     </Stack>

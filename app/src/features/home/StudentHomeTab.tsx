@@ -5,6 +5,8 @@ import { useAppNavigation } from '../../navigation';
 import { useAccount } from '../../session';
 import { Columns, EmptyState, QueryView, Screen, ScrollBody, Stack } from '../../ui';
 import { JoinLiveBanner } from '../live';
+import { NotificationBell, PushPermissionNotice } from '../notifications';
+import { AnnouncementsSection } from './AnnouncementsSection';
 import { DueWorkSection } from './DueWorkSection';
 import { MyBatchesSection } from './MyBatchesSection';
 import { NextClassSection } from './NextClassSection';
@@ -15,7 +17,7 @@ export default function StudentHomeTab() {
   const { name } = useAccount();
   const query = useApiQuery('home.getStudentHome', undefined);
   return (
-    <Screen title={t('home.greeting', { name })}>
+    <Screen title={t('home.greeting', { name })} accessory={<NotificationBell />}>
       <QueryView query={query}>
         {({ profiles }) =>
           profiles.length === 0 ? (
@@ -32,12 +34,14 @@ export default function StudentHomeTab() {
                   <JoinLiveBanner key={profile.studentId + session.id} student={profile} session={session} />
                 )),
               )}
+              <PushPermissionNotice isDismissible />
               <Columns>
                 <Stack gap="xl">
                   <NextClassSection profiles={profiles} />
                   <DueWorkSection profiles={profiles} />
                 </Stack>
                 <Stack gap="xl">
+                  <AnnouncementsSection profiles={profiles} />
                   <MyBatchesSection profiles={profiles} />
                 </Stack>
               </Columns>

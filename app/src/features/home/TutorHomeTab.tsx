@@ -8,6 +8,7 @@ import { useTranslate } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { useWorkspace } from '../../session';
 import { Columns, EmptyState, Notice, QueryView, Screen, ScrollBody, StatGrid } from '../../ui';
+import { NotificationBell, PushPermissionNotice } from '../notifications';
 import { PendingSubmissionsSection } from './PendingSubmissionsSection';
 import { TodaysClassesSection } from './TodaysClassesSection';
 
@@ -63,6 +64,7 @@ function Dashboard({ home }: { home: TutorHome }) {
           {home.pendingSubmissions && <PendingSubmissionsSection pending={home.pendingSubmissions} />}
         </Columns>
       )}
+      <PushPermissionNotice isDismissible />
     </ScrollBody>
   );
 }
@@ -77,6 +79,7 @@ export default function TutorHomeTab() {
     <Screen
       title={workspaceName}
       subtitle={t('workspaces.planLabel', { plan: t(`workspaces.planNames.${plan}`) })}
+      accessory={<NotificationBell />}
       mainAction={
         needsFirstBatch && {
           label: t('batches.create'),

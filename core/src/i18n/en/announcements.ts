@@ -24,7 +24,6 @@ export const announcements = {
   emptyTitle: 'No announcements yet',
   emptyStaffMessage: 'Tell a batch, or everyone, about a holiday, a test or a change of plan.',
   emptyStudentMessage: 'News from your tutor appears here.',
-  noneRecent: 'No recent announcements.',
   sentNotification: 'Announcement: {{title}}',
   export: { date: 'Date', readCount: 'Read by', recipientCount: 'Sent to' },
 };

@@ -8,6 +8,7 @@ import {
 } from '../../access';
 import { createWorkspaceScope, getUnscopedCollection } from '../../access/crossWorkspace';
 import type { AccountScope } from '../../scope';
+import { listRecentAnnouncements } from '../announcements';
 import { batchCollection, toStudentBatch, type BatchDocument } from '../batches';
 import { listDueWork } from '../classwork';
 import { buildRunningSessionsLookup, selectJoinableSessions, type SessionAudience } from '../live';
@@ -28,7 +29,15 @@ async function getProfile(accountScope: AccountScope, enrolments: JoinedEnrolmen
   const activeBatches = enrolments
     .filter((enrolment) => getEffectiveStatus(enrolment, scope.today) === 'active')
     .map((enrolment) => enrolment.batch);
-  const upcomingClasses = await listClasses(scope, activeBatches, NEXT_CLASS_WINDOW_DAYS);
+  const [upcomingClasses, dueWork, announcements] = await Promise.all([
+    listClasses(scope, activeBatches, NEXT_CLASS_WINDOW_DAYS),
+    listDueWork(
+      scope,
+      studentId,
+      activeBatches.map((batch) => batch._id),
+    ),
+    listRecentAnnouncements(scope, studentId, activeBatches),
+  ]);
   return {
     workspaceId: workspace._id,
     studentId,
@@ -36,11 +45,8 @@ async function getProfile(accountScope: AccountScope, enrolments: JoinedEnrolmen
     batches: enrolments.map((enrolment) => toStudentBatch(scope, enrolment.batch, enrolment)),
     liveSessions: selectJoinableSessions(scope, runningSessions, enrolments),
     nextClass: upcomingClasses.find(({ endsAt }) => endsAt > scope.now) ?? null,
-    dueWork: await listDueWork(
-      scope,
-      studentId,
-      activeBatches.map((batch) => batch._id),
-    ),
+    dueWork,
+    announcements,
   };
 }
 

@@ -1,3 +1,4 @@
+import { buildRecipientPath } from '@tuition/core/notifications';
 import { groupBy, uniq, uniqBy } from 'es-toolkit';
 import { getCollection } from '../../access';
 import { getUnscopedCollection, runInEachWorkspace } from '../../access/crossWorkspace';
@@ -7,7 +8,6 @@ import { listUserChannels, publishChange } from '../../realtime';
 import type { WorkspaceScope } from '../../scope';
 import { runTransaction } from '../../writes';
 import { listRecipients, loadNamedStudents, type Recipient } from './listRecipients';
-import { buildRecipientPath } from './paths';
 import {
   notificationCollection,
   notificationDispatchCollection,

@@ -1,6 +1,6 @@
+import { buildRecipientPath } from '@tuition/core/notifications';
 import { getCollection } from '../../access';
 import type { CallerScope } from '../../scope';
-import { buildRecipientPath } from './paths';
 import { notificationCollection } from './store';
 
 /** Marks as read the caller's notifications that open the relative `path` for one of `studentIds`. */
