@@ -6,5 +6,8 @@ export * from '../support/sampleFiles';
 export * from '../support/timetable';
 export * from '../support/users';
 export * from './accessFixture';
+export * from './cameraPhotos';
 export * from './connectSocket';
+export * from './memoryDevice';
+export * from './startDatabaseProxy';
 export * from './startTestServer';

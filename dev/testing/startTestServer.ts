@@ -18,6 +18,8 @@ import type { RunningServer } from '../support/users';
 interface TestServerOptions {
   /** Replaces stand-ins, for example with a real adapter that points at a local fake. */
   services?: Partial<Services>;
+  /** Defaults to a new database of the shared test mongod. The database is dropped on `stop`. */
+  mongodbUrl?: string;
   webApp?: ServerOptions['webApp'];
 }
 
@@ -42,13 +44,17 @@ async function stopInstance(server: TuitionServer): Promise<void> {
 }
 
 /** Starts the real server on loopback, with its own database and file directory. No job runs unless asked. */
-export async function startTestServer({ services, webApp }: TestServerOptions = {}) {
+export async function startTestServer({
+  services,
+  mongodbUrl = createTestDatabaseUrl(),
+  webApp,
+}: TestServerOptions = {}) {
   const filesDirectory = await mkdtemp(path.join(tmpdir(), 'tuition-files-'));
   const mailCatcher = await startMailCatcher();
   const standIns = createDevServices(filesDirectory, mailCatcher);
   const settings = {
     publicUrl: '',
-    mongodbUrl: createTestDatabaseUrl(),
+    mongodbUrl,
     secretKey: randomUUID(),
     trustedProxyCount: 0,
   };

@@ -24,7 +24,13 @@ interface RgbaImage {
  */
 export async function decodeHeic(bytes: Buffer): Promise<RgbaImage> {
   const decoderPath = createRequire(import.meta.url).resolve('heic-decode');
-  const worker = new Worker(WORKER_SOURCE, { eval: true, execArgv: [], workerData: { decoderPath, bytes } });
+  // `stdout` keeps the decoder's own error messages out of the server's log.
+  const worker = new Worker(WORKER_SOURCE, {
+    eval: true,
+    execArgv: [],
+    stdout: true,
+    workerData: { decoderPath, bytes },
+  });
   try {
     const [image] = await once(worker, 'message', { signal: AbortSignal.timeout(DECODE_TIMEOUT_MS) });
     return image as RgbaImage;
