@@ -3,14 +3,19 @@ import { fileURLToPath } from 'node:url';
 import { pino } from 'pino';
 import * as z from 'zod';
 import { createAiFeedbackModel } from './adapters/aiFeedbackModel';
+import { createAppStoreBilling } from './adapters/appStoreBilling';
 import { createDiskFileStore } from './adapters/diskFileStore';
+import { createGoogleIdentity } from './adapters/googleIdentity';
 import { createJanusLiveRoom } from './adapters/janus/janusLiveRoom';
+import { createPlayBilling } from './adapters/playBilling';
 import { createPushSender } from './adapters/push/createPushSender';
 import { createRazorpayPaymentLinks } from './adapters/razorpayPaymentLinks';
 import { createSmtpMailer } from './adapters/smtpMailer';
+import { createSupportDesk } from './adapters/supportDesk';
 import { systemClock } from './adapters/systemClock';
 import { upiPaymentLinks } from './adapters/upiPaymentLinks';
 import { createServer } from './src/createServer';
+import { runSetPlanCommand } from './src/features/plans';
 import { serveWebBuild } from './src/http/serveWebBuild';
 import { parseEnvironment, SetupError } from './src/settings';
 
@@ -27,9 +32,12 @@ const environmentSchema = z.object({
   LOG_LEVEL: z.enum(['error', 'warn', 'info', 'debug']).default('info'),
 });
 
-async function startProductionServer(): Promise<void> {
+/** Without a command it starts the server. */
+async function runCommand([command, ...commandArguments]: string[]): Promise<void> {
+  if (command && command !== 'set-plan') throw new SetupError(`Unknown command "${command}". The only command is set-plan.`);
   const environment = parseEnvironment(environmentSchema, process.env);
   const logger = pino({ level: environment.LOG_LEVEL });
+  const googleIdentity = createGoogleIdentity(process.env);
   const server = await createServer({
     settings: {
       publicUrl: environment.PUBLIC_URL,
@@ -41,15 +49,23 @@ async function startProductionServer(): Promise<void> {
       clock: systemClock,
       feedbackModel: createAiFeedbackModel(process.env),
       fileStore: createDiskFileStore(environment.FILES_DIR),
+      googleIdentity,
       liveRoom: createJanusLiveRoom(process.env),
       mailer: createSmtpMailer(process.env),
       paymentLinks: [upiPaymentLinks, createRazorpayPaymentLinks()],
+      planBilling: { play: createPlayBilling(process.env), appStore: createAppStoreBilling(process.env) },
       pushSender: createPushSender(process.env),
+      supportDesk: createSupportDesk(process.env),
     },
     logger,
     // The build puts this file in dist/server and the web app in dist/web.
-    webApp: serveWebBuild(fileURLToPath(new URL('../web', import.meta.url))),
+    webApp: serveWebBuild(fileURLToPath(new URL('../web', import.meta.url)), { allowsGoogleSignIn: googleIdentity !== undefined }),
   });
+  if (command === 'set-plan') {
+    console.log(await runSetPlanCommand(server.runtime, commandArguments));
+    return server.close();
+  }
+
   await once(server.httpServer.listen(environment.PORT, environment.HOST), 'listening');
   await server.startJobs();
   logger.info({ host: environment.HOST, port: environment.PORT }, 'Server is listening');
@@ -57,7 +73,7 @@ async function startProductionServer(): Promise<void> {
 }
 
 try {
-  await startProductionServer();
+  await runCommand(process.argv.slice(2));
 } catch (error) {
   if (!(error instanceof SetupError)) throw error;
   console.error(error.message);

@@ -1,7 +1,9 @@
 import type { DeviceAdapters } from '../../src/ports/DeviceAdapters';
 import { filePicker } from './filePicker';
 import { fileStorage } from './fileStorage';
+import { GoogleSignInPrompt } from './GoogleSignInPrompt';
 import { network } from './network';
+import { planBilling } from './planBilling';
 import { PdfViewer } from './PdfViewer';
 import { createPush } from './push';
 import { QrScanner } from './QrScanner';
@@ -16,7 +18,9 @@ export function createNativeAdapters(serverUrl: string): DeviceAdapters {
     serverUrl,
     filePicker,
     fileStorage,
+    GoogleSignInPrompt,
     network,
+    planBilling,
     PdfViewer,
     // The viewer is part of the installed app.
     preparePdfViewer: async () => {},

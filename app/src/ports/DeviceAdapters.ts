@@ -2,10 +2,12 @@ import { createContext, type ComponentType } from 'react';
 import { useRequiredContext } from '../react/useRequiredContext';
 import type { FilePicker } from './FilePicker';
 import type { FileStorage } from './FileStorage';
+import type { GoogleSignInPromptProps } from './GoogleSignInPrompt';
 import type { KeyValueStore } from './KeyValueStore';
 import type { Network } from './Network';
 import type { PdfViewerProps } from './PdfViewer';
 import type { Push } from './Push';
+import type { PlanBilling } from './PlanBilling';
 import type { QrScannerProps } from './QrScanner';
 import type { SessionStore } from './SessionStore';
 import type { Sharing } from './Sharing';
@@ -17,7 +19,10 @@ export interface DeviceAdapters {
   serverUrl: string;
   filePicker: FilePicker;
   fileStorage: FileStorage;
+  GoogleSignInPrompt: ComponentType<GoogleSignInPromptProps>;
   network: Network;
+  /** Undefined in a browser, which has no app store. */
+  planBilling?: PlanBilling;
   PdfViewer: ComponentType<PdfViewerProps>;
   /** Resolves once `PdfViewer` can start without a network. */
   preparePdfViewer: () => Promise<void>;

@@ -13,6 +13,8 @@ import { createStyles, spacing, useIsWideLayout } from './theme';
 export interface AppBarProps {
   title: string;
   subtitle?: string;
+  /** An avatar before the title. A wide screen leaves it to the side bar. */
+  leading?: ReactNode;
   /** Icon buttons. `false` entries are skipped. */
   actions?: (false | (Action & { icon: IconComponent }))[];
   menu?: MenuActions;
@@ -27,6 +29,7 @@ export function useAppBarColor() {
 export function AppBar({
   title,
   subtitle,
+  leading,
   actions = [],
   menu = [],
   accessory,
@@ -52,6 +55,7 @@ export function AppBar({
           onPress={() => navigation.goBack()}
         />
       )}
+      {leading && !isWide ? <Stack style={styles.titlesAtEdge}>{leading}</Stack> : null}
       <Stack fills gap="none" justify="center" style={[styles.titles, !hasBackButton && styles.titlesAtEdge]}>
         <Text role="heading" aria-level={1} variant="title" color={color} numberOfLines={1}>
           {title}

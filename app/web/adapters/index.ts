@@ -14,6 +14,7 @@ export function createWebAdapters(): DeviceAdapters {
     serverUrl: window.location.origin,
     filePicker,
     fileStorage: createFileStorage(),
+    GoogleSignInPrompt: lazy(() => import('./GoogleSignInPrompt')),
     network,
     PdfViewer: lazy(() => import('./PdfViewer')),
     preparePdfViewer: async () => (await import('./PdfViewer')).prefetchPdfWorker(),

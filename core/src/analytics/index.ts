@@ -1,1 +1,2 @@
+export * from './concerns';
 export * from './contract';

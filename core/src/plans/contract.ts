@@ -24,7 +24,6 @@ const subscriptionSchema = z.object({
   state: subscriptionStateSchema,
   expiresAt: instantSchema.nullable(),
 });
-export type Subscription = z.output<typeof subscriptionSchema>;
 
 const planOverviewSchema = z.object({
   usage: z.object({
@@ -44,6 +43,7 @@ const planOverviewSchema = z.object({
 export type PlanOverview = z.output<typeof planOverviewSchema>;
 export type LimitName = keyof PlanOverview['usage'];
 
+export const LIMIT_NAMES = planOverviewSchema.shape.usage.keyof().options;
 export const STORE_NAMES = storeNameSchema.options;
 
 export const plansContract = {

@@ -1,4 +1,5 @@
 import { profileFieldsSchema, type UserKind } from '@tuition/core/account';
+import CircleUser from 'lucide-react-native/icons/circle-user';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Presentation from 'lucide-react-native/icons/presentation';
@@ -9,6 +10,7 @@ import { useTranslate } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { useAccount } from '../../session';
 import { ErrorNotice, Icon, ListRow, RowGroup, Screen, ScrollBody, Section } from '../../ui';
+import { InvitationsNotice } from '../team';
 import { useSignOut } from './useSignOut';
 
 export default function WelcomeScreen() {
@@ -37,9 +39,10 @@ export default function WelcomeScreen() {
       width="narrow"
       title={t('account.welcomeTitle')}
       subtitle={account.email ?? undefined}
-      actions={[{ label: t('account.signOut'), icon: LogOut, onPress: signOut }]}
+      actions={[{ label: t('account.profile'), icon: CircleUser, onPress: () => navigation.navigate('Profile') }, { label: t('account.signOut'), icon: LogOut, onPress: signOut }]}
     >
       <ScrollBody>
+        <InvitationsNotice />
         <TextField
           form={form}
           name="name"

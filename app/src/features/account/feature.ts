@@ -1,10 +1,13 @@
 import Menu from 'lucide-react-native/icons/menu';
 import { lazy } from 'react';
 import { defineScreen, type AppFeature } from '../../navigation';
+import { DELETE_ACCOUNT_PATH } from '../auth';
 
 declare module '../../navigation/screens' {
   interface ScreenParams {
     Welcome: undefined;
+    Profile: undefined;
+    DeleteAccount: undefined;
   }
 }
 
@@ -18,7 +21,7 @@ const moreTab = {
 } as const;
 
 export const accountFeature: AppFeature = {
-  screens: [defineScreen('Welcome', 'welcome', () => import('./WelcomeScreen'))],
+  screens: [defineScreen('Welcome', 'welcome', () => import('./WelcomeScreen')), defineScreen('Profile', 'profile', () => import('./ProfileScreen')), defineScreen('DeleteAccount', DELETE_ACCOUNT_PATH, () => import('./DeleteAccountScreen'))],
   staffTabs: [moreTab],
   studentTabs: [moreTab],
 };

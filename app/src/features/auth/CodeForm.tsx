@@ -4,20 +4,25 @@ import { useTranslate } from '../../i18n';
 import { Button, Row, Stack, Text, useFeedback } from '../../ui';
 import { useSignInApi } from './queries';
 
-interface CodeFormProps {
+export interface CodeRequest {
   email: string;
+  /** Set when the code also links this Google account. */
+  googleIdToken?: string;
+}
+
+interface CodeFormProps extends CodeRequest {
   onSignedIn: (session: Session) => Promise<void>;
   onChangeEmail: () => void;
 }
 
-export function CodeForm({ email, onSignedIn, onChangeEmail }: CodeFormProps) {
+export function CodeForm({ email, googleIdToken, onSignedIn, onChangeEmail }: CodeFormProps) {
   const t = useTranslate();
   const { showToast } = useFeedback();
   const { requestCode, verifyCode } = useSignInApi();
   const form = useZodForm({
     schema: verifyCodeSchema,
     defaultValues: { email, code: '' },
-    onSubmit: async ({ code }) => onSignedIn(await verifyCode(email, code)),
+    onSubmit: async ({ code }) => onSignedIn(await verifyCode({ email, code, googleIdToken })),
   });
 
   async function resendCode() {

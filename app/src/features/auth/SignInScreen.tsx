@@ -1,12 +1,21 @@
 import { requestCodeSchema, type Session } from '@tuition/core/auth';
+import type { MessageKey } from '@tuition/core/i18n';
 import { parseJoinCode } from '@tuition/core/joining';
 import { useState } from 'react';
 import { SubmitButton, TextField, useZodForm } from '../../forms';
 import { useTranslate } from '../../i18n';
-import { Text } from '../../ui';
-import { CodeForm } from './CodeForm';
+import { Stack, Text } from '../../ui';
+import { CodeForm, type CodeRequest } from './CodeForm';
+import { DELETE_ACCOUNT_PATH, DeletionSummary } from './DeletionSummary';
+import { GoogleSignInOption } from './GoogleSignInOption';
 import { useSignInApi } from './queries';
 import { SignInLayout } from './SignInLayout';
+
+function chooseHeadline(initialUrl: string): MessageKey {
+  if (initialUrl.includes(`/${DELETE_ACCOUNT_PATH}`)) return 'auth.deletionHeadline';
+  if (initialUrl.includes('/invitations')) return 'auth.invitationHeadline';
+  return parseJoinCode(initialUrl) === null ? 'auth.title' : 'auth.inviteHeadline';
+}
 
 export function SignInScreen({
   initialUrl,
@@ -16,34 +25,37 @@ export function SignInScreen({
   onSignedIn: (session: Session) => Promise<void>;
 }) {
   const t = useTranslate();
-  const { requestCode } = useSignInApi();
-  const [codeRecipient, setCodeRecipient] = useState<string | null>(null);
-  const isInvited = parseJoinCode(initialUrl ?? '') !== null;
-  const form = useZodForm({
-    schema: requestCodeSchema,
-    defaultValues: { email: '' },
-    async onSubmit({ email }) {
-      await requestCode(email);
-      setCodeRecipient(email);
-    },
-  });
+  const { requestCode, signInWithGoogle } = useSignInApi();
+  const [codeRequest, setCodeRequest] = useState<CodeRequest | null>(null);
+  const headline = chooseHeadline(initialUrl ?? '');
+  const isDeletingAccount = headline === 'auth.deletionHeadline';
+  const form = useZodForm({ schema: requestCodeSchema, defaultValues: { email: '' }, onSubmit: sendCode });
 
-  if (codeRecipient) {
+  async function sendCode(request: CodeRequest) {
+    await requestCode(request.email);
+    setCodeRequest(request);
+  }
+
+  async function continueWithGoogle(googleIdToken: string) {
+    const { session, email } = await signInWithGoogle(googleIdToken);
+    await (session ? onSignedIn(session) : sendCode({ email, googleIdToken }));
+  }
+
+  if (codeRequest) {
     return (
       <SignInLayout>
-        <CodeForm
-          email={codeRecipient}
-          onSignedIn={onSignedIn}
-          onChangeEmail={() => setCodeRecipient(null)}
-        />
+        <CodeForm {...codeRequest} onSignedIn={onSignedIn} onChangeEmail={() => setCodeRequest(null)} />
       </SignInLayout>
     );
   }
   return (
     <SignInLayout>
-      <Text role="heading" aria-level={2} variant="title">
-        {t(isInvited ? 'auth.inviteHeadline' : 'auth.title')}
-      </Text>
+      <Stack gap="xs">
+        <Text role="heading" aria-level={2} variant="title">
+          {t(headline)}
+        </Text>
+        {isDeletingAccount && <Text color="muted">{t('auth.deletionIntro')}</Text>}
+      </Stack>
       <TextField
         form={form}
         name="email"
@@ -56,6 +68,8 @@ export function SignInScreen({
         onSubmitEditing={form.submitForm}
       />
       <SubmitButton form={form} submitLabel={t('auth.sendCode')} />
+      <GoogleSignInOption onIdToken={continueWithGoogle} />
+      {isDeletingAccount && <DeletionSummary />}
     </SignInLayout>
   );
 }

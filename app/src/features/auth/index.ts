@@ -1,3 +1,4 @@
 export * from './AccountLoadingScreen';
+export * from './DeletionSummary';
 export * from './SignInLayout';
 export * from './SignInScreen';

@@ -7,8 +7,9 @@ import { useApiQuery } from '../../api';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { useWorkspace } from '../../session';
-import { Columns, EmptyState, Notice, QueryView, Screen, ScrollBody, StatGrid } from '../../ui';
+import { Columns, EmptyState, Notice, QueryView, Screen, ScrollBody, StatGrid, WorkspaceAvatar } from '../../ui';
 import { NotificationBell, PushPermissionNotice } from '../notifications';
+import { InvitationsNotice } from '../team';
 import { PendingSubmissionsSection } from './PendingSubmissionsSection';
 import { TodaysClassesSection } from './TodaysClassesSection';
 
@@ -23,6 +24,7 @@ function Dashboard({ home }: { home: TutorHome }) {
 
   return (
     <ScrollBody>
+      <InvitationsNotice />
       {home.joinRequestCount !== null && home.joinRequestCount > 0 && (
         <Notice
           tone="warning"
@@ -72,11 +74,12 @@ function Dashboard({ home }: { home: TutorHome }) {
 export default function TutorHomeTab() {
   const t = useTranslate();
   const navigation = useAppNavigation();
-  const { workspaceId, workspaceName, plan, hasPermission } = useWorkspace();
+  const { workspaceId, workspaceName, logoPath, plan, hasPermission } = useWorkspace();
   const query = useApiQuery('home.getTutorHome', { workspaceId });
   const needsFirstBatch = query.data?.batchCount === 0 && hasPermission('batches.manage');
   return (
     <Screen
+      leading={logoPath ? <WorkspaceAvatar name={workspaceName} logoPath={logoPath} /> : null}
       title={workspaceName}
       subtitle={t('workspaces.planLabel', { plan: t(`workspaces.planNames.${plan}`) })}
       accessory={<NotificationBell />}

@@ -1,11 +1,22 @@
-import { defineScreen, type AppFeature } from '../../navigation';
+import type { WorkspaceParams } from '@tuition/core/common';
+import Settings from 'lucide-react-native/icons/settings';
+import { defineScreen, STAFF_PATH, type AppFeature } from '../../navigation';
 
 declare module '../../navigation/screens' {
   interface ScreenParams {
     CreateWorkspace: undefined;
+    WorkspaceSettings: WorkspaceParams;
+    DeleteWorkspace: WorkspaceParams;
   }
 }
 
 export const workspacesFeature: AppFeature = {
-  screens: [defineScreen('CreateWorkspace', 'new-workspace', () => import('./CreateWorkspaceScreen'))],
+  screens: [
+    defineScreen('CreateWorkspace', 'new-workspace', () => import('./CreateWorkspaceScreen')),
+    defineScreen('WorkspaceSettings', `${STAFF_PATH}/settings`, () => import('./WorkspaceSettingsScreen')),
+    defineScreen('DeleteWorkspace', `${STAFF_PATH}/settings/delete`, () => import('./DeleteWorkspaceScreen')),
+  ],
+  staffMenuItems: [
+    { screen: 'WorkspaceSettings', order: 85, labelKey: 'workspaces.settings', icon: Settings, permission: 'workspace.manage' },
+  ],
 };

@@ -29,7 +29,6 @@ export const account = {
   deleteTitle: 'Delete your account?',
   deleteMessage: 'The account {{email}} and its uploads and posts will be erased. This cannot be undone.',
   deleteConfirm: 'Delete for good',
-  deleted: 'Your account is deleted',
   deletion: {
     now: 'At once',
     nowDetail: 'You are signed out on every device and leave every team.',

@@ -1,10 +1,9 @@
 export const plans = {
   title: 'Plan',
   current: 'Current plan',
-  free: 'Free',
   monthlyPrice: '{{price}} a month',
   taglines: {
-    basic: 'Everything a single tutor needs',
+    basic: 'Free, with everything a single tutor needs',
     growth: 'For a growing tuition with a small team',
     enterprise: 'For an institute with many batches',
   },
@@ -25,14 +24,13 @@ export const plans = {
   notIncluded: 'Not included',
   overLimit: 'You are over a limit of this plan. Everything you have stays, but you cannot add more.',
   compare: 'Compare plans',
-  comparisonCell: '{{plan}}: {{value}}',
-  choose: 'Change plan',
   upgradeTo: { growth: 'Upgrade to Growth', enterprise: 'Upgrade to Enterprise' },
   switchToGrowth: 'Switch to Growth',
   terms: 'A plan renews every month until you cancel it in the store.',
   restore: 'Restore purchase',
   manage: 'Manage subscription',
   buyOnPhone: 'Upgrades are bought in the Tuition phone app. Sign in there and open More, then Plan.',
+  buyOnPhoneOrAsk: 'Upgrades are bought in the Tuition phone app, but this server has no store set up. Ask whoever runs it to change your plan.',
   buyInOtherStore: 'This plan was bought in another app store. Change it on the phone where you bought it.',
   storeNotConfigured:
     'Plans are not sold in the app here. Ask whoever runs your Tuition server to change yours.',

@@ -1,8 +1,8 @@
 export const team = {
   title: 'Team',
-  usage: 'Team members',
-  usageValue: '{{used}} of {{limit}}',
-  usageHint: 'Open invitations count too. You do not.',
+  member: 'Team member',
+  notAMember: 'This person is no longer on the team',
+  usageHint: 'Open invitations count toward this limit. The owner does not.',
   members: 'Members',
   you: '{{name}} (you)',
   invitations: 'Invitations',
@@ -16,7 +16,7 @@ export const team = {
   emailHint: 'They sign in with this address. They do not need an account yet.',
   role: 'Role',
   roleHints: {
-    teacher: 'Content, marks, doubts, live classes and attendance in their batches. No fees.',
+    teacher: 'Content, marks, doubts, live classes and attendance in assigned batches. No fees.',
     manager: 'Students, fees, attendance and announcements in every batch. No marks.',
   },
   batches: 'Batches they teach',

@@ -1,0 +1,2 @@
+export * from './InvitationsNotice';
+export * from './LeaveWorkspaceRow';

@@ -1,0 +1,40 @@
+import { buildAccountToken, findPlanOfProduct, parseAccountToken, PRODUCT_IDS } from '@tuition/core/plans';
+import type { PlanBilling, StorePurchase } from '../../app/src/ports/PlanBilling';
+import { buildLocalReceipt, parseLocalReceipt } from '../standIns/localReceipt';
+
+const RECEIPT_KEY = 'localStore.receipt';
+const FINISHED_RECEIPT_KEY = 'localStore.finishedReceipt';
+
+function toStorePurchase(receipt: string): StorePurchase {
+  const purchase = parseLocalReceipt(receipt);
+  if (!purchase) throw new Error(`Receipt "${receipt}" names no plan`);
+  return {
+    receipt,
+    productId: PRODUCT_IDS[purchase.plan],
+    accountToken: buildAccountToken(purchase.workspaceId),
+    isFinished: localStorage.getItem(FINISHED_RECEIPT_KEY) === receipt,
+    finishPurchase: async () => localStorage.setItem(FINISHED_RECEIPT_KEY, receipt),
+  };
+}
+
+async function listPurchases(): Promise<StorePurchase[]> {
+  const receipt = localStorage.getItem(RECEIPT_KEY);
+  return receipt ? [toStorePurchase(receipt)] : [];
+}
+
+/** A store that charges nothing. Like a real one, it remembers its account's purchase outside the app. */
+export const localPlanBilling: PlanBilling = {
+  store: 'play',
+  getPrices: async () => ({ [PRODUCT_IDS.growth]: '₹499', [PRODUCT_IDS.enterprise]: '₹1,999' }),
+  async buySubscription({ productId, accountToken, replacedPurchase }) {
+    const plan = findPlanOfProduct(productId);
+    const workspaceId = parseAccountToken(accountToken);
+    if (!plan || !workspaceId) throw new Error(`Invalid productId "${productId}" or accountToken "${accountToken}"`);
+    const receipt = buildLocalReceipt(workspaceId, plan, replacedPurchase?.receipt);
+    localStorage.setItem(RECEIPT_KEY, receipt);
+    return toStorePurchase(receipt);
+  },
+  listPurchases,
+  restorePurchases: listPurchases,
+  openSubscriptionSettings: async () => window.alert('On a phone this opens the store’s subscription settings.'),
+};
