@@ -34,7 +34,8 @@ const environmentSchema = z.object({
 
 /** Without a command it starts the server. */
 async function runCommand([command, ...commandArguments]: string[]): Promise<void> {
-  if (command && command !== 'set-plan') throw new SetupError(`Unknown command "${command}". The only command is set-plan.`);
+  if (command && command !== 'set-plan')
+    throw new SetupError(`Unknown command "${command}". The only command is set-plan.`);
   const environment = parseEnvironment(environmentSchema, process.env);
   const logger = pino({ level: environment.LOG_LEVEL });
   const googleIdentity = createGoogleIdentity(process.env);
@@ -59,7 +60,9 @@ async function runCommand([command, ...commandArguments]: string[]): Promise<voi
     },
     logger,
     // The build puts this file in dist/server and the web app in dist/web.
-    webApp: serveWebBuild(fileURLToPath(new URL('../web', import.meta.url)), { allowsGoogleSignIn: googleIdentity !== undefined }),
+    webApp: serveWebBuild(fileURLToPath(new URL('../web', import.meta.url)), {
+      allowsGoogleSignIn: googleIdentity !== undefined,
+    }),
   });
   if (command === 'set-plan') {
     console.log(await runSetPlanCommand(server.runtime, commandArguments));

@@ -29,12 +29,14 @@ export const localPlanBilling: PlanBilling = {
   async buySubscription({ productId, accountToken, replacedPurchase }) {
     const plan = findPlanOfProduct(productId);
     const workspaceId = parseAccountToken(accountToken);
-    if (!plan || !workspaceId) throw new Error(`Invalid productId "${productId}" or accountToken "${accountToken}"`);
+    if (!plan || !workspaceId)
+      throw new Error(`Invalid productId "${productId}" or accountToken "${accountToken}"`);
     const receipt = buildLocalReceipt(workspaceId, plan, replacedPurchase?.receipt);
     localStorage.setItem(RECEIPT_KEY, receipt);
     return toStorePurchase(receipt);
   },
   listPurchases,
   restorePurchases: listPurchases,
-  openSubscriptionSettings: async () => window.alert('On a phone this opens the store’s subscription settings.'),
+  openSubscriptionSettings: async () =>
+    window.alert('On a phone this opens the store’s subscription settings.'),
 };

@@ -1,8 +1,8 @@
 import { createWebAdapters } from '../../app/web/adapters';
 import { mountApp } from '../../app/web/mountApp';
-import { createStandInPush } from './standInPush';
 import { LocalGoogleSignInPrompt } from './LocalGoogleSignInPrompt';
 import { localPlanBilling } from './localPlanBilling';
+import { createStandInPush } from './standInPush';
 import { stubWebRtc } from './stubWebRtc';
 
 const adapters = createWebAdapters();

@@ -35,7 +35,9 @@ async function fetchSubscriptions(skus: string[]): Promise<ProductSubscription[]
 /** Play lists trials and discounts beside the base plan, which is the offer with a single pricing phase. */
 function findBaseOffer(product: ProductSubscription | undefined) {
   if (product?.platform !== 'android') return undefined;
-  return product.subscriptionOffers.find((offer) => offer.pricingPhasesAndroid?.pricingPhaseList.length === 1);
+  return product.subscriptionOffers.find(
+    (offer) => offer.pricingPhasesAndroid?.pricingPhaseList.length === 1,
+  );
 }
 
 function getAccountToken(purchase: Purchase): string | null {
@@ -58,7 +60,10 @@ async function listPurchases(): Promise<StorePurchase[]> {
   const purchases = await getAvailablePurchases({ onlyIncludeActiveItemsIOS: true });
   if (!isIos) {
     return purchases.map((purchase) =>
-      toStorePurchase(purchase, 'isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid === true),
+      toStorePurchase(
+        purchase,
+        'isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid === true,
+      ),
     );
   }
   const unfinished: Purchase[] = await getPendingTransactionsIOS();
@@ -67,7 +72,11 @@ async function listPurchases(): Promise<StorePurchase[]> {
   );
 }
 
-async function buildStoreRequest({ productId, accountToken, replacedPurchase }: PurchaseRequest): Promise<RequestSubscriptionPropsByPlatforms> {
+async function buildStoreRequest({
+  productId,
+  accountToken,
+  replacedPurchase,
+}: PurchaseRequest): Promise<RequestSubscriptionPropsByPlatforms> {
   const [product] = await fetchSubscriptions([productId]);
   const offerToken = findBaseOffer(product)?.offerTokenAndroid;
   return {
@@ -79,7 +88,10 @@ async function buildStoreRequest({ productId, accountToken, replacedPurchase }: 
       ...(offerToken && { subscriptionOffers: [{ sku: productId, offerToken }] }),
       ...(replacedPurchase && {
         purchaseToken: replacedPurchase.receipt,
-        subscriptionProductReplacementParams: { oldProductId: replacedPurchase.productId, replacementMode: 'with-time-proration' },
+        subscriptionProductReplacementParams: {
+          oldProductId: replacedPurchase.productId,
+          replacementMode: 'with-time-proration',
+        },
       }),
     },
   };
@@ -91,7 +103,9 @@ export const planBilling: PlanBilling = {
 
   async getPrices(productIds) {
     const products = await fetchSubscriptions(productIds);
-    return Object.fromEntries(products.map((product) => [product.id, (findBaseOffer(product) ?? product).displayPrice]));
+    return Object.fromEntries(
+      products.map((product) => [product.id, (findBaseOffer(product) ?? product).displayPrice]),
+    );
   },
 
   async buySubscription(purchaseRequest) {
@@ -101,7 +115,10 @@ export const planBilling: PlanBilling = {
       // The outcome arrives as an event. `requestPurchase` rejects only when it cannot start.
       const purchase = await new Promise<Purchase>((resolve, reject) => {
         // A downgrade on iOS answers with the running transaction, which the library would drop as a duplicate.
-        listeners.push(purchaseUpdatedListener(resolve, { dedupeTransactionIOS: false }), purchaseErrorListener(reject));
+        listeners.push(
+          purchaseUpdatedListener(resolve, { dedupeTransactionIOS: false }),
+          purchaseErrorListener(reject),
+        );
         requestPurchase({ type: 'subs', request }).catch(reject);
       });
       return toStorePurchase(purchase, false);

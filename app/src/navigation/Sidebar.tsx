@@ -4,7 +4,18 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '../i18n';
 import { MembershipContext, useAccount } from '../session';
-import { createStyles, Icon, RADIUS, Row, spacing, Stack, Text, Touchable, WorkspaceAvatar, type IconComponent } from '../ui';
+import {
+  createStyles,
+  Icon,
+  RADIUS,
+  Row,
+  spacing,
+  Stack,
+  Text,
+  Touchable,
+  WorkspaceAvatar,
+  type IconComponent,
+} from '../ui';
 import { useExtensions } from './extensions';
 
 function SidebarLink({
@@ -64,14 +75,19 @@ export function Sidebar({
       style={[styles.sidebar, { paddingTop: insets.top, paddingLeft: insets.left }]}
     >
       <ScrollView contentContainerStyle={styles.content}>
-        <Row gap="md" padding="md">{membership?.logoPath ? <WorkspaceAvatar name={membership.workspaceName} logoPath={membership.logoPath} /> : null}<Stack fills gap="none">
-          <Text variant="title" color="onBar" numberOfLines={2}>
-            {membership?.workspaceName ?? t('common.appName')}
-          </Text>
-          <Text variant="caption" color="onBarMuted" numberOfLines={1}>
-            {account.name}
-          </Text>
-        </Stack></Row>
+        <Row gap="md" padding="md">
+          {membership?.logoPath ? (
+            <WorkspaceAvatar name={membership.workspaceName} logoPath={membership.logoPath} />
+          ) : null}
+          <Stack fills gap="none">
+            <Text variant="title" color="onBar" numberOfLines={2}>
+              {membership?.workspaceName ?? t('common.appName')}
+            </Text>
+            <Text variant="caption" color="onBarMuted" numberOfLines={1}>
+              {account.name}
+            </Text>
+          </Stack>
+        </Row>
         {tabs.map(({ name, labelKey, icon }) => (
           <SidebarLink
             key={name}

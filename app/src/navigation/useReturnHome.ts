@@ -13,7 +13,10 @@ export function useReturnHome(): (formerWorkspaceId: string) => void {
     queryClient.setQueryData<Account>(
       buildQueryKey('account.get', undefined),
       (account) =>
-        account && { ...account, memberships: account.memberships.filter(({ workspaceId }) => workspaceId !== formerWorkspaceId) },
+        account && {
+          ...account,
+          memberships: account.memberships.filter(({ workspaceId }) => workspaceId !== formerWorkspaceId),
+        },
     );
     // Queries notify their observers in a later task, and Start must not see the old memberships.
     notifyManager.schedule(() => container?.reset({ routes: [{ name: 'Start' }] }));

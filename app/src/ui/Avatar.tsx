@@ -10,7 +10,14 @@ type AvatarSize = keyof typeof EDGE_LENGTHS;
 function AvatarImage({ uri }: { uri: string }) {
   const styles = useStyles();
   const [isLoaded, markLoaded] = useReducer(() => true, false);
-  return <Image source={{ uri }} resizeMode="contain" onLoad={markLoaded} style={[StyleSheet.absoluteFill, isLoaded && styles.loadedImage]} />;
+  return (
+    <Image
+      source={{ uri }}
+      resizeMode="contain"
+      onLoad={markLoaded}
+      style={[StyleSheet.absoluteFill, isLoaded && styles.loadedImage]}
+    />
+  );
 }
 
 interface AvatarFrameProps {
@@ -24,27 +31,63 @@ interface AvatarFrameProps {
 }
 
 /** Draws the name's initial, which shows until the image has loaded, and whenever it cannot. */
-function AvatarFrame({ name, imagePath, size = 'regular', isRound, color, backgroundColor }: AvatarFrameProps) {
+function AvatarFrame({
+  name,
+  imagePath,
+  size = 'regular',
+  isRound,
+  color,
+  backgroundColor,
+}: AvatarFrameProps) {
   const { serverUrl } = useAdapters();
   const edgeLength = EDGE_LENGTHS[size];
   const borderRadius = isRound ? edgeLength / 2 : RADIUS;
   const [initial = ''] = name.trim();
   return (
-    <View aria-hidden style={[useStyles().frame, { width: edgeLength, height: edgeLength, borderRadius, backgroundColor }]}>
+    <View
+      aria-hidden
+      style={[useStyles().frame, { width: edgeLength, height: edgeLength, borderRadius, backgroundColor }]}
+    >
       <Text variant={size === 'large' ? 'display' : 'heading'} color={color} allowFontScaling={false}>
         {initial.toUpperCase()}
       </Text>
-      {imagePath ? <AvatarImage key={imagePath} uri={imagePath.startsWith('/') ? serverUrl + imagePath : imagePath} /> : null}
+      {imagePath ? (
+        <AvatarImage key={imagePath} uri={imagePath.startsWith('/') ? serverUrl + imagePath : imagePath} />
+      ) : null}
     </View>
   );
 }
 
-export function Avatar({ photoPath, ...props }: { name: string; photoPath?: string | null; size?: AvatarSize }) {
-  return <AvatarFrame {...props} isRound imagePath={photoPath} color="muted" backgroundColor={useColors().mutedTint} />;
+export function Avatar({
+  photoPath,
+  ...props
+}: {
+  name: string;
+  photoPath?: string | null;
+  size?: AvatarSize;
+}) {
+  return (
+    <AvatarFrame
+      {...props}
+      isRound
+      imagePath={photoPath}
+      color="muted"
+      backgroundColor={useColors().mutedTint}
+    />
+  );
 }
 
-export function WorkspaceAvatar({ logoPath, ...props }: { name: string; logoPath?: string | null; size?: AvatarSize }) {
-  return <AvatarFrame {...props} imagePath={logoPath} color="brand" backgroundColor={useColors().brandTint} />;
+export function WorkspaceAvatar({
+  logoPath,
+  ...props
+}: {
+  name: string;
+  logoPath?: string | null;
+  size?: AvatarSize;
+}) {
+  return (
+    <AvatarFrame {...props} imagePath={logoPath} color="brand" backgroundColor={useColors().brandTint} />
+  );
 }
 
 export function BatchAvatar({ subject, colorIndex }: { subject: string; colorIndex: number }) {

@@ -10,13 +10,17 @@ export function serveWebBuild(buildDirectory: string, { allowsGoogleSignIn = fal
   const router = express.Router();
   const googleSources = allowsGoogleSignIn ? [GOOGLE_SIGN_IN_SOURCE] : [];
   // Google's popup answers through `window.opener`, and its button checks the origin in the referrer.
-  if (allowsGoogleSignIn) router.use(crossOriginOpenerPolicy({ policy: 'same-origin-allow-popups' }), referrerPolicy({ policy: 'strict-origin' }));
+  if (allowsGoogleSignIn)
+    router.use(
+      crossOriginOpenerPolicy({ policy: 'same-origin-allow-popups' }),
+      referrerPolicy({ policy: 'strict-origin' }),
+    );
   router.use(
     contentSecurityPolicy({
       directives: {
         imgSrc: ["'self'", 'data:', 'blob:'],
         connectSrc: ["'self'", 'blob:', ...googleSources],
- frameSrc: ["'self'", ...googleSources],
+        frameSrc: ["'self'", ...googleSources],
         // The PDF viewer decodes scanned pages with WebAssembly.
         scriptSrc: ["'self'", "'wasm-unsafe-eval'", ...googleSources],
         upgradeInsecureRequests: null,

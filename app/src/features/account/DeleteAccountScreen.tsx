@@ -30,7 +30,12 @@ function DeletionSteps() {
       <RowGroup>
         <DownloadDataRow />
       </RowGroup>
-      <Button variant="danger" label={t('account.delete')} isDisabled={ownedWorkspaces.length > 0} onPress={deleteAccount} />
+      <Button
+        variant="danger"
+        label={t('account.delete')}
+        isDisabled={ownedWorkspaces.length > 0}
+        onPress={deleteAccount}
+      />
     </ScrollBody>
   );
 }

@@ -7,7 +7,9 @@ import { ListRow, useAction } from '../../ui';
 export function DownloadDataRow() {
   const t = useTranslate();
   const shareDownload = useShareDownload();
-  const { isPending, runAction } = useAction(() => shareDownload('account.downloadData', undefined, DATA_EXPORT_FILE));
+  const { isPending, runAction } = useAction(() =>
+    shareDownload('account.downloadData', undefined, DATA_EXPORT_FILE),
+  );
   return (
     <ListRow
       icon={Download}

@@ -22,7 +22,9 @@ export default function MoreTab() {
     <Screen
       width="narrow"
       title={t('account.more')}
-      subtitle={membership ? joinDetails(membership.workspaceName, t(`account.roles.${membership.role}`)) : undefined}
+      subtitle={
+        membership ? joinDetails(membership.workspaceName, t(`account.roles.${membership.role}`)) : undefined
+      }
     >
       <ScrollBody>
         <InvitationsNotice />
@@ -47,7 +49,13 @@ export default function MoreTab() {
         {!isRestricted && <SwitchSection />}
         <RowGroup>
           {membership && membership.role !== 'owner' && <LeaveWorkspaceRow />}
-          <ListRow icon={LogOut} color="danger" title={t('account.signOut')} trailing={null} onPress={signOut} />
+          <ListRow
+            icon={LogOut}
+            color="danger"
+            title={t('account.signOut')}
+            trailing={null}
+            onPress={signOut}
+          />
         </RowGroup>
       </ScrollBody>
     </Screen>

@@ -30,8 +30,18 @@ export function PictureInput({ children, onPick, onRemove, ...frameProps }: Pict
       <Row gap="md">
         {children}
         <Row fills wraps gap="none">
-          <Button variant="text" icon={ImageIcon} label={t('account.choosePicture')} onPress={() => pickPicture('photos')} />
-          <Button variant="text" icon={Camera} label={t('account.takePicture')} onPress={() => pickPicture('camera')} />
+          <Button
+            variant="text"
+            icon={ImageIcon}
+            label={t('account.choosePicture')}
+            onPress={() => pickPicture('photos')}
+          />
+          <Button
+            variant="text"
+            icon={Camera}
+            label={t('account.takePicture')}
+            onPress={() => pickPicture('camera')}
+          />
         </Row>
         {onRemove && <IconButton icon={Trash} label={t('common.remove')} onPress={onRemove} />}
       </Row>

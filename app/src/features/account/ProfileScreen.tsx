@@ -32,8 +32,21 @@ function ProfileForm() {
   return (
     <Stack>
       <ProfilePhotoInput />
-      <TextField form={form} name="name" label={t('account.name')} autoComplete="name" autoCapitalize="words" />
-      <TextField form={form} name="phone" label={t('account.phone')} isOptional inputMode="tel" autoComplete="tel" />
+      <TextField
+        form={form}
+        name="name"
+        label={t('account.name')}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <TextField
+        form={form}
+        name="phone"
+        label={t('account.phone')}
+        isOptional
+        inputMode="tel"
+        autoComplete="tel"
+      />
       <SubmitButton form={form} submitLabel={t('common.save')} />
     </Stack>
   );
@@ -54,7 +67,12 @@ function PrivacySection() {
           trailing={null}
           onPress={signOutEverywhere}
         />
-        <ListRow icon={Trash} color="danger" title={t('account.delete')} onPress={() => navigation.navigate('DeleteAccount')} />
+        <ListRow
+          icon={Trash}
+          color="danger"
+          title={t('account.delete')}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </RowGroup>
     </Section>
   );

@@ -13,7 +13,9 @@ export function SwitchSection() {
   const navigation = useAppNavigation();
   const { memberships, students } = useAccount();
   const currentMembership = useContext(MembershipContext);
-  const otherMemberships = memberships.filter(({ workspaceId }) => workspaceId !== currentMembership?.workspaceId);
+  const otherMemberships = memberships.filter(
+    ({ workspaceId }) => workspaceId !== currentMembership?.workspaceId,
+  );
   return (
     <Section title={t('account.switchTo')}>
       <RowGroup>
@@ -36,7 +38,11 @@ export function SwitchSection() {
           />
         )}
         <ListRow icon={ScanLine} title={t('joining.title')} onPress={() => navigation.navigate('Join')} />
-        <ListRow icon={Plus} title={t('workspaces.createTitle')} onPress={() => navigation.navigate('CreateWorkspace')} />
+        <ListRow
+          icon={Plus}
+          title={t('workspaces.createTitle')}
+          onPress={() => navigation.navigate('CreateWorkspace')}
+        />
       </RowGroup>
     </Section>
   );

@@ -39,7 +39,10 @@ export default function WelcomeScreen() {
       width="narrow"
       title={t('account.welcomeTitle')}
       subtitle={account.email ?? undefined}
-      actions={[{ label: t('account.profile'), icon: CircleUser, onPress: () => navigation.navigate('Profile') }, { label: t('account.signOut'), icon: LogOut, onPress: signOut }]}
+      actions={[
+        { label: t('account.profile'), icon: CircleUser, onPress: () => navigation.navigate('Profile') },
+        { label: t('account.signOut'), icon: LogOut, onPress: signOut },
+      ]}
     >
       <ScrollBody>
         <InvitationsNotice />

@@ -21,7 +21,11 @@ const moreTab = {
 } as const;
 
 export const accountFeature: AppFeature = {
-  screens: [defineScreen('Welcome', 'welcome', () => import('./WelcomeScreen')), defineScreen('Profile', 'profile', () => import('./ProfileScreen')), defineScreen('DeleteAccount', DELETE_ACCOUNT_PATH, () => import('./DeleteAccountScreen'))],
+  screens: [
+    defineScreen('Welcome', 'welcome', () => import('./WelcomeScreen')),
+    defineScreen('Profile', 'profile', () => import('./ProfileScreen')),
+    defineScreen('DeleteAccount', DELETE_ACCOUNT_PATH, () => import('./DeleteAccountScreen')),
+  ],
   staffTabs: [moreTab],
   studentTabs: [moreTab],
 };

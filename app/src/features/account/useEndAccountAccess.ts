@@ -13,7 +13,10 @@ export function useSignOutEverywhere(): () => Promise<void> {
   const leaveDevice = useLeaveDevice();
   return async () => {
     const title = t('account.signOutEverywhere');
-    if (!(await confirmAction({ title, message: t('account.signOutEverywhereMessage'), confirmLabel: title }))) return;
+    if (
+      !(await confirmAction({ title, message: t('account.signOutEverywhereMessage'), confirmLabel: title }))
+    )
+      return;
     await client.callRoute('auth.signOutEverywhere', undefined);
     await leaveDevice();
   };

@@ -10,7 +10,12 @@ import { useAppNavigation, type ScreenProps } from '../../navigation';
 import { Chips, DataList, joinDetails, ListRow, Screen } from '../../ui';
 
 const FILTERS = ['all', ...activityCategorySchema.options] as const;
-const ICONS_BY_CATEGORY = { money: IndianRupee, marks: ClipboardCheck, students: GraduationCap, roles: UsersRound };
+const ICONS_BY_CATEGORY = {
+  money: IndianRupee,
+  marks: ClipboardCheck,
+  students: GraduationCap,
+  roles: UsersRound,
+};
 
 export default function ActivityScreen({ params }: ScreenProps<'Activity'>) {
   const t = useTranslate();
@@ -51,7 +56,11 @@ export default function ActivityScreen({ params }: ScreenProps<'Activity'>) {
         columns={[
           { title: t('activity.when'), width: 180, renderCell: (item) => formatDateTime(item.at) },
           { title: t('activity.change'), flex: 3, renderCell: describeChange },
-          { title: t('activity.category'), width: 90, renderCell: (item) => t(`activity.categories.${item.category}`) },
+          {
+            title: t('activity.category'),
+            width: 90,
+            renderCell: (item) => t(`activity.categories.${item.category}`),
+          },
           { title: t('activity.actor'), renderCell: describeActor },
         ]}
       />

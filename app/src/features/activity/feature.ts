@@ -11,5 +11,13 @@ declare module '../../navigation/screens' {
 
 export const activityFeature: AppFeature = {
   screens: [defineScreen('Activity', `${STAFF_PATH}/activity`, () => import('./ActivityScreen'))],
-  staffMenuItems: [{ screen: 'Activity', order: 75, labelKey: 'activity.title', icon: ScrollText, permission: 'workspace.manage' }],
+  staffMenuItems: [
+    {
+      screen: 'Activity',
+      order: 75,
+      labelKey: 'activity.title',
+      icon: ScrollText,
+      permission: 'workspace.manage',
+    },
+  ],
 };

@@ -28,7 +28,10 @@ function Analytics({ batchId }: { batchId: string | undefined }) {
         <Section title={t('analytics.period', { days: ANALYTICS_PERIOD_DAYS })}>
           <SelectInput
             label={t('analytics.batch')}
-            options={[{ value: '', label: t('analytics.allBatches') }, ...batches.map(({ id, title }) => ({ value: id, label: title }))]}
+            options={[
+              { value: '', label: t('analytics.allBatches') },
+              ...batches.map(({ id, title }) => ({ value: id, label: title })),
+            ]}
             value={batchId ?? ''}
             onChange={(value) => navigation.setParams({ batchId: value || undefined })}
           />
@@ -36,7 +39,10 @@ function Analytics({ batchId }: { batchId: string | undefined }) {
             {({ submissionPercent, attendancePercent, strugglingCount }) => (
               <StatGrid
                 stats={[
-                  hasPermission('classwork.manage') && { label: t('analytics.submitted'), value: formatPercent(submissionPercent) },
+                  hasPermission('classwork.manage') && {
+                    label: t('analytics.submitted'),
+                    value: formatPercent(submissionPercent),
+                  },
                   { label: t('analytics.attendance'), value: formatPercent(attendancePercent) },
                   { label: t('analytics.fallingBehind'), value: formatInteger(strugglingCount) },
                 ]}
@@ -59,7 +65,10 @@ export default function AnalyticsScreen({ params: { workspaceId, batchId } }: Sc
   const t = useTranslate();
   const navigation = useAppNavigation();
   const { plan, hasPermission } = useWorkspace();
-  const seePlans = { label: t('common.seePlans'), onPress: () => navigation.navigate('Plan', { workspaceId }) };
+  const seePlans = {
+    label: t('common.seePlans'),
+    onPress: () => navigation.navigate('Plan', { workspaceId }),
+  };
   return (
     <Screen title={t('analytics.title')}>
       {hasPlanFeature(plan, 'analytics') ? (

@@ -15,7 +15,13 @@ export function StudentCountsSection() {
           {(counts) => (
             <LineChart
               labels={counts.map(({ month }) => formatPattern(month, 'MMM'))}
-              series={[{ label: t('analytics.activeStudents'), color: 'brand', values: counts.map(({ studentCount }) => studentCount) }]}
+              series={[
+                {
+                  label: t('analytics.activeStudents'),
+                  color: 'brand',
+                  values: counts.map(({ studentCount }) => studentCount),
+                },
+              ]}
               formatValue={formatInteger}
             />
           )}

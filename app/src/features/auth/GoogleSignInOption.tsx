@@ -9,7 +9,9 @@ export function GoogleSignInOption({ onIdToken }: { onIdToken: (idToken: string)
   const t = useTranslate();
   const { GoogleSignInPrompt } = useAdapters();
   const clientIds = useGoogleClientIds();
-  const [state, setState] = useState<{ step: 'idle' | 'prompting' | 'verifying'; error?: unknown }>({ step: 'idle' });
+  const [state, setState] = useState<{ step: 'idle' | 'prompting' | 'verifying'; error?: unknown }>({
+    step: 'idle',
+  });
   if (!clientIds) return null;
 
   function submitIdToken(idToken: string) {
@@ -20,13 +22,21 @@ export function GoogleSignInOption({ onIdToken }: { onIdToken: (idToken: string)
   return (
     <>
       <Row gap="md">
-        <Stack fills><Divider /></Stack>
+        <Stack fills>
+          <Divider />
+        </Stack>
         <Text variant="caption">{t('auth.or')}</Text>
-        <Stack fills><Divider /></Stack>
+        <Stack fills>
+          <Divider />
+        </Stack>
       </Row>
       <ErrorNotice error={state.error} />
       {state.step === 'idle' && (
-        <Button variant="secondary" label={t('auth.google')} onPress={() => setState({ step: 'prompting' })} />
+        <Button
+          variant="secondary"
+          label={t('auth.google')}
+          onPress={() => setState({ step: 'prompting' })}
+        />
       )}
       {state.step === 'prompting' && (
         <Suspense fallback={<Spinner />}>
@@ -34,7 +44,9 @@ export function GoogleSignInOption({ onIdToken }: { onIdToken: (idToken: string)
             clientIds={clientIds}
             onIdToken={submitIdToken}
             onCancel={() => setState({ step: 'idle' })}
-            onFailure={() => setState({ step: 'idle', error: new UserFacingError({ key: 'auth.googleFailed' }) })}
+            onFailure={() =>
+              setState({ step: 'idle', error: new UserFacingError({ key: 'auth.googleFailed' }) })
+            }
           />
         </Suspense>
       )}

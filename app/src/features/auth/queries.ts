@@ -18,8 +18,10 @@ export function useSignInApi() {
     return {
       getOptions: () => client.callRoute('auth.getOptions', undefined),
       requestCode: (email: string) => client.callRoute('auth.requestCode', { email }).catch(throwSignInError),
-      verifyCode: (input: RouteInput<'auth.verifyCode'>) => client.callRoute('auth.verifyCode', input).catch(throwSignInError),
-      signInWithGoogle: (idToken: string) => client.callRoute('auth.signInWithGoogle', { idToken }).catch(throwSignInError),
+      verifyCode: (input: RouteInput<'auth.verifyCode'>) =>
+        client.callRoute('auth.verifyCode', input).catch(throwSignInError),
+      signInWithGoogle: (idToken: string) =>
+        client.callRoute('auth.signInWithGoogle', { idToken }).catch(throwSignInError),
     };
   }, [serverUrl]);
 }

@@ -7,7 +7,16 @@ import { useApiQuery } from '../../api';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { useWorkspace } from '../../session';
-import { Columns, EmptyState, Notice, QueryView, Screen, ScrollBody, StatGrid, WorkspaceAvatar } from '../../ui';
+import {
+  Columns,
+  EmptyState,
+  Notice,
+  QueryView,
+  Screen,
+  ScrollBody,
+  StatGrid,
+  WorkspaceAvatar,
+} from '../../ui';
 import { NotificationBell, PushPermissionNotice } from '../notifications';
 import { InvitationsNotice } from '../team';
 import { PendingSubmissionsSection } from './PendingSubmissionsSection';

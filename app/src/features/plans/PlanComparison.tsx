@@ -6,12 +6,18 @@ import { View } from 'react-native';
 import { useTranslate } from '../../i18n';
 import { useWorkspace } from '../../session';
 import { createStyles, Icon, RowGroup, spacing, Text } from '../../ui';
+import { formatAmount } from './formatAmount';
 
 const FEATURES = ['analytics', 'aiSuggestions', 'prioritySupport'] as const;
 
 function CellValue({ value }: { value: string | boolean }) {
   const t = useTranslate();
-  if (typeof value === 'string') return <Text variant="label" align="center">{value}</Text>;
+  if (typeof value === 'string')
+    return (
+      <Text variant="label" align="center">
+        {value}
+      </Text>
+    );
   return (
     <View accessible role="img" aria-label={t(value ? 'plans.included' : 'plans.notIncluded')}>
       <Icon icon={value ? Check : Minus} color={value ? 'success' : 'outline'} size={18} />
@@ -34,7 +40,11 @@ function ComparisonRow({ label, getValue, isHeader }: ComparisonRowProps) {
         <Text variant="caption">{label}</Text>
       </View>
       {planSchema.options.map((plan) => (
-        <View key={plan} role={isHeader ? 'columnheader' : 'cell'} style={[styles.valueCell, plan === currentPlan && styles.currentCell]}>
+        <View
+          key={plan}
+          role={isHeader ? 'columnheader' : 'cell'}
+          style={[styles.valueCell, plan === currentPlan && styles.currentCell]}
+        >
           <CellValue value={getValue(plan)} />
         </View>
       ))}
@@ -47,7 +57,11 @@ export function PlanComparison() {
   return (
     <View role="table" aria-label={t('plans.compare')}>
       <RowGroup>
-        <ComparisonRow isHeader label={t('plans.title')} getValue={(plan) => t(`workspaces.planNames.${plan}`)} />
+        <ComparisonRow
+          isHeader
+          label={t('plans.title')}
+          getValue={(plan) => t(`workspaces.planNames.${plan}`)}
+        />
         {LIMIT_NAMES.map((name) => (
           <ComparisonRow
             key={name}
@@ -56,7 +70,11 @@ export function PlanComparison() {
           />
         ))}
         {FEATURES.map((feature) => (
-          <ComparisonRow key={feature} label={t(`plans.features.${feature}`)} getValue={(plan) => hasPlanFeature(plan, feature)} />
+          <ComparisonRow
+            key={feature}
+            label={t(`plans.features.${feature}`)}
+            getValue={(plan) => hasPlanFeature(plan, feature)}
+          />
         ))}
       </RowGroup>
     </View>

@@ -18,12 +18,18 @@ function StoreOffers({ billing, isSubscribed }: { billing: PlanBilling; isSubscr
     meta: { isPersisted: false },
   });
   const higherPlans = planSchema.options.slice(planSchema.options.indexOf(currentPlan) + 1);
-  const offeredPlans = PAID_PLANS.filter((plan) => (isSubscribed ? plan !== currentPlan : higherPlans.includes(plan)));
+  const offeredPlans = PAID_PLANS.filter((plan) =>
+    isSubscribed ? plan !== currentPlan : higherPlans.includes(plan),
+  );
 
   return (
     <Stack gap="md">
       {pricesQuery.isError && (
-        <Notice tone="warning" text={t('plans.storeUnavailable')} action={{ label: t('common.retry'), onPress: () => pricesQuery.refetch() }} />
+        <Notice
+          tone="warning"
+          text={t('plans.storeUnavailable')}
+          action={{ label: t('common.retry'), onPress: () => pricesQuery.refetch() }}
+        />
       )}
       {offeredPlans.map((plan) => {
         const price = pricesQuery.data?.[PRODUCT_IDS[plan]];
@@ -48,7 +54,13 @@ function StoreOffers({ billing, isSubscribed }: { billing: PlanBilling; isSubscr
       {offeredPlans.length > 0 && <Text variant="caption">{t('plans.terms')}</Text>}
       <Row wraps gap="none" justify="space-around">
         <Button variant="text" label={t('plans.restore')} onPress={restorePlan} />
-        {isSubscribed && <Button variant="text" label={t('plans.manage')} onPress={() => billing.openSubscriptionSettings()} />}
+        {isSubscribed && (
+          <Button
+            variant="text"
+            label={t('plans.manage')}
+            onPress={() => billing.openSubscriptionSettings()}
+          />
+        )}
       </Row>
     </Stack>
   );
@@ -62,7 +74,14 @@ export function PlanOffers({ overview: { stores, subscriptions } }: { overview: 
   if (!planBilling) return <Notice text={t('plans.buyOnPhoneOrAsk')} />;
   if (!stores.includes(planBilling.store)) return <Notice text={t('plans.storeNotConfigured')} />;
   // A second subscription in this store would charge the owner twice.
-  if (subscriptions.some(({ store, state }) => store && store !== planBilling.store && isEntitledState(state)))
+  if (
+    subscriptions.some(({ store, state }) => store && store !== planBilling.store && isEntitledState(state))
+  )
     return <Notice text={t('plans.buyInOtherStore')} />;
-  return <StoreOffers billing={planBilling} isSubscribed={subscriptions.some(({ store }) => store === planBilling.store)} />;
+  return (
+    <StoreOffers
+      billing={planBilling}
+      isSubscribed={subscriptions.some(({ store }) => store === planBilling.store)}
+    />
+  );
 }

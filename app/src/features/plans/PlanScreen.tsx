@@ -8,7 +8,21 @@ import { Linking } from 'react-native';
 import { useApiQuery } from '../../api';
 import { useFormat, useTranslate } from '../../i18n';
 import { useWorkspace } from '../../session';
-import { Badge, Columns, ListRow, Notice, Panel, QueryView, Row, RowGroup, Screen, ScrollBody, Section, Stack, Text } from '../../ui';
+import {
+  Badge,
+  Columns,
+  ListRow,
+  Notice,
+  Panel,
+  QueryView,
+  Row,
+  RowGroup,
+  Screen,
+  ScrollBody,
+  Section,
+  Stack,
+  Text,
+} from '../../ui';
 import { PlanComparison } from './PlanComparison';
 import { PlanOffers } from './PlanOffers';
 import { UsageBar } from './UsageBar';
@@ -23,7 +37,9 @@ function CurrentPlan({ overview: { usage, subscriptions } }: { overview: PlanOve
   const t = useTranslate();
   const { formatDate } = useFormat();
   const { plan } = useWorkspace();
-  const running = subscriptions.find((item) => item.plan === plan && (item.state === 'active' || item.state === 'cancelled'));
+  const running = subscriptions.find(
+    (item) => item.plan === plan && (item.state === 'active' || item.state === 'cancelled'),
+  );
   const termKey = running?.store && running.state === 'active' ? 'plans.renewsOn' : 'plans.endsOn';
   const warnings = new Set(subscriptions.flatMap(({ state }) => WARNINGS_BY_STATE[state] ?? []));
   if (LIMIT_NAMES.some((name) => usage[name] > PLAN_LIMITS[plan][name])) warnings.add('plans.overLimit');
@@ -35,7 +51,11 @@ function CurrentPlan({ overview: { usage, subscriptions } }: { overview: PlanOve
           <Text variant="display">{t(`workspaces.planNames.${plan}`)}</Text>
           <Badge tone="success" label={t('plans.current')} />
         </Row>
-        <Text color="muted">{running?.expiresAt ? t(termKey, { date: formatDate(running.expiresAt) }) : t(`plans.taglines.${plan}`)}</Text>
+        <Text color="muted">
+          {running?.expiresAt
+            ? t(termKey, { date: formatDate(running.expiresAt) })
+            : t(`plans.taglines.${plan}`)}
+        </Text>
       </Stack>
       {[...warnings].map((key) => (
         <Notice key={key} tone="warning" text={t(key)} />
@@ -52,9 +72,19 @@ function PrioritySupport({ email, phone }: NonNullable<PlanOverview['prioritySup
   return (
     <Section title={t('plans.features.prioritySupport')}>
       <RowGroup>
-        <ListRow icon={Mail} title={t('plans.emailSupport')} subtitle={email} onPress={() => Linking.openURL(`mailto:${email}`)} />
+        <ListRow
+          icon={Mail}
+          title={t('plans.emailSupport')}
+          subtitle={email}
+          onPress={() => Linking.openURL(`mailto:${email}`)}
+        />
         {phone ? (
-          <ListRow icon={Phone} title={t('plans.callSupport')} subtitle={formatPhone(phone)} onPress={() => Linking.openURL(`tel:${phone}`)} />
+          <ListRow
+            icon={Phone}
+            title={t('plans.callSupport')}
+            subtitle={formatPhone(phone)}
+            onPress={() => Linking.openURL(`tel:${phone}`)}
+          />
         ) : null}
       </RowGroup>
     </Section>

@@ -8,7 +8,13 @@ import type { PlanBilling } from '../../ports/PlanBilling';
 import { useAccount } from '../../session';
 import { useDeliverPurchase } from './useDeliverPurchase';
 
-function UnfinishedPurchaseWatcher({ billing, workspaceIds }: { billing: PlanBilling; workspaceIds: string[] }) {
+function UnfinishedPurchaseWatcher({
+  billing,
+  workspaceIds,
+}: {
+  billing: PlanBilling;
+  workspaceIds: string[];
+}) {
   const deliverPurchase = useDeliverPurchase(billing);
 
   async function deliverUnfinishedPurchases() {

@@ -10,7 +10,11 @@ export function useDeliverPurchase({ store }: PlanBilling) {
   const queryClient = useQueryClient();
   return useCallback(
     async (workspaceId: string, purchase: StorePurchase) => {
-      const result = await client.callRoute('plans.verifyPurchase', { workspaceId, store, receipt: purchase.receipt });
+      const result = await client.callRoute('plans.verifyPurchase', {
+        workspaceId,
+        store,
+        receipt: purchase.receipt,
+      });
       void refreshQueries(queryClient);
       // The plan is granted either way. A purchase that stays unfinished is delivered again on the next start.
       if (result.state !== 'pending' && !purchase.isFinished) await purchase.finishPurchase().catch(noop);

@@ -1,5 +1,11 @@
 import type { MessageKey } from '@tuition/core/i18n';
-import { buildAccountToken, isEntitledState, parseAccountToken, PRODUCT_IDS, type PaidPlan } from '@tuition/core/plans';
+import {
+  buildAccountToken,
+  isEntitledState,
+  parseAccountToken,
+  PRODUCT_IDS,
+  type PaidPlan,
+} from '@tuition/core/plans';
 import { isTransientError, UserFacingError, type RouteOutput } from '../../api';
 import { useTranslate } from '../../i18n';
 import type { PlanBilling, StorePurchase } from '../../ports/PlanBilling';
@@ -11,7 +17,10 @@ function throwUserError(key: MessageKey): never {
   throw new UserFacingError({ key });
 }
 
-function describeOutcome({ plan, state }: RouteOutput<'plans.verifyPurchase'>, chosenPlan = plan): MessageKey {
+function describeOutcome(
+  { plan, state }: RouteOutput<'plans.verifyPurchase'>,
+  chosenPlan = plan,
+): MessageKey {
   if (state === 'pending') return 'plans.paymentPending';
   if (!isEntitledState(state)) return 'plans.nothingToRestore';
   return plan === chosenPlan ? `plans.changed.${plan}` : 'plans.changesAtRenewal';
@@ -47,7 +56,11 @@ export function usePlanPurchases(billing: PlanBilling) {
     if (runningPurchase?.productId === productId) return deliverAndReport(runningPurchase);
 
     const outcome = await billing
-      .buySubscription({ productId, accountToken: buildAccountToken(workspaceId), replacedPurchase: runningPurchase })
+      .buySubscription({
+        productId,
+        accountToken: buildAccountToken(workspaceId),
+        replacedPurchase: runningPurchase,
+      })
       .catch(() => throwUserError('plans.purchaseFailed'));
     if (outcome === 'deferred') showToast(t('plans.paymentPending'));
     else if (outcome !== 'cancelled') await deliverAndReport(outcome, plan);

@@ -20,7 +20,10 @@ export function InvitationRow({ invitation }: { invitation: SentInvitation }) {
   return (
     <ListRow
       title={email}
-      subtitle={joinDetails(t(`account.roles.${role}`), !isExpired && t('team.expiresOn', { date: formatDate(expiresAt) }))}
+      subtitle={joinDetails(
+        t(`account.roles.${role}`),
+        !isExpired && t('team.expiresOn', { date: formatDate(expiresAt) }),
+      )}
       trailing={isExpired && <Badge tone="danger" label={t('team.expired')} />}
       controls={
         <ActionMenu

@@ -35,7 +35,13 @@ function InvitationPanel({ invitation }: { invitation: ReceivedInvitation }) {
         </Stack>
       </Row>
       <Text color="muted">{t(`team.roleHints.${role}`)}</Text>
-      <TextField form={form} name="name" label={t('account.name')} autoComplete="name" autoCapitalize="words" />
+      <TextField
+        form={form}
+        name="name"
+        label={t('account.name')}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
       <SubmitButton form={form} submitLabel={t('team.accept')} />
       <Button variant="text" label={t('team.decline')} onPress={() => declineInvitation({ invitationId })} />
     </Panel>
@@ -57,7 +63,10 @@ export default function InvitationsScreen() {
             icon={Mail}
             title={t('team.noInvitationsTitle')}
             message={t('team.noInvitationsMessage', { email: email ?? name })}
-            action={{ label: t('common.goHome'), onPress: () => navigation.reset({ routes: [{ name: 'Start' }] }) }}
+            action={{
+              label: t('common.goHome'),
+              onPress: () => navigation.reset({ routes: [{ name: 'Start' }] }),
+            }}
           />
         )}
       </ScrollBody>

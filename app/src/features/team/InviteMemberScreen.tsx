@@ -33,7 +33,11 @@ export default function InviteMemberScreen({ params: { workspaceId } }: ScreenPr
           autoCapitalize="none"
           autoCorrect={false}
         />
-        <AccessInputs role={useFieldBinding(form, 'role')} batchIds={useFieldBinding(form, 'batchIds')} batchesQuery={batchesQuery} />
+        <AccessInputs
+          role={useFieldBinding(form, 'role')}
+          batchIds={useFieldBinding(form, 'batchIds')}
+          batchesQuery={batchesQuery}
+        />
       </FormBody>
     </Screen>
   );

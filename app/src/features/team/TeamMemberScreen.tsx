@@ -7,10 +7,26 @@ import { FormBody, useFieldBinding, useZodForm } from '../../forms';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
 import { useWorkspace } from '../../session';
-import { Avatar, EmptyState, joinDetails, ListRow, QueryView, RowGroup, Screen, useFeedback, type QueryState } from '../../ui';
+import {
+  Avatar,
+  EmptyState,
+  joinDetails,
+  ListRow,
+  QueryView,
+  RowGroup,
+  Screen,
+  useFeedback,
+  type QueryState,
+} from '../../ui';
 import { AccessInputs } from './AccessInputs';
 
-function MemberForm({ member, batchesQuery }: { member: TeamMember; batchesQuery: QueryState<StaffBatch[]> }) {
+function MemberForm({
+  member,
+  batchesQuery,
+}: {
+  member: TeamMember;
+  batchesQuery: QueryState<StaffBatch[]>;
+}) {
   const { userId, name, email, phone, photoPath, role, batchIds } = member;
   const t = useTranslate();
   const navigation = useAppNavigation();
@@ -29,7 +45,11 @@ function MemberForm({ member, batchesQuery }: { member: TeamMember; batchesQuery
   });
 
   async function confirmRemoval() {
-    const request = { title: t('team.removeTitle', { name }), message: t('team.removeMessage'), confirmLabel: t('common.remove') };
+    const request = {
+      title: t('team.removeTitle', { name }),
+      message: t('team.removeMessage'),
+      confirmLabel: t('common.remove'),
+    };
     if (!(await confirmAction(request))) return;
     form.reset();
     await removeMember({ workspaceId, userId });
@@ -39,11 +59,25 @@ function MemberForm({ member, batchesQuery }: { member: TeamMember; batchesQuery
   return (
     <FormBody form={form} submitLabel={t('common.save')}>
       <RowGroup>
-        <ListRow leading={<Avatar name={name} photoPath={photoPath} />} title={name} subtitle={joinDetails(email, phone && formatPhone(phone))} />
+        <ListRow
+          leading={<Avatar name={name} photoPath={photoPath} />}
+          title={name}
+          subtitle={joinDetails(email, phone && formatPhone(phone))}
+        />
       </RowGroup>
-      <AccessInputs role={useFieldBinding(form, 'role')} batchIds={useFieldBinding(form, 'batchIds')} batchesQuery={batchesQuery} />
+      <AccessInputs
+        role={useFieldBinding(form, 'role')}
+        batchIds={useFieldBinding(form, 'batchIds')}
+        batchesQuery={batchesQuery}
+      />
       <RowGroup>
-        <ListRow icon={UserMinus} color="danger" title={t('team.remove')} trailing={null} onPress={confirmRemoval} />
+        <ListRow
+          icon={UserMinus}
+          color="danger"
+          title={t('team.remove')}
+          trailing={null}
+          onPress={confirmRemoval}
+        />
       </RowGroup>
     </FormBody>
   );
@@ -57,7 +91,9 @@ export default function TeamMemberScreen({ params: { workspaceId, userId } }: Sc
     <Screen width="narrow" title={t('team.member')}>
       <QueryView query={teamQuery}>
         {({ members }) => {
-          const member = members.find((candidate) => candidate.userId === userId && candidate.role !== 'owner');
+          const member = members.find(
+            (candidate) => candidate.userId === userId && candidate.role !== 'owner',
+          );
           return member ? (
             <MemberForm member={member} batchesQuery={batchesQuery} />
           ) : (

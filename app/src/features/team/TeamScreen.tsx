@@ -16,7 +16,10 @@ function TeamDetails({ team: { members, invitations } }: { team: Team }) {
   const navigation = useAppNavigation();
   const { workspaceId, plan } = useWorkspace();
   const hasTeamTools = hasPlanFeature(plan, 'team');
-  const seePlans = { label: t('common.seePlans'), onPress: () => navigation.navigate('Plan', { workspaceId }) };
+  const seePlans = {
+    label: t('common.seePlans'),
+    onPress: () => navigation.navigate('Plan', { workspaceId }),
+  };
   const staffCount = members.filter(({ role }) => role !== 'owner').length;
   const usedCount = staffCount + invitations.filter(({ isExpired }) => !isExpired).length;
 
@@ -42,7 +45,9 @@ function TeamDetails({ team: { members, invitations } }: { team: Team }) {
               key={member.userId}
               member={member}
               onPress={
-                member.role === 'owner' ? undefined : () => navigation.navigate('TeamMember', { workspaceId, userId: member.userId })
+                member.role === 'owner'
+                  ? undefined
+                  : () => navigation.navigate('TeamMember', { workspaceId, userId: member.userId })
               }
             />
           ))}
@@ -77,7 +82,13 @@ export default function TeamScreen() {
     <Screen
       width="narrow"
       title={t('team.title')}
-      mainAction={canInvite && { label: t('team.invite'), icon: UserPlus, onPress: () => navigation.navigate('InviteMember', { workspaceId }) }}
+      mainAction={
+        canInvite && {
+          label: t('team.invite'),
+          icon: UserPlus,
+          onPress: () => navigation.navigate('InviteMember', { workspaceId }),
+        }
+      }
     >
       <QueryView query={query}>{(team) => <TeamDetails team={team} />}</QueryView>
     </Screen>

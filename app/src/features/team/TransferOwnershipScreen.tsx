@@ -15,7 +15,11 @@ function CandidateList({ candidates }: { candidates: TeamMember[] }) {
   const transferOwnership = useApiWrite('team.transferOwnership');
 
   async function confirmTransfer({ userId, name }: TeamMember) {
-    const request = { title: t('team.transferTitle', { name }), message: t('team.transferMessage'), confirmLabel: t('team.transfer') };
+    const request = {
+      title: t('team.transferTitle', { name }),
+      message: t('team.transferMessage'),
+      confirmLabel: t('team.transfer'),
+    };
     if (!(await confirmAction(request))) return;
     await transferOwnership({ workspaceId, userId });
     showToast(t('team.activity.transferred', { member: name }));
@@ -44,7 +48,9 @@ function CandidateList({ candidates }: { candidates: TeamMember[] }) {
   );
 }
 
-export default function TransferOwnershipScreen({ params: { workspaceId } }: ScreenProps<'TransferOwnership'>) {
+export default function TransferOwnershipScreen({
+  params: { workspaceId },
+}: ScreenProps<'TransferOwnership'>) {
   const t = useTranslate();
   const query = useApiQuery('team.get', { workspaceId });
   return (

@@ -17,8 +17,14 @@ export const teamFeature: AppFeature = {
     defineScreen('Team', `${STAFF_PATH}/team`, () => import('./TeamScreen')),
     defineScreen('InviteMember', `${STAFF_PATH}/team/invite`, () => import('./InviteMemberScreen')),
     defineScreen('TeamMember', `${STAFF_PATH}/team/members/:userId`, () => import('./TeamMemberScreen')),
-    defineScreen('TransferOwnership', `${STAFF_PATH}/team/transfer`, () => import('./TransferOwnershipScreen')),
+    defineScreen(
+      'TransferOwnership',
+      `${STAFF_PATH}/team/transfer`,
+      () => import('./TransferOwnershipScreen'),
+    ),
     defineScreen('Invitations', 'invitations', () => import('./InvitationsScreen')),
   ],
-  staffMenuItems: [{ screen: 'Team', order: 70, labelKey: 'team.title', icon: UsersRound, permission: 'workspace.manage' }],
+  staffMenuItems: [
+    { screen: 'Team', order: 70, labelKey: 'team.title', icon: UsersRound, permission: 'workspace.manage' },
+  ],
 };

@@ -25,7 +25,10 @@ export default function CreateWorkspaceScreen() {
     async onSubmit(fields) {
       const { id: workspaceId } = await createWorkspace(fields);
       // The workspace now exists, so a failed upload must not invite a second submission.
-      if (logo) await saveLogo(workspaceId, logo.file).catch(() => showError(new UserFacingError({ key: 'workspaces.logoNotSaved' })));
+      if (logo)
+        await saveLogo(workspaceId, logo.file).catch(() =>
+          showError(new UserFacingError({ key: 'workspaces.logoNotSaved' })),
+        );
       navigation.reset({ routes: [{ name: 'StaffTabs', params: { workspaceId } }] });
     },
   });

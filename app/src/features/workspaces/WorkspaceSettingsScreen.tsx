@@ -7,7 +7,17 @@ import { SelectField, SubmitButton, TextField, useDiscardGuard, useZodForm } fro
 import { useTranslate } from '../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
 import { useWorkspace } from '../../session';
-import { ListRow, QueryView, RowGroup, Screen, ScrollBody, Section, Stack, useFeedback, WorkspaceAvatar } from '../../ui';
+import {
+  ListRow,
+  QueryView,
+  RowGroup,
+  Screen,
+  ScrollBody,
+  Section,
+  Stack,
+  useFeedback,
+  WorkspaceAvatar,
+} from '../../ui';
 import { PictureInput } from '../account';
 import { listTimeZoneOptions } from './timeZoneOptions';
 import { useSaveLogo } from './useSaveLogo';
@@ -57,7 +67,9 @@ function SettingsForm({ settings }: { settings: WorkspaceSettings }) {
   );
 }
 
-export default function WorkspaceSettingsScreen({ params: { workspaceId } }: ScreenProps<'WorkspaceSettings'>) {
+export default function WorkspaceSettingsScreen({
+  params: { workspaceId },
+}: ScreenProps<'WorkspaceSettings'>) {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const query = useApiQuery('workspaces.getSettings', { workspaceId });

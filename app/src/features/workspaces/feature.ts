@@ -17,6 +17,12 @@ export const workspacesFeature: AppFeature = {
     defineScreen('DeleteWorkspace', `${STAFF_PATH}/settings/delete`, () => import('./DeleteWorkspaceScreen')),
   ],
   staffMenuItems: [
-    { screen: 'WorkspaceSettings', order: 85, labelKey: 'workspaces.settings', icon: Settings, permission: 'workspace.manage' },
+    {
+      screen: 'WorkspaceSettings',
+      order: 85,
+      labelKey: 'workspaces.settings',
+      icon: Settings,
+      permission: 'workspace.manage',
+    },
   ],
 };

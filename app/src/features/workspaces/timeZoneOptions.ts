@@ -20,6 +20,11 @@ const REGIONS_BY_TIME_ZONE = {
 
 /** The API accepts any IANA zone, so `currentTimeZone` is added when it is not a listed one. */
 export function listTimeZoneOptions(translate: Translate, currentTimeZone: string): Option<string>[] {
-  const options = Object.entries(REGIONS_BY_TIME_ZONE).map(([value, region]) => ({ value, label: translate(`workspaces.timeZones.${region}`) }));
-  return currentTimeZone in REGIONS_BY_TIME_ZONE ? options : [...options, { value: currentTimeZone, label: currentTimeZone }];
+  const options = Object.entries(REGIONS_BY_TIME_ZONE).map(([value, region]) => ({
+    value,
+    label: translate(`workspaces.timeZones.${region}`),
+  }));
+  return currentTimeZone in REGIONS_BY_TIME_ZONE
+    ? options
+    : [...options, { value: currentTimeZone, label: currentTimeZone }];
 }

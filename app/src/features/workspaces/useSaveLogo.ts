@@ -9,7 +9,9 @@ export function useSaveLogo(): (workspaceId: string, file: LocalFile | null) => 
   const { fileStorage } = useAdapters();
   const setLogo = useApiWrite('workspaces.setLogo');
   return async (workspaceId, file) => {
-    const fileId = file && (await uploadLocalFile({ client, fileStorage, workspaceId, file, onReserved: noop, onProgress: noop }));
+    const fileId =
+      file &&
+      (await uploadLocalFile({ client, fileStorage, workspaceId, file, onReserved: noop, onProgress: noop }));
     await setLogo({ workspaceId, fileId });
   };
 }

@@ -1,7 +1,8 @@
 export const analytics = {
   title: 'Analytics',
   lockedTitle: 'See who needs your help',
-  lockedMessage: 'Student growth, submission rates and who is falling behind are part of the Growth and Enterprise plans.',
+  lockedMessage:
+    'Student growth, submission rates and who is falling behind are part of the Growth and Enterprise plans.',
   studentsOverTime: 'Students over time',
   activeStudents: 'Active students',
   period: 'Last {{days}} days',

@@ -30,7 +30,8 @@ export const plans = {
   restore: 'Restore purchase',
   manage: 'Manage subscription',
   buyOnPhone: 'Upgrades are bought in the Tuition phone app. Sign in there and open More, then Plan.',
-  buyOnPhoneOrAsk: 'Upgrades are bought in the Tuition phone app, but this server has no store set up. Ask whoever runs it to change your plan.',
+  buyOnPhoneOrAsk:
+    'Upgrades are bought in the Tuition phone app, but this server has no store set up. Ask whoever runs it to change your plan.',
   buyInOtherStore: 'This plan was bought in another app store. Change it on the phone where you bought it.',
   storeNotConfigured:
     'Plans are not sold in the app here. Ask whoever runs your Tuition server to change yours.',

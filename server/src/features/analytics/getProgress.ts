@@ -35,7 +35,10 @@ async function loadRecords(scope: StaffScope, batchId: string | undefined) {
 
 type ProgressRecords = Awaited<ReturnType<typeof loadRecords>>;
 
-function computeRates(submissionRates: ProgressRecords['submissionRates'], attendance: ProgressRecords['attendance']) {
+function computeRates(
+  submissionRates: ProgressRecords['submissionRates'],
+  attendance: ProgressRecords['attendance'],
+) {
   const expectedCount = sumBy(submissionRates, (rate) => rate.expectedCount);
   const submittedCount = sumBy(submissionRates, (rate) => rate.submittedCount);
   return {
@@ -48,17 +51,20 @@ function listStrugglingStudents({ batches, enrolments, attendance, workStats }: 
   const titlesByBatchId = new Map(batches.map((batch) => [batch._id, formatBatchTitle(batch)]));
   const attendanceByStudentId = groupBy(attendance, ({ studentId }) => studentId);
   const workByStudentId = keyBy(workStats, ({ studentId }) => studentId);
-  const students = Object.entries(groupBy(enrolments, ({ studentId }) => studentId)).map(([studentId, ownEnrolments]) => {
-    const batchIds = ownEnrolments.map(({ batchId }) => batchId);
-    const ownAttendance = attendanceByStudentId[studentId]?.filter(({ batchId }) => batchIds.includes(batchId)) ?? [];
-    const { missedCount = 0, averagePercent = null } = workByStudentId[studentId] ?? {};
-    return {
-      studentId,
-      studentName: ownEnrolments[0]?.studentName ?? '',
-      batchTitles: batchIds.map((batchId) => titlesByBatchId.get(batchId) ?? ''),
-      ...findConcerns({ ...sumAttendance(ownAttendance), missedCount, averagePercent }),
-    };
-  });
+  const students = Object.entries(groupBy(enrolments, ({ studentId }) => studentId)).map(
+    ([studentId, ownEnrolments]) => {
+      const batchIds = ownEnrolments.map(({ batchId }) => batchId);
+      const ownAttendance =
+        attendanceByStudentId[studentId]?.filter(({ batchId }) => batchIds.includes(batchId)) ?? [];
+      const { missedCount = 0, averagePercent = null } = workByStudentId[studentId] ?? {};
+      return {
+        studentId,
+        studentName: ownEnrolments[0]?.studentName ?? '',
+        batchTitles: batchIds.map((batchId) => titlesByBatchId.get(batchId) ?? ''),
+        ...findConcerns({ ...sumAttendance(ownAttendance), missedCount, averagePercent }),
+      };
+    },
+  );
   return sortBy(
     students.filter((student) => countConcerns(student) > 0),
     [(student) => -countConcerns(student), (student) => student.attendancePercent ?? 100, 'studentName'],

@@ -25,7 +25,14 @@ export const sampleStudentCountsJob: Job = {
   async run(scope) {
     const month = { $dateToString: { date: scope.now, format: '%Y-%m', timezone: '$timeZone' } };
     await getUnscopedCollection(scope, workspaceCollection).aggregate([
-      { $project: { _id: { $concat: ['$_id', ':', month] }, workspaceId: 1, month, studentCount: '$usage.students' } },
+      {
+        $project: {
+          _id: { $concat: ['$_id', ':', month] },
+          workspaceId: 1,
+          month,
+          studentCount: '$usage.students',
+        },
+      },
       { $merge: studentCountCollection.name },
     ]);
   },
