@@ -10,29 +10,28 @@ import { useWorkspace } from '../../session';
 import { ActionMenu, Button, useFeedback } from '../../ui';
 import { ChooseBatchSheet } from './ChooseBatchSheet';
 import { ExpirySheet } from './ExpirySheet';
-import { RollMatchSheet } from './RollMatchSheet';
 
 interface EnrolmentControlsProps {
   enrolment: Enrolment;
-  /** The roll entries that approval offers. */
-  matchingStudentIds?: string[];
+  /** Replaces direct approval, for a request that matches a roll entry. */
+  onReviewMatches?: () => void;
 }
 
-export function EnrolmentControls({ enrolment, matchingStudentIds = [] }: EnrolmentControlsProps) {
+export function EnrolmentControls({ enrolment, onReviewMatches }: EnrolmentControlsProps) {
   const t = useTranslate();
   const { showToast, confirmAction } = useFeedback();
   const params = { workspaceId: useWorkspace().workspaceId, enrolmentId: enrolment.id };
   const approveEnrolment = useApiWrite('enrolments.approve');
   const endingWrites = { reject: useApiWrite('enrolments.reject'), remove: useApiWrite('enrolments.remove') };
   const moveEnrolment = useApiWrite('enrolments.move');
-  const [openSheet, setOpenSheet] = useState<'expiry' | 'move' | 'match' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'expiry' | 'move' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const { status, studentName: name, batchTitle } = enrolment;
   const isPending = status === 'pending';
   const isEnrolled = status === 'active' || status === 'expired';
 
-  async function approveStudent(matchingStudentId?: string) {
-    await approveEnrolment({ ...params, matchingStudentId });
+  async function approveStudent() {
+    await approveEnrolment(params);
     showToast(t('enrolments.approved', { count: 1 }));
   }
 
@@ -55,7 +54,7 @@ export function EnrolmentControls({ enrolment, matchingStudentIds = [] }: Enrolm
           variant="secondary"
           label={t('enrolments.approve')}
           accessibleLabel={t('enrolments.approveStudent', { name })}
-          onPress={() => (matchingStudentIds.length > 0 ? setOpenSheet('match') : approveStudent())}
+          onPress={onReviewMatches ?? approveStudent}
         />
       )}
       <ActionMenu
@@ -65,7 +64,7 @@ export function EnrolmentControls({ enrolment, matchingStudentIds = [] }: Enrolm
             status !== 'active' && {
               label: t('enrolments.reactivate'),
               icon: UserCheck,
-              onPress: () => approveStudent(),
+              onPress: approveStudent,
             },
           status === 'active' && {
             label: t('enrolments.move'),
@@ -100,14 +99,6 @@ export function EnrolmentControls({ enrolment, matchingStudentIds = [] }: Enrolm
           submitLabel={t('enrolments.moveConfirm')}
           excludedBatchIds={[enrolment.batchId]}
           onChoose={moveStudent}
-          onClose={closeSheet}
-        />
-      )}
-      {openSheet === 'match' && (
-        <RollMatchSheet
-          request={enrolment}
-          matchingStudentIds={matchingStudentIds}
-          onApprove={approveStudent}
           onClose={closeSheet}
         />
       )}

@@ -1,7 +1,7 @@
 import type { EnrolmentStatus, ListedEnrolment } from '@tuition/core/enrolments';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useApiWrite, usePagedQuery } from '../../api';
 import { useFormat, useTranslate } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
@@ -9,6 +9,7 @@ import { useWorkspace } from '../../session';
 import { Avatar, Button, DataList, joinDetails, ListRow, Row, useFeedback } from '../../ui';
 import { EnrolmentControls } from './EnrolmentControls';
 import { EnrolmentStatusBadge } from './EnrolmentStatusBadge';
+import { RollMatchSheet } from './RollMatchSheet';
 
 interface EnrolmentListProps {
   /** Lists every batch when omitted. */
@@ -26,6 +27,7 @@ export function EnrolmentList({ batchId, status, filter }: EnrolmentListProps) {
   const { workspaceId, hasPermission } = useWorkspace();
   const query = usePagedQuery('enrolments.list', { workspaceId, batchId, status });
   const approveAll = useApiWrite('enrolments.approveAll');
+  const [reviewedRequest, setReviewedRequest] = useState<ListedEnrolment | null>(null);
   const canManage = hasPermission('students.manage');
   const canApproveAll = canManage && status === 'pending' && (query.data?.items.length ?? 0) > 1;
 
@@ -50,13 +52,14 @@ export function EnrolmentList({ batchId, status, filter }: EnrolmentListProps) {
         <EnrolmentControls
           key={enrolment.id}
           enrolment={enrolment}
-          matchingStudentIds={enrolment.matchingStudentIds}
+          onReviewMatches={enrolment.matchingStudentIds.length > 0 ? () => setReviewedRequest(enrolment) : undefined}
         />
       )
     );
   }
 
   return (
+<>
     <DataList
       query={query}
       empty={{ icon: Users, title: t(`enrolments.empty.${status}`), message: t('enrolments.emptyMessage') }}
@@ -107,5 +110,7 @@ export function EnrolmentList({ batchId, status, filter }: EnrolmentListProps) {
         { title: '', width: 160, alignsRight: true, renderCell: renderControls },
       ]}
     />
+{reviewedRequest && <RollMatchSheet request={reviewedRequest} onClose={() => setReviewedRequest(null)} />}
+</>
   );
 }

@@ -1,10 +1,10 @@
 import { formatPhone } from '@tuition/core/common';
-import type { Enrolment } from '@tuition/core/enrolments';
+import type { ListedEnrolment } from '@tuition/core/enrolments';
 import { useState } from 'react';
-import { useApiQuery } from '../../api';
+import { useApiQuery, useApiWrite } from '../../api';
 import { useTranslate } from '../../i18n';
 import { useWorkspace } from '../../session';
-import { Button, ErrorNotice, joinDetails, Panel, QueryView, Sheet, Stack, Text } from '../../ui';
+import { Button, ErrorNotice, joinDetails, Panel, QueryView, Sheet, Stack, Text, useFeedback } from '../../ui';
 
 function RollMatch({ studentId, onChoose }: { studentId: string; onChoose: () => Promise<void> }) {
   const t = useTranslate();
@@ -36,25 +36,19 @@ function RollMatch({ studentId, onChoose }: { studentId: string; onChoose: () =>
   );
 }
 
-interface RollMatchSheetProps {
-  request: Enrolment;
-  matchingStudentIds: string[];
-  /** `matchingStudentId` is undefined when the applicant is a new student. */
-  onApprove: (matchingStudentId?: string) => Promise<void>;
-  onClose: () => void;
-}
-
-export function RollMatchSheet({ request, matchingStudentIds, onApprove, onClose }: RollMatchSheetProps) {
+export function RollMatchSheet({ request, onClose }: { request: ListedEnrolment; onClose: () => void }) {
   const t = useTranslate();
-  const { data: applicant } = useApiQuery('students.get', {
-    workspaceId: useWorkspace().workspaceId,
-    studentId: request.studentId,
-  });
+  const { workspaceId } = useWorkspace();
+  const { showToast } = useFeedback();
+  const { data: applicant } = useApiQuery('students.get', { workspaceId, studentId: request.studentId });
+  const approveEnrolment = useApiWrite('enrolments.approve');
   const [error, setError] = useState<unknown>(null);
   const email = applicant?.contact?.email;
 
-  function approveRequest(matchingStudentId?: string): Promise<void> {
-    return onApprove(matchingStudentId).then(onClose, setError);
+  async function approveRequest(matchingStudentId?: string): Promise<void> {
+    await approveEnrolment({ workspaceId, enrolmentId: request.id, matchingStudentId });
+    showToast(t('enrolments.approved', { count: 1 }));
+    onClose();
   }
 
   return (
@@ -63,11 +57,11 @@ export function RollMatchSheet({ request, matchingStudentIds, onApprove, onClose
         <Text>{t('enrolments.match.intro', { name: request.studentName })}</Text>
         {email ? <Text variant="caption">{t('enrolments.match.email', { email })}</Text> : null}
       </Stack>
-      {matchingStudentIds.map((studentId) => (
-        <RollMatch key={studentId} studentId={studentId} onChoose={() => approveRequest(studentId)} />
+      {request.matchingStudentIds.map((studentId) => (
+        <RollMatch key={studentId} studentId={studentId} onChoose={() => approveRequest(studentId).catch(setError)} />
       ))}
       <ErrorNotice error={error} />
-      <Button variant="secondary" label={t('enrolments.match.addAsNew')} onPress={() => approveRequest()} />
+      <Button variant="secondary" label={t('enrolments.match.addAsNew')} onPress={() => approveRequest().catch(setError)} />
     </Sheet>
   );
 }

@@ -1,19 +1,21 @@
 import type { StudentParams } from '@tuition/core/common';
 import type { StudentDetails } from '@tuition/core/students';
 import QrCode from 'lucide-react-native/icons/qr-code';
-import { useState } from 'react';
-import { useApiWrite, type RouteOutput } from '../../api';
+import { useApiWrite } from '../../api';
 import { useFormat, useTranslate } from '../../i18n';
 import { Button, Notice, Panel, Section, Stack, Text, useConfirm } from '../../ui';
-import { PersonalLinkSheet } from './PersonalLinkSheet';
 
-export function LoginSection({ params, student }: { params: StudentParams; student: StudentDetails }) {
+interface LoginSectionProps {
+ params: StudentParams;
+ student: StudentDetails;
+ onCreateLink: () => Promise<void>;
+}
+
+export function LoginSection({ params, student, onCreateLink }: LoginSectionProps) {
   const t = useTranslate();
   const { formatDate } = useFormat();
   const confirmAction = useConfirm();
-  const createLink = useApiWrite('students.createLink');
   const revokeAccess = useApiWrite('students.revokeAccess');
-  const [link, setLink] = useState<RouteOutput<'students.createLink'> | null>(null);
   const { name, login, linkExpiresAt } = student;
   const hasAccess = login !== 'none' || linkExpiresAt !== null;
   const revokeLabel = t('students.login.revoke');
@@ -42,11 +44,10 @@ export function LoginSection({ params, student }: { params: StudentParams; stude
             variant="secondary"
             icon={QrCode}
             label={t(hasAccess ? 'students.login.createNewLink' : 'students.login.createLink')}
-            onPress={async () => setLink(await createLink(params))}
+            onPress={onCreateLink}
           />
         )}
       </Panel>
-      {link && <PersonalLinkSheet student={student} link={link} onClose={() => setLink(null)} />}
     </Section>
   );
 }

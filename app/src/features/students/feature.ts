@@ -2,6 +2,7 @@ import type { StudentParams, WorkspaceParams } from '@tuition/core/common';
 import Users from 'lucide-react-native/icons/users';
 import { lazy } from 'react';
 import { defineScreen, STAFF_PATH, type AppFeature } from '../../navigation';
+import { MergedStudentRedirect } from './MergedStudentRedirect';
 
 declare module '../../navigation/screens' {
   interface ScreenParams {
@@ -31,6 +32,7 @@ export const studentsFeature: AppFeature = {
       Component: lazy(() => import('./StudentsTab')),
     },
   ],
+  backgroundComponents: [{ name: 'mergedStudentRedirect', order: 50, Component: MergedStudentRedirect }],
   studentPageSections: [
     {
       name: 'overview',

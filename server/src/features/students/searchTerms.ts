@@ -39,12 +39,12 @@ function buildPhoneticTerm(word: string, script: 'latin' | 'other'): string | nu
 
 /** Returns the terms under which one word of a name is stored. */
 export function listStoredTerms(word: string): string[] {
-  return compact([word, buildPhoneticTerm(word, isLatinWord(word) ? 'latin' : 'other')]);
+  return compact([`word:${word}`, buildPhoneticTerm(word, isLatinWord(word) ? 'latin' : 'other')]);
 }
 
 /** Returns the stored terms that `word` matches: itself, and its sound in the other kind of script. */
 export function listLookupTerms(word: string): string[] {
-  return compact([word, buildPhoneticTerm(word, isLatinWord(word) ? 'other' : 'latin')]);
+  return compact([`word:${word}`, buildPhoneticTerm(word, isLatinWord(word) ? 'other' : 'latin')]);
 }
 
 export function buildEmailTerm(email: string): string {
