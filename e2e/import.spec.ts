@@ -1,12 +1,28 @@
 import { fileURLToPath } from 'node:url';
 import { createClassroom, createInstitute } from '@tuition/dev/testing';
-import { captureScreen, expect, fillField, findButton, findText, pickFiles, pressButton, test } from './support';
+import {
+  captureScreen,
+  expect,
+  fillField,
+  findButton,
+  findText,
+  pickFiles,
+  pressButton,
+  test,
+} from './support';
 
 function chooseSample(page, name) {
-  return pickFiles(page, 'Choose Excel or CSV file', fileURLToPath(new URL(`../samples/${name}`, import.meta.url)));
+  return pickFiles(
+    page,
+    'Choose Excel or CSV file',
+    fileURLToPath(new URL(`../samples/${name}`, import.meta.url)),
+  );
 }
 
-test('a tutor imports a workbook, and importing the roll again adds nothing', async ({ server, openDevice }) => {
+test('a tutor imports a workbook, and importing the roll again adds nothing', async ({
+  server,
+  openDevice,
+}) => {
   const { owner, workspaceId } = await createInstitute(server);
   const page = await openDevice(owner, `/w/${workspaceId}/students`);
   await expect(findText(page, 'Your roll is empty')).toBeVisible();
@@ -33,7 +49,12 @@ test('the preview names the row and cause of each problem', async ({ server, ope
   const { owner, workspaceId } = await createInstitute(server);
   const page = await openDevice(owner, `/w/${workspaceId}/import`);
   await chooseSample(page, 'roll-with-errors.csv');
-  await expect(findText(page, /^Row \d/)).toHaveText(['Row 2 · Kabir Rao', 'Row 3 · Meera Iyer', 'Row 4', 'Row 5 · Zoya Khan']);
+  await expect(findText(page, /^Row \d/)).toHaveText([
+    'Row 2 · Kabir Rao',
+    'Row 3 · Meera Iyer',
+    'Row 4',
+    'Row 5 · Zoya Khan',
+  ]);
   await expect(findText(page, 'There is no such date as “31/02/2026”.')).toBeVisible();
   await captureScreen(page, 'import-problems');
 });

@@ -16,7 +16,10 @@ import {
   test,
 } from './support';
 
-test('a child added by name signs in by personal link, until the tutor revokes it', async ({ server, openDevice }) => {
+test('a child added by name signs in by personal link, until the tutor revokes it', async ({
+  server,
+  openDevice,
+}) => {
   const classroom = await createClassroom(server);
   const tutor = await openDevice(classroom.owner, `${buildBatchPath(classroom)}?section=students`);
   await pressButton(tutor, 'Add by name');
@@ -40,7 +43,10 @@ test('a child added by name signs in by personal link, until the tutor revokes i
 
 test('a personal link connects a student to an email login', async ({ server, openDevice }) => {
   const classroom = await createClassroom(server);
-  const page = await openDevice(undefined, `/connect/${await createLinkToken(classroom, await addRollStudent(classroom))}`);
+  const page = await openDevice(
+    undefined,
+    `/connect/${await createLinkToken(classroom, await addRollStudent(classroom))}`,
+  );
   await pressButton(page, 'Sign in with email instead');
   await signInWithEmail(page, server, 'rao@example.com');
   await captureScreen(page, 'connect-student');
@@ -84,7 +90,12 @@ test('the tutor finds a student by phone and moves them', async ({ server, openD
   const classroom = await createClassroom(server);
   await addBatch(classroom, { subject: 'Science' });
   await addRollStudent(classroom, { name: 'Zoya Khan' });
-  await addRollStudent(classroom, { rollNumber: '12', phone: '9000000105', guardianName: 'Suresh Rao', guardianPhone: '9000000205' });
+  await addRollStudent(classroom, {
+    rollNumber: '12',
+    phone: '9000000105',
+    guardianName: 'Suresh Rao',
+    guardianPhone: '9000000205',
+  });
   const page = await openDevice(classroom.owner, `/w/${classroom.workspaceId}/students`);
   await expect(findText(page, 'Zoya Khan')).toBeVisible();
   await fillField(page, 'Search name, phone or roll number', '0205');

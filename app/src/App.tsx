@@ -3,6 +3,7 @@ import { lazy, Suspense, useEffect } from 'react';
 import { StatusBar } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SignInScreen } from './features/auth';
+import { PersonalLinkGate } from './features/students';
 import { SignedOutAccountCleanup } from './offline/SignedOutAccountCleanup';
 import { DeviceAdaptersContext, type DeviceAdapters } from './ports/DeviceAdapters';
 import { useStopPushWhileSignedOut } from './session/useStopPushWhileSignedOut';
@@ -27,7 +28,11 @@ export function App({ adapters }: { adapters: DeviceAdapters }) {
         <StatusBar barStyle="light-content" />
         {isLoaded && <SignedOutAccountCleanup currentUserId={session?.userId} />}
         <FeedbackProvider>
-          {isLoaded && !session && <SignInScreen initialUrl={initialUrl} onSignedIn={startSession} />}
+          {isLoaded && !session && (
+            <PersonalLinkGate initialUrl={initialUrl} onSignedIn={startSession}>
+              <SignInScreen initialUrl={initialUrl} onSignedIn={startSession} />
+            </PersonalLinkGate>
+          )}
           {session && (
             <Suspense fallback={<Spinner />}>
               <SignedInApp key={session.token} session={session} initialUrl={initialUrl} />

@@ -52,65 +52,69 @@ export function EnrolmentList({ batchId, status, filter }: EnrolmentListProps) {
         <EnrolmentControls
           key={enrolment.id}
           enrolment={enrolment}
-          onReviewMatches={enrolment.matchingStudentIds.length > 0 ? () => setReviewedRequest(enrolment) : undefined}
+          onReviewMatches={
+            enrolment.matchingStudentIds.length > 0 ? () => setReviewedRequest(enrolment) : undefined
+          }
         />
       )
     );
   }
 
   return (
-<>
-    <DataList
-      query={query}
-      empty={{ icon: Users, title: t(`enrolments.empty.${status}`), message: t('enrolments.emptyMessage') }}
-      header={
-        <>
-          {filter}
-          {canApproveAll && (
-            <Row>
-              <Button
-                variant="secondary"
-                icon={CheckCheck}
-                label={t('enrolments.approveAll')}
-                onPress={approveAllPending}
-              />
-            </Row>
-          )}
-        </>
-      }
-      renderRow={(enrolment) => (
-        <ListRow
-          leading={<Avatar name={enrolment.studentName} />}
-          title={enrolment.studentName}
-          subtitle={joinDetails(
-            !batchId && enrolment.batchTitle,
-            enrolment.matchingStudentIds.length > 0 && t('enrolments.match.hint'),
-            enrolment.validUntil && t('enrolments.validUntil', { date: formatDate(enrolment.validUntil) }),
-          )}
-          controls={renderControls(enrolment)}
-          onPress={() => openStudent(enrolment)}
-        />
+    <>
+      <DataList
+        query={query}
+        empty={{ icon: Users, title: t(`enrolments.empty.${status}`), message: t('enrolments.emptyMessage') }}
+        header={
+          <>
+            {filter}
+            {canApproveAll && (
+              <Row>
+                <Button
+                  variant="secondary"
+                  icon={CheckCheck}
+                  label={t('enrolments.approveAll')}
+                  onPress={approveAllPending}
+                />
+              </Row>
+            )}
+          </>
+        }
+        renderRow={(enrolment) => (
+          <ListRow
+            leading={<Avatar name={enrolment.studentName} />}
+            title={enrolment.studentName}
+            subtitle={joinDetails(
+              !batchId && enrolment.batchTitle,
+              enrolment.matchingStudentIds.length > 0 && t('enrolments.match.hint'),
+              enrolment.validUntil && t('enrolments.validUntil', { date: formatDate(enrolment.validUntil) }),
+            )}
+            controls={renderControls(enrolment)}
+            onPress={() => openStudent(enrolment)}
+          />
+        )}
+        columns={[
+          {
+            title: t('enrolments.student'),
+            flex: 2,
+            renderCell: (enrolment) => enrolment.studentName,
+            onPress: openStudent,
+          },
+          { title: t('batches.batch'), flex: 2, renderCell: (enrolment) => enrolment.batchTitle },
+          {
+            title: t('enrolments.status'),
+            renderCell: (enrolment) => <EnrolmentStatusBadge status={enrolment.status} />,
+          },
+          {
+            title: t('enrolments.expiryDate'),
+            renderCell: ({ validUntil }) => (validUntil ? formatDate(validUntil) : '–'),
+          },
+          { title: '', width: 160, alignsRight: true, renderCell: renderControls },
+        ]}
+      />
+      {reviewedRequest && (
+        <RollMatchSheet request={reviewedRequest} onClose={() => setReviewedRequest(null)} />
       )}
-      columns={[
-        {
-          title: t('enrolments.student'),
-          flex: 2,
-          renderCell: (enrolment) => enrolment.studentName,
-          onPress: openStudent,
-        },
-        { title: t('batches.batch'), flex: 2, renderCell: (enrolment) => enrolment.batchTitle },
-        {
-          title: t('enrolments.status'),
-          renderCell: (enrolment) => <EnrolmentStatusBadge status={enrolment.status} />,
-        },
-        {
-          title: t('enrolments.expiryDate'),
-          renderCell: ({ validUntil }) => (validUntil ? formatDate(validUntil) : '–'),
-        },
-        { title: '', width: 160, alignsRight: true, renderCell: renderControls },
-      ]}
-    />
-{reviewedRequest && <RollMatchSheet request={reviewedRequest} onClose={() => setReviewedRequest(null)} />}
-</>
+    </>
   );
 }

@@ -4,7 +4,17 @@ import { useState } from 'react';
 import { useApiQuery, useApiWrite } from '../../api';
 import { useTranslate } from '../../i18n';
 import { useWorkspace } from '../../session';
-import { Button, ErrorNotice, joinDetails, Panel, QueryView, Sheet, Stack, Text, useFeedback } from '../../ui';
+import {
+  Button,
+  ErrorNotice,
+  joinDetails,
+  Panel,
+  QueryView,
+  Sheet,
+  Stack,
+  Text,
+  useFeedback,
+} from '../../ui';
 
 function RollMatch({ studentId, onChoose }: { studentId: string; onChoose: () => Promise<void> }) {
   const t = useTranslate();
@@ -58,10 +68,18 @@ export function RollMatchSheet({ request, onClose }: { request: ListedEnrolment;
         {email ? <Text variant="caption">{t('enrolments.match.email', { email })}</Text> : null}
       </Stack>
       {request.matchingStudentIds.map((studentId) => (
-        <RollMatch key={studentId} studentId={studentId} onChoose={() => approveRequest(studentId).catch(setError)} />
+        <RollMatch
+          key={studentId}
+          studentId={studentId}
+          onChoose={() => approveRequest(studentId).catch(setError)}
+        />
       ))}
       <ErrorNotice error={error} />
-      <Button variant="secondary" label={t('enrolments.match.addAsNew')} onPress={() => approveRequest().catch(setError)} />
+      <Button
+        variant="secondary"
+        label={t('enrolments.match.addAsNew')}
+        onPress={() => approveRequest().catch(setError)}
+      />
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import type { StudentProfile } from '@tuition/core/home';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
+import { useAccount } from '../../session';
 import { RowGroup, Section, Text } from '../../ui';
 import { BatchRow } from '../batches';
 import { EnrolmentStatusBadge } from '../enrolments';
@@ -8,10 +9,13 @@ import { EnrolmentStatusBadge } from '../enrolments';
 export function MyBatchesSection({ profiles }: { profiles: StudentProfile[] }) {
   const t = useTranslate();
   const navigation = useAppNavigation();
+  const { isRestricted } = useAccount();
   return (
     <Section
       title={t('home.myBatches')}
-      action={{ label: t('joining.title'), onPress: () => navigation.navigate('Join') }}
+      action={
+        isRestricted ? undefined : { label: t('joining.title'), onPress: () => navigation.navigate('Join') }
+      }
     >
       <RowGroup>
         {profiles.flatMap(({ workspaceId, studentId, batches }) =>

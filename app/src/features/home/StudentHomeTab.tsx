@@ -6,6 +6,7 @@ import { useAccount } from '../../session';
 import { Columns, EmptyState, QueryView, Screen, ScrollBody, Stack } from '../../ui';
 import { JoinLiveBanner } from '../live';
 import { NotificationBell, PushPermissionNotice } from '../notifications';
+import { StudentSwitcher, useSelectedStudents } from '../students';
 import { AnnouncementsSection } from './AnnouncementsSection';
 import { DueWorkSection } from './DueWorkSection';
 import { MyBatchesSection } from './MyBatchesSection';
@@ -14,12 +15,17 @@ import { NextClassSection } from './NextClassSection';
 export default function StudentHomeTab() {
   const t = useTranslate();
   const navigation = useAppNavigation();
-  const { name } = useAccount();
+  const account = useAccount();
+  const selectedStudents = useSelectedStudents();
+  const name = selectedStudents[0]?.name ?? account.name;
   const query = useApiQuery('home.getStudentHome', undefined);
+  const profiles = (query.data?.profiles ?? []).filter((profile) =>
+    selectedStudents.some(({ studentId }) => studentId === profile.studentId),
+  );
   return (
-    <Screen title={t('home.greeting', { name })} accessory={<NotificationBell />}>
+    <Screen tabs={<StudentSwitcher />} title={t('home.greeting', { name })} accessory={<NotificationBell />}>
       <QueryView query={query}>
-        {({ profiles }) =>
+        {() =>
           profiles.length === 0 ? (
             <EmptyState
               icon={GraduationCap}

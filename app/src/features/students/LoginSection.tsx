@@ -6,9 +6,9 @@ import { useFormat, useTranslate } from '../../i18n';
 import { Button, Notice, Panel, Section, Stack, Text, useConfirm } from '../../ui';
 
 interface LoginSectionProps {
- params: StudentParams;
- student: StudentDetails;
- onCreateLink: () => Promise<void>;
+  params: StudentParams;
+  student: StudentDetails;
+  onCreateLink: () => Promise<void>;
 }
 
 export function LoginSection({ params, student, onCreateLink }: LoginSectionProps) {

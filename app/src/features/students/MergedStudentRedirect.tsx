@@ -20,7 +20,9 @@ export function MergedStudentRedirect() {
     if (!removedStudent || !addedStudent || !navigation?.isReady()) return;
     const params: Partial<StudentBatchParams> = navigation.getCurrentRoute()?.params ?? {};
     if (params.studentId === removedStudent.studentId && params.batchId)
-      navigation.dispatch(StackActions.replace('StudentBatch', { ...params, studentId: addedStudent.studentId }));
+      navigation.dispatch(
+        StackActions.replace('StudentBatch', { ...params, studentId: addedStudent.studentId }),
+      );
   }, [students, navigation]);
   return null;
 }

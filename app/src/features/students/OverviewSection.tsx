@@ -23,10 +23,16 @@ export default function OverviewSection({ params }: { params: StudentParams }) {
             )}
             <Stack gap="xl">
               <StudentBatchesSection student={student} />
-              {canManage && <LoginSection params={params} student={student} onCreateLink={() => createLink(params).then(setLink)} />}
+              {canManage && (
+                <LoginSection
+                  params={params}
+                  student={student}
+                  onCreateLink={() => createLink(params).then(setLink)}
+                />
+              )}
             </Stack>
           </Columns>
-{link && <PersonalLinkSheet student={student} link={link} onClose={() => setLink(null)} />}
+          {link && <PersonalLinkSheet student={student} link={link} onClose={() => setLink(null)} />}
         </ScrollBody>
       )}
     </QueryView>

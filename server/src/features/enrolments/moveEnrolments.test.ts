@@ -1,4 +1,11 @@
-import { addActiveStudent, addBatch, addMember, createClassroom, setValidUntil, startTestServer } from '@tuition/dev/testing';
+import {
+  addActiveStudent,
+  addBatch,
+  addMember,
+  createClassroom,
+  setValidUntil,
+  startTestServer,
+} from '@tuition/dev/testing';
 import { afterAll, expect, test } from 'vitest';
 
 const server = await startTestServer();
@@ -61,7 +68,9 @@ test('a move to a full batch leaves the student where they were', async () => {
 test("a move to another workspace's batch answers 404", async () => {
   const { source, student } = await createTwoBatches();
   const { batchId } = await createClassroom(server);
-  await expect(moveEnrolment(student.enrolmentId, { ...source, batchId })).rejects.toMatchObject({ status: 404 });
+  await expect(moveEnrolment(student.enrolmentId, { ...source, batchId })).rejects.toMatchObject({
+    status: 404,
+  });
 });
 
 test("promoting creates next year's batch with the students", async () => {
@@ -77,12 +86,18 @@ test("promoting creates next year's batch with the students", async () => {
 test('promoting leaves the excluded students behind', async () => {
   const { source, target, student } = await createTwoBatches();
   await addActiveStudent(source, 'Zoya Khan');
-  await source.owner.api.enrolments.promote({ ...source.params, target: { batchId: target.batchId }, excludedEnrolmentIds: [student.enrolmentId] });
+  await source.owner.api.enrolments.promote({
+    ...source.params,
+    target: { batchId: target.batchId },
+    excludedEnrolmentIds: [student.enrolmentId],
+  });
   expect(await listActive(source)).toMatchObject([{ studentName: 'Aarav Mehta' }]);
 });
 
 test('a manager cannot create a batch by promoting', async () => {
   const { source } = await createTwoBatches();
   const manager = await addMember(source, 'manager');
-  await expect(manager.api.enrolments.promote({ ...source.params, target: NEXT_BATCH })).rejects.toMatchObject({ status: 403 });
+  await expect(
+    manager.api.enrolments.promote({ ...source.params, target: NEXT_BATCH }),
+  ).rejects.toMatchObject({ status: 403 });
 });

@@ -1,4 +1,11 @@
-import { addActiveStudent, addBatch, addPendingStudent, createClassroom, signInUser, startTestServer } from '@tuition/dev/testing';
+import {
+  addActiveStudent,
+  addBatch,
+  addPendingStudent,
+  createClassroom,
+  signInUser,
+  startTestServer,
+} from '@tuition/dev/testing';
 import { afterAll, expect, test } from 'vitest';
 import { addRollStudent } from '../../../../dev/support/roll';
 
@@ -47,7 +54,10 @@ test('approving as the roll entry takes no second seat', async () => {
   const classroom = await createClassroom(server);
   const entry = await addRollStudent(classroom);
   await approveAs(classroom, await addPendingStudent(classroom, 'Kabir'), entry);
-  expect(await classroom.owner.api.batches.get(classroom.params)).toMatchObject({ activeCount: 1, admission: { pendingCount: 0 } });
+  expect(await classroom.owner.api.batches.get(classroom.params)).toMatchObject({
+    activeCount: 1,
+    admission: { pendingCount: 0 },
+  });
 });
 
 test("the applicant's other requests pass to the roll entry", async () => {
@@ -80,5 +90,9 @@ test('"approve all" leaves a request that has a match', async () => {
   await addRollStudent(classroom);
   await addPendingStudent(classroom, 'Kabir Rao');
   await addPendingStudent(classroom, 'Zoya Khan');
-  expect(await classroom.owner.api.enrolments.approveAll(classroom.params)).toEqual({ approvedCount: 1, remainingCount: 0, matchedCount: 1 });
+  expect(await classroom.owner.api.enrolments.approveAll(classroom.params)).toEqual({
+    approvedCount: 1,
+    remainingCount: 0,
+    matchedCount: 1,
+  });
 });

@@ -1,11 +1,12 @@
 import { getInstantInZone } from '@tuition/core/common';
-import { clamp } from 'es-toolkit';
+import { clamp, zip } from 'es-toolkit';
 import { getCollection } from '../../access';
 import { publishChange } from '../../realtime';
 import type { WorkspaceScope } from '../../scope';
 import { recordActivity } from '../activity';
 import { createBatch } from '../batches';
 import { createPendingEnrolments, setEnrolmentStatus } from '../enrolments';
+import { addOpeningBalances, setOwnMonthlyFees } from '../fees';
 import { buildStoredFields, buildStudent, studentCollection, type StudentDocument } from '../students';
 import type { ImportPlan, PlannedBatch } from './planImport';
 import type { RollPerson } from './RollIndex';
@@ -70,7 +71,19 @@ export async function applyImport(scope: WorkspaceScope, plan: ImportPlan): Prom
   }
 
   const enrolments = await createPendingEnrolments(scope, requests);
+  await setOwnMonthlyFees(
+    scope,
+    zip(enrolments, requests).flatMap(([enrolment, { ownFeeInr }]) =>
+      ownFeeInr === null ? [] : [{ enrolment, feeInr: ownFeeInr }],
+    ),
+  );
   await setEnrolmentStatus(scope, enrolments, 'active');
+  await addOpeningBalances(
+    scope,
+    requests
+      .filter((request) => request.balanceInr > 0)
+      .map(({ student, balanceInr }) => ({ studentId: student._id, amountInr: balanceInr })),
+  );
   await recordActivity(scope, [
     { category: 'students', studentId: null, message: { key: 'imports.activity', params: { count } } },
   ]);

@@ -41,16 +41,25 @@ test('the sheet with a name column is chosen', async () => {
     { sheet: 'Notes', data: [['Fees are due on the 5th']] },
     { sheet: 'Roll', data: [['Name'], ['Kabir Rao']] },
   ]);
-  expect(await readFile(await workbook.toBuffer())).toMatchObject({ sheetIndex: 1, rows: [{ cells: { name: 'Kabir Rao' } }] });
+  expect(await readFile(await workbook.toBuffer())).toMatchObject({
+    sheetIndex: 1,
+    rows: [{ cells: { name: 'Kabir Rao' } }],
+  });
 });
 
 test('row numbers count the title and empty rows', async () => {
-  expect((await readFile('Sunrise Classes\n\nName,Phone\n\nKabir Rao,\n')).rows).toMatchObject([{ rowNumber: 5 }]);
+  expect((await readFile('Sunrise Classes\n\nName,Phone\n\nKabir Rao,\n')).rows).toMatchObject([
+    { rowNumber: 5 },
+  ]);
 });
 
 test.each([
   ['a decompression bomb', 'workbookTooLarge', () => createSheetArchive(Buffer.alloc(41 * 1024 ** 2))],
-  ['a cell at the end of the grid', 'workbookTooLarge', () => createSheetArchive('<sheetData><row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData>')],
+  [
+    'a cell at the end of the grid',
+    'workbookTooLarge',
+    () => createSheetArchive('<sheetData><row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData>'),
+  ],
   ['a zip that is no workbook', 'unreadable', () => createSheetArchive('<a/>')],
   ['a PDF', 'unreadable', () => '%PDF-1.7\n1 0 obj'],
   ['an empty file', 'empty', () => ''],
@@ -59,7 +68,9 @@ test.each([
   ['one byte too many', 'tooLarge', () => Buffer.alloc(MAX_IMPORT_BYTES + 1)],
   ['too many columns', 'tooManyColumns', () => `Name\n${'Kabir,'.repeat(101)}`],
 ])('%s is refused as %s', async (_description, cause, createBytes) => {
-  await expect(readFile(await createBytes())).rejects.toMatchObject({ data: { message: { key: `imports.errors.${cause}` } } });
+  await expect(readFile(await createBytes())).rejects.toMatchObject({
+    data: { message: { key: `imports.errors.${cause}` } },
+  });
 });
 
 test.each([
@@ -83,12 +94,18 @@ test.each([
   expect(matchColumnsByHeading([heading])).toEqual([field]);
 });
 
-test.each(['2026-04-05', '05/04/2026', '5.4.26', '5-Apr-26', '5th April 2026', 'Sunday, April 5, 2026', '2026-04-05T00:00:00', '46117'])(
-  'parseDate reads "%s" as 5 April 2026',
-  (text) => {
-    expect(parseDate(text, 'dayFirst')).toBe('2026-04-05');
-  },
-);
+test.each([
+  '2026-04-05',
+  '05/04/2026',
+  '5.4.26',
+  '5-Apr-26',
+  '5th April 2026',
+  'Sunday, April 5, 2026',
+  '2026-04-05T00:00:00',
+  '46117',
+])('parseDate reads "%s" as 5 April 2026', (text) => {
+  expect(parseDate(text, 'dayFirst')).toBe('2026-04-05');
+});
 
 test.each([
   [['05/04/2026'], 'dayFirst'],

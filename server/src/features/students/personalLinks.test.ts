@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@tuition/core/common';
-import { addActiveStudent, createApiClient, createClassroom, signInUser, startTestServer } from '@tuition/dev/testing';
+import {
+  addActiveStudent,
+  createApiClient,
+  createClassroom,
+  signInUser,
+  startTestServer,
+} from '@tuition/dev/testing';
 import { afterAll, afterEach, expect, test } from 'vitest';
 import { addRollStudent, createLinkToken } from '../../../../dev/support/roll';
 
@@ -35,13 +41,18 @@ test("a link's session cannot open a classmate's record", async () => {
 test("a link's session cannot join by code", async () => {
   const { classroom, token } = await createLinkedRoll();
   const api = await signInByLink(token);
-  await expect(api.joining.join({ code: classroom.joinCode, studentName: 'Zoya' })).rejects.toMatchObject({ status: 403 });
+  await expect(api.joining.join({ code: classroom.joinCode, studentName: 'Zoya' })).rejects.toMatchObject({
+    status: 403,
+  });
 });
 
 test('of several devices that use one link at once, one signs in', async () => {
   const { token } = await createLinkedRoll();
   const results = await Promise.allSettled([signInByLink(token), signInByLink(token), signInByLink(token)]);
-  expect(results.filter((result) => result.status === 'rejected')).toMatchObject([{ reason: { status: 410 } }, { reason: { status: 410 } }]);
+  expect(results.filter((result) => result.status === 'rejected')).toMatchObject([
+    { reason: { status: 410 } },
+    { reason: { status: 410 } },
+  ]);
 });
 
 test('a retried sign-in gets a working session', async () => {

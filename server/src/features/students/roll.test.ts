@@ -1,4 +1,10 @@
-import { addActiveStudent, addBatch, addMember, createClassroom, startTestServer } from '@tuition/dev/testing';
+import {
+  addActiveStudent,
+  addBatch,
+  addMember,
+  createClassroom,
+  startTestServer,
+} from '@tuition/dev/testing';
 import { afterAll, describe, expect, test } from 'vitest';
 import { addRollStudent } from '../../../../dev/support/roll';
 
@@ -41,7 +47,9 @@ test('a new name reaches the enrolment list', async () => {
 test('a student of another workspace answers 404', async () => {
   const [classroom, otherClassroom] = await Promise.all([createClassroom(server), createClassroom(server)]);
   const { studentId } = await addActiveStudent(otherClassroom);
-  await expect(classroom.owner.api.students.get({ workspaceId: classroom.workspaceId, studentId })).rejects.toMatchObject({ status: 404 });
+  await expect(
+    classroom.owner.api.students.get({ workspaceId: classroom.workspaceId, studentId }),
+  ).rejects.toMatchObject({ status: 404 });
 });
 
 describe('search', async () => {

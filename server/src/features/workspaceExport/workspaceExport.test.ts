@@ -11,7 +11,9 @@ afterAll(() => server.stop());
 afterEach(() => server.clock.resetTime());
 
 async function createDownloadUrl({ owner, workspaceId }, includesFiles = true) {
-  return server.url + (await owner.api.workspaceExport.createDownload({ workspaceId, includesFiles })).downloadPath;
+  return (
+    server.url + (await owner.api.workspaceExport.createDownload({ workspaceId, includesFiles })).downloadPath
+  );
 }
 
 async function downloadEntries(institute, includesFiles) {
@@ -19,7 +21,10 @@ async function downloadEntries(institute, includesFiles) {
   const archive = await fromBufferPromise(Buffer.from(await response.arrayBuffer()));
   const entries = [];
   for await (const entry of archive.eachEntry())
-    entries.push({ path: entry.fileName, bytes: await readBuffer(await archive.openReadStreamPromise(entry)) });
+    entries.push({
+      path: entry.fileName,
+      bytes: await readBuffer(await archive.openReadStreamPromise(entry)),
+    });
   return entries;
 }
 
@@ -32,10 +37,22 @@ function filterStoredFiles(entries) {
 }
 
 test('the exported roll imports into another workspace', async () => {
-  const [classroom, { owner, workspaceId }] = await Promise.all([createClassroom(server), createClassroom(server)]);
-  const fields = { name: 'श्रद्धा त्रिपाठी', rollNumber: '7', phone: '+971501234567', guardianName: 'Sunil', guardianPhone: '+919000000203' };
+  const [classroom, { owner, workspaceId }] = await Promise.all([
+    createClassroom(server),
+    createClassroom(server),
+  ]);
+  const fields = {
+    name: 'श्रद्धा त्रिपाठी',
+    rollNumber: '7',
+    phone: '+971501234567',
+    guardianName: 'Sunil',
+    guardianPhone: '+919000000203',
+  };
   await addRollStudent(classroom, fields);
-  const { sampleRows } = await owner.api.imports.preview({ workspaceId, source: { text: await downloadRollText(classroom) } });
+  const { sampleRows } = await owner.api.imports.preview({
+    workspaceId,
+    source: { text: await downloadRollText(classroom) },
+  });
   expect(sampleRows).toMatchObject([{ ...fields, batchTitle: 'Class 10 Maths' }]);
 });
 
@@ -54,7 +71,9 @@ test("the archive has the workspace's own stored files, byte for byte", async ()
   const classrooms = await Promise.all([createClassroom(server), createClassroom(server)]);
   const worksheet = await createWorksheetPdf();
   for (const { owner, workspaceId } of classrooms) await uploadFile(owner, workspaceId, worksheet);
-  expect(filterStoredFiles(await downloadEntries(classrooms[0]))).toEqual([{ path: expect.stringMatching(/ worksheet\.pdf$/), bytes: worksheet.buffer }]);
+  expect(filterStoredFiles(await downloadEntries(classrooms[0]))).toEqual([
+    { path: expect.stringMatching(/ worksheet\.pdf$/), bytes: worksheet.buffer },
+  ]);
 });
 
 test('stored files can be left out', async () => {
