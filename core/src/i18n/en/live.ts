@@ -83,6 +83,7 @@ export const live = {
     soundBlocked: 'Your browser has paused the sound.',
     playSound: 'Play sound',
     invitedToSpeak: 'You may speak now. Tap Unmute.',
+    invitedToShowVideo: 'You may show your video now. Tap Start video.',
     microphoneDenied: 'You are muted, because the microphone is not allowed. Allow it in settings to speak.',
     cameraDenied: 'The camera is not available. Allow it in settings to show your video.',
     notAllowedToSpeak: 'Raise your hand, and the host can let you speak.',

@@ -1,5 +1,6 @@
-import type { MessageKey } from '@tuition/core/i18n';
+import type { MessageKey, Translate } from '@tuition/core/i18n';
 import { HOST_ABSENCE_MINUTES } from '@tuition/core/live';
+import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 import { getErrorMessage } from '../../../api';
 import { useTranslate } from '../../../i18n';
@@ -17,26 +18,36 @@ function getProblemKey({ state, view }: JoinedRoom): MessageKey | null {
   return null;
 }
 
-function useStatusNotice(room: JoinedRoom) {
-  const t = useTranslate();
-  const { client, state, view } = room;
+/** Tells a student in a class what the host has allowed and they have not yet turned on. */
+function getInvitationKey({ state, view: { isMeeting, self } }: JoinedRoom): MessageKey | null {
+  if (isMeeting || self.role === 'host') return null;
+  if (self.canSpeak && !state.microphoneTrack) return 'live.room.invitedToSpeak';
+  if (self.canShowVideo && !state.ownVideo) return 'live.room.invitedToShowVideo';
+  return null;
+}
+
+function selectNotice(room: JoinedRoom, t: Translate): ComponentProps<typeof Notice> | null {
   const problemKey = getProblemKey(room);
-  if (problemKey) return <Notice tone="warning" text={t(problemKey, { minutes: HOST_ABSENCE_MINUTES })} />;
-  if (state.publishError) {
-    const { key, params } = getErrorMessage(state.publishError);
-    const action = { label: t('common.close'), onPress: () => client.dismissPublishError() };
-    return <Notice tone="warning" text={t(key, params)} action={action} />;
+  if (problemKey) return { tone: 'warning', text: t(problemKey, { minutes: HOST_ABSENCE_MINUTES }) };
+  if (room.state.publishError) {
+    const { key, params } = getErrorMessage(room.state.publishError);
+    const action = { label: t('common.close'), onPress: () => room.client.dismissPublishError() };
+    return { tone: 'warning', text: t(key, params), action };
   }
-  const isInvitedToSpeak = !view.isMeeting && view.self.role === 'guest' && view.self.canSpeak;
-  return isInvitedToSpeak && !state.microphoneTrack ? <Notice text={t('live.room.invitedToSpeak')} /> : null;
+  const invitationKey = getInvitationKey(room);
+  return invitationKey && { text: t(invitationKey) };
 }
 
 export function RoomNotices({ room }: { room: JoinedRoom }) {
   const { AudioOutput } = useAdapters().webRtc;
-  const statusNotice = useStatusNotice(room);
+  const notice = selectNotice(room, useTranslate());
   return (
     <View aria-live="polite">
-      {statusNotice && <Stack padding="sm">{statusNotice}</Stack>}
+      {notice && (
+        <Stack padding="sm">
+          <Notice {...notice} />
+        </Stack>
+      )}
       {/* An audio output shows a notice of its own when the browser blocks its sound. */}
       {room.view.others.map((participant) => {
         const track = selectRemoteTrack(room.state, participant, 'audio');
