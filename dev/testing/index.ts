@@ -1,5 +1,6 @@
 export * from '../support/apiClient';
 export * from '../support/classroom';
+export * from '../support/classwork';
 export * from '../support/liveRoom';
 export * from '../support/mailCatcher';
 export * from '../support/notifications';

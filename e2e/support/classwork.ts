@@ -20,5 +20,5 @@ export async function submitPhoto(page) {
 /** Starts on the Evaluate screen. */
 export async function saveMarks(page, marks) {
   await fillField(page, /^Marks/, String(marks));
-  await pressButton(page, 'Save marks');
+  await pressButton(page, /^Save (marks|and next)$/);
 }

@@ -30,5 +30,6 @@ export * from './TabPanel';
 export * from './Tabs';
 export * from './Text';
 export * from './theme';
+export * from './ToggleIconButton';
 export * from './Touchable';
 export * from './useSharing';

@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import { MINUTE_MS } from '../common';
 
 const HOUR_MS = 60 * MINUTE_MS;
@@ -22,4 +23,10 @@ export function getNextTitle(title: string): string {
 /** Work without a maximum takes no marks. Other work takes 0 to the maximum. */
 export function areMarksInRange(marks: number | null, maxMarks: number | null): boolean {
   return maxMarks === null ? marks === null : marks !== null && marks >= 0 && marks <= maxMarks;
+}
+
+/** Sorts `items` by the entry of `positions` at the same index. An item without one uses its index. */
+export function orderByPositions<Item>(items: Item[], positions: number[]): Item[] {
+  const positioned = items.map((item, index) => ({ item, position: positions[index] ?? index }));
+  return sortBy(positioned, ['position']).map(({ item }) => item);
 }

@@ -88,7 +88,7 @@ export const evaluationFieldsSchema = z.object({
 });
 
 export const savedCommentSchema = createTextSchema(1, 200);
-const savedCommentsSchema = z.array(savedCommentSchema).max(40);
+export const savedCommentsSchema = z.array(savedCommentSchema).max(40);
 
 const staffMeta = { access: { staff: 'classwork.manage' } } as const;
 const SUBMISSION_PATH = `${CONTENT_PATH}/submissions/{submissionId}`;
@@ -97,7 +97,12 @@ const submissionParamsSchema = contentParamsSchema.extend({ submissionId: idSche
 export const submissionsContract = {
   list: defineRoute('GET', `${CONTENT_PATH}/submissions`, staffMeta)
     .input(contentParamsSchema.extend({ ...pageRequestShape, filter: rosterFilterSchema.default('all') }))
-    .output(createPageSchema(rosterRowSchema).extend({ counts: z.record(rosterFilterSchema, z.number()) })),
+    .output(
+      createPageSchema(rosterRowSchema).extend({
+        counts: z.record(rosterFilterSchema, z.number()),
+        firstPendingId: z.string().nullable(),
+      }),
+    ),
   listPending: defineRoute('GET', `${WORKSPACE_PATH}/pending-submissions`, staffMeta)
     .input(workspaceParamsSchema.extend(pageRequestShape))
     .output(createPageSchema(pendingSubmissionSchema)),
@@ -146,6 +151,8 @@ export const submissionsContract = {
         .extend({
           text: createTextSchema(0, MAX_ANSWER_LENGTH).default(''),
           fileIds: fileIdsSchema.default([]),
+          /** The page position of each of `fileIds`, when they are not already in page order. */
+          filePositions: z.array(z.int().min(0)).max(100).default([]),
           /** The device's clock when the student pressed Submit. It never decides lateness. */
           savedAt: createOptionalSchema(instantInputSchema).catch(null),
         })

@@ -31,7 +31,6 @@ import { importsRoutes } from './imports/routes';
 import { joiningRoutes } from './joining/routes';
 import { liveFeature } from './live/feature';
 import { liveRoutes } from './live/routes';
-import { marksFeature } from './marks/feature';
 import { marksRoutes } from './marks/routes';
 import { notificationsFeature } from './notifications/feature';
 import { notificationsRoutes } from './notifications/routes';
@@ -102,7 +101,6 @@ export const features: ServerFeature[] = [
   filesFeature,
   importsFeature,
   liveFeature,
-  marksFeature,
   notificationsFeature,
   parentsFeature,
   paymentLinksFeature,

@@ -1,16 +1,27 @@
+import type { ContentSummary } from '@tuition/core/classwork';
 import type { BatchParams } from '@tuition/core/common';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import Plus from 'lucide-react-native/icons/plus';
-import { usePagedQuery } from '../../api';
+import { useApiQuery, usePagedQuery } from '../../api';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
-import { DataList, TabPanel } from '../../ui';
+import { Badge, Button, DataList, TabPanel } from '../../ui';
 import { ContentRow } from './ContentRow';
+import { useContentFilters } from './useContentFilters';
 
 export default function BatchContentSection({ params }: { params: BatchParams }) {
   const t = useTranslate();
   const navigation = useAppNavigation();
-  const query = usePagedQuery('content.list', params);
+  const { input, empty, renderFilters } = useContentFilters(params, 'staff');
+  const query = usePagedQuery('content.list', { ...params, ...input }, { keepsPreviousData: true });
+  const pendingCounts = useApiQuery('submissions.countPending', params).data?.countsByContentId;
+
+  function renderStatus({ id, state }: ContentSummary) {
+    if (state !== 'published')
+      return <Badge tone={state === 'draft' ? 'muted' : 'info'} label={t(`content.states.${state}`)} />;
+    const count = pendingCounts?.[id];
+    return count ? <Badge tone="warning" label={t('content.pendingCount', { count })} /> : undefined;
+  }
+
   return (
     <TabPanel
       mainAction={{
@@ -21,10 +32,18 @@ export default function BatchContentSection({ params }: { params: BatchParams })
     >
       <DataList
         query={query}
-        empty={{ icon: BookOpen, title: t('content.emptyTitle'), message: t('content.emptyMessage') }}
+        empty={empty}
+        header={renderFilters(
+          <Button
+            variant="secondary"
+            label={t('marks.gradebook')}
+            onPress={() => navigation.navigate('Gradebook', params)}
+          />,
+        )}
         renderRow={(content) => (
           <ContentRow
             content={content}
+            trailing={renderStatus(content)}
             onPress={() => navigation.navigate('Content', { ...params, contentId: content.id })}
           />
         )}

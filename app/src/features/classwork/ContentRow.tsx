@@ -23,11 +23,13 @@ export function ContentRow({
   const dateText = content.dueAt
     ? t('content.due', { time: formatDateTime(content.dueAt) })
     : formatRelativeDay(content.publishedAt);
+  const scheduleText =
+    content.state === 'scheduled' && t('content.publishesAt', { time: formatDateTime(content.publishedAt) });
   return (
     <ListRow
       icon={ICONS_BY_TYPE[content.type]}
       title={content.title}
-      subtitle={joinDetails(t(`content.types.${content.type}`), dateText)}
+      subtitle={joinDetails(t(`content.types.${content.type}`), scheduleText || dateText)}
       trailing={trailing}
       onPress={onPress}
     />

@@ -1,37 +1,121 @@
-import Inbox from 'lucide-react-native/icons/inbox';
-import { useApiQuery, usePagedQuery } from '../../api';
+import type { Content, RosterFilter } from '@tuition/core/classwork';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useApiQuery, useApiWrite, usePagedQuery } from '../../api';
 import { useFormat, useTranslate } from '../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
-import { Avatar, DataList, ListRow, Screen } from '../../ui';
+import { Notice, QueryView, Screen, ScrollBody, Tabs, useFeedback } from '../../ui';
 import { ContentDetails } from './ContentDetails';
-import { SubmissionBadges } from './SubmissionBadges';
+import { toFormValues } from './editor/formValues';
+import { SubmissionRoster } from './SubmissionRoster';
 
-export default function ContentScreen({ params }: ScreenProps<'Content'>) {
+export default function ContentScreen({ params: { section, ...params } }: ScreenProps<'Content'>) {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const { formatDateTime } = useFormat();
-  const { data: content } = useApiQuery('content.get', params);
-  const submissionsQuery = usePagedQuery('submissions.list', params);
-  return (
-    <Screen title={t('submissions.title')}>
-      <DataList
-        query={submissionsQuery}
-        header={content && <ContentDetails workspaceId={params.workspaceId} content={content} />}
-        empty={{ icon: Inbox, title: t('submissions.emptyTitle'), message: t('submissions.emptyMessage') }}
-        renderRow={({ studentName, submission }) => (
-          <ListRow
-            leading={<Avatar name={studentName} />}
-            title={studentName}
-            subtitle={submission?.submittedAt ? formatDateTime(submission.submittedAt) : undefined}
-            trailing={submission && <SubmissionBadges submission={submission} maxMarks={content?.maxMarks} />}
-            onPress={
-              submission
-                ? () => navigation.navigate('Evaluate', { ...params, submissionId: submission.id })
-                : undefined
-            }
-          />
+  const { confirmAction, showToast } = useFeedback();
+  const [filter, setFilter] = useState<RosterFilter>('all');
+  const query = useApiQuery('content.get', params);
+  const rosterQuery = usePagedQuery('submissions.list', { ...params, filter }, { keepsPreviousData: true });
+  const updateContent = useApiWrite('content.update');
+  const removeContent = useApiWrite('content.remove');
+  const content = query.data;
+  const hasRoster = content?.state === 'published' && content.answerMode !== 'none';
+  const showsRoster = hasRoster && section !== 'details';
+
+  async function publishNow(draft: Content) {
+    const attachmentIds = draft.attachments.map((file) => file.id);
+    await updateContent({ ...params, ...toFormValues(draft), state: 'published', attachmentIds });
+    showToast(t('content.savedMessages.published'));
+  }
+
+  async function confirmRemoval({ title }: Content) {
+    const request = {
+      title: t('content.remove'),
+      message: t('content.removeMessage', { title }),
+      confirmLabel: t('common.remove'),
+    };
+    if (!(await confirmAction(request))) return;
+    await removeContent(params);
+    navigation.goBack();
+  }
+
+  function renderDetails(shown: Content) {
+    return (
+      <ScrollBody gap="lg">
+        {shown.state === 'draft' && <Notice tone="warning" text={t('content.hiddenFromStudents')} />}
+        {shown.state === 'scheduled' && (
+          <Notice text={t('content.publishesAt', { time: formatDateTime(shown.publishedAt) })} />
         )}
-      />
+        <ContentDetails workspaceId={params.workspaceId} content={shown} />
+      </ScrollBody>
+    );
+  }
+
+  return (
+    <Screen
+      width={showsRoster ? 'regular' : 'narrow'}
+      title={content?.title ?? t('content.title')}
+      subtitle={content && t(`content.types.${content.type}`)}
+      actions={
+        content && [
+          {
+            label: t('content.edit'),
+            icon: Pencil,
+            onPress: () => navigation.navigate('EditContent', params),
+          },
+        ]
+      }
+      menu={
+        content && [
+          {
+            label: t('content.remove'),
+            icon: Trash,
+            isDestructive: true,
+            onPress: () => confirmRemoval(content),
+          },
+        ]
+      }
+      mainAction={
+        content &&
+        content.state !== 'published' && {
+          label: t('content.publishNow'),
+          onPress: () => publishNow(content),
+        }
+      }
+      tabs={
+        hasRoster && (
+          <Tabs
+            label={t('content.sections')}
+            options={[
+              {
+                value: 'submissions',
+                label: t(content.answerMode === 'paper' ? 'marks.title' : 'submissions.title'),
+              },
+              { value: 'details', label: t('content.details') },
+            ]}
+            value={showsRoster ? 'submissions' : 'details'}
+            onChange={(name) => navigation.setParams({ section: name })}
+          />
+        )
+      }
+    >
+      <QueryView query={query}>
+        {(shown) =>
+          showsRoster ? (
+            <SubmissionRoster
+              params={params}
+              content={shown}
+              query={rosterQuery}
+              filter={filter}
+              onFilterChange={setFilter}
+            />
+          ) : (
+            renderDetails(shown)
+          )
+        }
+      </QueryView>
     </Screen>
   );
 }

@@ -10,15 +10,13 @@ const TONES_BY_STATUS = {
 } as const;
 
 export function SubmissionBadges({
-  submission: { status, marks, isLate },
-  maxMarks,
+  submission: { status, marks, maxMarks, isLate },
 }: {
   submission: SubmissionSummary;
-  maxMarks?: number | null;
 }) {
   const t = useTranslate();
   const label =
-    marks !== null && maxMarks
+    marks !== null && maxMarks !== null
       ? t('submissions.score', { marks, maximum: maxMarks })
       : t(`submissions.statuses.${status}`);
   return (

@@ -1,12 +1,20 @@
-import type { BatchParams, StudentBatchParams } from '@tuition/core/common';
+import type { BatchParams, StudentBatchParams, WorkspaceParams } from '@tuition/core/common';
 import { lazy } from 'react';
-import { defineScreen, STAFF_BATCH_PATH, STUDY_BATCH_PATH, type AppFeature } from '../../navigation';
+import {
+  defineScreen,
+  STAFF_BATCH_PATH,
+  STAFF_PATH,
+  STUDY_BATCH_PATH,
+  type AppFeature,
+} from '../../navigation';
 
 declare module '../../navigation/screens' {
   interface ScreenParams {
-    NewContent: BatchParams;
-    Content: BatchParams & { contentId: string };
+    NewContent: BatchParams & { preset?: 'paperTest' };
+    EditContent: BatchParams & { contentId: string };
+    Content: BatchParams & { contentId: string; section?: string };
     Evaluate: BatchParams & { contentId: string; submissionId: string };
+    PendingSubmissions: WorkspaceParams;
     StudentContent: StudentBatchParams & { contentId: string };
   }
 }
@@ -15,13 +23,23 @@ const CONTENT_PATH = `${STAFF_BATCH_PATH}/content/:contentId`;
 
 export const classworkFeature: AppFeature = {
   screens: [
-    defineScreen('NewContent', `${STAFF_BATCH_PATH}/new-content`, () => import('./NewContentScreen')),
+    defineScreen('NewContent', `${STAFF_BATCH_PATH}/new-content`, () => import('./editor/NewContentScreen')),
+    defineScreen('EditContent', `${CONTENT_PATH}/edit`, () => import('./editor/EditContentScreen')),
     defineScreen('Content', CONTENT_PATH, () => import('./ContentScreen')),
-    defineScreen('Evaluate', `${CONTENT_PATH}/submissions/:submissionId`, () => import('./EvaluateScreen')),
+    defineScreen(
+      'Evaluate',
+      `${CONTENT_PATH}/submissions/:submissionId`,
+      () => import('./evaluate/EvaluateScreen'),
+    ),
+    defineScreen(
+      'PendingSubmissions',
+      `${STAFF_PATH}/to-evaluate`,
+      () => import('./PendingSubmissionsScreen'),
+    ),
     defineScreen(
       'StudentContent',
       `${STUDY_BATCH_PATH}/content/:contentId`,
-      () => import('./StudentContentScreen'),
+      () => import('./study/StudentContentScreen'),
     ),
   ],
   batchSections: [
@@ -38,7 +56,7 @@ export const classworkFeature: AppFeature = {
       name: 'content',
       order: 10,
       labelKey: 'content.title',
-      Component: lazy(() => import('./StudentContentSection')),
+      Component: lazy(() => import('./study/StudentContentSection')),
     },
   ],
 };

@@ -1,2 +1,2 @@
 export * from './ContentRow';
-export * from './SubmissionBadges';
+export * from './PendingSubmissionRow';

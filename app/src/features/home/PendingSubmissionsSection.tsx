@@ -2,8 +2,8 @@ import type { TutorHome } from '@tuition/core/home';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { useWorkspace } from '../../session';
-import { Avatar, ListRow, RowGroup, Section } from '../../ui';
-import { SubmissionBadges } from '../classwork';
+import { RowGroup, Section } from '../../ui';
+import { PendingSubmissionRow } from '../classwork';
 
 export function PendingSubmissionsSection({
   pending,
@@ -13,25 +13,18 @@ export function PendingSubmissionsSection({
   const t = useTranslate();
   const navigation = useAppNavigation();
   const { workspaceId } = useWorkspace();
+  const seeAll = {
+    label: t('common.seeAll'),
+    onPress: () => navigation.navigate('PendingSubmissions', { workspaceId }),
+  };
   return (
-    <Section title={t('home.pendingSubmissions')}>
+    <Section
+      title={t('home.pendingSubmissions')}
+      action={pending.count > pending.oldest.length ? seeAll : undefined}
+    >
       <RowGroup emptyText={t('home.noPendingSubmissions')}>
         {pending.oldest.map((submission) => (
-          <ListRow
-            key={submission.id}
-            leading={<Avatar name={submission.studentName} />}
-            title={submission.studentName}
-            subtitle={submission.contentTitle}
-            trailing={submission.isLate ? <SubmissionBadges submission={submission} /> : undefined}
-            onPress={() =>
-              navigation.navigate('Evaluate', {
-                workspaceId,
-                batchId: submission.batchId,
-                contentId: submission.contentId,
-                submissionId: submission.id,
-              })
-            }
-          />
+          <PendingSubmissionRow key={submission.id} submission={submission} />
         ))}
       </RowGroup>
     </Section>

@@ -57,6 +57,7 @@ function Dashboard({ home }: { home: TutorHome }) {
           home.pendingSubmissions !== null && {
             label: t('home.toEvaluate'),
             value: formatInteger(home.pendingSubmissions.count),
+            onPress: () => navigation.navigate('PendingSubmissions', { workspaceId }),
           },
           home.feeDuesInr !== null && { label: t('home.feeDues'), value: formatRupees(home.feeDuesInr) },
         ]}

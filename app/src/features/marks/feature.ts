@@ -1,3 +1,34 @@
-import type { AppFeature } from '../../navigation';
+import type { BatchParams } from '@tuition/core/common';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import { lazy } from 'react';
+import { defineScreen, STAFF_BATCH_PATH, type AppFeature } from '../../navigation';
 
-export const marksFeature: AppFeature = {};
+declare module '../../navigation/screens' {
+  interface ScreenParams {
+    Gradebook: BatchParams;
+    MarksGrid: BatchParams & { contentId: string };
+    MyMarks: undefined;
+  }
+}
+
+export const marksFeature: AppFeature = {
+  screens: [
+    defineScreen('Gradebook', `${STAFF_BATCH_PATH}/gradebook`, () => import('./GradebookScreen')),
+    defineScreen(
+      'MarksGrid',
+      `${STAFF_BATCH_PATH}/content/:contentId/marks`,
+      () => import('./MarksGridScreen'),
+    ),
+    defineScreen('MyMarks', 'my-marks', () => import('./MyMarksScreen')),
+  ],
+  studentMenuItems: [{ screen: 'MyMarks', order: 20, labelKey: 'marks.myMarks', icon: ChartLine }],
+  studentPageSections: [
+    {
+      name: 'marks',
+      order: 30,
+      labelKey: 'marks.title',
+      permission: 'classwork.manage',
+      Component: lazy(() => import('./StudentMarksSection')),
+    },
+  ],
+};

@@ -10,7 +10,7 @@ export const content = {
   topic: 'Topic',
   usedTopics: 'Topics in this batch',
   allTopics: 'All topics',
-  chooseTopic: 'Choose a topic',
+  checkBody: 'The notes or instructions above need a correction.',
   body: 'Notes or instructions',
   attachments: 'Attachments',
   videoLink: 'Video link {{number}}',

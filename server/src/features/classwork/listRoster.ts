@@ -54,8 +54,10 @@ export async function listRoster(scope: StaffScope, request: ApiInputs['submissi
   const startIndex = rows.findIndex((row) => row.id === cursor) + 1;
   const matchingRows = rows.slice(startIndex).filter(PREDICATES_BY_FILTER[request.filter]);
   const items = matchingRows.slice(0, limit);
+  const pendingIds = submissions.filter(({ state }) => state === 'pending').map(({ _id }) => _id);
   return {
     items,
+    firstPendingId: pendingIds.toSorted()[0] ?? null,
     nextCursor: matchingRows.length > limit ? (items.at(-1)?.id ?? null) : null,
     counts: mapValues(PREDICATES_BY_FILTER, (predicate) => rows.filter(predicate).length),
   };

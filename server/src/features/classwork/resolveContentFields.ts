@@ -30,6 +30,8 @@ export async function resolveContentFields(
 ): Promise<ResolvedContentFields> {
   const isMaterial = fields.type === 'material';
   const answerMode = isMaterial ? 'none' : fields.answerMode;
+  if (answerMode === 'paper' && fields.maxMarks === null)
+    throw createFieldError('maxMarks', 'validation.required');
   const dueAt = answerMode === 'upload' && fields.dueAt ? new Date(fields.dueAt) : null;
   const { state, publishedAt } = resolvePublication(scope, fields, previous);
   if (state === 'scheduled' && dueAt && dueAt <= publishedAt)

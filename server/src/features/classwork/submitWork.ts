@@ -1,3 +1,4 @@
+import { orderByPositions } from '@tuition/core/classwork';
 import { MINUTE_MS } from '@tuition/core/common';
 import type { ApiInputs } from '@tuition/core/contract';
 import { getCollection } from '../../access';
@@ -31,7 +32,7 @@ export async function submitWork(
   if (previous?.state === 'evaluated') throw createError('CONFLICT', 'submissions.alreadyEvaluated');
 
   const submission = previous ?? buildSubmission(content, studentId);
-  const files = await attachFiles(scope, fileIds, {
+  const files = await attachFiles(scope, orderByPositions(fileIds, request.filePositions), {
     kind: 'submission',
     ownerId: submission._id,
     label: content.title,

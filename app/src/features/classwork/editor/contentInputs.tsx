@@ -1,0 +1,82 @@
+import { MAX_VIDEO_COUNT, type ContentFields } from '@tuition/core/classwork';
+import type { BatchParams } from '@tuition/core/common';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
+import { useApiQuery } from '../../../api';
+import { TextField, useFieldBinding, type ZodForm } from '../../../forms';
+import { useTranslate } from '../../../i18n';
+import { Button, Chips, FieldFrame, MultiChips, Row, Stack } from '../../../ui';
+import type { ContentFormValues } from './formValues';
+
+interface InputProps {
+  form: ZodForm<ContentFormValues, ContentFields>;
+  params: BatchParams;
+}
+
+/** A text field, with the batch's existing topics one tap away. */
+export function TopicField({ form, params }: InputProps) {
+  const t = useTranslate();
+  const topics = useApiQuery('content.listTopics', params).data ?? [];
+  const { value = '', onChange } = useFieldBinding(form, 'topic');
+  return (
+    <Stack gap="xs">
+      <TextField form={form} name="topic" label={t('content.topic')} isOptional />
+      {topics.length > 0 && (
+        <Chips
+          scrolls
+          label={t('content.usedTopics')}
+          options={topics.map((topic) => ({ value: topic, label: topic }))}
+          value={value}
+          onChange={onChange}
+        />
+      )}
+    </Stack>
+  );
+}
+
+export function VideoLinksField({ form }: Pick<InputProps, 'form'>) {
+  const t = useTranslate();
+  const videoUrls = form.watch('videoUrls') ?? [];
+  return (
+    <Stack gap="sm">
+      {videoUrls.map((_url, index) => (
+        <TextField
+          key={index}
+          form={form}
+          name={`videoUrls.${index}`}
+          label={t('content.videoLink', { number: index + 1 })}
+          placeholder="https://"
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          isOptional
+        />
+      ))}
+      {videoUrls.length < MAX_VIDEO_COUNT && (
+        <Row>
+          <Button
+            variant="text"
+            icon={CirclePlay}
+            label={t('content.addVideoLink')}
+            onPress={() => form.setValue('videoUrls', [...videoUrls, ''])}
+          />
+        </Row>
+      )}
+    </Stack>
+  );
+}
+
+export function OtherBatchesField({ form, params: { workspaceId, batchId } }: InputProps) {
+  const t = useTranslate();
+  const batches = useApiQuery('batches.list', { workspaceId, state: 'running' }).data ?? [];
+  const { value = [], onChange, error } = useFieldBinding(form, 'otherBatchIds');
+  const options = batches
+    .filter(({ id }) => id !== batchId)
+    .map(({ id, title }) => ({ value: id, label: title }));
+  if (options.length === 0) return null;
+  const label = t('content.otherBatches');
+  return (
+    <FieldFrame label={label} hint={t('content.otherBatchesHint')} error={error} isOptional>
+      <MultiChips label={label} options={options} values={value} onChange={onChange} />
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,55 @@
+import { useApiQuery, type RouteOutput } from '../../../api';
+import { useTranslate } from '../../../i18n';
+import type { ScreenProps } from '../../../navigation';
+import { Button, Footer, Notice, QueryView, Screen, ScrollBody, Section } from '../../../ui';
+import { ContentDetails } from '../ContentDetails';
+import { StudentWork } from './StudentWork';
+import { useStudentWork } from './useStudentWork';
+
+function StudentContent({
+  params,
+  content,
+}: ScreenProps<'StudentContent'> & { content: RouteOutput<'content.getForStudent'> }) {
+  const t = useTranslate();
+  const work = useStudentWork(params, content);
+  const { submission, answerMode } = content;
+  const hasWorkSection =
+    work.acceptsWork || submission !== null || work.hasDraft || work.unsentItem !== undefined;
+  const isReturned = submission?.status === 'returned';
+  return (
+    <>
+      <ScrollBody>
+        <ContentDetails workspaceId={params.workspaceId} content={content} />
+        {answerMode === 'paper' && !submission && <Notice text={t('submissions.paperNotice')} />}
+        {work.isLoaded && hasWorkSection && (
+          <Section title={t(answerMode === 'paper' ? 'marks.title' : 'submissions.yourWork')}>
+            <StudentWork workspaceId={params.workspaceId} submission={submission} work={work} />
+          </Section>
+        )}
+      </ScrollBody>
+      {work.isLoaded && work.acceptsWork && !work.unsentItem && (
+        <Footer>
+          {submission && !work.isEditing ? (
+            <Button
+              variant={isReturned ? 'primary' : 'secondary'}
+              label={t(isReturned ? 'submissions.correctWork' : 'submissions.resubmit')}
+              onPress={() => work.updateDraft({ text: submission.text, attachments: submission.files })}
+            />
+          ) : (
+            <Button label={t('submissions.submit')} onPress={work.submitDraft} />
+          )}
+        </Footer>
+      )}
+    </>
+  );
+}
+
+export default function StudentContentScreen({ params }: ScreenProps<'StudentContent'>) {
+  const t = useTranslate();
+  const query = useApiQuery('content.getForStudent', params);
+  return (
+    <Screen width="narrow" title={t(query.data ? `content.types.${query.data.type}` : 'content.title')}>
+      <QueryView query={query}>{(content) => <StudentContent params={params} content={content} />}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import { View } from 'react-native';
+import type { PageItem, RouteOutput } from '../../api';
+import { useTranslate } from '../../i18n';
+import { createStyles, spacing, Text, Touchable } from '../../ui';
+
+/** Percentages below this are shown in the danger colour. */
+const LOW_PERCENT = 40;
+
+type Columns = RouteOutput<'marks.getGradebook'>['columns'];
+
+export function GradebookHeader({
+  columns,
+  onOpenColumn,
+}: {
+  columns: Columns;
+  onOpenColumn: (contentId: string) => void;
+}) {
+  const t = useTranslate();
+  const styles = useStyles();
+  return (
+    <View style={[styles.row, styles.header]}>
+      <Text variant="micro" color="muted" style={styles.name}>
+        {t('submissions.student')}
+      </Text>
+      {columns.map(({ id, title, maxMarks }) => (
+        <Touchable key={id} onPress={() => onOpenColumn(id)} style={[styles.cell, styles.columnButton]}>
+          <Text variant="micro" color="brand" align="right" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="micro" color="muted" align="right">
+            {t('submissions.outOf', { maximum: maxMarks ?? 0 })}
+          </Text>
+        </Touchable>
+      ))}
+      <Text variant="micro" color="muted" align="right" style={styles.cell}>
+        {t('marks.average')}
+      </Text>
+    </View>
+  );
+}
+
+export function GradebookRow({ row, onPress }: { row: PageItem<'marks.getGradebook'>; onPress: () => void }) {
+  const t = useTranslate();
+  const styles = useStyles();
+  const { averagePercent } = row;
+  const isLow = averagePercent !== null && averagePercent < LOW_PERCENT;
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <Text variant="label" numberOfLines={2} style={styles.name}>
+        {row.studentName}
+      </Text>
+      {row.marks.map((marks, index) => (
+        <Text key={index} align="right" color={marks === null ? 'muted' : 'text'} style={styles.cell}>
+          {marks ?? '–'}
+        </Text>
+      ))}
+      <Text variant="strong" align="right" color={isLow ? 'danger' : 'text'} style={styles.cell}>
+        {averagePercent === null ? '–' : t('marks.percent', { percent: averagePercent })}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    backgroundColor: colors.surface,
+  },
+  header: { alignItems: 'flex-end', backgroundColor: colors.mutedTint },
+  name: { flex: 1.8 },
+  cell: { flex: 1 },
+  columnButton: { justifyContent: 'flex-end' },
+}));

@@ -1,0 +1,87 @@
+import Bold from 'lucide-react-native/icons/bold';
+import Heading from 'lucide-react-native/icons/heading';
+import Italic from 'lucide-react-native/icons/italic';
+import List from 'lucide-react-native/icons/list';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import Underline from 'lucide-react-native/icons/underline';
+import { useMemo, useRef, useState } from 'react';
+import {
+  EnrichedTextInput,
+  type EnrichedTextInputInstance,
+  type OnChangeStateEvent,
+} from 'react-native-enriched-html';
+import { useTranslate } from '../../i18n';
+import { createStyles, Divider, Row, spacing, ToggleIconButton, typography, useColors } from '../../ui';
+
+const FORMATS = [
+  { name: 'bold', command: 'toggleBold', icon: Bold, labelKey: 'richText.bold' },
+  { name: 'italic', command: 'toggleItalic', icon: Italic, labelKey: 'richText.italic' },
+  { name: 'underline', command: 'toggleUnderline', icon: Underline, labelKey: 'richText.underline' },
+  { name: 'h2', command: 'toggleH2', icon: Heading, labelKey: 'richText.heading' },
+  { name: 'unorderedList', command: 'toggleUnorderedList', icon: List, labelKey: 'richText.bulletedList' },
+  { name: 'orderedList', command: 'toggleOrderedList', icon: ListOrdered, labelKey: 'richText.numberedList' },
+] as const;
+
+interface RichTextEditorProps {
+  /** Read once, when the editor mounts. */
+  initialHtml: string;
+  onChange: (html: string) => void;
+}
+
+export default function RichTextEditor({ initialHtml, onChange }: RichTextEditorProps) {
+  const t = useTranslate();
+  const styles = useStyles();
+  const colors = useColors();
+  const editorRef = useRef<EnrichedTextInputInstance>(null);
+  // The editor also reports its own normalising of the initial value, which is not an edit.
+  const hasBeenFocused = useRef(false);
+  const [formatState, setFormatState] = useState<OnChangeStateEvent | null>(null);
+  // The editor takes a value as HTML only inside an <html> element.
+  const [defaultValue] = useState(initialHtml === '' ? undefined : `<html>${initialHtml}</html>`);
+  const htmlStyle = useMemo(
+    () => ({
+      h2: { fontSize: typography.heading.fontSize, bold: true },
+      a: { color: colors.brand },
+      ul: { bulletColor: colors.text, bulletSize: 5 },
+      ol: { markerColor: colors.text },
+    }),
+    [colors],
+  );
+
+  return (
+    <>
+      <Row wraps gap="none" role="toolbar" aria-label={t('richText.formatting')}>
+        {FORMATS.map(({ name, command, icon, labelKey }) => (
+          <ToggleIconButton
+            key={name}
+            role="checkbox"
+            icon={icon}
+            label={t(labelKey)}
+            isSelected={formatState?.[name].isActive ?? false}
+            onPress={() => editorRef.current?.[command]()}
+          />
+        ))}
+      </Row>
+      <Divider />
+      <EnrichedTextInput
+        ref={editorRef}
+        useHtmlNormalizer
+        scrollEnabled={false}
+        defaultValue={defaultValue}
+        htmlStyle={htmlStyle}
+        style={styles.editor}
+        onFocus={() => {
+          hasBeenFocused.current = true;
+        }}
+        onChangeState={(event) => setFormatState(event.nativeEvent)}
+        onChangeHtml={(event) => {
+          if (hasBeenFocused.current) onChange(event.nativeEvent.value);
+        }}
+      />
+    </>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  editor: { ...typography.body, color: colors.text, minHeight: 120, padding: spacing.md },
+}));
