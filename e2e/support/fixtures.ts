@@ -10,6 +10,8 @@ const WEB_BUILD_DIRECTORY = fileURLToPath(new URL('../../dist/dev-web', import.m
 interface Fixtures {
   /** Replaces stand-ins of the story's server. Set it with `test.use`. */
   services: Partial<Services>;
+  /** Replaces the database of the story's server. */
+  mongodbUrl: string | undefined;
   server: TestServer;
   /** Opens `path` on a new device, signed in as `user` when one is given. */
   openDevice: (user?: SignedInUser, path?: string, options?: BrowserContextOptions) => Promise<Page>;
@@ -17,9 +19,14 @@ interface Fixtures {
 
 export const test = baseTest.extend<Fixtures>({
   services: [{}, { option: true }],
+  mongodbUrl: [undefined, { option: true }],
 
-  async server({ services }, provide) {
-    const server = await startTestServer({ services, webApp: serveWebBuild(WEB_BUILD_DIRECTORY) });
+  async server({ services, mongodbUrl }, provide) {
+    const server = await startTestServer({
+      services,
+      mongodbUrl,
+      webApp: serveWebBuild(WEB_BUILD_DIRECTORY),
+    });
     await server.startJobs();
     await provide(server);
     await server.stop();
