@@ -25,5 +25,5 @@ export const announcements = {
   emptyStaffMessage: 'Tell a batch, or everyone, about a holiday, a test or a change of plan.',
   emptyStudentMessage: 'News from your tutor appears here.',
   sentNotification: 'Announcement: {{title}}',
-  export: { date: 'Date', readCount: 'Read by', recipientCount: 'Sent to' },
+  export: { date: 'Date', readCount: 'Read by', audience: 'Sent to' },
 };

@@ -44,8 +44,8 @@ export const doubts = {
   staffReplyNotification: 'Your tutor replied to your doubt',
   classmateReplyNotification: 'A classmate replied to your doubt',
   export: {
-    repliesSheet: 'Doubt replies',
-    reference: 'Doubt reference',
+    type: 'Type',
+    reply: 'Reply',
     date: 'Date',
     batch: 'Batch',
     author: 'Written by',

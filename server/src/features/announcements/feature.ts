@@ -1,10 +1,12 @@
 import { getCollection } from '../../access';
 import type { ServerFeature } from '../../feature';
+import { buildAnnouncementsSheet } from './exportSheet';
 import { eraseAnnouncements } from './staffAnnouncements';
 import { announcementCollection, receiptCollection } from './store';
 
 export const announcementsFeature: ServerFeature = {
   collections: [announcementCollection, receiptCollection],
+  listExportSheets: (scope) => [buildAnnouncementsSheet(scope)],
 
   async exportPerson(scope, { userId, studentIds }) {
     const [sentAnnouncements, announcementReceipts] = await Promise.all([

@@ -11,6 +11,7 @@ import {
 } from '../../access';
 import { createWorkspaceScope, getUnscopedCollection } from '../../access/crossWorkspace';
 import { createId, findPage } from '../../db';
+import { publishChange } from '../../realtime';
 import type { AccountScope, Scope, StudentScope, WorkspaceScope } from '../../scope';
 import { batchCollection, findBatches, type BatchDocument } from '../batches';
 import { markPathRead } from '../notifications';
@@ -19,6 +20,8 @@ import { buildAnnouncementPath, toAnnouncement } from './views';
 
 const RECENT_ANNOUNCEMENT_COUNT = 3;
 const RECENT_WINDOW_DAYS = 14;
+/** With a larger audience, an event for each reader would keep the author's app refetching. */
+const MAX_RECIPIENTS_FOR_LIVE_RECEIPTS = 200;
 
 interface Reader {
   workspace: WorkspaceDocument;
@@ -165,4 +168,6 @@ export async function markAnnouncementRead(scope: StudentScope, announcementId: 
       );
   }
   await markPathRead(scope, studentIds, buildAnnouncementPath(announcementId));
+  if (announcement.recipientCount <= MAX_RECIPIENTS_FOR_LIVE_RECEIPTS)
+    publishChange(scope, [`user:${announcement.authorId}`], ['announcements']);
 }
