@@ -6,7 +6,10 @@ import { signInUser } from '../support/users';
 import type { TestServer } from './startTestServer';
 
 /** A ₹1,500 batch whose one student was approved on 10 January 2037. It sets the server's clock. */
-export async function createFeeFixture(server: TestServer, options: Partial<BatchFields> & { plan?: Plan } = {}) {
+export async function createFeeFixture(
+  server: TestServer,
+  options: Partial<BatchFields> & { plan?: Plan } = {},
+) {
   let today = '2037-01-10';
   server.clock.setTime(`${today}T12:00:00+05:30`);
   const classroom = await createClassroom(server, options);
@@ -21,12 +24,15 @@ export async function createFeeFixture(server: TestServer, options: Partial<Batc
     async setDate(this: void, date: string): Promise<void> {
       today = date;
       server.clock.setTime(`${date}T12:00:00+05:30`);
-      for (const user of [owner, student]) Object.assign(user, await signInUser(server, user.name, user.email));
+      for (const user of [owner, student])
+        Object.assign(user, await signInUser(server, user.name, user.email));
     },
     payFee: (amountInr: number | string, fields: Partial<PaymentFields> = {}) =>
       owner.api.fees.recordPayment({ ...studentParams, amountInr, mode: 'cash', paidOn: today, ...fields }),
-    refundFee: (amountInr: number) => owner.api.fees.recordRefund({ ...studentParams, amountInr, mode: 'cash', paidOn: today }),
-    reverseEntry: (entryId: string) => owner.api.fees.reverseEntry({ ...studentParams, entryId, reason: 'Wrong student' }),
+    refundFee: (amountInr: number) =>
+      owner.api.fees.recordRefund({ ...studentParams, amountInr, mode: 'cash', paidOn: today }),
+    reverseEntry: (entryId: string) =>
+      owner.api.fees.reverseEntry({ ...studentParams, entryId, reason: 'Wrong student' }),
     getStatement: () => owner.api.fees.getStatement(studentParams),
   };
 }

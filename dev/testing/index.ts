@@ -1,6 +1,7 @@
 export * from '../support/apiClient';
 export * from '../support/classroom';
 export * from '../support/classwork';
+export * from '../support/fakeRazorpay';
 export * from '../support/liveRoom';
 export * from '../support/mailCatcher';
 export * from '../support/notifications';
@@ -10,6 +11,7 @@ export * from '../support/users';
 export * from './accessFixture';
 export * from './cameraPhotos';
 export * from './connectSocket';
+export * from './feeFixture';
 export * from './memoryDevice';
 export * from './startDatabaseProxy';
 export * from './startTestServer';

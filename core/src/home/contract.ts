@@ -3,6 +3,7 @@ import { studentAnnouncementSchema } from '../announcements';
 import { studentBatchSchema } from '../batches';
 import { contentSummarySchema, pendingSubmissionSchema } from '../classwork';
 import { defineRoute, WORKSPACE_PATH, workspaceParamsSchema } from '../common';
+import { monthlyRevenueSchema } from '../fees';
 import { joinableSessionSchema } from '../live';
 import { staffClassSchema, timetableClassSchema } from '../timetable';
 
@@ -13,6 +14,8 @@ const tutorHomeSchema = z.object({
   todaysClasses: z.array(staffClassSchema),
   joinRequestCount: z.number().nullable(),
   feeDuesInr: z.number().nullable(),
+  /** Also null on a plan without analytics. */
+  revenueByMonth: z.array(monthlyRevenueSchema).nullable(),
   pendingSubmissions: z
     .object({
       count: z.number(),
@@ -32,6 +35,7 @@ const studentProfileSchema = z.object({
   nextClass: timetableClassSchema.nullable(),
   announcements: z.array(studentAnnouncementSchema),
   dueWork: z.array(contentSummarySchema),
+  feeBalanceInr: z.number(),
 });
 export type StudentProfile = z.infer<typeof studentProfileSchema>;
 

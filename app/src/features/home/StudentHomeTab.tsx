@@ -4,6 +4,7 @@ import { useTranslate } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { useAccount } from '../../session';
 import { Columns, EmptyState, QueryView, Screen, ScrollBody, Stack } from '../../ui';
+import { FeesOwedNotice } from '../fees';
 import { JoinLiveBanner } from '../live';
 import { NotificationBell, PushPermissionNotice } from '../notifications';
 import { StudentSwitcher, useSelectedStudents } from '../students';
@@ -47,6 +48,7 @@ export default function StudentHomeTab() {
                   <DueWorkSection profiles={profiles} />
                 </Stack>
                 <Stack gap="xl">
+                  <FeesOwedNotice profiles={profiles} />
                   <AnnouncementsSection profiles={profiles} />
                   <MyBatchesSection profiles={profiles} />
                 </Stack>

@@ -17,6 +17,7 @@ import {
   StatGrid,
   WorkspaceAvatar,
 } from '../../ui';
+import { RevenueChart } from '../fees';
 import { NotificationBell, PushPermissionNotice } from '../notifications';
 import { InvitationsNotice } from '../team';
 import { PendingSubmissionsSection } from './PendingSubmissionsSection';
@@ -59,7 +60,11 @@ function Dashboard({ home }: { home: TutorHome }) {
             value: formatInteger(home.pendingSubmissions.count),
             onPress: () => navigation.navigate('PendingSubmissions', { workspaceId }),
           },
-          home.feeDuesInr !== null && { label: t('home.feeDues'), value: formatRupees(home.feeDuesInr) },
+          home.feeDuesInr !== null && {
+            label: t('home.feeDues'),
+            value: formatRupees(home.feeDuesInr),
+            onPress: () => navigation.navigate('Fees', { workspaceId }),
+          },
         ]}
       />
       {home.batchCount === 0 ? (
@@ -75,6 +80,15 @@ function Dashboard({ home }: { home: TutorHome }) {
           <TodaysClassesSection classes={home.todaysClasses} />
           {home.pendingSubmissions && <PendingSubmissionsSection pending={home.pendingSubmissions} />}
         </Columns>
+      )}
+      {home.revenueByMonth && (
+        <RevenueChart
+          months={home.revenueByMonth}
+          action={{
+            label: t('common.seeAll'),
+            onPress: () => navigation.navigate('Fees', { workspaceId, section: 'revenue' }),
+          }}
+        />
       )}
       <PushPermissionNotice isDismissible />
     </ScrollBody>

@@ -1,4 +1,13 @@
-import { addActiveStudent, addBatch, addPendingStudent, createFeeFixture, DEFAULT_BATCH_FIELDS, listNotifications, setValidUntil, startTestServer } from '@tuition/dev/testing';
+import {
+  addActiveStudent,
+  addBatch,
+  addPendingStudent,
+  createFeeFixture,
+  DEFAULT_BATCH_FIELDS,
+  listNotifications,
+  setValidUntil,
+  startTestServer,
+} from '@tuition/dev/testing';
 import { afterAll, describe, expect, test } from 'vitest';
 import { addOpeningBalances, setOwnMonthlyFees } from '.';
 import { createScope, loadWorkspaceScope } from '../../access/crossWorkspace';
@@ -34,7 +43,11 @@ describe('monthly dues', () => {
     const fixture = await createFeeFixture(server);
     await fixture.setDate('2037-03-02');
     await Promise.all([server.runJob('post-dues'), server.runJob('post-dues')]);
-    expect(await getDuesByMonth(fixture)).toEqual([['2037-01', 1500], ['2037-02', 1500], ['2037-03', 1500]]);
+    expect(await getDuesByMonth(fixture)).toEqual([
+      ['2037-01', 1500],
+      ['2037-02', 1500],
+      ['2037-03', 1500],
+    ]);
   });
 
   test.each([
@@ -60,7 +73,10 @@ describe('monthly dues', () => {
 
   test('a removed student keeps what is owed and is billed no further', async () => {
     const fixture = await createFeeFixture(server);
-    await fixture.owner.api.enrolments.remove({ workspaceId: fixture.workspaceId, enrolmentId: fixture.student.enrolmentId });
+    await fixture.owner.api.enrolments.remove({
+      workspaceId: fixture.workspaceId,
+      enrolmentId: fixture.student.enrolmentId,
+    });
     await postDuesOn(fixture, '2037-03-02');
     expect(await getDuesByMonth(fixture)).toEqual([['2037-01', 1500]]);
   });
@@ -75,18 +91,33 @@ describe('monthly dues', () => {
   test('a changed fee applies from next month, even before the job has billed this one', async () => {
     const fixture = await createFeeFixture(server);
     await fixture.setDate('2037-02-01');
-    await fixture.owner.api.batches.update({ ...fixture.params, ...DEFAULT_BATCH_FIELDS, feeMonthlyInr: 1800 });
+    await fixture.owner.api.batches.update({
+      ...fixture.params,
+      ...DEFAULT_BATCH_FIELDS,
+      feeMonthlyInr: 1800,
+    });
     await postDuesOn(fixture, '2037-03-01');
-    expect(await getDuesByMonth(fixture)).toEqual([['2037-01', 1500], ['2037-02', 1500], ['2037-03', 1800]]);
+    expect(await getDuesByMonth(fixture)).toEqual([
+      ['2037-01', 1500],
+      ['2037-02', 1500],
+      ['2037-03', 1800],
+    ]);
   });
 
   test('a move bills the month once and keeps the concession', async () => {
     const fixture = await createFeeFixture(server);
     const target = await addBatch(fixture, { feeMonthlyInr: 2000 });
     await setConcession(fixture, 300);
-    await fixture.owner.api.enrolments.move({ workspaceId: fixture.workspaceId, enrolmentId: fixture.student.enrolmentId, targetBatchId: target.batchId });
+    await fixture.owner.api.enrolments.move({
+      workspaceId: fixture.workspaceId,
+      enrolmentId: fixture.student.enrolmentId,
+      targetBatchId: target.batchId,
+    });
     await postDuesOn(fixture, '2037-02-01');
-    expect(await getDuesByMonth(fixture)).toEqual([['2037-01', 1200], ['2037-02', 1700]]);
+    expect(await getDuesByMonth(fixture)).toEqual([
+      ['2037-01', 1200],
+      ['2037-02', 1700],
+    ]);
   });
 
   test('the student is notified once of each fee that falls due', async () => {
@@ -107,11 +138,16 @@ describe('concessions and adjustments', () => {
     const fixture = await createFeeFixture(server);
     await setConcession(fixture, 300);
     await postDuesOn(fixture, '2037-02-01');
-    expect(await getDuesByMonth(fixture)).toEqual([['2037-01', 1200], ['2037-02', 1200]]);
+    expect(await getDuesByMonth(fixture)).toEqual([
+      ['2037-01', 1200],
+      ['2037-02', 1200],
+    ]);
   });
 
   test('a concession above the fee is refused', async () => {
-    await expect(setConcession(await createFeeFixture(server), 1501)).rejects.toThrow('more than the fee of ₹1,500');
+    await expect(setConcession(await createFeeFixture(server), 1501)).rejects.toThrow(
+      'more than the fee of ₹1,500',
+    );
   });
 
   test('a concession leaves a waived month waived', async () => {
@@ -125,7 +161,13 @@ describe('concessions and adjustments', () => {
     const fixture = await createFeeFixture(server);
     await adjustLatestRecord(fixture, 0);
     expect((await fixture.getStatement()).records[0].adjustments).toEqual([
-      { fromInr: 1500, toInr: 0, reason: 'Unwell', byName: 'Asha Verma', at: expect.stringMatching(/^2037-01-10/) },
+      {
+        fromInr: 1500,
+        toInr: 0,
+        reason: 'Unwell',
+        byName: 'Asha Verma',
+        at: expect.stringMatching(/^2037-01-10/),
+      },
     ]);
   });
 
@@ -140,7 +182,10 @@ describe('concessions and adjustments', () => {
 describe('charges', () => {
   test('each instalment of a ₹1,20,000 course is owed from its date', async () => {
     const fixture = await createFeeFixture(server, { feeMonthlyInr: 0 });
-    const instalments = ['2037-01-10', '2037-03-15', '2037-06-15'].map((dueOn) => ({ dueOn, amountInr: '40,000' }));
+    const instalments = ['2037-01-10', '2037-03-15', '2037-06-15'].map((dueOn) => ({
+      dueOn,
+      amountInr: '40,000',
+    }));
     await fixture.owner.api.fees.addCharge({ ...fixture.studentParams, title: 'JEE course', instalments });
     const balances = [];
     for (const date of ['2037-03-14', '2037-03-15', '2037-07-01']) {
@@ -155,7 +200,11 @@ describe('charges', () => {
     await addActiveStudent(fixture, 'Zoya Khan');
     await addPendingStudent(fixture, 'Pooja Shah');
     const { api } = fixture.owner;
-    await api.fees.addBatchCharge({ ...fixture.params, title: 'Books', instalments: [{ dueOn: '2037-01-10', amountInr: 400 }] });
+    await api.fees.addBatchCharge({
+      ...fixture.params,
+      title: 'Books',
+      instalments: [{ dueOn: '2037-01-10', amountInr: 400 }],
+    });
     expect((await api.fees.listDues({ workspaceId: fixture.workspaceId })).items).toMatchObject([
       { studentName: 'Aarav Mehta', balanceInr: 400 },
       { studentName: 'Zoya Khan', balanceInr: 400 },
@@ -166,7 +215,9 @@ describe('charges', () => {
     const { owner, workspaceId } = await createFeeFixture(server);
     const { studentId } = (await createFeeFixture(server)).student;
     const charge = { title: 'Books', instalments: [{ dueOn: '2037-01-10', amountInr: 400 }] };
-    await expect(owner.api.fees.addCharge({ workspaceId, studentId, ...charge })).rejects.toMatchObject({ status: 404 });
+    await expect(owner.api.fees.addCharge({ workspaceId, studentId, ...charge })).rejects.toMatchObject({
+      status: 404,
+    });
   });
 });
 
@@ -186,7 +237,9 @@ describe('imported students', () => {
   test('an own fee that is set before activation applies to the first month', async () => {
     const fixture = await createFeeFixture(server);
     const { studentId, enrolmentId, params } = await addPendingStudent(fixture, 'Zoya Khan');
-    await runInWorkspace(fixture, (scope) => setOwnMonthlyFees(scope, [{ enrolment: { _id: enrolmentId, studentId }, feeInr: 900 }]));
+    await runInWorkspace(fixture, (scope) =>
+      setOwnMonthlyFees(scope, [{ enrolment: { _id: enrolmentId, studentId }, feeInr: 900 }]),
+    );
     await fixture.owner.api.enrolments.approve({ workspaceId: fixture.workspaceId, enrolmentId });
     expect((await fixture.owner.api.fees.getStatement(params)).balanceInr).toBe(900);
   });

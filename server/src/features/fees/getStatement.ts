@@ -9,12 +9,7 @@ import type { Scope, WorkspaceScope } from '../../scope';
 import { listOwedRecords, sumAmounts } from './ledger/allocations';
 import { getById, getNetFeeInr, type Ledger } from './ledger/Ledger';
 import { readLedger } from './ledger/readLedgers';
-import {
-  feeAccountCollection,
-  ledgerEntryCollection,
-  type FeeRecordDocument,
-  type StaffChange,
-} from './store';
+import { ledgerEntryCollection, type FeeRecordDocument, type StaffChange } from './store';
 import { listRenewals } from './validity';
 
 /** Says what a record is for, in text that the server renders. */
@@ -86,14 +81,6 @@ export async function getStaffStatement(scope: WorkspaceScope, studentId: string
     })),
     entries: statement.entries.map((entry) => ({ ...entry, recordedByName: getName(entry.recordedBy) })),
   };
-}
-
-export async function getBalanceInr(scope: WorkspaceScope, studentId: string): Promise<number> {
-  const account = await getCollection(scope, feeAccountCollection).findOne(
-    { _id: studentId },
-    { fields: ['balanceInr'] },
-  );
-  return account?.balanceInr ?? 0;
 }
 
 /** Returns what to ask a payer for now: the balance, or with nothing owed, the renewal of an ending validity. */

@@ -1,6 +1,7 @@
 export { addOpeningBalances } from './addCharges';
 export { setOwnMonthlyFees } from './adjustDues';
 export { buildReceiptPdf } from './buildReceiptPdf';
-export { getFeeOverview, getTotalDuesInr } from './getRevenue';
-export { describeRecord, getBalanceInr, getBill, getStatement, type Bill } from './getStatement';
+export { getFeeOverview } from './getRevenue';
+export { describeRecord, getBill, getStatement, type Bill } from './getStatement';
 export { isReferenceRecorded, recordPayment } from './recordPayment';
+export { buildFeeAccountLookup } from './store';

@@ -4,7 +4,13 @@
  */
 import { randomUUID } from 'node:crypto';
 import { addDaysToDate, parseRupees } from '@tuition/core/common';
-import { addActiveStudent, createApiClient, createFeeFixture, DEFAULT_BATCH_FIELDS, startTestServer } from '@tuition/dev/testing';
+import {
+  addActiveStudent,
+  createApiClient,
+  createFeeFixture,
+  DEFAULT_BATCH_FIELDS,
+  startTestServer,
+} from '@tuition/dev/testing';
 import { groupBy, range, sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { readSheet } from 'read-excel-file/node';
@@ -35,8 +41,14 @@ const roundArbitrary = fc.record({
   elapsedDays: fc.constantFrom(0, 3, 25, 70),
   runsJobFirst: fc.boolean(),
   // The result of these depends on their order, so they run one at a time.
-  sequential: fc.array(createOperationArbitrary(['adjust', 'concede', 'changeFee', 'toggleEnrolment', 'refundExactly']), { maxLength: 3 }),
-  concurrent: fc.array(createOperationArbitrary(['pay', 'pay', 'payPickedMonth', 'charge', 'refund', 'reverse']), { minLength: 2, maxLength: 6 }),
+  sequential: fc.array(
+    createOperationArbitrary(['adjust', 'concede', 'changeFee', 'toggleEnrolment', 'refundExactly']),
+    { maxLength: 3 },
+  ),
+  concurrent: fc.array(
+    createOperationArbitrary(['pay', 'pay', 'payPickedMonth', 'charge', 'refund', 'reverse']),
+    { minLength: 2, maxLength: 6 },
+  ),
 });
 
 class Model {
@@ -56,7 +68,14 @@ class Model {
   billCurrentMonth(student) {
     if (!student.isActive || this.findCurrentFee(student)) return;
     const amountInr = Math.max(0, this.feeInr - student.concessionInr);
-    this.dues.push({ student, key: this.today.slice(0, 7), date: this.today, feeInr: this.feeInr, standardInr: amountInr, amountInr });
+    this.dues.push({
+      student,
+      key: this.today.slice(0, 7),
+      date: this.today,
+      feeInr: this.feeInr,
+      standardInr: amountInr,
+      amountInr,
+    });
   }
 
   advanceDays(dayCount) {
@@ -67,7 +86,10 @@ class Model {
   }
 
   sumDues(predicate) {
-    return sumBy(this.dues.filter((due) => due.date <= this.today && predicate(due)), (due) => due.amountInr);
+    return sumBy(
+      this.dues.filter((due) => due.date <= this.today && predicate(due)),
+      (due) => due.amountInr,
+    );
   }
 
   sumEntries(predicate) {
@@ -98,7 +120,12 @@ const OPERATIONS = {
   async pay({ model, student, send, amountInr, selector }, feeRecordId?) {
     const date = addDaysToDate(model.today, -(selector % 3) * 20);
     const mode = selector % 2 === 0 ? 'cash' : 'online';
-    const { id, receiptNumber } = await send('fees', 'recordPayment', { amountInr, mode, paidOn: date, feeRecordId });
+    const { id, receiptNumber } = await send('fees', 'recordPayment', {
+      amountInr,
+      mode,
+      paidOn: date,
+      feeRecordId,
+    });
     model.entries.push({ id, student, date, mode, amountInr, receiptNumber });
   },
 
@@ -114,8 +141,12 @@ const OPERATIONS = {
   },
 
   async refund({ model, student, send, amountInr }) {
-    const refund = await allowRefusal(send('fees', 'recordRefund', { amountInr, mode: 'cash', paidOn: model.today }), /You can refund/);
-    if (refund) model.entries.push({ id: refund.id, student, date: model.today, mode: 'cash', amountInr: -amountInr });
+    const refund = await allowRefusal(
+      send('fees', 'recordRefund', { amountInr, mode: 'cash', paidOn: model.today }),
+      /You can refund/,
+    );
+    if (refund)
+      model.entries.push({ id: refund.id, student, date: model.today, mode: 'cash', amountInr: -amountInr });
     return refund !== null;
   },
 
@@ -174,7 +205,9 @@ function runOperation({ owner }, model, operation) {
     const input = { ...student.params, enrolmentId: student.enrolmentId, ...fields };
     const options = { context: { idempotencyKey: randomUUID() } };
     const results = await Promise.allSettled(
-      urls.slice(0, operation.isRetried ? 2 : 1).map((url) => createApiClient(url, owner.token)[resource][action](input, options)),
+      urls
+        .slice(0, operation.isRetried ? 2 : 1)
+        .map((url) => createApiClient(url, owner.token)[resource][action](input, options)),
     );
     const accepted = results.filter((result) => result.status === 'fulfilled');
     if (accepted.length === 0) throw results[0].reason;
@@ -210,24 +243,42 @@ async function checkTotals({ owner: { api }, workspaceId }, model) {
   const revenue = await api.fees.getRevenue({ workspaceId });
   const collection = await api.fees.getDayCollection({ workspaceId, date: model.today });
 
-  expect(dues.items.map((item) => [item.studentName, item.balanceInr]).toSorted()).toEqual(balances.toSorted());
-  expect([dues.totalInr, home.feeDuesInr, sumBy(revenue.duesByAge, (bucket) => bucket.balanceInr)]).toEqual([totalInr, totalInr, totalInr]);
+  expect(dues.items.map((item) => [item.studentName, item.balanceInr]).toSorted()).toEqual(
+    balances.toSorted(),
+  );
+  expect([dues.totalInr, home.feeDuesInr, sumBy(revenue.duesByAge, (bucket) => bucket.balanceInr)]).toEqual([
+    totalInr,
+    totalInr,
+    totalInr,
+  ]);
   for (const { month, dueInr, collectedInr } of [...home.revenueByMonth, ...revenue.byMonth]) {
     const isInMonth = (item) => item.date.startsWith(month);
     expect([dueInr, collectedInr]).toEqual([model.sumDues(isInMonth), model.sumEntries(isInMonth)]);
   }
   for (const mode of ['cash', 'online']) {
-    expect(collection[`${mode}Inr`]).toBe(model.sumEntries((entry) => entry.date === model.today && entry.mode === mode));
+    expect(collection[`${mode}Inr`]).toBe(
+      model.sumEntries((entry) => entry.date === model.today && entry.mode === mode),
+    );
   }
 }
 
 async function checkExports({ owner, workspaceId }, model) {
   async function sumColumnByStudent(sheet, columnName) {
-    const { body } = await owner.api.fees.exportSheet({ workspaceId, sheet, format: 'xlsx', fromDate: '2030-01-01', toDate: '2050-01-01' });
+    const { body } = await owner.api.fees.exportSheet({
+      workspaceId,
+      sheet,
+      format: 'xlsx',
+      fromDate: '2030-01-01',
+      toDate: '2050-01-01',
+    });
     const [header, ...rows] = await readSheet(Buffer.from(await body.arrayBuffer()));
-    return STUDENT_NAMES.map((name) => sumBy(rows, (row) => (row[0] === name ? row[header.indexOf(columnName)] : 0)));
+    return STUDENT_NAMES.map((name) =>
+      sumBy(rows, (row) => (row[0] === name ? row[header.indexOf(columnName)] : 0)),
+    );
   }
-  expect(await sumColumnByStudent('dues', 'Balance')).toEqual(model.students.map((student) => model.getPosition(student).balanceInr));
+  expect(await sumColumnByStudent('dues', 'Balance')).toEqual(
+    model.students.map((student) => model.getPosition(student).balanceInr),
+  );
   expect(await sumColumnByStudent('payments', 'Amount')).toEqual(
     model.students.map((student) => model.sumEntries((entry) => entry.student === student)),
   );
@@ -239,7 +290,10 @@ async function checkReceipts({ workspaceId }, model) {
   for (const { id, student, amountInr, isReversed = false } of payments) {
     const { blocks } = await getReceiptContent(scope, { studentId: student.studentId, paymentId: id });
     const { rows, totalRow } = blocks.find((block) => block.type === 'table');
-    expect([sumBy(rows, ([, amount]) => parseRupees(amount)), parseRupees(totalRow[1])]).toEqual([amountInr, amountInr]);
+    expect([sumBy(rows, ([, amount]) => parseRupees(amount)), parseRupees(totalRow[1])]).toEqual([
+      amountInr,
+      amountInr,
+    ]);
     expect(blocks.some((block) => block.text?.startsWith('CANCELLED'))).toBe(isReversed);
   }
   const getStartYear = ({ date }) => Number(date.slice(0, 4)) - (Number(date.slice(5, 7)) < 4 ? 1 : 0);
@@ -251,24 +305,42 @@ async function checkReceipts({ workspaceId }, model) {
   }
 }
 
-test('statement, dues list, dashboard, export and receipts agree with the model', { timeout: RUN_COUNT * 30_000 }, async () => {
-  const property = fc.asyncProperty(fc.array(roundArbitrary, { minLength: 4, maxLength: 7 }), async (rounds) => {
-    const fixture = await createFeeFixture(server, { plan: 'growth' });
-    const classmates = await Promise.all(STUDENT_NAMES.slice(1).map((name) => addActiveStudent(fixture, name)));
-    const model = new Model([fixture.student, ...classmates].map((student) => ({ ...student, isActive: true, concessionInr: 0 })));
+test(
+  'statement, dues list, dashboard, export and receipts agree with the model',
+  { timeout: RUN_COUNT * 30_000 },
+  async () => {
+    const property = fc.asyncProperty(
+      fc.array(roundArbitrary, { minLength: 4, maxLength: 7 }),
+      async (rounds) => {
+        const fixture = await createFeeFixture(server, { plan: 'growth' });
+        const classmates = await Promise.all(
+          STUDENT_NAMES.slice(1).map((name) => addActiveStudent(fixture, name)),
+        );
+        const model = new Model(
+          [fixture.student, ...classmates].map((student) => ({
+            ...student,
+            isActive: true,
+            concessionInr: 0,
+          })),
+        );
 
-    for (const { elapsedDays, runsJobFirst, sequential, concurrent } of rounds) {
-      model.advanceDays(elapsedDays);
-      await fixture.setDate(model.today);
-      if (runsJobFirst) await server.runJob('post-dues');
-      for (const operation of sequential) await runOperation(fixture, model, operation);
-      await Promise.all([...concurrent.map((operation) => runOperation(fixture, model, operation)), server.runJob('post-dues')]);
-      await checkStatements(fixture, model);
-      await checkTotals(fixture, model);
-    }
-    await checkExports(fixture, model);
-    await checkReceipts(fixture, model);
-  });
-  // Shrinking is off: each attempt takes seconds, and a race need not recur.
-  await fc.assert(property, { numRuns: RUN_COUNT, endOnFailure: true, unbiased: true });
-});
+        for (const { elapsedDays, runsJobFirst, sequential, concurrent } of rounds) {
+          model.advanceDays(elapsedDays);
+          await fixture.setDate(model.today);
+          if (runsJobFirst) await server.runJob('post-dues');
+          for (const operation of sequential) await runOperation(fixture, model, operation);
+          await Promise.all([
+            ...concurrent.map((operation) => runOperation(fixture, model, operation)),
+            server.runJob('post-dues'),
+          ]);
+          await checkStatements(fixture, model);
+          await checkTotals(fixture, model);
+        }
+        await checkExports(fixture, model);
+        await checkReceipts(fixture, model);
+      },
+    );
+    // Shrinking is off: each attempt takes seconds, and a race need not recur.
+    await fc.assert(property, { numRuns: RUN_COUNT, endOnFailure: true, unbiased: true });
+  },
+);

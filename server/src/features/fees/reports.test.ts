@@ -1,4 +1,12 @@
-import { addActiveStudent, addMember, createFeeFixture, createNotebookPhoto, getStoredCollection, startTestServer, uploadFile } from '@tuition/dev/testing';
+import {
+  addActiveStudent,
+  addMember,
+  createFeeFixture,
+  createNotebookPhoto,
+  getStoredCollection,
+  startTestServer,
+  uploadFile,
+} from '@tuition/dev/testing';
 import { readSheet } from 'read-excel-file/node';
 import { afterAll, describe, expect, test } from 'vitest';
 import { workspaceCollection } from '../../access';
@@ -7,7 +15,12 @@ const server = await startTestServer();
 afterAll(() => server.stop());
 
 async function exportSheet({ owner, workspaceId }, fields) {
-  const { body } = await owner.api.fees.exportSheet({ workspaceId, fromDate: '2037-01-01', toDate: '2037-12-31', ...fields });
+  const { body } = await owner.api.fees.exportSheet({
+    workspaceId,
+    fromDate: '2037-01-01',
+    toDate: '2037-12-31',
+    ...fields,
+  });
   return Buffer.from(await body.arrayBuffer());
 }
 
@@ -19,13 +32,19 @@ describe('lists', () => {
     const request = { workspaceId: fixture.workspaceId, limit: 1 };
     const firstPage = await fixture.owner.api.fees.listDues(request);
     const secondPage = await fixture.owner.api.fees.listDues({ ...request, cursor: firstPage.nextCursor });
-    expect([...firstPage.items, ...secondPage.items].map(({ owingSince }) => owingSince)).toEqual(['2037-01-10', '2037-01-20']);
+    expect([...firstPage.items, ...secondPage.items].map(({ owingSince }) => owingSince)).toEqual([
+      '2037-01-10',
+      '2037-01-20',
+    ]);
   });
 
   test('the dues list is searched by name', async () => {
     const fixture = await createFeeFixture(server);
     await addActiveStudent(fixture, 'Zoya Khan');
-    const { items } = await fixture.owner.api.fees.listDues({ workspaceId: fixture.workspaceId, search: 'kha' });
+    const { items } = await fixture.owner.api.fees.listDues({
+      workspaceId: fixture.workspaceId,
+      search: 'kha',
+    });
     expect(items).toMatchObject([{ studentName: 'Zoya Khan' }]);
   });
 
@@ -38,7 +57,10 @@ describe('lists', () => {
     const mistake = await manager.api.fees.recordPayment({ ...transfer, amountInr: 400 });
     await fixture.setDate('2037-01-12');
     await fixture.reverseEntry(mistake.id);
-    const collection = await fixture.owner.api.fees.getDayCollection({ workspaceId: fixture.workspaceId, date: '2037-01-10' });
+    const collection = await fixture.owner.api.fees.getDayCollection({
+      workspaceId: fixture.workspaceId,
+      date: '2037-01-10',
+    });
     expect(collection.byStaff).toMatchObject([
       { name: 'Asha Verma', cashInr: 100, onlineInr: 0 },
       { name: 'Manoj Kulkarni', cashInr: 0, onlineInr: 200 },
@@ -54,7 +76,10 @@ describe('revenue', () => {
 
   test('Tutor Home on the Basic plan has dues but no revenue', async () => {
     const { owner, workspaceId } = await createFeeFixture(server);
-    expect(await owner.api.home.getTutorHome({ workspaceId })).toMatchObject({ feeDuesInr: 1500, revenueByMonth: null });
+    expect(await owner.api.home.getTutorHome({ workspaceId })).toMatchObject({
+      feeDuesInr: 1500,
+      revenueByMonth: null,
+    });
   });
 
   test('dues are grouped by age', async () => {
@@ -67,7 +92,11 @@ describe('revenue', () => {
 
   test('charges of no batch are listed apart from the batches', async () => {
     const { owner, workspaceId, studentParams, payFee } = await createFeeFixture(server, { plan: 'growth' });
-    await owner.api.fees.addCharge({ ...studentParams, title: 'Admission', instalments: [{ dueOn: '2037-01-01', amountInr: 400 }] });
+    await owner.api.fees.addCharge({
+      ...studentParams,
+      title: 'Admission',
+      instalments: [{ dueOn: '2037-01-01', amountInr: 400 }],
+    });
     await payFee(1000);
     expect((await owner.api.fees.getRevenue({ workspaceId })).byBatch).toMatchObject([
       { batchTitle: 'Class 10 Maths', dueInr: 1500, paidInr: 600 },
@@ -81,7 +110,16 @@ describe('export', () => {
     const fixture = await createFeeFixture(server);
     await addActiveStudent(fixture, '=SUM(A1)');
     const rows = await readSheet(await exportSheet(fixture, { sheet: 'dues', format: 'xlsx' }));
-    expect(rows).toContainEqual(['=SUM(A1)', null, 'Class 10 Maths, January 2037', new Date('2037-01-10'), 1500, 0, 1500, 'Due']);
+    expect(rows).toContainEqual([
+      '=SUM(A1)',
+      null,
+      'Class 10 Maths, January 2037',
+      new Date('2037-01-10'),
+      1500,
+      0,
+      1500,
+      'Due',
+    ]);
   });
 
   test('a name that starts with = stays text in CSV', async () => {
@@ -95,7 +133,9 @@ describe('export', () => {
     await fixture.payFee(111, { paidOn: '2036-12-31' });
     await fixture.payFee(222, { paidOn: '2037-01-01' });
     const csv = String(await exportSheet(fixture, { sheet: 'payments', format: 'csv' }));
-    expect(csv.trim().split('\n').slice(1)).toEqual(['Aarav Mehta,,01/01/2037,Payment,2036-37/0002,222,Cash,,,Asha Verma,10/01/2037']);
+    expect(csv.trim().split('\n').slice(1)).toEqual([
+      'Aarav Mehta,,01/01/2037,Payment,2036-37/0002,222,Cash,,,Asha Verma,10/01/2037',
+    ]);
   });
 });
 
@@ -103,8 +143,14 @@ describe('receipts', () => {
   test('a receipt carries the logo of the institute', async () => {
     const { owner, workspaceId, studentParams, payFee } = await createFeeFixture(server);
     const logoFileId = await uploadFile(owner, workspaceId, await createNotebookPhoto());
-    await getStoredCollection(server, workspaceCollection).updateOne({ _id: workspaceId }, { $set: { logoFileId } });
-    const { body } = await owner.api.fees.downloadReceipt({ ...studentParams, paymentId: (await payFee(1000)).id });
+    await getStoredCollection(server, workspaceCollection).updateOne(
+      { _id: workspaceId },
+      { $set: { logoFileId } },
+    );
+    const { body } = await owner.api.fees.downloadReceipt({
+      ...studentParams,
+      paymentId: (await payFee(1000)).id,
+    });
     expect(await body.text()).toContain('/Subtype /Image');
   });
 
@@ -112,6 +158,8 @@ describe('receipts', () => {
     const fixture = await createFeeFixture(server);
     const classmate = await addActiveStudent(fixture, 'Zoya Khan');
     const { id: paymentId } = await fixture.payFee(1000);
-    await expect(classmate.api.fees.downloadReceipt({ ...classmate.params, paymentId })).rejects.toMatchObject({ status: 404 });
+    await expect(
+      classmate.api.fees.downloadReceipt({ ...classmate.params, paymentId }),
+    ).rejects.toMatchObject({ status: 404 });
   });
 });

@@ -1,4 +1,12 @@
-import { addActiveStudent, addBatch, createFeeFixture, getStoredCollection, listNotifications, setValidUntil, startTestServer } from '@tuition/dev/testing';
+import {
+  addActiveStudent,
+  addBatch,
+  createFeeFixture,
+  getStoredCollection,
+  listNotifications,
+  setValidUntil,
+  startTestServer,
+} from '@tuition/dev/testing';
 import { afterAll, expect, test } from 'vitest';
 import { enrolmentCollection } from '../../access';
 
@@ -55,7 +63,11 @@ test('the fee after a concession buys a month', async () => {
 
 test('money that pays a one-off charge does not extend', async () => {
   const { owner, payFee, student, studentParams } = await createExpiringFixture();
-  await owner.api.fees.addCharge({ ...studentParams, title: 'Admission', instalments: [{ dueOn: '2037-01-01', amountInr: 1500 }] });
+  await owner.api.fees.addCharge({
+    ...studentParams,
+    title: 'Admission',
+    instalments: [{ dueOn: '2037-01-01', amountInr: 1500 }],
+  });
   await payFee(1500);
   expect((await getEnrolment(student)).validUntil).toBe('2037-01-31');
 });
@@ -86,7 +98,9 @@ test('a renewal pays the current month, and lapsed months are not billed', async
 test('with the batch full, the payment is kept and the student stays expired', async () => {
   const fixture = await createLapsedFixture({ capacity: 1 });
   await addActiveStudent(fixture, 'Zoya Khan');
-  expect((await fixture.payFee(1500)).extensions).toMatchObject([{ validUntil: '2037-06-30', isActive: false }]);
+  expect((await fixture.payFee(1500)).extensions).toMatchObject([
+    { validUntil: '2037-06-30', isActive: false },
+  ]);
   expect((await getEnrolment(fixture.student)).status).toBe('expired');
 });
 

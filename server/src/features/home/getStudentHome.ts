@@ -11,6 +11,7 @@ import type { AccountScope } from '../../scope';
 import { listRecentAnnouncements } from '../announcements';
 import { batchCollection, toStudentBatch, type BatchDocument } from '../batches';
 import { listDueWork } from '../classwork';
+import { buildFeeAccountLookup } from '../fees';
 import { buildRunningSessionsLookup, selectJoinableSessions, type SessionAudience } from '../live';
 import { listClasses } from '../timetable';
 
@@ -21,10 +22,13 @@ interface JoinedEnrolment extends EnrolmentDocument {
   workspace: WorkspaceDocument;
   batch: BatchDocument;
   runningSessions: SessionAudience[];
+  feeAccounts: { balanceInr: number }[];
 }
 
 async function getProfile(accountScope: AccountScope, enrolments: JoinedEnrolment[]) {
-  const [{ workspace, studentId, studentName, runningSessions }] = enrolments as [JoinedEnrolment];
+  const [{ workspace, studentId, studentName, runningSessions, feeAccounts }] = enrolments as [
+    JoinedEnrolment,
+  ];
   const scope = createWorkspaceScope(accountScope, workspace);
   const activeBatches = enrolments
     .filter((enrolment) => getEffectiveStatus(enrolment, scope.today) === 'active')
@@ -47,6 +51,7 @@ async function getProfile(accountScope: AccountScope, enrolments: JoinedEnrolmen
     nextClass: upcomingClasses.find(({ endsAt }) => endsAt > scope.now) ?? null,
     dueWork,
     announcements,
+    feeBalanceInr: feeAccounts[0]?.balanceInr ?? 0,
   };
 }
 
@@ -65,6 +70,7 @@ export async function getStudentHome(scope: AccountScope) {
     { $lookup: { from: batchCollection.name, localField: 'batchId', foreignField: '_id', as: 'batch' } },
     { $unwind: '$batch' },
     buildRunningSessionsLookup(),
+    buildFeeAccountLookup(),
   ]);
   const enrolmentsByStudent = Object.values(groupBy(enrolments, (enrolment) => enrolment.studentId));
   return { profiles: await Promise.all(enrolmentsByStudent.map((group) => getProfile(scope, group))) };

@@ -4,7 +4,7 @@ import { buildBatchAccessFilter, enrolmentCollection, getCollection } from '../.
 import type { StaffScope } from '../../scope';
 import { batchCollection } from '../batches';
 import { getPendingSubmissions } from '../classwork';
-import { getTotalDuesInr } from '../fees';
+import { getFeeOverview } from '../fees';
 import { listClasses } from '../timetable';
 
 async function countActiveStudents(scope: StaffScope): Promise<number> {
@@ -18,13 +18,13 @@ async function countActiveStudents(scope: StaffScope): Promise<number> {
 
 export async function getTutorHome(scope: StaffScope) {
   const { role } = scope.member;
-  const [batches, activeStudentCount, feeDuesInr, pendingSubmissions] = await Promise.all([
+  const [batches, activeStudentCount, fees, pendingSubmissions] = await Promise.all([
     getCollection(scope, batchCollection).find({
       archived: false,
       ...buildBatchAccessFilter(scope.member, '_id'),
     }),
     countActiveStudents(scope),
-    hasPermission(role, 'fees.manage') ? getTotalDuesInr(scope) : null,
+    hasPermission(role, 'fees.manage') ? getFeeOverview(scope) : null,
     hasPermission(role, 'classwork.manage') ? getPendingSubmissions(scope) : null,
   ]);
   return {
@@ -34,7 +34,8 @@ export async function getTutorHome(scope: StaffScope) {
     joinRequestCount: hasPermission(role, 'students.manage')
       ? sumBy(batches, (batch) => batch.pendingCount)
       : null,
-    feeDuesInr,
+    feeDuesInr: fees?.feeDuesInr ?? null,
+    revenueByMonth: fees?.revenueByMonth ?? null,
     pendingSubmissions,
   };
 }

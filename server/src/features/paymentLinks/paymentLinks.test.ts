@@ -42,7 +42,9 @@ function postForm(url, fields) {
 }
 
 async function postWebhook({ workspaceId }, webhook, serverUrl = server.url) {
-  return (await fetch(`${serverUrl}/api/payment-webhooks/razorpay/${workspaceId}`, { method: 'POST', ...webhook })).status;
+  return (
+    await fetch(`${serverUrl}/api/payment-webhooks/razorpay/${workspaceId}`, { method: 'POST', ...webhook })
+  ).status;
 }
 
 describe('links', () => {
@@ -61,7 +63,11 @@ describe('links', () => {
   test('with nothing owed, a link asks for the renewal of an ending validity', async () => {
     const { owner, workspaceId, student, url, payFee } = await createLinkFixture(UPI_SETTINGS);
     await payFee(1500);
-    await owner.api.enrolments.setExpiry({ workspaceId, enrolmentId: student.enrolmentId, validUntil: '2037-01-12' });
+    await owner.api.enrolments.setExpiry({
+      workspaceId,
+      enrolmentId: student.enrolmentId,
+      validUntil: '2037-01-12',
+    });
     expect(await fetchPage(url)).toContain('Class 10 Maths, one more month');
   });
 
@@ -85,7 +91,9 @@ describe('links', () => {
   test('markup in a name stays text', async () => {
     const fixture = await createLinkFixture(UPI_SETTINGS);
     const { params } = await addActiveStudent(fixture, '<b>Zoya</b>');
-    expect(await fetchPage((await fixture.paymentLinks.create(params)).url)).toContain('Fee for &lt;b&gt;Zoya&lt;/b&gt;');
+    expect(await fetchPage((await fixture.paymentLinks.create(params)).url)).toContain(
+      'Fee for &lt;b&gt;Zoya&lt;/b&gt;',
+    );
   });
 
   test('the page is at most 30 KB with the longest names and many dues', async () => {
@@ -93,7 +101,10 @@ describe('links', () => {
     const { params } = await addActiveStudent(fixture, 'க'.repeat(80));
     const instalments = range(24).map(() => ({ amountInr: 1_00_00_000, dueOn: '2037-01-01' }));
     await fixture.owner.api.fees.addCharge({ ...params, title: 'क'.repeat(60), instalments });
-    await getStoredCollection(server, workspaceCollection).updateOne({ _id: fixture.workspaceId }, { $set: { name: 'श'.repeat(60) } });
+    await getStoredCollection(server, workspaceCollection).updateOne(
+      { _id: fixture.workspaceId },
+      { $set: { name: 'श'.repeat(60) } },
+    );
     const page = await fetchPage((await fixture.paymentLinks.create(params)).url);
     expect(page).toContain('<svg');
     expect(Buffer.byteLength(page)).toBeLessThanOrEqual(30_000);
@@ -116,8 +127,13 @@ describe('UPI reports', () => {
 
   test('two confirmations record one payment, with the reference', async () => {
     const { paymentLinks, reportParams, getStatement } = await createReportFixture();
-    await Promise.allSettled([paymentLinks.confirmReport(reportParams), paymentLinks.confirmReport(reportParams)]);
-    expect((await getStatement()).entries).toMatchObject([{ amountInr: 1500, mode: 'online', reference: '123456789012' }]);
+    await Promise.allSettled([
+      paymentLinks.confirmReport(reportParams),
+      paymentLinks.confirmReport(reportParams),
+    ]);
+    expect((await getStatement()).entries).toMatchObject([
+      { amountInr: 1500, mode: 'online', reference: '123456789012' },
+    ]);
   });
 
   test('a rejected report leaves the list, and the fee stays due', async () => {
@@ -141,13 +157,16 @@ describe('UPI reports', () => {
 
   test('a malformed reference is refused and stays in the form', async () => {
     const { url } = await createLinkFixture(UPI_SETTINGS);
-    expect(await (await postForm(url, { ...REPORT, reference: '12345' })).text()).toMatch(/value="12345"[^]*has 12 digits/);
+    expect(await (await postForm(url, { ...REPORT, reference: '12345' })).text()).toMatch(
+      /value="12345"[^]*has 12 digits/,
+    );
   });
 
   test('a fourth pending report is refused', async () => {
     const { url } = await createLinkFixture(UPI_SETTINGS);
     const statuses = [];
-    for (const digit of '1234') statuses.push((await postForm(url, { ...REPORT, reference: digit.repeat(12) })).status);
+    for (const digit of '1234')
+      statuses.push((await postForm(url, { ...REPORT, reference: digit.repeat(12) })).status);
     expect(statuses).toEqual([200, 200, 200, 400]);
   });
 });
@@ -155,18 +174,28 @@ describe('UPI reports', () => {
 describe('Razorpay', () => {
   test('the secrets are neither stored nor returned in clear', async () => {
     const { paymentLinks, workspaceId } = await createLinkFixture(RAZORPAY_SETTINGS);
-    const stored = await getStoredCollection(server, paymentSettingsCollection).findOneOrThrow({ workspaceId });
-    const decodedParts = stored.encryptedKeys.split('.').map((part) => Buffer.from(part, 'base64url').toString());
-    expect(JSON.stringify([stored, decodedParts, await paymentLinks.getSettings({ workspaceId })])).not.toContain('secret-of-sunrise');
+    const stored = await getStoredCollection(server, paymentSettingsCollection).findOneOrThrow({
+      workspaceId,
+    });
+    const decodedParts = stored.encryptedKeys
+      .split('.')
+      .map((part) => Buffer.from(part, 'base64url').toString());
+    expect(
+      JSON.stringify([stored, decodedParts, await paymentLinks.getSettings({ workspaceId })]),
+    ).not.toContain('secret-of-sunrise');
   });
 
   test('a new key id needs its own secret', async () => {
     const { paymentLinks, workspaceId } = await createLinkFixture(RAZORPAY_SETTINGS);
-    await expect(paymentLinks.saveSettings({ workspaceId, method: 'razorpay', keyId: 'rzp_live_another' })).rejects.toThrow('keySecret');
+    await expect(
+      paymentLinks.saveSettings({ workspaceId, method: 'razorpay', keyId: 'rzp_live_another' }),
+    ).rejects.toThrow('keySecret');
   });
 
   test('no link is made with keys that the gateway refuses', async () => {
-    await expect(createLinkFixture({ ...RAZORPAY_SETTINGS, keySecret: 'mistyped-secret' })).rejects.toMatchObject({ status: 502 });
+    await expect(
+      createLinkFixture({ ...RAZORPAY_SETTINGS, keySecret: 'mistyped-secret' }),
+    ).rejects.toMatchObject({ status: 502 });
   });
 
   test('the page creates a new order only when the balance has changed', async () => {
@@ -188,43 +217,62 @@ describe('Razorpay', () => {
       buildRazorpayWebhook('payment.authorized', { ...payment, status: 'authorized' }),
     ];
     const statuses = await Promise.all([
-      ...[server.url, peer.url].flatMap((url) => webhooks.map((webhook) => postWebhook(fixture, webhook, url))),
+      ...[server.url, peer.url].flatMap((url) =>
+        webhooks.map((webhook) => postWebhook(fixture, webhook, url)),
+      ),
       postForm(`${fixture.url}/return/razorpay`, returnFields).then((response) => response.status),
     ]);
     expect(new Set(statuses)).toEqual(new Set([200]));
-    expect((await fixture.getStatement()).entries).toMatchObject([{ amountInr: 1500, reference: payment.id, recordedByName: null }]);
+    expect((await fixture.getStatement()).entries).toMatchObject([
+      { amountInr: 1500, reference: payment.id, recordedByName: null },
+    ]);
   });
 
   test('a webhook with another secret is refused', async () => {
     const fixture = await createLinkFixture(RAZORPAY_SETTINGS);
     const { payment } = razorpay.payOrder(fixture.orderId);
-    expect(await postWebhook(fixture, buildRazorpayWebhook('payment.captured', payment, 'another-secret'))).toBe(403);
+    expect(
+      await postWebhook(fixture, buildRazorpayWebhook('payment.captured', payment, 'another-secret')),
+    ).toBe(403);
     expect((await fixture.getStatement()).entries).toEqual([]);
   });
 
   test('pressing Pay without paying marks nothing as paid', async () => {
     const { url, orderId, getStatement } = await createLinkFixture(RAZORPAY_SETTINGS);
-    expect(await (await postForm(`${url}/return/razorpay`, { orderId })).text()).toContain('not confirmed yet');
+    expect(await (await postForm(`${url}/return/razorpay`, { orderId })).text()).toContain(
+      'not confirmed yet',
+    );
     expect((await getStatement()).entries).toEqual([]);
   });
 
   test('a webhook for an order of the same account but another app is ignored', async () => {
     const fixture = await createLinkFixture(RAZORPAY_SETTINGS);
-    expect(await postWebhook(fixture, buildRazorpayWebhook('payment.captured', razorpay.payOrder('order_shop').payment))).toBe(200);
+    expect(
+      await postWebhook(
+        fixture,
+        buildRazorpayWebhook('payment.captured', razorpay.payOrder('order_shop').payment),
+      ),
+    ).toBe(200);
     expect((await fixture.getStatement()).entries).toEqual([]);
   });
 
   test('a payment captured after the fee was paid in cash becomes credit', async () => {
     const fixture = await createLinkFixture(RAZORPAY_SETTINGS);
     await fixture.payFee(1500);
-    await postWebhook(fixture, buildRazorpayWebhook('payment.captured', razorpay.payOrder(fixture.orderId).payment));
+    await postWebhook(
+      fixture,
+      buildRazorpayWebhook('payment.captured', razorpay.payOrder(fixture.orderId).payment),
+    );
     expect((await fixture.getStatement()).creditInr).toBe(1500);
   });
 
   test('a late webhook is recorded after the owner has switched to UPI', async () => {
     const fixture = await createLinkFixture(RAZORPAY_SETTINGS);
     await fixture.paymentLinks.saveSettings({ workspaceId: fixture.workspaceId, ...UPI_SETTINGS });
-    await postWebhook(fixture, buildRazorpayWebhook('payment.captured', razorpay.payOrder(fixture.orderId).payment));
+    await postWebhook(
+      fixture,
+      buildRazorpayWebhook('payment.captured', razorpay.payOrder(fixture.orderId).payment),
+    );
     expect((await fixture.getStatement()).balanceInr).toBe(0);
   });
 });

@@ -1,7 +1,7 @@
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import { useTranslate } from '../../../i18n';
 import { EmptyState, joinDetails, Screen, ScrollBody, Stack, Text } from '../../../ui';
-import { useSelectedStudents } from '../../students';
+import { StudentSwitcher, useSelectedStudents } from '../../students';
 import { OwnStatement } from './OwnStatement';
 
 export default function MyFeesTab() {
@@ -9,7 +9,11 @@ export default function MyFeesTab() {
   const students = useSelectedStudents();
   const titles = students.map(({ name, workspaceName }) => joinDetails(name, workspaceName));
   return (
-    <Screen title={t('fees.title')} subtitle={students.length === 1 ? titles[0] : undefined}>
+    <Screen
+      tabs={<StudentSwitcher />}
+      title={t('fees.title')}
+      subtitle={students.length === 1 ? titles[0] : undefined}
+    >
       <ScrollBody gap="xxl">
         {students.length === 0 && (
           <EmptyState
