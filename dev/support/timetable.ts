@@ -14,7 +14,10 @@ export function buildDailySchedule(start: string, end: string): Slot[] {
 }
 
 /** Adds an extra class at 05:00, which no builder's weekly schedule uses. */
-export async function addExtraClass({ owner, params }: Classroom, date: string): Promise<ClassParams> {
+export async function addExtraClass(
+  { owner, params }: Pick<Classroom, 'owner' | 'params'>,
+  date: string,
+): Promise<ClassParams> {
   const { classKey } = await owner.api.timetable.addClass({ ...params, date, start: '05:00', end: '06:00' });
   return { ...params, classKey };
 }

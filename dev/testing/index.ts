@@ -5,6 +5,8 @@ export * from '../support/fakeRazorpay';
 export * from '../support/liveRoom';
 export * from '../support/mailCatcher';
 export * from '../support/notifications';
+export * from '../support/parents';
+export * from '../support/roll';
 export * from '../support/sampleFiles';
 export * from '../support/timetable';
 export * from '../support/users';

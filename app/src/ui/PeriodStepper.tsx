@@ -6,6 +6,8 @@ import { IconButton } from './Button';
 import { Row } from './layout';
 import { Text } from './Text';
 
+const STEPPER_STYLE = { width: '100%', maxWidth: 430, alignSelf: 'center' } as const;
+
 interface PeriodStepperProps {
   title: string;
   previousLabel: string;
@@ -16,7 +18,7 @@ interface PeriodStepperProps {
 /** The name of a week or a month, between the arrows that lead to its neighbours. */
 export function PeriodStepper({ title, previousLabel, nextLabel, onStep }: PeriodStepperProps) {
   return (
-    <Row justify="space-between">
+    <Row justify="space-between" style={STEPPER_STYLE}>
       <IconButton icon={ChevronLeft} label={previousLabel} onPress={() => onStep(-1)} />
       <Text variant="heading" align="center" aria-live="polite">
         {title}

@@ -27,7 +27,7 @@ const rosterSchema = timetableClassSchema.extend({
       id: z.string(),
       name: z.string(),
       isPresent: z.boolean(),
-      /** Given by `getRoster`, to staff who manage students. */
+      /** Given to staff who manage students. */
       guardianPhone: z.string().nullish(),
     }),
   ),

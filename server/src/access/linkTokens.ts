@@ -1,7 +1,10 @@
 /** Tokens of private links. A token is a record's id and its signature, so the database holds no secret. */
 import { timingSafeEqual } from 'node:crypto';
+import type { Filter } from 'mongodb';
+import type { CollectionDefinition, TenantDocument } from '../db';
 import { createNotFoundError } from '../errors';
 import type { Scope } from '../scope';
+import { getUnscopedCollection, loadWorkspaceScope } from './crossWorkspace';
 
 const ID_LENGTH = 24;
 const SIGNATURE_BYTES = 16;
@@ -20,4 +23,15 @@ export function verifyLinkToken(scope: Scope, purpose: string, token: string): s
   const expectedToken = buildLinkToken(scope, purpose, recordId);
   if (!timingSafeEqual(Buffer.from(token), Buffer.from(expectedToken))) throw createNotFoundError();
   return recordId;
+}
+
+/** Loads the record of a token whose purpose is its collection's name, and enters that record's workspace. */
+export async function openLink<Stored extends TenantDocument>(
+  publicScope: Scope,
+  definition: CollectionDefinition<Stored>,
+  token: string,
+) {
+  const filter = { _id: verifyLinkToken(publicScope, definition.name, token) } as Filter<Stored>;
+  const record = (await getUnscopedCollection(publicScope, definition).findOneOrThrow(filter)) as Stored;
+  return { scope: await loadWorkspaceScope(publicScope, record.workspaceId), record };
 }

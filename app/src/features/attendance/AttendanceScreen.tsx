@@ -94,12 +94,14 @@ function RosterScreen({ params, roster, query }: RosterScreenProps) {
       title={roster.batchTitle}
       subtitle={formatDateTime(roster.startsAt)}
       mainAction={getMainAction()}
-      menu={[
+      actions={[
         {
           label: t('timetable.openBatch'),
           icon: LibraryBig,
           onPress: () => navigation.navigate('Batch', { workspaceId, batchId }),
         },
+      ]}
+      menu={[
         {
           label: t('attendance.markAllPresent'),
           icon: UserCheck,

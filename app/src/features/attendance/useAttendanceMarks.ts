@@ -29,6 +29,7 @@ export function useAttendanceMarks(params: ClassParams, roster: Roster) {
         absentIds: students.filter(({ isPresent }) => !isPresent).map(({ id }) => id),
       },
       label: { key: 'attendance.outboxLabel', params: { batch: roster.batchTitle } },
+      screenPath: `/w/${params.workspaceId}/batches/${params.batchId}/attendance/${params.classKey}`,
     });
     for (const item of unsentItems) if (item.state === 'refused') await outbox.removeItem(item);
     await clearDraft();

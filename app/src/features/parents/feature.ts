@@ -1,3 +1,20 @@
-import type { AppFeature } from '../../navigation';
+import type { WorkspaceParams } from '@tuition/core/common';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import { lazy } from 'react';
+import { defineScreen, STAFF_PATH, type AppFeature } from '../../navigation';
 
-export const parentsFeature: AppFeature = {};
+declare module '../../navigation/screens' {
+  interface ScreenParams {
+    Parents: WorkspaceParams;
+  }
+}
+
+const sharedFields = { labelKey: 'parents.title', permission: 'students.manage' } as const;
+
+export const parentsFeature: AppFeature = {
+  screens: [defineScreen('Parents', `${STAFF_PATH}/parents`, () => import('./ParentsScreen'))],
+  staffMenuItems: [{ ...sharedFields, screen: 'Parents', order: 24, icon: HeartHandshake }],
+  studentPageSections: [
+    { ...sharedFields, name: 'parents', order: 50, Component: lazy(() => import('./StudentParentsSection')) },
+  ],
+};

@@ -52,8 +52,8 @@ function StudentWeek({ students, initialDate }: StudentWeekProps) {
 export function StudentTimetable({
   students,
   initialDate,
-  accessory,
-}: StudentWeekProps & { accessory?: ReactNode }) {
+  siblingSwitcher,
+}: StudentWeekProps & { siblingSwitcher?: ReactNode }) {
   const t = useTranslate();
   const [section, setSection] = useState<'classes' | 'attendance'>('classes');
   const [isFeedOpen, setIsFeedOpen] = useState(false);
@@ -61,7 +61,6 @@ export function StudentTimetable({
     <Screen
       title={t('timetable.title')}
       width={section === 'classes' ? 'regular' : 'narrow'}
-      accessory={accessory}
       menu={[
         students.length > 0 && {
           label: t('timetable.feed.title'),
@@ -70,15 +69,18 @@ export function StudentTimetable({
         },
       ]}
       tabs={
-        <Tabs
-          label={t('timetable.title')}
-          options={[
-            { value: 'classes', label: t('timetable.classes') },
-            { value: 'attendance', label: t('attendance.title') },
-          ]}
-          value={section}
-          onChange={setSection}
-        />
+        <>
+          {siblingSwitcher}
+          <Tabs
+            label={t('timetable.title')}
+            options={[
+              { value: 'classes', label: t('timetable.classes') },
+              { value: 'attendance', label: t('attendance.title') },
+            ]}
+            value={section}
+            onChange={setSection}
+          />
+        </>
       }
     >
       {section === 'classes' ? (

@@ -1,7 +1,7 @@
-import { useSelectedStudents } from '../students';
+import { StudentSwitcher, useSelectedStudents } from '../students';
 import { StudentTimetable } from './StudentTimetable';
 
 export default function StudentTimetableTab() {
   const students = useSelectedStudents().map(({ workspaceId, studentId }) => ({ workspaceId, studentId }));
-  return <StudentTimetable students={students} />;
+  return <StudentTimetable students={students} siblingSwitcher={<StudentSwitcher />} />;
 }

@@ -49,7 +49,7 @@ export const timetable = {
     hint: 'Classes on these days are removed, and students get a notification.',
     endsBeforeStart: 'The last day cannot be before the first',
     tooLong: 'A holiday can last up to 92 days',
-    emptyTitle: 'No holidays ahead',
+    emptyTitle: 'No holidays yet',
     emptyMessage: 'A holiday removes its days’ classes and reminders, and tells the students.',
     remove: 'Remove holiday',
     removeNamed: 'Remove {{name}}',

@@ -85,26 +85,35 @@ async function loadRosters(scope: WorkspaceScope, classes: ClassDetails[]) {
   );
 }
 
+async function loadRostersWithPhones(scope: StaffScope, classes: ClassDetails[]) {
+  const rosters = await loadRosters(scope, classes);
+  if (!hasPermission(scope.member.role, 'students.manage')) return rosters;
+
+  const studentIds = rosters.flatMap(({ students }) => students.map(({ id }) => id));
+  const contactsById = indexById(
+    await getCollection(scope, studentCollection).find(
+      { _id: { $in: studentIds }, guardianPhone: { $ne: null } },
+      { fields: ['guardianPhone'] },
+    ),
+  );
+  return rosters.map((roster) => ({
+    ...roster,
+    students: roster.students.map((student) => ({
+      ...student,
+      guardianPhone: contactsById.get(student.id)?.guardianPhone,
+    })),
+  }));
+}
+
 export async function listTodaysRosters(scope: StaffScope) {
-  return loadRosters(scope, await listClasses(scope, await findRunningBatches(scope, scope.member), 1));
+  const batches = await findRunningBatches(scope, scope.member);
+  return loadRostersWithPhones(scope, await listClasses(scope, batches, 1));
 }
 
 export async function getRoster(scope: StaffScope, { batchId, classKey }: ClassParams) {
   const batch = await getBatch(scope, batchId);
   const details = describeClass(scope, batch, await getClassPlan(scope, batch, classKey));
-  const [roster] = await loadRosters(scope, [details]);
+  const [roster] = await loadRostersWithPhones(scope, [details]);
   if (!roster) throw new Error(`No roster was built for class ${buildClassId(details)}`);
-  if (!hasPermission(scope.member.role, 'students.manage')) return roster;
-
-  const contactsById = indexById(
-    await getCollection(scope, studentCollection).find(
-      { _id: { $in: roster.students.map((student) => student.id) }, guardianPhone: { $ne: null } },
-      { fields: ['guardianPhone'] },
-    ),
-  );
-  const students = roster.students.map((student) => ({
-    ...student,
-    guardianPhone: contactsById.get(student.id)?.guardianPhone,
-  }));
-  return { ...roster, students };
+  return roster;
 }

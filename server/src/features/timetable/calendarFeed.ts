@@ -4,8 +4,8 @@ import { buildClassId } from '@tuition/core/timetable';
 import { Router } from 'express';
 import createCalendar, { ICalEventStatus } from 'ical-generator';
 import { enrolmentCollection, getCollection, memberCollection, type EnrolmentDocument } from '../../access';
-import { createScope, getUnscopedCollection, loadWorkspaceScope } from '../../access/crossWorkspace';
-import { buildLinkToken, verifyLinkToken } from '../../access/linkTokens';
+import { createScope } from '../../access/crossWorkspace';
+import { buildLinkToken, openLink } from '../../access/linkTokens';
 import { createNotFoundError } from '../../errors';
 import type { Runtime, Scope, WorkspaceScope } from '../../scope';
 import { findBatches } from '../batches';
@@ -13,13 +13,12 @@ import { findRunningBatches, loadTimetable } from './readTimetable';
 import { calendarFeedCollection, type CalendarFeedDocument } from './store';
 import type { TimetableBatch } from './views';
 
-const TOKEN_PURPOSE = 'calendar-feed';
 const PAST_DAY_COUNT = 14;
 const FUTURE_DAY_COUNT = 60;
 const REFRESH_INTERVAL_SECONDS = 3_600;
 
 export function buildFeedUrl(scope: Scope, feedId: string): string {
-  return `${scope.runtime.settings.publicUrl}/calendar/${buildLinkToken(scope, TOKEN_PURPOSE, feedId)}.ics`;
+  return `${scope.runtime.settings.publicUrl}/calendar/${buildLinkToken(scope, calendarFeedCollection.name, feedId)}.ics`;
 }
 
 export function findActiveBatches(scope: WorkspaceScope, enrolments: EnrolmentDocument[]) {
@@ -42,11 +41,8 @@ async function findFeedBatches(
   return findActiveBatches(scope, enrolments);
 }
 
-async function renderFeed(unscoped: Scope, token: string): Promise<string> {
-  const feed = await getUnscopedCollection(unscoped, calendarFeedCollection).findOneOrThrow({
-    _id: verifyLinkToken(unscoped, TOKEN_PURPOSE, token),
-  });
-  const scope = await loadWorkspaceScope(unscoped, feed.workspaceId);
+async function renderFeed(publicScope: Scope, token: string): Promise<string> {
+  const { scope, record: feed } = await openLink(publicScope, calendarFeedCollection, token);
   const { runningClasses } = await loadTimetable(scope, await findFeedBatches(scope, feed), {
     firstDate: addDaysToDate(scope.today, -PAST_DAY_COUNT),
     lastDate: addDaysToDate(scope.today, FUTURE_DAY_COUNT),

@@ -16,7 +16,7 @@ import { getClassPlan, loadTimetable } from './readTimetable';
 import { buildExtraPlan, storeClassPlan } from './storeClassPlan';
 import { describeClass, formatClassStart } from './views';
 
-const MAX_DAYS_FROM_TODAY = 366;
+export const MAX_DAYS_FROM_TODAY = 366;
 
 interface ClassChange {
   type: 'added' | 'moved' | 'cancelled' | 'restored';

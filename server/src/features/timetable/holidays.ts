@@ -1,31 +1,35 @@
-import { formatNumericDate } from '@tuition/core/common';
+import { addDaysToDate, formatNumericDate } from '@tuition/core/common';
 import type { ApiInputs } from '@tuition/core/contract';
 import { countDays, type Holiday } from '@tuition/core/timetable';
-import { sortBy } from 'es-toolkit';
+import { partition, sortBy } from 'es-toolkit';
 import { getCollection } from '../../access';
 import { createId } from '../../db';
 import { createNotFoundError } from '../../errors';
 import { publishChange, type Channel } from '../../realtime';
 import type { StaffScope, WorkspaceScope } from '../../scope';
 import { queueNotification } from '../notifications';
-import { assertDateIsNear } from './changeClass';
+import { assertDateIsNear, MAX_DAYS_FROM_TODAY } from './changeClass';
 import { findRunningBatches } from './readTimetable';
 import { timetableEntryCollection } from './store';
 import { describeHoliday } from './views';
 
-/** Lists the holidays that have not ended and that concern the member's batches. */
-export async function listUpcomingHolidays(scope: StaffScope) {
+/** Lists the holidays of the member's batches: those ahead, then those of the past year, nearest first. */
+export async function listHolidays(scope: StaffScope) {
   const [batches, documents] = await Promise.all([
     findRunningBatches(scope, scope.member),
     getCollection(scope, timetableEntryCollection).find({
-      lastDate: { $gte: scope.today },
+      lastDate: { $gte: addDaysToDate(scope.today, -MAX_DAYS_FROM_TODAY) },
       'entry.kind': 'holiday',
     }),
   ]);
   const holidays = documents
     .flatMap(({ entry }) => (entry.kind === 'holiday' ? [describeHoliday(entry, batches)] : []))
     .filter(({ batchId, batchTitle }) => batchId === null || batchTitle !== null);
-  return sortBy(holidays, ['firstDate']);
+  const [upcoming, past] = partition(
+    sortBy(holidays, ['firstDate']),
+    ({ lastDate }) => lastDate >= scope.today,
+  );
+  return [...upcoming, ...past.toReversed()];
 }
 
 async function announceHoliday(

@@ -7,7 +7,7 @@ import type { CallerScope } from '../../scope';
 import { buildFeedUrl, findActiveBatches } from './calendarFeed';
 import { addClass, cancelClass, moveClass, restoreClass } from './changeClass';
 import { getWeekWithClashes, listClashes, listTeacherSchedules } from './clashes';
-import { addHoliday, listUpcomingHolidays, removeHoliday } from './holidays';
+import { addHoliday, listHolidays, removeHoliday } from './holidays';
 import { loadTimetable } from './readTimetable';
 import { calendarFeedCollection } from './store';
 
@@ -38,7 +38,7 @@ export const timetableRoutes = {
     listTeacherSchedules(context, input.batchId),
   ),
 
-  listHolidays: staffApi.timetable.listHolidays.handler(({ context }) => listUpcomingHolidays(context)),
+  listHolidays: staffApi.timetable.listHolidays.handler(({ context }) => listHolidays(context)),
   addHoliday: staffApi.timetable.addHoliday.handler(({ context, input }) => addHoliday(context, input)),
   removeHoliday: staffApi.timetable.removeHoliday.handler(({ context, input }) =>
     removeHoliday(context, input.holidayId),

@@ -150,6 +150,15 @@ describe('holidays', () => {
     expect(week).toMatchObject({ classes: { length: 3 }, holidays: [] });
   });
 
+  test('past holidays are listed after those ahead', async () => {
+    await addHoliday({ name: 'New Year', firstDate: '2037-01-01', lastDate: '2037-01-01' });
+    await addHoliday();
+    expect(await timetable.listHolidays({ workspaceId })).toMatchObject([
+      { name: 'Lohri' },
+      { name: 'New Year' },
+    ]);
+  });
+
   test('removing a holiday brings its classes back', async () => {
     const { id: holidayId } = await addHoliday();
     await timetable.removeHoliday({ workspaceId, holidayId });

@@ -1,0 +1,41 @@
+import { getAttendancePercentage, sumAttendance } from '@tuition/core/attendance';
+import { getDateInZone } from '@tuition/core/common';
+import { getAveragePercent } from '@tuition/core/marks';
+import { getMonthRange } from '@tuition/core/timetable';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { sortBy } from 'es-toolkit';
+import { enrolmentCollection, getCollection } from '../../access';
+import type { WorkspaceScope } from '../../scope';
+import { getStudentAttendance } from '../attendance';
+import { listStudentMarks } from '../marks';
+
+export type MonthlyReport = Awaited<ReturnType<typeof getMonthlyReport>>;
+
+export function formatMonth(month: string): string {
+  return format(parseISO(month), 'MMMM yyyy');
+}
+
+/** What the parents' page, the report card and the WhatsApp message say about one month. */
+export async function getMonthlyReport(scope: WorkspaceScope, studentId: string, month: string) {
+  const [enrolments, marks] = await Promise.all([
+    getCollection(scope, enrolmentCollection).find({ studentId }, { fields: ['batchId'] }),
+    listStudentMarks(scope, studentId, { month }),
+  ]);
+  const batches = await getStudentAttendance(scope, studentId, enrolments, getMonthRange(month));
+  const absences = batches.flatMap(({ batchTitle, classes }) =>
+    classes.filter(({ isPresent }) => !isPresent).map((missedClass) => ({ ...missedClass, batchTitle })),
+  );
+  return {
+    month,
+    batches,
+    absences: sortBy(absences, ['startsAt']),
+    attendancePercent: getAttendancePercentage(sumAttendance(batches)),
+    /** Newest first. */
+    marks: marks.map((mark) => ({
+      ...mark,
+      date: getDateInZone(mark.publishedAt, scope.workspace.timeZone),
+    })),
+    marksPercent: getAveragePercent(marks),
+  };
+}
