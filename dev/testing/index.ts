@@ -7,6 +7,7 @@ export * from '../support/mailCatcher';
 export * from '../support/notifications';
 export * from '../support/parents';
 export * from '../support/roll';
+export * from '../support/paymentReports';
 export * from '../support/sampleFiles';
 export * from '../support/timetable';
 export * from '../support/users';

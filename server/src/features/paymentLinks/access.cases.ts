@@ -1,26 +1,9 @@
-import { randomInt } from 'node:crypto';
-import { getStoredCollection, STUDENT_CALLERS, type AccessCases } from '@tuition/dev/testing';
-import { createId } from '../../db';
-import { paymentReportCollection } from './store';
+import { addPaymentReport, STUDENT_CALLERS, type AccessCases } from '@tuition/dev/testing';
 
 const FEE_STAFF = ['owner', 'manager'] as const;
 
 function getWorkspaceParams({ workspaceId }) {
   return { workspaceId };
-}
-
-async function addReport({ server, workspaceId, student }) {
-  const reportId = createId();
-  await getStoredCollection(server, paymentReportCollection).insertOne({
-    _id: reportId,
-    workspaceId,
-    studentId: student.studentId,
-    amountInr: 100,
-    reference: String(randomInt(1e11, 1e12)),
-    status: 'pending',
-    reportedAt: new Date(),
-  });
-  return { workspaceId, reportId };
 }
 
 export const accessCases: AccessCases = {
@@ -39,6 +22,6 @@ export const accessCases: AccessCases = {
       (caller === 'expiredStudent' ? expiredStudent : student).params,
   },
   'paymentLinks.listReports': { allowed: FEE_STAFF, buildInput: getWorkspaceParams },
-  'paymentLinks.confirmReport': { allowed: FEE_STAFF, buildInput: addReport },
-  'paymentLinks.rejectReport': { allowed: FEE_STAFF, buildInput: addReport },
+  'paymentLinks.confirmReport': { allowed: FEE_STAFF, buildInput: addPaymentReport },
+  'paymentLinks.rejectReport': { allowed: FEE_STAFF, buildInput: addPaymentReport },
 };

@@ -40,7 +40,7 @@ function buildPipeline(scope: WorkspaceScope, studentIds: string[], extraRecords
   }
   return [
     { $match: { _id: studentId } },
-    { $project: { name: 1, rollNumber: 1, phone: 1, guardianPhone: 1 } },
+    { $project: { name: 1, rollNumber: 1, phone: 1, guardianPhone: 1, isApplicant: 1 } },
     { $group: { _id: null, students: { $push: '$$ROOT' } } },
     {
       $lookup: {
