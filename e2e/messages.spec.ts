@@ -31,7 +31,8 @@ const announcement = {
 async function createClassWithStudent(server) {
   const classroom = await createClassroom(server);
   const student = await addActiveStudent(classroom);
-  for (const kind of TIME_DEPENDENT_KINDS) await student.api.notifications.setPreference({ kind, isEnabled: false });
+  for (const kind of TIME_DEPENDENT_KINDS)
+    await student.api.notifications.setPreference({ kind, isEnabled: false });
   await server.runJob('fan-out-notifications');
   await student.api.notifications.markAllRead();
   return { classroom, student };
@@ -214,7 +215,9 @@ test('a reply that arrives in the open thread does not stay unread', async ({ se
 
   await classroom.owner.api.doubts.reply({ ...classroom.params, doubtId, text: 'Check the sign of c.' });
 
-  await expect.poll(async () => (await student.api.notifications.list({})).items[0]).toMatchObject({ kind: 'doubts', isRead: true });
+  await expect
+    .poll(async () => (await student.api.notifications.list({})).items[0])
+    .toMatchObject({ kind: 'doubts', isRead: true });
 });
 
 test('a student turns a kind of notification off', async ({ server, openDevice }) => {

@@ -46,6 +46,9 @@ export const notificationsContract = {
   markRead: defineRoute('PUT', '/notifications/{notificationId}/read', writeMeta)
     .input(z.object({ notificationId: idSchema }))
     .output(emptyResponseSchema),
+  markPathRead: defineRoute('PUT', '/notifications/read-path', writeMeta)
+    .input(z.object({ path: z.string().max(500) }))
+    .output(z.object({ markedCount: z.number() })),
   markAllRead: defineRoute('PUT', '/notifications/read', writeMeta).output(emptyResponseSchema),
   getPreferences: defineRoute('GET', '/notification-preferences', readMeta).output(
     z.object({ mutedKinds: z.array(kindSchema) }),

@@ -16,6 +16,8 @@ import {
   TOUCH_TARGET_SIZE,
   useConfirm,
 } from '../../ui';
+import { useMarkPathRead } from '../notifications';
+import { buildThreadPath } from './buildThreadPath';
 import { DoubtStatusBadge } from './DoubtStatusBadge';
 import { ThreadView } from './ThreadView';
 
@@ -54,6 +56,7 @@ export default function DoubtScreen({ params }: { params: DoubtParams }) {
   const query = useApiQuery('doubts.getThread', params);
   const deleteDoubt = useApiWrite('doubts.delete');
   const canDelete = query.data !== undefined && canManageDoubt(params, query.data);
+  useMarkPathRead(buildThreadPath(params));
 
   async function confirmDeletion() {
     const request = {

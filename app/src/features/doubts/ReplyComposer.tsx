@@ -1,5 +1,4 @@
 import { MAX_POST_LENGTH, type DoubtParams } from '@tuition/core/doubts';
-import { buildRecipientPath } from '@tuition/core/notifications';
 import Camera from 'lucide-react-native/icons/camera';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useState } from 'react';
@@ -7,8 +6,12 @@ import { ScrollView } from 'react-native';
 import { useTranslate } from '../../i18n';
 import { useOutbox } from '../../offline';
 import { BareTextInput, createStyles, Footer, IconButton, Row, spacing, TOUCH_TARGET_SIZE } from '../../ui';
+import { buildThreadPath } from './buildThreadPath';
 import { PhotoInput } from './PhotoInput';
 import type { PostDraft } from './usePostDraft';
+
+/** About what fits on one line of the box on a small phone. */
+const ONE_LINE_LENGTH = 30;
 
 export function ReplyComposer({ params, postDraft }: { params: DoubtParams; postDraft: PostDraft }) {
   const t = useTranslate();
@@ -16,6 +19,7 @@ export function ReplyComposer({ params, postDraft }: { params: DoubtParams; post
   const outbox = useOutbox();
   const [isAddingPhoto, setIsAddingPhoto] = useState(false);
   const { draft, updateDraft } = postDraft;
+  const isLongDraft = draft.text.length > ONE_LINE_LENGTH || draft.text.includes('\n');
 
   async function sendReply() {
     const { text, files } = postDraft.getPostContent();
@@ -24,11 +28,7 @@ export function ReplyComposer({ params, postDraft }: { params: DoubtParams; post
       input: { ...params, text },
       files,
       label: { key: 'doubts.replyOutboxLabel' },
-      screenPath: buildRecipientPath(
-        params.workspaceId,
-        params.studentId ?? null,
-        `/batches/${params.batchId}/doubts/${params.doubtId}`,
-      ),
+      screenPath: buildThreadPath(params),
     });
     setIsAddingPhoto(false);
     await postDraft.clearDraft();
@@ -54,7 +54,7 @@ export function ReplyComposer({ params, postDraft }: { params: DoubtParams; post
           onChangeText={(text) => void updateDraft({ text })}
           maxLength={MAX_POST_LENGTH}
           multiline
-          style={styles.input}
+          style={[styles.input, isLongDraft && styles.tallInput]}
         />
         <IconButton icon={SendHorizontal} color="brand" label={t('doubts.sendReply')} onPress={sendReply} />
       </Row>
@@ -66,4 +66,5 @@ const useStyles = createStyles(() => ({
   photos: { maxHeight: 220 },
   row: { marginHorizontal: -spacing.md },
   input: { flex: 1, minHeight: TOUCH_TARGET_SIZE, maxHeight: 140 },
+  tallInput: { minHeight: 100 },
 }));

@@ -15,7 +15,9 @@ const doubtsSection = { name: 'doubts', order: 30, labelKey: 'doubts.title' } as
 
 export const doubtsFeature: AppFeature = {
   screens: [
-    defineScreen('AskDoubt', `${STUDY_BATCH_PATH}/ask-doubt`, () => import('./AskDoubtScreen')),
+    defineScreen('AskDoubt', `${STUDY_BATCH_PATH}/ask-doubt`, async () => ({
+      default: (await import('./askingScreens')).AskDoubtScreen,
+    })),
     defineScreen('Doubt', `${STAFF_BATCH_PATH}/doubts/:doubtId`, () => import('./DoubtScreen')),
     defineScreen('StudentDoubt', `${STUDY_BATCH_PATH}/doubts/:doubtId`, () => import('./DoubtScreen')),
   ],
@@ -32,5 +34,10 @@ export const doubtsFeature: AppFeature = {
   batchSections: [
     { ...doubtsSection, permission: 'doubts.answer', Component: lazy(() => import('./DoubtInbox')) },
   ],
-  studentBatchSections: [{ ...doubtsSection, Component: lazy(() => import('./StudentDoubtsSection')) }],
+  studentBatchSections: [
+    {
+      ...doubtsSection,
+      Component: lazy(async () => ({ default: (await import('./askingScreens')).StudentDoubtsSection })),
+    },
+  ],
 };

@@ -1,2 +1,3 @@
 export { NotificationBell } from './NotificationBell';
 export { PushPermissionNotice } from './PushPermissionNotice';
+export { useMarkPathRead } from './useMarkPathRead';

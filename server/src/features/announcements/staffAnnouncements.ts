@@ -9,7 +9,7 @@ import type { StaffScope, WorkspaceScope } from '../../scope';
 import { findBatches, getBatch, type BatchDocument } from '../batches';
 import { queueNotification } from '../notifications';
 import { announcementCollection, receiptCollection, type AnnouncementDocument } from './store';
-import { buildAnnouncementPath, toAnnouncement } from './views';
+import { toAnnouncement } from './views';
 
 /** A teacher sees the announcements to their batches and those to the whole workspace. */
 function buildVisibilityFilter({ member }: StaffScope) {
@@ -92,7 +92,7 @@ export async function sendAnnouncement(
     kind: 'announcements',
     audience: batchId ? { type: 'batch', batchId } : { type: 'workspace' },
     message: { key: 'announcements.sentNotification', params: { title } },
-    path: buildAnnouncementPath(announcementId),
+    path: `/announcements/${announcementId}`,
   });
   publishAnnouncementChange(scope, batchId);
   return announcementId;

@@ -14,9 +14,8 @@ import { createId, findPage } from '../../db';
 import { publishChange } from '../../realtime';
 import type { AccountScope, Scope, StudentScope, WorkspaceScope } from '../../scope';
 import { batchCollection, findBatches, type BatchDocument } from '../batches';
-import { markPathRead } from '../notifications';
 import { announcementCollection, receiptCollection, type AnnouncementDocument } from './store';
-import { buildAnnouncementPath, toAnnouncement } from './views';
+import { toAnnouncement } from './views';
 
 const RECENT_ANNOUNCEMENT_COUNT = 3;
 const RECENT_WINDOW_DAYS = 14;
@@ -167,7 +166,6 @@ export async function markAnnouncementRead(scope: StudentScope, announcementId: 
         { $inc: { readCount: 1 } },
       );
   }
-  await markPathRead(scope, studentIds, buildAnnouncementPath(announcementId));
   if (announcement.recipientCount <= MAX_RECIPIENTS_FOR_LIVE_RECEIPTS)
     publishChange(scope, [`user:${announcement.authorId}`], ['announcements']);
 }

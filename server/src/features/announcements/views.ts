@@ -8,8 +8,3 @@ export function toAnnouncement(announcement: AnnouncementDocument, batches: Batc
   const batch = batches.find(({ _id }) => _id === announcement.batchId);
   return { ...addId(announcement), batchTitle: batch ? formatBatchTitle(batch) : null };
 }
-
-/** The student's screen, relative to their own path. */
-export function buildAnnouncementPath(announcementId: string): string {
-  return `/announcements/${announcementId}`;
-}

@@ -6,6 +6,7 @@ export const accessCases: AccessCases = {
   'notifications.list': { allowed, buildInput: () => ({}) },
   'notifications.getSummary': { allowed },
   'notifications.markRead': { allowed, buildInput: () => ({ notificationId: '0'.repeat(24) }) },
+  'notifications.markPathRead': { allowed, buildInput: () => ({ path: '/study/home' }) },
   'notifications.markAllRead': { allowed },
   'notifications.getPreferences': { allowed },
   'notifications.setPreference': { allowed, buildInput: () => ({ kind: 'marks', isEnabled: false }) },

@@ -1,2 +1,1 @@
-export * from './markPathRead';
 export * from './queueNotification';

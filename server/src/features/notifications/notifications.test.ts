@@ -132,6 +132,17 @@ test('the summary counts what is unread and names the newest', async () => {
   });
 });
 
+test('marking a path read leaves the notifications of other screens unread', async () => {
+  const { classroom, student } = await createClassWithStudent();
+  for (const title of ['A', 'B']) await sendAnnouncement(classroom, title);
+  const [{ path }] = await listNotifications(server, student);
+  await student.api.notifications.markPathRead({ path });
+  expect((await listNotifications(server, student)).slice(0, 2)).toMatchObject([
+    { isRead: true },
+    { isRead: false },
+  ]);
+});
+
 test('nobody can mark another user’s notification read', async () => {
   const { classroom, student } = await createClassWithStudent();
   await sendAnnouncement(classroom);

@@ -29,6 +29,18 @@ async function getSummary(scope: AccountScope) {
   };
 }
 
+/** Returns how many of the caller's notifications were unread and match `filter`. */
+async function markNotificationsRead(
+  scope: AccountScope,
+  filter: { _id?: string; path?: string },
+): Promise<number> {
+  const { modifiedCount } = await getUnscopedCollection(scope, notificationCollection).updateMany(
+    { ...filter, userId: scope.userId, isRead: false },
+    { $set: { isRead: true } },
+  );
+  return modifiedCount;
+}
+
 /** A target belongs to the session that registered it last, and a session has one target. */
 async function registerDevice(scope: AccountScope, target: PushTarget): Promise<void> {
   const { userId, sessionId } = scope;
@@ -58,17 +70,15 @@ export const notificationsRoutes = {
   getSummary: accountApi.notifications.getSummary.handler(({ context }) => getSummary(context)),
 
   markRead: accountApi.notifications.markRead.handler(async ({ context, input }) => {
-    await getUnscopedCollection(context, notificationCollection).updateOne(
-      { _id: input.notificationId, userId: context.userId },
-      { $set: { isRead: true } },
-    );
+    await markNotificationsRead(context, { _id: input.notificationId });
   }),
 
+  markPathRead: accountApi.notifications.markPathRead.handler(async ({ context, input }) => ({
+    markedCount: await markNotificationsRead(context, { path: input.path }),
+  })),
+
   markAllRead: accountApi.notifications.markAllRead.handler(async ({ context }) => {
-    await getUnscopedCollection(context, notificationCollection).updateMany(
-      { userId: context.userId, isRead: false },
-      { $set: { isRead: true } },
-    );
+    await markNotificationsRead(context, {});
   }),
 
   getPreferences: accountApi.notifications.getPreferences.handler(async ({ context }) => {
