@@ -36,8 +36,8 @@ export function renderReceipts(
   { entries }: Statement,
   { offset, limit }: { offset: number; limit: number },
 ): Html {
-  const rows = entries.flatMap(({ id, receiptNumber, isReversed, paidOn, amountInr }) => {
-    if (!receiptNumber || isReversed) return [];
+  const rows = entries.flatMap(({ id, kind, receiptNumber, isReversed, paidOn, amountInr }) => {
+    if (kind !== 'payment' || isReversed || !receiptNumber) return [];
     const title = translate('parents.page.receipt', { number: receiptNumber });
     return {
       label: html`<a href="${pagePath}/receipts/${id}">${title}</a>`,
