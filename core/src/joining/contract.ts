@@ -18,6 +18,7 @@ const joinPreviewSchema = z.object({
   workspaceId: z.string(),
   workspaceName: z.string(),
   city: z.string(),
+  logoPath: z.string().nullable(),
   batch: batchSummarySchema,
   feeMonthlyInr: z.number(),
   isFull: z.boolean(),

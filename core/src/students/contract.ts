@@ -35,6 +35,7 @@ const studentDetailsSchema = rollEntrySchema.extend({
   enrolments: z.array(enrolmentSchema.extend({ joinedOn: z.string() })),
   /** `link` is a login that exists only through a personal link. */
   login: z.enum(['none', 'link', 'account']),
+  photoPath: z.string().nullable(),
   /** Null unless an unused personal link is still valid. */
   linkExpiresAt: instantSchema.nullable(),
 });

@@ -15,7 +15,7 @@ import { buildPreviewQuery } from './queries';
 export function FindBatchScreen({ joiner }: { joiner?: 'sibling' }) {
   const t = useTranslate();
   const navigation = useAppNavigation();
-  const hasStudents = useAccount().students.length > 0;
+  const { students, isRestricted } = useAccount();
   const client = useApiClient();
   const queryClient = useQueryClient();
   const [cameraState, setCameraState] = useState<'closed' | 'open' | 'unavailable'>('closed');
@@ -38,11 +38,18 @@ export function FindBatchScreen({ joiner }: { joiner?: 'sibling' }) {
     void form.submitForm();
   }
 
+  function openPersonalLink(token: string) {
+    setCameraState('closed');
+    navigation.navigate('ConnectStudent', { token });
+  }
+
+  const title = t(joiner ? 'joining.addSibling' : 'joining.title');
+  if (isRestricted) return (<Screen width="narrow" title={title}><ScrollBody><Notice text={t('joining.needsAccount')} /></ScrollBody></Screen>);
   return (
-    <Screen width="narrow" title={t(joiner ? 'joining.addSibling' : 'joining.title')}>
+    <Screen width="narrow" title={title}>
       {cameraState === 'open' ? (
         <ScrollBody gap="lg">
-          <InviteScanner onCode={submitScannedCode} onUnavailable={() => setCameraState('unavailable')} />
+          <InviteScanner onCode={submitScannedCode} onPersonalLink={openPersonalLink} onUnavailable={() => setCameraState('unavailable')} />
           <Button
             variant="secondary"
             label={t('joining.typeInstead')}
@@ -71,7 +78,7 @@ export function FindBatchScreen({ joiner }: { joiner?: 'sibling' }) {
             style={{ fontSize: 22, letterSpacing: 3 }}
           />
           <SubmitButton form={form} submitLabel={t('joining.find')} />
-          {!joiner && hasStudents && (
+          {!joiner && students.length > 0 && (
             <Button
               variant="text"
               label={t('joining.forSibling')}

@@ -1,4 +1,5 @@
 import { parseJoinCode } from '@tuition/core/joining';
+import { parsePersonalLinkToken } from '@tuition/core/students';
 import { Suspense, useState } from 'react';
 import { View } from 'react-native';
 import { useTranslate } from '../../i18n';
@@ -7,9 +8,11 @@ import { createStyles, Notice, RADIUS, Spinner, Text } from '../../ui';
 
 export function InviteScanner({
   onCode,
+  onPersonalLink,
   onUnavailable,
 }: {
   onCode: (code: string) => void;
+  onPersonalLink: (token: string) => void;
   onUnavailable: () => void;
 }) {
   const t = useTranslate();
@@ -19,7 +22,9 @@ export function InviteScanner({
 
   function handleScan(text: string) {
     const code = parseJoinCode(text);
+    const token = parsePersonalLinkToken(text);
     if (code) onCode(code);
+    else if (token) onPersonalLink(token);
     else setHasSeenOtherCode(true);
   }
 

@@ -4,7 +4,7 @@ import { useApiWrite } from '../../api';
 import { ChoiceField, SubmitButton, TextField, useZodForm } from '../../forms';
 import { useTranslate } from '../../i18n';
 import { useAccount } from '../../session';
-import { Notice, RowGroup, ScrollBody, Stack, Text } from '../../ui';
+import { Notice, Row, RowGroup, ScrollBody, Stack, Text, WorkspaceAvatar } from '../../ui';
 import { BatchRow } from '../batches';
 import { useSelectedStudents, useSelectStudent } from '../students';
 
@@ -39,10 +39,11 @@ export function JoinForm({
 
   return (
     <ScrollBody gap="lg">
-      <Stack gap="none">
-        <Text variant="display">{preview.workspaceName}</Text>
+      <Row gap="md"><WorkspaceAvatar name={preview.workspaceName} logoPath={preview.logoPath} />
+<Stack fills gap="none">
+        <Text variant="title">{preview.workspaceName}</Text>
         <Text color="muted">{preview.city}</Text>
-      </Stack>
+      </Stack></Row>
       <RowGroup>
         <BatchRow batch={preview.batch}>
           <Text variant="caption">

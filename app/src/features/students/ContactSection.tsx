@@ -5,20 +5,20 @@ import Phone from 'lucide-react-native/icons/phone';
 import { Linking } from 'react-native';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
-import { IconButton, joinDetails, ListRow, RowGroup, Section } from '../../ui';
+import { Avatar, IconButton, joinDetails, ListRow, RowGroup, Section } from '../../ui';
 
-function ContactRow({
-  name,
-  relation,
-  phone,
-}: {
-  name: string;
-  relation: string | null;
-  phone: string | null;
-}) {
+interface ContactRowProps {
+ name: string;
+ relation: string | null;
+ phone: string | null;
+ photoPath?: string | null;
+}
+
+function ContactRow({ name, relation, phone, photoPath }: ContactRowProps) {
   const t = useTranslate();
   return (
     <ListRow
+      leading={<Avatar name={name} photoPath={photoPath} />}
       title={name}
       subtitle={joinDetails(relation, phone && formatPhone(phone))}
       controls={
@@ -45,17 +45,18 @@ function ContactRow({
 
 interface ContactSectionProps {
   params: StudentParams;
-  name: string;
+  student: StudentDetails;
   contact: NonNullable<StudentDetails['contact']>;
 }
 
-export function ContactSection({ params, name, contact }: ContactSectionProps) {
+export function ContactSection({ params, student, contact }: ContactSectionProps) {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const { phone, email, guardianName, guardianPhone } = contact;
   return (
     <Section title={t('students.contact')}>
       <RowGroup>
+<ContactRow name={student.name} photoPath={student.photoPath} relation={t('enrolments.student')} phone={phone} />
         {(guardianName ?? guardianPhone) !== null && (
           <ContactRow
             name={guardianName ?? t('students.guardian')}
@@ -63,7 +64,6 @@ export function ContactSection({ params, name, contact }: ContactSectionProps) {
             phone={guardianPhone}
           />
         )}
-        {phone !== null && <ContactRow name={name} relation={t('enrolments.student')} phone={phone} />}
         {email !== null && <ListRow title={email} subtitle={t('students.fields.email')} />}
         {phone === null && guardianPhone === null && (
           <ListRow

@@ -19,7 +19,7 @@ export default function OverviewSection({ params }: { params: StudentParams }) {
         <ScrollBody>
           <Columns>
             {student.contact && (
-              <ContactSection params={params} name={student.name} contact={student.contact} />
+              <ContactSection params={params} student={student} contact={student.contact} />
             )}
             <Stack gap="xl">
               <StudentBatchesSection student={student} />

@@ -78,7 +78,7 @@ export const imports = {
       'A cell looks like an Aadhaar number, which is never stored. Remove it, or leave its column out.',
     ambiguousBatch: 'Several batches match “{{value}}”. Add the batch’s name to the cell.',
     extraCells: 'There are more cells than headings. Look for a stray comma.',
-    feeWithoutBatch: 'There is a fee or balance, but no batch. Choose a batch for such rows.',
+    feeWithoutBatch: 'There is a monthly fee, but no batch. Choose a batch for such rows.',
     fractionalAmount: '“{{value}}” is not whole rupees.',
     invalidAmount: '“{{value}}” is not an amount. Write it like 1500 or 1,500.',
     invalidDate: 'There is no such date as “{{value}}”.',
@@ -93,6 +93,8 @@ export const imports = {
       'Row {{rowNumber}} has the same student and batch. If they are two people, give each a roll number.',
     roundedPhone:
       'Excel rounded the phone number to “{{value}}”. Format the column as text and type it again.',
+    secondBalance: 'This student already has an opening balance. Clear this one, and add it as a charge on their page.',
+    tooManyNamesakes: 'Too many students have this name. Check which column has the names.',
     tooLong: '“{{value}}” is too long.',
     unknownBatch: 'There is no batch “{{value}}”. Only the owner can create one.',
   },

@@ -3,6 +3,9 @@ import { maxBy } from 'es-toolkit';
 import { splitWords, type StudentDocument } from '../students';
 import type { TargetBatch } from './BatchIndex';
 
+/** A row is compared with every namesake, so their number is limited. */
+const MAX_NAMESAKES = 100;
+
 /** A student of the roll, or one that the import adds. */
 export interface RollPerson {
   fields: StudentFields;
@@ -12,6 +15,10 @@ export interface RollPerson {
   /** The number of the row that named the person with each batch, or with none. */
   rowNumbers: Map<TargetBatch | null, number>;
   hasNewDetails: boolean;
+  /** The keys of rows that name the person and are not yet in `importKeys`. */
+  newImportKeys: string[];
+  /** The opening balance that the import adds. */
+  balanceInr: number;
 }
 
 function buildNameKey(name: string): string {
@@ -44,6 +51,7 @@ function compareDetails(first: StudentFields, second: StudentFields): 'same' | '
 /** Finds the person whom a row describes. Siblings share contacts, so the name must always match. */
 export class RollIndex {
   private readonly peopleByNameKey = new Map<string, RollPerson[]>();
+  private readonly peopleByImportKey = new Map<string, RollPerson>();
 
   addPerson(fields: StudentFields, existing: StudentDocument | null, batches: TargetBatch[]): RollPerson {
     const person = {
@@ -52,13 +60,24 @@ export class RollIndex {
       batches: new Set(batches),
       rowNumbers: new Map(),
       hasNewDetails: false,
+ newImportKeys: [],
+ balanceInr: 0,
     };
     const nameKey = buildNameKey(fields.name);
     const namesakes = this.peopleByNameKey.get(nameKey) ?? [];
     namesakes.push(person);
     this.peopleByNameKey.set(nameKey, namesakes);
+    for (const importKey of existing?.importKeys ?? []) this.peopleByImportKey.set(importKey, person);
     return person;
   }
+
+  hasTooManyNamesakes(name: string): boolean {
+ return (this.peopleByNameKey.get(buildNameKey(name))?.length ?? 0) >= MAX_NAMESAKES;
+ }
+
+  findPersonByImportKey(importKey: string): RollPerson | undefined {
+ return this.peopleByImportKey.get(importKey);
+ }
 
   /** Among the namesakes that no detail rules out, prefers one who shares a detail, and then one in `batch`. */
   findPerson(fields: StudentFields, batch: TargetBatch | null): RollPerson | undefined {

@@ -20,14 +20,14 @@ async function saveStudents(
   people: RollPerson[],
 ): Promise<Map<RollPerson, StudentDocument>> {
   const entries = people.map(
-    (person) => [person, person.existing ?? buildStudent(scope, person.fields)] as const,
+    (person) => [person, person.existing ?? buildStudent(scope, { ...person.fields, importKeys: person.newImportKeys })] as const,
   );
   const students = getCollection(scope, studentCollection);
   await students.insertMany(entries.filter(([person]) => !person.existing).map(([, student]) => student));
   await students.bulkUpdate(
     entries
-      .filter(([person]) => person.existing && person.hasNewDetails)
-      .map(([person, { _id }]) => ({ filter: { _id }, update: { $set: buildStoredFields(person.fields) } })),
+      .filter(([person]) => person.existing && (person.hasNewDetails || person.newImportKeys.length > 0))
+      .map(([person, { _id }]) => ({ filter: { _id }, update: { $set: buildStoredFields(person.fields), $addToSet: { importKeys: { $each: person.newImportKeys } } } })),
   );
   return new Map(entries);
 }
@@ -65,7 +65,6 @@ export async function applyImport(scope: WorkspaceScope, plan: ImportPlan): Prom
           ? getInstantInZone(row.joinedOn, '00:00', scope.workspace.timeZone)
           : scope.now,
         ownFeeInr: row.feeInr === batch.feeMonthlyInr ? null : row.feeInr,
-        balanceInr: row.balanceInr,
       });
     }
   }
@@ -78,12 +77,7 @@ export async function applyImport(scope: WorkspaceScope, plan: ImportPlan): Prom
     ),
   );
   await setEnrolmentStatus(scope, enrolments, 'active');
-  await addOpeningBalances(
-    scope,
-    requests
-      .filter((request) => request.balanceInr > 0)
-      .map(({ student, balanceInr }) => ({ studentId: student._id, amountInr: balanceInr })),
-  );
+  await addOpeningBalances(scope, Array.from(studentsByPerson, ([person, student]) => ({ studentId: student._id, amountInr: person.balanceInr })));
   await recordActivity(scope, [
     { category: 'students', studentId: null, message: { key: 'imports.activity', params: { count } } },
   ]);

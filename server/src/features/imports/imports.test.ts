@@ -246,3 +246,32 @@ test('the preview names a batch that would be over its capacity', async () => {
     { message: { key: 'imports.limits.capacity', params: { batch: 'Class 10 Maths' } } },
   ]);
 });
+
+test("a student's balances in two batches add up", async () => {
+  const institute = await createInstitute(server);
+  await commitImport(institute, { text: 'Name,Batch,Balance\nKabir Rao,Maths,500\nKabir Rao,Science,700' });
+  expect(await getDuesInr(institute)).toBe(1200);
+});
+
+test('a later sheet gives a student of the roll a first opening balance', async () => {
+  const institute = await createInstitute(server);
+  await commitImport(institute, { text: 'Name\nKabir Rao' });
+  await commitImport(institute, { text: 'Name,Balance\nKabir Rao,500' });
+  expect(await getDuesInr(institute)).toBe(500);
+});
+
+test('a second opening balance is reported', async () => {
+  const institute = await createInstitute(server);
+  await commitImport(institute, { text: 'Name,Batch,Balance\nKabir Rao,Maths,500' });
+  const { problems } = await previewImport(institute, { text: 'Name,Batch,Balance\nKabir Rao,Science,700' });
+  expect(problems).toMatchObject([{ message: { key: 'imports.problems.secondBalance' } }]);
+});
+
+test('a student who was renamed since the import is not added again', async () => {
+  const institute = await createInstitute(server);
+  const { owner, workspaceId } = institute;
+  await commitImport(institute, { text: 'Name\nKabeer Rao' });
+  const [{ id: studentId }] = (await owner.api.students.list({ workspaceId })).items;
+  await owner.api.students.update({ workspaceId, studentId, name: 'Kabir Rao' });
+  expect(await commitImport(institute, { text: 'Name\nKabeer Rao' })).toMatchObject({ newStudentCount: 0 });
+});

@@ -6,6 +6,7 @@ import { enrolmentCollection, getCollection } from '../../access';
 import { createError } from '../../errors';
 import type { StaffScope } from '../../scope';
 import { batchCollection } from '../batches';
+import { listStudentIdsWithOpeningBalance } from '../fees';
 import { studentCollection } from '../students';
 import { BatchIndex, type TargetBatch } from './BatchIndex';
 import { isInactiveRow, parseRow, type ParsedRow } from './parseRow';
@@ -14,7 +15,7 @@ import { RollIndex, type RollPerson } from './RollIndex';
 
 const DETAIL_FIELDS = ['rollNumber', 'phone', 'email', 'guardianName', 'guardianPhone'] as const;
 
-/** A row that adds a student, an enrolment or both. Only such a row's fee and balance are imported. */
+/** A row that adds a student, an enrolment or both. Only such a row's fee is imported. */
 export interface Addition {
   row: ParsedRow;
   person: RollPerson;
@@ -40,6 +41,7 @@ interface PlanContext {
   batchIndex: BatchIndex;
   defaultBatch: TargetBatch | null;
   canCreateBatches: boolean;
+  studentIdsWithOpeningBalance: Set<string>;
   additions: Addition[];
 }
 
@@ -66,7 +68,8 @@ async function loadPlanContext(scope: StaffScope, defaultBatchId: string | undef
     roll.addPerson(student, student, compact(batches));
   }
   const canCreateBatches = hasPermission(scope.member.role, 'batches.manage');
-  return { roll, batchIndex, defaultBatch, canCreateBatches, additions: [] };
+  const studentIdsWithOpeningBalance = new Set(await listStudentIdsWithOpeningBalance(scope));
+  return { roll, batchIndex, defaultBatch, canCreateBatches, studentIdsWithOpeningBalance, additions: [] };
 }
 
 function resolveBatch(
@@ -92,22 +95,33 @@ function fillEmptyDetails(person: RollPerson, { student }: ParsedRow): void {
   }
 }
 
+function buildImportKey(scope: StaffScope, { student, grade, batch }: ParsedRow): string {
+ return scope.runtime.tokens.hashSecret('import-row', JSON.stringify([student, grade, batch]).toLowerCase());
+}
+
 /** Adds the row's effect to `context`, or returns the problems that prevent it. */
-function planRow(context: PlanContext, row: ParsedRow): Message[] {
+function planRow(context: PlanContext, row: ParsedRow, importKey: string): Message[] {
   const resolution = resolveBatch(context, row);
   if ('problem' in resolution) return [resolution.problem];
   const { batch } = resolution;
-  if (!batch && (row.feeInr || row.balanceInr)) return [{ key: 'imports.problems.feeWithoutBatch' }];
+  if (!batch && row.feeInr) return [{ key: 'imports.problems.feeWithoutBatch' }];
 
-  const knownPerson = context.roll.findPerson(row.student, batch);
-  const earlierRowNumber = knownPerson?.rowNumbers.get(batch);
-  if (earlierRowNumber)
-    return [{ key: 'imports.problems.repeatedRow', params: { rowNumber: earlierRowNumber } }];
-
+  const importedPerson = context.roll.findPersonByImportKey(importKey);
+  if (!importedPerson && context.roll.hasTooManyNamesakes(row.student.name)) return [{ key: 'imports.problems.tooManyNamesakes' }];
+  const knownPerson = importedPerson ?? context.roll.findPerson(row.student, batch);
   const person = knownPerson ?? context.roll.addPerson(row.student, null, []);
+  if (!importedPerson) person.newImportKeys.push(importKey);
+
+  const earlierRowNumber = person.rowNumbers.get(batch);
+  if (earlierRowNumber) return [{ key: 'imports.problems.repeatedRow', params: { rowNumber: earlierRowNumber } }];
+  const isAddition = !knownPerson || (batch !== null && !person.batches.has(batch));
+  const hasOpeningBalance = person.existing !== null && context.studentIdsWithOpeningBalance.has(person.existing._id);
+  if (isAddition && hasOpeningBalance && row.balanceInr > 0) return [{ key: 'imports.problems.secondBalance' }];
+
   person.rowNumbers.set(batch, row.rowNumber);
   fillEmptyDetails(person, row);
-  if (!knownPerson || (batch && !person.batches.has(batch))) context.additions.push({ row, person, batch });
+  if (!hasOpeningBalance) person.balanceInr += row.balanceInr;
+  if (isAddition) context.additions.push({ row, person, batch });
   if (batch) person.batches.add(batch);
   return [];
 }
@@ -145,7 +159,7 @@ export async function planImport(
   const problems: ImportProblem[] = [];
   for (const tableRow of activeRows) {
     const { row, problems: cellProblems } = parseRow(tableRow, table.dateOrder ?? 'dayFirst');
-    const messages = cellProblems.length > 0 ? cellProblems : planRow(context, row);
+    const messages = cellProblems.length > 0 ? cellProblems : planRow(context, row, buildImportKey(scope, row));
     problems.push(
       ...messages.map((message) => ({ rowNumber: row.rowNumber, name: row.student.name, message })),
     );
@@ -157,14 +171,14 @@ export async function planImport(
   const addedPeople = new Set(additions.map((addition) => addition.person));
   const existingPeople = people.filter((person) => person.existing);
   const updatedStudentCount = existingPeople.filter(
-    (person) => person.hasNewDetails || addedPeople.has(person),
+    (person) => person.hasNewDetails || person.balanceInr > 0 || addedPeople.has(person),
   ).length;
   const summary = {
     newStudentCount: people.length - existingPeople.length,
     updatedStudentCount,
     unchangedStudentCount: existingPeople.length - updatedStudentCount,
     newBatchCount: batches.filter((batch) => !batch.target.existing).length,
-    balanceInr: sumBy(additions, (addition) => addition.row.balanceInr),
+    balanceInr: sumBy(people, (person) => person.balanceInr),
     problemRowCount: uniq(problems.map((problem) => problem.rowNumber)).length,
     inactiveRowCount: table.rows.length - activeRows.length,
   };

@@ -115,3 +115,7 @@ test.each([
 ])('the dates %j have the order %s', (texts, order) => {
   expect(inferDateOrder(texts)).toBe(order);
 });
+
+test('a row with only a serial number is skipped', async () => {
+  expect((await readFile('S.No,Name\n1,Kabir Rao\n2,\n3,')).rows).toHaveLength(1);
+});

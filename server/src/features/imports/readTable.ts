@@ -101,7 +101,9 @@ export async function readTable(request: Omit<ImportRequest, 'workspaceId'>): Pr
     columns.map(({ isAadhaar }, index) => (isAadhaar ? null : (chosenFields[index] ?? null))),
   );
 
-  const rows = dataRows.map(({ rowNumber, cells }): TableRow => ({
+  // A register is often numbered beyond its last student.
+  const filledRows = dataRows.filter(({ cells }) => fields.some((field, index) => field && cells[index]));
+  const rows = filledRows.map(({ rowNumber, cells }): TableRow => ({
     rowNumber,
     cells: Object.fromEntries(fields.flatMap((field, index) => (field ? [[field, cells[index]]] : []))),
     hasExtraCells: headings !== undefined && cells.slice(headings.length).some(Boolean),

@@ -42,7 +42,7 @@ function countGridCells(sheetXml: string): number {
   let lastRowNumber = 0;
   let height = 0;
   let width = 0;
-  for (const [, reference = ''] of sheetXml.matchAll(/[\s:"']r\s*=\s*["']([^"']*)/g)) {
+  for (const [, reference = ''] of sheetXml.matchAll(/(?<!xmlns)[\s:"']r\s*=\s*["']([^"']*)/g)) {
     const [, letters, digits] = /^([A-Z]{0,3})(\d+)$/.exec(reference) ?? [];
     if (!digits) return Infinity;
     lastRowNumber = Math.max(lastRowNumber, Number(digits));

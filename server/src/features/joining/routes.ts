@@ -4,6 +4,7 @@ import { enrolmentCollection, getCollection } from '../../access';
 import { accountApi } from '../../http';
 import { runSerialTransaction } from '../../writes';
 import { toBatchSummary } from '../batches';
+import { buildLogoPath } from '../workspaces';
 import { findBatchByCode } from './findBatchByCode';
 import { joinBatch } from './joinBatch';
 
@@ -22,6 +23,7 @@ export const joiningRoutes = {
       workspaceId: batch.workspaceId,
       workspaceName: workspaceScope.workspace.name,
       city: workspaceScope.workspace.city,
+      logoPath: buildLogoPath(workspaceScope.workspace),
       batch: toBatchSummary(workspaceScope, batch),
       feeMonthlyInr: batch.feeMonthlyInr,
       isFull: batch.activeCount >= batch.capacity,

@@ -2,7 +2,7 @@ import { hasPermission } from '@tuition/core/access';
 import { getDateInZone, type PageRequest } from '@tuition/core/common';
 import { getEffectiveStatus } from '@tuition/core/enrolments';
 import { groupBy } from 'es-toolkit';
-import { buildBatchAccessFilter, enrolmentCollection, getCollection } from '../../access';
+import { buildBatchAccessFilter, enrolmentCollection, getCollection, buildPhotoPath, userCollection, type UserDocument } from '../../access';
 import { addId, findPage, mapPage } from '../../db';
 import { createNotFoundError } from '../../errors';
 import type { StaffScope } from '../../scope';
@@ -71,11 +71,11 @@ function getLoginKind({ userId, hasLinkLogin }: StudentDocument): 'none' | 'link
 }
 
 export async function getStudentDetails(scope: StaffScope, studentId: string) {
-  const [student, enrolments] = await Promise.all([
-    getCollection(scope, studentCollection).findOneOrThrow({ _id: studentId }),
+  const [[student], enrolments] = await Promise.all([
+    getCollection(scope, studentCollection).aggregate<StudentDocument & { users: UserDocument[] }>([{ $match: { _id: studentId } }, { $lookup: { from: userCollection.name, localField: 'userId', foreignField: '_id', as: 'users' } }]),
     listVisibleEnrolments(scope, [studentId]),
   ]);
-  if (!canManageStudents(scope) && enrolments.length === 0) throw createNotFoundError();
+  if (!student || (!canManageStudents(scope) && enrolments.length === 0)) throw createNotFoundError();
   const link = student.personalLink;
   return {
     ...addId(student),
@@ -84,6 +84,7 @@ export async function getStudentDetails(scope: StaffScope, studentId: string) {
       ...enrolment,
       joinedOn: getDateInZone(enrolment.joinedAt, scope.workspace.timeZone),
     })),
+    photoPath: student.users[0] ? buildPhotoPath(student.users[0]) : null,
     login: getLoginKind(student),
     linkExpiresAt: link && !link.redemption && link.expiresAt > scope.now ? link.expiresAt : null,
   };

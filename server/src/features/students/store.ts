@@ -22,6 +22,8 @@ export interface StudentDocument extends TenantDocument, StudentFields {
   isApplicant: boolean;
   /** The guardian's latest answer on the parents' page. */
   consent?: { isGiven: boolean; guardianName: string; at: Date };
+  /** Keyed hashes of the imported rows that named the student. They identify the student after any edit. */
+  importKeys?: string[];
   /** The plan counts a student once while this is above zero. */
   activeEnrolmentCount: number;
   createdAt: Date;
