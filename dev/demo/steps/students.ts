@@ -8,7 +8,10 @@ export const demoSteps: DemoStep[] = [
   {
     daysAgo: 99,
     async run({ owner, workspaceId, maths, science, physics }) {
-      const students = uniqBy([maths, science, physics].flatMap((batch) => batch.students), (student) => student.studentId);
+      const students = uniqBy(
+        [maths, science, physics].flatMap((batch) => batch.students),
+        (student) => student.studentId,
+      );
       for (const [index, { studentId, name }] of students.entries()) {
         const latinSurname = / ([\w’]+)$/.exec(name)?.[1];
         await owner.api.students.update({
@@ -17,7 +20,8 @@ export const demoSteps: DemoStep[] = [
           name,
           rollNumber: String(101 + index),
           phone: index % 2 === 0 ? String(9_000_000_101 + index) : null,
-          guardianName: latinSurname && `${GUARDIAN_FIRST_NAMES[index % GUARDIAN_FIRST_NAMES.length]} ${latinSurname}`,
+          guardianName:
+            latinSurname && `${GUARDIAN_FIRST_NAMES[index % GUARDIAN_FIRST_NAMES.length]} ${latinSurname}`,
           guardianPhone: String(9_000_000_201 + index),
         });
       }
@@ -28,7 +32,12 @@ export const demoSteps: DemoStep[] = [
     async run({ maths, science }) {
       await addRollStudent(science, { name: 'Omkar Jadhav', rollNumber: '119' });
       // Riya has also asked to join by code, so her approval offers this entry.
-      await addRollStudent(maths, { name: 'Riya Chawla', rollNumber: '120', guardianName: 'Deepak Chawla', guardianPhone: '9000000220' });
+      await addRollStudent(maths, {
+        name: 'Riya Chawla',
+        rollNumber: '120',
+        guardianName: 'Deepak Chawla',
+        guardianPhone: '9000000220',
+      });
     },
   },
 ];

@@ -44,12 +44,23 @@ export function FindBatchScreen({ joiner }: { joiner?: 'sibling' }) {
   }
 
   const title = t(joiner ? 'joining.addSibling' : 'joining.title');
-  if (isRestricted) return (<Screen width="narrow" title={title}><ScrollBody><Notice text={t('joining.needsAccount')} /></ScrollBody></Screen>);
+  if (isRestricted)
+    return (
+      <Screen width="narrow" title={title}>
+        <ScrollBody>
+          <Notice text={t('joining.needsAccount')} />
+        </ScrollBody>
+      </Screen>
+    );
   return (
     <Screen width="narrow" title={title}>
       {cameraState === 'open' ? (
         <ScrollBody gap="lg">
-          <InviteScanner onCode={submitScannedCode} onPersonalLink={openPersonalLink} onUnavailable={() => setCameraState('unavailable')} />
+          <InviteScanner
+            onCode={submitScannedCode}
+            onPersonalLink={openPersonalLink}
+            onUnavailable={() => setCameraState('unavailable')}
+          />
           <Button
             variant="secondary"
             label={t('joining.typeInstead')}

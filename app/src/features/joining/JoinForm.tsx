@@ -39,11 +39,13 @@ export function JoinForm({
 
   return (
     <ScrollBody gap="lg">
-      <Row gap="md"><WorkspaceAvatar name={preview.workspaceName} logoPath={preview.logoPath} />
-<Stack fills gap="none">
-        <Text variant="title">{preview.workspaceName}</Text>
-        <Text color="muted">{preview.city}</Text>
-      </Stack></Row>
+      <Row gap="md">
+        <WorkspaceAvatar name={preview.workspaceName} logoPath={preview.logoPath} />
+        <Stack fills gap="none">
+          <Text variant="title">{preview.workspaceName}</Text>
+          <Text color="muted">{preview.city}</Text>
+        </Stack>
+      </Row>
       <RowGroup>
         <BatchRow batch={preview.batch}>
           <Text variant="caption">

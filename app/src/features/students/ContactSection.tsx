@@ -8,10 +8,10 @@ import { useAppNavigation } from '../../navigation';
 import { Avatar, IconButton, joinDetails, ListRow, RowGroup, Section } from '../../ui';
 
 interface ContactRowProps {
- name: string;
- relation: string | null;
- phone: string | null;
- photoPath?: string | null;
+  name: string;
+  relation: string | null;
+  phone: string | null;
+  photoPath?: string | null;
 }
 
 function ContactRow({ name, relation, phone, photoPath }: ContactRowProps) {
@@ -56,7 +56,12 @@ export function ContactSection({ params, student, contact }: ContactSectionProps
   return (
     <Section title={t('students.contact')}>
       <RowGroup>
-<ContactRow name={student.name} photoPath={student.photoPath} relation={t('enrolments.student')} phone={phone} />
+        <ContactRow
+          name={student.name}
+          photoPath={student.photoPath}
+          relation={t('enrolments.student')}
+          phone={phone}
+        />
         {(guardianName ?? guardianPhone) !== null && (
           <ContactRow
             name={guardianName ?? t('students.guardian')}

@@ -93,7 +93,8 @@ export const imports = {
       'Row {{rowNumber}} has the same student and batch. If they are two people, give each a roll number.',
     roundedPhone:
       'Excel rounded the phone number to “{{value}}”. Format the column as text and type it again.',
-    secondBalance: 'This student already has an opening balance. Clear this one, and add it as a charge on their page.',
+    secondBalance:
+      'This student already has an opening balance. Clear this one, and add it as a charge on their page.',
     tooManyNamesakes: 'Too many students have this name. Check which column has the names.',
     tooLong: '“{{value}}” is too long.',
     unknownBatch: 'There is no batch “{{value}}”. Only the owner can create one.',

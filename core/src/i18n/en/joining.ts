@@ -14,7 +14,8 @@ export const joining = {
   batchFull: 'Batch is full',
   studentName: 'Student’s name',
   whoIsJoining: 'Who is joining?',
-  needsAccount: 'A personal link opens one student’s record only. Ask your tutor to add you to a batch, or sign out and sign in with an email.',
+  needsAccount:
+    'A personal link opens one student’s record only. Ask your tutor to add you to a batch, or sign out and sign in with an email.',
   addSibling: 'Add a brother or sister',
   forSibling: 'This is for a brother or sister',
   forSiblingHint: 'They share this login, and you switch with one tap.',

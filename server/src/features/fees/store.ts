@@ -48,6 +48,7 @@ export const feeRecordCollection = defineTenantCollection<FeeRecordDocument>('fe
   indexes: [
     { key: { enrolmentId: 1, month: 1 }, unique: true, partialFilterExpression: { kind: 'monthly' } },
     { key: { studentId: 1 } },
+    { key: { kind: 1 }, partialFilterExpression: { kind: 'opening' } },
     { key: { month: 1, balanceInr: -1, _id: -1 } },
     { key: { batchId: 1, month: 1, balanceInr: -1, _id: -1 } },
   ],

@@ -60,8 +60,8 @@ export class RollIndex {
       batches: new Set(batches),
       rowNumbers: new Map(),
       hasNewDetails: false,
- newImportKeys: [],
- balanceInr: 0,
+      newImportKeys: [],
+      balanceInr: 0,
     };
     const nameKey = buildNameKey(fields.name);
     const namesakes = this.peopleByNameKey.get(nameKey) ?? [];
@@ -72,12 +72,12 @@ export class RollIndex {
   }
 
   hasTooManyNamesakes(name: string): boolean {
- return (this.peopleByNameKey.get(buildNameKey(name))?.length ?? 0) >= MAX_NAMESAKES;
- }
+    return (this.peopleByNameKey.get(buildNameKey(name))?.length ?? 0) >= MAX_NAMESAKES;
+  }
 
   findPersonByImportKey(importKey: string): RollPerson | undefined {
- return this.peopleByImportKey.get(importKey);
- }
+    return this.peopleByImportKey.get(importKey);
+  }
 
   /** Among the namesakes that no detail rules out, prefers one who shares a detail, and then one in `batch`. */
   findPerson(fields: StudentFields, batch: TargetBatch | null): RollPerson | undefined {

@@ -20,14 +20,24 @@ async function saveStudents(
   people: RollPerson[],
 ): Promise<Map<RollPerson, StudentDocument>> {
   const entries = people.map(
-    (person) => [person, person.existing ?? buildStudent(scope, { ...person.fields, importKeys: person.newImportKeys })] as const,
+    (person) =>
+      [
+        person,
+        person.existing ?? buildStudent(scope, { ...person.fields, importKeys: person.newImportKeys }),
+      ] as const,
   );
   const students = getCollection(scope, studentCollection);
   await students.insertMany(entries.filter(([person]) => !person.existing).map(([, student]) => student));
   await students.bulkUpdate(
     entries
       .filter(([person]) => person.existing && (person.hasNewDetails || person.newImportKeys.length > 0))
-      .map(([person, { _id }]) => ({ filter: { _id }, update: { $set: buildStoredFields(person.fields), $addToSet: { importKeys: { $each: person.newImportKeys } } } })),
+      .map(([person, { _id }]) => ({
+        filter: { _id },
+        update: {
+          $set: buildStoredFields(person.fields),
+          $addToSet: { importKeys: { $each: person.newImportKeys } },
+        },
+      })),
   );
   return new Map(entries);
 }
@@ -77,7 +87,13 @@ export async function applyImport(scope: WorkspaceScope, plan: ImportPlan): Prom
     ),
   );
   await setEnrolmentStatus(scope, enrolments, 'active');
-  await addOpeningBalances(scope, Array.from(studentsByPerson, ([person, student]) => ({ studentId: student._id, amountInr: person.balanceInr })));
+  await addOpeningBalances(
+    scope,
+    Array.from(studentsByPerson, ([person, student]) => ({
+      studentId: student._id,
+      amountInr: person.balanceInr,
+    })),
+  );
   await recordActivity(scope, [
     { category: 'students', studentId: null, message: { key: 'imports.activity', params: { count } } },
   ]);

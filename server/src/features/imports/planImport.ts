@@ -96,7 +96,7 @@ function fillEmptyDetails(person: RollPerson, { student }: ParsedRow): void {
 }
 
 function buildImportKey(scope: StaffScope, { student, grade, batch }: ParsedRow): string {
- return scope.runtime.tokens.hashSecret('import-row', JSON.stringify([student, grade, batch]).toLowerCase());
+  return scope.runtime.tokens.hashSecret('import-row', JSON.stringify([student, grade, batch]).toLowerCase());
 }
 
 /** Adds the row's effect to `context`, or returns the problems that prevent it. */
@@ -107,16 +107,20 @@ function planRow(context: PlanContext, row: ParsedRow, importKey: string): Messa
   if (!batch && row.feeInr) return [{ key: 'imports.problems.feeWithoutBatch' }];
 
   const importedPerson = context.roll.findPersonByImportKey(importKey);
-  if (!importedPerson && context.roll.hasTooManyNamesakes(row.student.name)) return [{ key: 'imports.problems.tooManyNamesakes' }];
+  if (!importedPerson && context.roll.hasTooManyNamesakes(row.student.name))
+    return [{ key: 'imports.problems.tooManyNamesakes' }];
   const knownPerson = importedPerson ?? context.roll.findPerson(row.student, batch);
   const person = knownPerson ?? context.roll.addPerson(row.student, null, []);
   if (!importedPerson) person.newImportKeys.push(importKey);
 
   const earlierRowNumber = person.rowNumbers.get(batch);
-  if (earlierRowNumber) return [{ key: 'imports.problems.repeatedRow', params: { rowNumber: earlierRowNumber } }];
+  if (earlierRowNumber)
+    return [{ key: 'imports.problems.repeatedRow', params: { rowNumber: earlierRowNumber } }];
   const isAddition = !knownPerson || (batch !== null && !person.batches.has(batch));
-  const hasOpeningBalance = person.existing !== null && context.studentIdsWithOpeningBalance.has(person.existing._id);
-  if (isAddition && hasOpeningBalance && row.balanceInr > 0) return [{ key: 'imports.problems.secondBalance' }];
+  const hasOpeningBalance =
+    person.existing !== null && context.studentIdsWithOpeningBalance.has(person.existing._id);
+  if (isAddition && hasOpeningBalance && row.balanceInr > 0)
+    return [{ key: 'imports.problems.secondBalance' }];
 
   person.rowNumbers.set(batch, row.rowNumber);
   fillEmptyDetails(person, row);
@@ -159,7 +163,8 @@ export async function planImport(
   const problems: ImportProblem[] = [];
   for (const tableRow of activeRows) {
     const { row, problems: cellProblems } = parseRow(tableRow, table.dateOrder ?? 'dayFirst');
-    const messages = cellProblems.length > 0 ? cellProblems : planRow(context, row, buildImportKey(scope, row));
+    const messages =
+      cellProblems.length > 0 ? cellProblems : planRow(context, row, buildImportKey(scope, row));
     problems.push(
       ...messages.map((message) => ({ rowNumber: row.rowNumber, name: row.student.name, message })),
     );

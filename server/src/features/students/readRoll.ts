@@ -2,7 +2,14 @@ import { hasPermission } from '@tuition/core/access';
 import { getDateInZone, type PageRequest } from '@tuition/core/common';
 import { getEffectiveStatus } from '@tuition/core/enrolments';
 import { groupBy } from 'es-toolkit';
-import { buildBatchAccessFilter, enrolmentCollection, getCollection, buildPhotoPath, userCollection, type UserDocument } from '../../access';
+import {
+  buildBatchAccessFilter,
+  enrolmentCollection,
+  getCollection,
+  buildPhotoPath,
+  userCollection,
+  type UserDocument,
+} from '../../access';
 import { addId, findPage, mapPage } from '../../db';
 import { createNotFoundError } from '../../errors';
 import type { StaffScope } from '../../scope';
@@ -72,7 +79,10 @@ function getLoginKind({ userId, hasLinkLogin }: StudentDocument): 'none' | 'link
 
 export async function getStudentDetails(scope: StaffScope, studentId: string) {
   const [[student], enrolments] = await Promise.all([
-    getCollection(scope, studentCollection).aggregate<StudentDocument & { users: UserDocument[] }>([{ $match: { _id: studentId } }, { $lookup: { from: userCollection.name, localField: 'userId', foreignField: '_id', as: 'users' } }]),
+    getCollection(scope, studentCollection).aggregate<StudentDocument & { users: UserDocument[] }>([
+      { $match: { _id: studentId } },
+      { $lookup: { from: userCollection.name, localField: 'userId', foreignField: '_id', as: 'users' } },
+    ]),
     listVisibleEnrolments(scope, [studentId]),
   ]);
   if (!student || (!canManageStudents(scope) && enrolments.length === 0)) throw createNotFoundError();

@@ -37,7 +37,10 @@ export async function anonymizeStudents(
   anonymousName: string,
 ): Promise<void> {
   await deleteLinkLogins(scope, studentIds);
-  await getCollection(scope, studentCollection).updateMany({ _id: { $in: studentIds } }, { $unset: { importKeys: true, consent: true } });
+  await getCollection(scope, studentCollection).updateMany(
+    { _id: { $in: studentIds } },
+    { $unset: { importKeys: true, consent: true } },
+  );
   for (const student of await getCollection(scope, studentCollection).find({ _id: { $in: studentIds } })) {
     await updateStudent(scope, student, { name: anonymousName });
     await setStudentLogin(scope, student, null);
