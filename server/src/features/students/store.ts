@@ -30,6 +30,10 @@ export interface StudentDocument extends TenantDocument, StudentFields {
 }
 
 export const studentCollection = defineTenantCollection<StudentDocument>('students', {
-  indexes: [{ key: { sortName: 1, _id: 1 } }, { key: { searchTerms: 1 } }],
+  indexes: [
+    { key: { sortName: 1, _id: 1 } },
+    { key: { searchTerms: 1 } },
+    { key: { 'consent.isGiven': 1, sortName: 1, _id: 1 } },
+  ],
   crossWorkspaceIndexes: [{ key: { userId: 1 } }, { key: { 'personalLink.tokenHash': 1 }, sparse: true }],
 });
