@@ -162,7 +162,7 @@ test('a tutor collects three months of fees by cash, UPI and link', async ({ ser
   await test.step('the student sees what he owes, pays by link and gets the receipt', async () => {
     await owner.api.paymentLinks.saveSettings({ workspaceId: fixture.workspaceId, method: 'none' });
     const page = await openDeviceAtServerTime({ server, openDevice }, student);
-    await expect(findText(page, '₹41,200 in fees is due')).toBeVisible();
+    await expect(findText(page, 'Fees to pay: ₹41,200')).toBeVisible();
     await captureScreen(page, 'fees-student-home');
     await pressButton(page, 'View');
     await expect(findButton(page, 'Pay ₹41,200')).toBeVisible();
@@ -220,6 +220,8 @@ razorpayTest('a link that cannot be made suggests cash', async ({ server, openDe
   const page = await openDevice(classroom.owner, `/w/${classroom.workspaceId}/fees`);
   await pressButton(page, /^Aarav Mehta/);
   await pressButton(page, 'Send payment link');
+  await expect(findButton(page, 'Remind without a link')).toBeVisible();
+  await captureScreen(page, 'fees-link-failed');
   await pressButton(page, 'Record as cash instead');
   await pressButton(page, 'Record payment');
   await expect(findText(page, '₹1,500 recorded')).toBeVisible();

@@ -16,11 +16,12 @@ export function Amount({ amountInr, isCancelled }: { amountInr: number; isCancel
   );
 }
 
+/** A reversal is struck out with its entry, so that the amounts left standing add up. */
 export function EntryAmount({ entry }: { entry: LedgerEntry }) {
   const t = useTranslate();
   return (
     <Stack gap="none" align="flex-end">
-      <Amount amountInr={entry.amountInr} isCancelled={entry.isReversed} />
+      <Amount amountInr={entry.amountInr} isCancelled={entry.isReversed || entry.kind === 'reversal'} />
       {entry.isReversed && <Badge label={t('fees.statement.reversed')} />}
     </Stack>
   );

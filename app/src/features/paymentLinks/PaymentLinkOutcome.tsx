@@ -11,13 +11,21 @@ import { usePaymentLinks, type LinkOutcome } from './usePaymentLinks';
 
 interface PaymentLinkOutcomeProps {
   payer: Payer;
+  /** What a reminder asks for when there is no link. */
+  amountInr: number;
   outcome: LinkOutcome;
   onRecordCash: () => void;
   onClose: () => void;
 }
 
 /** A sheet's content: the ways to send a new link, or why none could be made. */
-export function PaymentLinkOutcome({ payer, outcome, onRecordCash, onClose }: PaymentLinkOutcomeProps) {
+export function PaymentLinkOutcome({
+  payer,
+  amountInr,
+  outcome,
+  onRecordCash,
+  onClose,
+}: PaymentLinkOutcomeProps) {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const { workspaceId, hasPermission } = useWorkspace();
@@ -34,6 +42,12 @@ export function PaymentLinkOutcome({ payer, outcome, onRecordCash, onClose }: Pa
       <>
         <ErrorNotice error={outcome.error} />
         <Button label={t('paymentLinks.recordCashInstead')} onPress={onRecordCash} />
+        <Button
+          variant="secondary"
+          icon={MessageCircle}
+          label={t('paymentLinks.remindWithoutLink')}
+          onPress={() => openWhatsApp(payer, { amountInr })}
+        />
         {hasPermission('workspace.manage') && (
           <Button variant="text" label={t('paymentLinks.settings.title')} onPress={openSettings} />
         )}

@@ -7,6 +7,7 @@ import { useWorkspace } from '../../session';
 import { usePaymentWrite } from './usePaymentWrite';
 
 type PaymentLink = RouteOutput<'paymentLinks.create'>;
+type Reminder = Pick<PaymentLink, 'amountInr'> & Partial<PaymentLink>;
 export type LinkOutcome = { link: PaymentLink } | { error: unknown };
 
 export function usePaymentLinks() {
@@ -21,8 +22,8 @@ export function usePaymentLinks() {
     );
   }
 
-  function buildMessage({ studentName }: Payer, { url, amountInr }: PaymentLink): string {
-    return t('paymentLinks.message', {
+  function buildMessage({ studentName }: Payer, { url = '', amountInr }: Reminder): string {
+    return t(url ? 'paymentLinks.message' : 'paymentLinks.messageWithoutLink', {
       url,
       amount: formatRupees(amountInr),
       student: studentName,
@@ -30,8 +31,8 @@ export function usePaymentLinks() {
     });
   }
 
-  async function openWhatsApp(payer: Payer, link: PaymentLink): Promise<void> {
-    await Linking.openURL(buildWhatsAppUrl(payer.phone, buildMessage(payer, link)));
+  async function openWhatsApp(payer: Payer, reminder: Reminder): Promise<void> {
+    await Linking.openURL(buildWhatsAppUrl(payer.phone, buildMessage(payer, reminder)));
   }
   return { requestLink, buildMessage, openWhatsApp };
 }

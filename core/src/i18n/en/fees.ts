@@ -179,7 +179,7 @@ export const fees = {
     cancelled: 'CANCELLED. This payment was reversed on {{date}}.',
     footer: 'This receipt was made by computer and needs no signature.',
   },
-  home: { owed: '{{amount}} in fees is due', view: 'View' },
+  home: { owed: 'Fees to pay: {{amount}}', view: 'View' },
   notifications: {
     due: 'A fee of {{amount}} is due.',
     validityEnding: 'Your access to {{batch}} ends on {{date}}. Pay the fee to continue.',

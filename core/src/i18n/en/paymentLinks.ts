@@ -5,6 +5,8 @@ export const paymentLinks = {
   copyLink: 'Copy link',
   linkHint: 'The link asks for the balance at the time it is opened. That is {{amount}} now.',
   message: 'Namaste. A fee of {{amount}} is due for {{student}} at {{institute}}. You can pay here: {{url}}',
+  messageWithoutLink: 'Namaste. A fee of {{amount}} is due for {{student}} at {{institute}}.',
+  remindWithoutLink: 'Remind without a link',
   payNow: 'Pay {{amount}}',
   recordCashInstead: 'Record as cash instead',
   notConfigured: 'Payment links are not set up yet. The owner can add a UPI id under Online payments.',
@@ -19,7 +21,7 @@ export const paymentLinks = {
       upi: 'The money goes straight to your bank, with no commission. The payer sends the UPI reference, and you confirm it with one tap.',
       razorpay:
         'Payers use UPI, a card or net banking through your own Razorpay account, and the fee is marked paid by itself. Razorpay takes its commission.',
-      none: 'Choose UPI or Razorpay to send payment links and WhatsApp reminders.',
+      none: 'Choose UPI or Razorpay to send payment links.',
     },
     upiId: 'UPI id',
     upiIdHint: 'It is on the profile page of your UPI app.',

@@ -14,9 +14,9 @@ export default function BatchFeesSection({ params: { workspaceId, batchId } }: {
   return (
     <>
       <MonthRecordList batchId={batchId}>
-        <Row>
+        <Row justify="flex-end">
           <Button
-            variant="secondary"
+            variant="text"
             icon={Plus}
             label={t('fees.charge.addForBatch')}
             onPress={() => setIsCharging(true)}

@@ -43,6 +43,7 @@ export function PaymentSheet({ request, onClose, onOpenStatement }: PaymentSheet
       return (
         <PaymentLinkOutcome
           payer={payer}
+          amountInr={amountInr}
           outcome={linkOutcome}
           onRecordCash={() => setLinkOutcome(undefined)}
           onClose={onClose}
