@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { addActiveStudent, addBatch, createClassroom } from '@tuition/dev/testing';
+import { addActiveStudent, addBatch, addMember, createClassroom } from '@tuition/dev/testing';
 import {
   buildBatchPath,
   captureScreen,
@@ -32,6 +32,26 @@ function tapStudent(page, name) {
   return page.getByRole('checkbox', { name }).click();
 }
 
+/** Opens Home, loses the signal, and saves today's class with one absentee. */
+async function saveAttendanceOffline(fixtures, user, absenteeName) {
+  const page = await openDeviceAtServerTime(fixtures, user, 'about:blank', {
+    serviceWorkers: 'allow',
+  });
+  await Promise.all([
+    page.waitForResponse(/attendance\/today/),
+    page.waitForResponse(/timetable\?date/),
+    page.goto('/'),
+  ]);
+  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  await page.context().setOffline(true);
+
+  await pressButton(page, /Take attendance/);
+  await tapStudent(page, absenteeName);
+  await pressButton(page, 'Save attendance');
+  await pressButton(page, 'Done');
+  return page;
+}
+
 test('a class with two absentees takes four taps from Home', async ({ server, openDevice }) => {
   const { owner, students } = await createClassWithStudents(server);
   await owner.api.students.update({ ...students[1].params, name: 'Kabir Rao', guardianPhone: '98765 43210' });
@@ -57,21 +77,7 @@ test('a class with two absentees takes four taps from Home', async ({ server, op
 
 test('attendance taken offline is sent when the signal returns', async ({ server, openDevice }) => {
   const { owner, params } = await createClassWithStudents(server);
-  const page = await openDeviceAtServerTime({ server, openDevice }, owner, 'about:blank', {
-    serviceWorkers: 'allow',
-  });
-  await Promise.all([
-    page.waitForResponse(/attendance\/today/),
-    page.waitForResponse(/timetable\?date/),
-    page.goto('/'),
-  ]);
-  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
-  await page.context().setOffline(true);
-
-  await pressButton(page, /Take attendance/);
-  await tapStudent(page, 'Kabir Rao');
-  await pressButton(page, 'Save attendance');
-  await pressButton(page, 'Done');
+  const page = await saveAttendanceOffline({ server, openDevice }, owner, 'Kabir Rao');
   await pressButton(page, 'See week');
   await expect(findButton(page, /Class 10 Maths/)).toHaveCount(3);
   await expect(findButton(page, /Class 10 Maths.*Waiting to send/)).toBeVisible();
@@ -80,6 +86,24 @@ test('attendance taken offline is sent when the signal returns', async ({ server
   await expect(findText(page, '3 of 4 present')).toBeVisible();
   const { students } = await owner.api.attendance.getRegister({ ...params, month: '2037-01' });
   expect(students.filter(({ absentCount }) => absentCount === 1)).toMatchObject([{ name: 'Kabir Rao' }]);
+});
+
+test("attendance that would replace a colleague's is kept until it is saved again", async ({ server, openDevice }) => {
+  const classroom = await createClassWithStudents(server);
+  const teacher = await addMember(classroom, 'teacher', [classroom.batchId]);
+  const page = await saveAttendanceOffline({ server, openDevice }, teacher, 'Kabir Rao');
+  const classParams = { ...classroom.params, classKey: '2037-01-05_1800' };
+  const presentIds = classroom.students.map(({ studentId }) => studentId);
+  await classroom.owner.api.attendance.save({ ...classParams, presentIds, absentIds: [] });
+
+  await page.context().setOffline(false);
+  await Promise.all([page.waitForResponse(/1800\/attendance/), pressButton(page, /Class 10 Maths.*Not sent/)]);
+  await expect(page.getByText('A colleague saved this attendance')).toBeVisible();
+  await captureScreen(page, 'attendance-conflict');
+  await pressButton(page, 'Save attendance');
+  await expect(findText(page, 'Saved')).toBeVisible();
+  const { students } = await classroom.owner.api.attendance.getRoster(classParams);
+  expect(students.filter(({ isPresent }) => !isPresent)).toMatchObject([{ name: 'Kabir Rao' }]);
 });
 
 test('the monthly register shows percentages to staff and to the student', async ({ server, openDevice }) => {
@@ -110,6 +134,9 @@ test('the monthly register shows percentages to staff and to the student', async
   await pressButton(page, 'Previous month');
   await expect(findText(page, 'No attendance this month')).toBeVisible();
   await captureScreen(page, 'attendance-register-empty');
+  await page.goto(`/w/${classroom.workspaceId}/students/${aaravId}?section=attendance`);
+  await expect(findText(page, '8 of 12 classes')).toBeVisible();
+  await captureScreen(page, 'attendance-student-section');
 
   const studentPage = await openDeviceAtServerTime({ server, openDevice }, classroom.students[0]);
   await openTab(studentPage, 'Timetable');
@@ -122,7 +149,7 @@ test('a student in Dubai sees each timetable change in local time', async ({ ser
   const classroom = await createClassroom(server);
   const student = await addActiveStudent(classroom);
   const fixtures = { server, openDevice };
-  const studentPage = await openDeviceAtServerTime(fixtures, student, '/study/timetable', {
+  const studentPage = await openDeviceAtServerTime(fixtures, student, `/s/${classroom.workspaceId}/${student.studentId}/timetable?date=2037-01-07`, {
     timezoneId: 'Asia/Dubai',
   });
   await expect(findText(studentPage, '4:30 PM – 5:30 PM')).toHaveCount(3);

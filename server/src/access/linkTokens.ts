@@ -17,7 +17,7 @@ export function buildLinkToken(scope: Scope, purpose: string, recordId: string):
 }
 
 /** Returns the record id in `token`, or throws a 404 error. Deleting that record revokes the link. */
-export function verifyLinkToken(scope: Scope, purpose: string, token: string): string {
+function verifyLinkToken(scope: Scope, purpose: string, token: string): string {
   if (!TOKEN_PATTERN.test(token)) throw createNotFoundError();
   const recordId = token.slice(0, ID_LENGTH);
   const expectedToken = buildLinkToken(scope, purpose, recordId);

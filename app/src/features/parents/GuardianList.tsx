@@ -3,10 +3,11 @@ import type { ConsentStatus, Guardian } from '@tuition/core/parents';
 import Check from 'lucide-react-native/icons/check';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { usePagedQuery } from '../../api';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
+import { useDraft } from '../../offline';
 import { useWorkspace } from '../../session';
 import { Button, DataList, joinDetails, ListRow } from '../../ui';
 import { useDescribeConsent } from './useDescribeConsent';
@@ -31,7 +32,8 @@ export function GuardianList({ consentStatus, header, empty, messageButton }: Gu
   const describeConsent = useDescribeConsent();
   const { workspaceId } = useWorkspace();
   const query = usePagedQuery('parents.list', { workspaceId, consent: consentStatus });
-  const [sentKeysById, setSentKeysById] = useState<Record<string, string>>({});
+  // The ticks are stored, because a phone with little memory may close the app while WhatsApp is open.
+  const { draft: sentKeysById, updateDraft } = useDraft<Record<string, string>>(`parent-messages:${workspaceId}:${consentStatus ?? 'reports'}`, {});
 
   function describeGuardian({ consent, guardianName, guardianPhone }: Guardian): string {
     if (consent && (consentStatus || !consent.isGiven)) return describeConsent(consent);
@@ -59,7 +61,7 @@ export function GuardianList({ consentStatus, header, empty, messageButton }: Gu
                 accessibleLabel={messageButton.getAccessibleLabel(guardian.studentName)}
                 onPress={async () => {
                   await messageButton.onPress(guardian);
-                  setSentKeysById((keys) => ({ ...keys, [guardian.id]: messageButton.key }));
+                  await updateDraft({ [guardian.id]: messageButton.key });
                 }}
               />
             )

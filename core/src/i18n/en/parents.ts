@@ -59,7 +59,7 @@ export const parents = {
   },
   page: {
     title: 'Student report · {{workspace}}',
-    consentPrompt: 'Please answer the consent question below',
+    consentPrompt: 'Your consent is needed',
     consentText:
       '{{workspace}} keeps the name, contact details, attendance, work, marks and fee records of {{student}} to run its classes. As the parent or guardian, you can agree to this, and withdraw at any time.',
     withdrawalText: 'When you withdraw, the institute is told. Ask them about deleting the records.',

@@ -22,5 +22,5 @@ interface LiveAttendanceDocument extends TenantDocument {
 }
 
 export const liveAttendanceCollection = defineTenantCollection<LiveAttendanceDocument>('attendancePrefills', {
-  indexes: [{ key: {} }],
+  indexes: [{ key: { _id: 1 } }],
 });

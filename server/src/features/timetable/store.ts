@@ -27,7 +27,7 @@ interface ClassReminderDocument extends TenantDocument {
 }
 
 export const classReminderCollection = defineTenantCollection<ClassReminderDocument>('classReminders', {
-  indexes: [{ key: {} }],
+  indexes: [{ key: { _id: 1 } }],
   crossWorkspaceIndexes: [{ key: { startsAt: 1 }, expireAfterSeconds: 86_400 }],
 });
 

@@ -44,7 +44,7 @@ function renderAttendance(scope: Scope, { batches, absences, attendancePercent }
   }));
   const absenceRows = absences
     .slice(-MAX_ABSENCE_ROWS)
-    .map((absence) => ({ label: absence.batchTitle, value: formatClassStart(absence) }));
+    .map((absence) => ({ label: formatClassStart(absence), caption: absence.batchTitle, value: translate('attendance.absent') }));
   return html`<section>
     ${renderHeading(translate('attendance.title'), formatPercent(attendancePercent))}
     ${renderTable(batchRows) ?? html`<p>${translate('attendance.emptyStudentMessage')}</p>`}
