@@ -88,7 +88,10 @@ test('attendance taken offline is sent when the signal returns', async ({ server
   expect(students.filter(({ absentCount }) => absentCount === 1)).toMatchObject([{ name: 'Kabir Rao' }]);
 });
 
-test("attendance that would replace a colleague's is kept until it is saved again", async ({ server, openDevice }) => {
+test("attendance that would replace a colleague's is kept until it is saved again", async ({
+  server,
+  openDevice,
+}) => {
   const classroom = await createClassWithStudents(server);
   const teacher = await addMember(classroom, 'teacher', [classroom.batchId]);
   const page = await saveAttendanceOffline({ server, openDevice }, teacher, 'Kabir Rao');
@@ -97,7 +100,10 @@ test("attendance that would replace a colleague's is kept until it is saved agai
   await classroom.owner.api.attendance.save({ ...classParams, presentIds, absentIds: [] });
 
   await page.context().setOffline(false);
-  await Promise.all([page.waitForResponse(/1800\/attendance/), pressButton(page, /Class 10 Maths.*Not sent/)]);
+  await Promise.all([
+    page.waitForResponse(/1800\/attendance/),
+    pressButton(page, /Class 10 Maths.*Not sent/),
+  ]);
   await expect(page.getByText('A colleague saved this attendance')).toBeVisible();
   await captureScreen(page, 'attendance-conflict');
   await pressButton(page, 'Save attendance');
@@ -149,9 +155,14 @@ test('a student in Dubai sees each timetable change in local time', async ({ ser
   const classroom = await createClassroom(server);
   const student = await addActiveStudent(classroom);
   const fixtures = { server, openDevice };
-  const studentPage = await openDeviceAtServerTime(fixtures, student, `/s/${classroom.workspaceId}/${student.studentId}/timetable?date=2037-01-07`, {
-    timezoneId: 'Asia/Dubai',
-  });
+  const studentPage = await openDeviceAtServerTime(
+    fixtures,
+    student,
+    `/s/${classroom.workspaceId}/${student.studentId}/timetable?date=2037-01-07`,
+    {
+      timezoneId: 'Asia/Dubai',
+    },
+  );
   await expect(findText(studentPage, '4:30 PM – 5:30 PM')).toHaveCount(3);
 
   const page = await openDeviceAtServerTime(

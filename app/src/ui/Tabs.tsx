@@ -24,7 +24,7 @@ export function Tabs<Value extends string>({ label, options, value, onChange }: 
                 role="tab"
                 aria-selected={isSelected}
                 onPress={() => onChange(option.value)}
-                style={[styles.tab, isSelected && styles.selectedTab]}
+                style={[styles.tab, isWide && styles.wideTab, isSelected && styles.selectedTab]}
               >
                 <Text variant="strong" color={isSelected ? 'brand' : 'muted'}>
                   {option.label}
@@ -47,10 +47,11 @@ const useStyles = createStyles((colors) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     paddingTop: 3,
     borderBottomWidth: 3,
     borderBottomColor: 'transparent',
   },
+  wideTab: { paddingHorizontal: spacing.md },
   selectedTab: { borderBottomColor: colors.brand },
 }));

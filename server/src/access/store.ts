@@ -65,7 +65,8 @@ export interface WorkspaceDocument extends TenantDocument {
 
 export const workspaceCollection = defineTenantCollection<WorkspaceDocument>('workspaces', {
   indexes: [{ key: {} }],
-  crossWorkspaceIndexes: [{ key: { ownerId: 1 } }],
+  // The class reminder job reads the distinct time zones every minute.
+  crossWorkspaceIndexes: [{ key: { ownerId: 1 } }, { key: { timeZone: 1 } }],
 });
 
 export interface MemberDocument extends TenantDocument {

@@ -33,7 +33,10 @@ export function GuardianList({ consentStatus, header, empty, messageButton }: Gu
   const { workspaceId } = useWorkspace();
   const query = usePagedQuery('parents.list', { workspaceId, consent: consentStatus });
   // The ticks are stored, because a phone with little memory may close the app while WhatsApp is open.
-  const { draft: sentKeysById, updateDraft } = useDraft<Record<string, string>>(`parent-messages:${workspaceId}:${consentStatus ?? 'reports'}`, {});
+  const { draft: sentKeysById, updateDraft } = useDraft<Record<string, string>>(
+    `parent-messages:${workspaceId}:${consentStatus ?? 'reports'}`,
+    {},
+  );
 
   function describeGuardian({ consent, guardianName, guardianPhone }: Guardian): string {
     if (consent && (consentStatus || !consent.isGiven)) return describeConsent(consent);

@@ -42,9 +42,11 @@ function renderAttendance(scope: Scope, { batches, absences, attendancePercent }
     caption: translate('attendance.classesAttended', buildTotalsParams(batch)),
     value: formatAttendancePercentage(batch),
   }));
-  const absenceRows = absences
-    .slice(-MAX_ABSENCE_ROWS)
-    .map((absence) => ({ label: formatClassStart(absence), caption: absence.batchTitle, value: translate('attendance.absent') }));
+  const absenceRows = absences.slice(-MAX_ABSENCE_ROWS).map((absence) => ({
+    label: formatClassStart(absence),
+    caption: absence.batchTitle,
+    value: translate('attendance.absent'),
+  }));
   return html`<section>
     ${renderHeading(translate('attendance.title'), formatPercent(attendancePercent))}
     ${renderTable(batchRows) ?? html`<p>${translate('attendance.emptyStudentMessage')}</p>`}
