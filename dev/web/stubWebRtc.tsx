@@ -57,15 +57,10 @@ function StubVideoView() {
   );
 }
 
-/** The app's side of the stub room. It opens no device, but it refuses one whose permission is denied. */
+/** The app's side of the stub room. It opens no device and asks for no permission. */
 export const stubWebRtc: WebRtc = {
   createPeerConnection: () => new StubPeerConnection(),
-  async captureTrack(constraints) {
-    const isAudio = 'audio' in constraints;
-    const { state } = await navigator.permissions.query({ name: isAudio ? 'microphone' : 'camera' });
-    if (state === 'denied') throw new DOMException('Permission denied', 'NotAllowedError');
-    return createTrack(isAudio ? 'audio' : 'video');
-  },
+  captureTrack: async (constraints) => createTrack('audio' in constraints ? 'audio' : 'video'),
   captureScreen: async () => createTrack('video'),
   releaseTrack() {},
   beginCall: () => () => {},

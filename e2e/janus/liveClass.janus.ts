@@ -1,7 +1,13 @@
 import { MINUTE_MS } from '@tuition/core/common';
-import { addActiveStudent } from '@tuition/dev/testing';
+import { addActiveStudent, createClassroom } from '@tuition/dev/testing';
 import { captureScreen, expect, findButton, findText, pressButton } from '../support';
-import { chooseGuestAction, endClassOnScreen, joinClassOnScreen, openClassOnScreens } from '../support/live';
+import {
+  chooseGuestAction,
+  endClassOnScreen,
+  joinClassOnScreen,
+  openClassOnScreens,
+  startClassOnScreen,
+} from '../support/live';
 import { test } from './fixtures';
 import {
   countDecodedFrames,
@@ -13,7 +19,10 @@ import {
   measureReceivedKbps,
   waitForIncrease,
 } from './mediaStats';
+import { throttleDownlink } from './throttleDownlink';
 
+const LOWEST_LAYER_WIDTH = 320;
+const WEAK_SIGNAL_NOTICE = 'Weak signal: sound only. The video comes back by itself.';
 const INTERRUPTED_NOTICE = 'Sound and video are interrupted. Trying again…';
 
 async function openClassWithTwoStudents(server, openDevice) {
@@ -115,11 +124,33 @@ test('the data saver keeps a class under 40 kbps', async ({ server, openDevice }
   const kbps = await measureReceivedKbps(studentPage, () =>
     waitForIncrease(studentPage, countReceivedAudioPackets, 80),
   );
-  console.log('KBPS', kbps);
   expect(kbps).toBeLessThan(40);
 
   await studentPage.getByRole('switch', { name: 'Data saver' }).click();
   await waitForIncrease(studentPage, countDecodedFrames, 5);
+});
+
+test('a weak signal drops to a lower layer, then to audio only, and comes back', async ({
+  server,
+  openDevice,
+}) => {
+  const classroom = await createClassroom(server);
+  const page = await openDevice(await addActiveStudent(classroom));
+  const downlink = await throttleDownlink(page);
+  await sendNoise(await startClassOnScreen(openDevice, classroom));
+  await pressButton(page, 'Join live');
+  await expect.poll(() => getShownVideoWidth(page)).toBeGreaterThan(LOWEST_LAYER_WIDTH);
+
+  downlink.limitKbps = 170;
+  await expect.poll(() => getShownVideoWidth(page)).toBeLessThanOrEqual(LOWEST_LAYER_WIDTH);
+
+  downlink.limitKbps = 45;
+  await expect(findText(page, WEAK_SIGNAL_NOTICE)).toBeVisible();
+  await waitForIncrease(page, countReceivedAudioPackets, 20);
+
+  downlink.limitKbps = Infinity;
+  await expect(findText(page, WEAK_SIGNAL_NOTICE)).toBeHidden();
+  await expect.poll(() => getShownVideoWidth(page)).toBeGreaterThan(LOWEST_LAYER_WIDTH);
 });
 
 test('students keep seeing the tutor when she flips her camera or shares her screen', async ({

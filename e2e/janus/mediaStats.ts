@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { sumBy } from 'es-toolkit';
 
 /** The IPv4 and UDP headers, which a transport's byte count leaves out. */
-const PACKET_OVERHEAD_BYTES = 28;
+export const PACKET_OVERHEAD_BYTES = 28;
 
 /** Runs in the page. It collects the app's peer connections in `window.peerConnections`. */
 export function recordPeerConnections() {

@@ -1,22 +1,18 @@
-import { useEffect, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
-import {
-  mediaDevices,
-  MediaStream,
-  RTCPeerConnection,
-  RTCView,
-  type MediaStreamTrack,
-} from 'react-native-webrtc';
-import type { VideoViewProps, WebRtc } from '../../src/ports/WebRtc';
+import { mediaDevices, RTCPeerConnection, RTCView, type MediaStream } from 'react-native-webrtc';
+import type { MediaTrack, VideoViewProps, WebRtc } from '../../src/ports/WebRtc';
+
+/**
+ * RTCView shows a stream, not a track. A track's own stream is used, because on Android releasing a second
+ * stream that holds the track of a closed connection disposes of that track twice.
+ */
+const streamsByTrack = new WeakMap<MediaTrack, MediaStream>();
 
 function VideoView({ track, isMirrored }: VideoViewProps) {
-  const stream = useMemo(() => new MediaStream([track as MediaStreamTrack]), [track]);
-  // The native stream is not garbage-collected. Its track belongs to the caller, so it is kept.
-  useEffect(() => () => stream.release(false), [stream]);
   return (
     <RTCView
-      streamURL={stream.toURL()}
+      streamURL={streamsByTrack.get(track)?.toURL()}
       mirror={isMirrored}
       objectFit="contain"
       style={StyleSheet.absoluteFill}
@@ -25,20 +21,23 @@ function VideoView({ track, isMirrored }: VideoViewProps) {
 }
 
 export const webRtc: WebRtc = {
-  createPeerConnection: (configuration) => new RTCPeerConnection(configuration),
+  createPeerConnection(configuration) {
+    const connection = new RTCPeerConnection(configuration);
+    connection.addEventListener('track', ({ track, streams: [stream] }) => {
+      if (track && stream) streamsByTrack.set(track, stream);
+    });
+    return connection;
+  },
   async captureTrack(constraints) {
     const stream = await mediaDevices.getUserMedia(constraints);
     const [track] = stream.getTracks();
-    stream.release(false);
     if (!track) throw new Error('The captured stream has no track');
+    streamsByTrack.set(track, stream);
     return track;
   },
   captureScreen: null,
-  releaseTrack(track: MediaStreamTrack) {
-    // `stop` only disables the track. `release` frees the camera or the microphone.
-    track.stop();
-    track.release();
-  },
+  // `track.stop()` only disables the track. Releasing its stream frees the camera or the microphone.
+  releaseTrack: (track) => streamsByTrack.get(track)?.release(),
   beginCall() {
     // Video mode keeps the screen on and uses the loudspeaker, unless a headset is connected.
     InCallManager.start({ media: 'video' });

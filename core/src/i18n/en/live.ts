@@ -103,6 +103,8 @@ export const live = {
     stopSharing: 'Stop sharing',
     raiseHand: 'Raise hand',
     lowerHand: 'Lower hand',
+    enlargeVideo: 'Make the video larger',
+    shrinkVideo: 'Show people and chat',
     dataSaver: 'Data saver',
     leave: 'Leave',
     end: 'End',

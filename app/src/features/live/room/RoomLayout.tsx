@@ -1,6 +1,9 @@
-import { useSyncExternalStore } from 'react';
+import Maximize from 'lucide-react-native/icons/maximize';
+import Minimize from 'lucide-react-native/icons/minimize';
+import { useState, useSyncExternalStore } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
-import { createStyles, RADIUS, spacing, useIsWideLayout } from '../../../ui';
+import { useTranslate } from '../../../i18n';
+import { createStyles, IconButton, RADIUS, spacing, useIsWideLayout } from '../../../ui';
 import { ControlBar } from './ControlBar';
 import { RoomNotices } from './RoomNotices';
 import { RoomPanels } from './RoomPanels';
@@ -19,22 +22,35 @@ function subscribeToKeyboard(listener: () => void): () => void {
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }
 
-/** An upright phone shows the video above the panels. A phone on its side gives the video the whole screen. */
+/** A phone shows the video above the panels, or in their place when it is enlarged or turned on its side. */
 export function RoomLayout({ room, onEnd }: { room: JoinedRoom; onEnd: () => Promise<void> }) {
+  const t = useTranslate();
   const styles = useStyles();
+  const [isEnlarged, setIsEnlarged] = useState(false);
   const isWide = useIsWideLayout();
   const { width, height } = useWindowDimensions();
   const isKeyboardVisible = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
   const isLandscapePhone = !isWide && width / height > LANDSCAPE_ASPECT_RATIO;
-  const isStageFilling = isWide || isLandscapePhone;
+  const canEnlarge = !isWide && !isLandscapePhone;
+  const isStageFilling = !canEnlarge || isEnlarged;
   return (
     <View style={[styles.fill, isWide && styles.wideFrame]}>
       <View style={[styles.fill, isWide && styles.columns]}>
         <View style={isStageFilling && styles.fill}>
           <Stage room={room} fills={isStageFilling} />
+          {canEnlarge && (
+            <View style={styles.enlargeButton}>
+              <IconButton
+                color="onBar"
+                icon={isEnlarged ? Minimize : Maximize}
+                label={t(isEnlarged ? 'live.controls.shrinkVideo' : 'live.controls.enlargeVideo')}
+                onPress={() => setIsEnlarged(!isEnlarged)}
+              />
+            </View>
+          )}
           <RoomNotices room={room} />
         </View>
-        <View style={[isWide ? styles.sidePanels : styles.fill, isLandscapePhone && styles.hidden]}>
+        <View style={[isWide ? styles.sidePanels : styles.fill, !isWide && isStageFilling && styles.hidden]}>
           <RoomPanels room={room} />
         </View>
       </View>
@@ -54,5 +70,12 @@ const useStyles = createStyles((colors) => ({
     overflow: 'hidden',
   },
   sidePanels: { width: PANEL_WIDTH, borderLeftColor: colors.rule, borderLeftWidth: 1 },
+  enlargeButton: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    borderBottomLeftRadius: RADIUS,
+    backgroundColor: colors.scrim,
+  },
   hidden: { display: 'none' },
 }));
