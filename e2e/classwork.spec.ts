@@ -334,10 +334,10 @@ test('a paper test’s marks reach the gradebook, its export and the student’s
     await captureScreen(tutor, 'marks-grid');
     await fillField(tutor, 'Marks of Kabir Rao', '6');
     await pressButton(tutor, 'Save marks');
-    await expect(findButton(tutor, 'Aarav Mehta 22.5 12.5 15 60%')).toBeVisible();
+    await expect(findButton(tutor, 'Aarav Mehta 22.5 12.5 60%')).toBeVisible();
     await captureScreen(tutor, 'gradebook');
     await pressButton(tutor, 'Older');
-    await expect(findButton(tutor, 'Aarav Mehta 10 60%')).toBeVisible();
+    await expect(findButton(tutor, 'Aarav Mehta 15 10 60%')).toBeVisible();
   });
 
   await test.step('the tutor exports the gradebook and opens a student', async () => {

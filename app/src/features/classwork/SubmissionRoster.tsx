@@ -7,10 +7,12 @@ import { useAppNavigation } from '../../navigation';
 import {
   Avatar,
   Badge,
+  Button,
   Chips,
   DataList,
   ListRow,
-  Notice,
+  Row,
+  Text,
   TabPanel,
   useFeedback,
   type Action,
@@ -86,12 +88,15 @@ export function SubmissionRoster({ params, content, query, filter, onFilterChang
         onChange={onFilterChange}
       />
       {outstandingCount > 0 && (
-        <Notice
-          tone="warning"
-          icon={BellRing}
-          text={t('submissions.outstandingCount', { count: outstandingCount })}
-          action={{ label: t('submissions.remindRest'), onPress: remindRest }}
-        />
+        <Row justify="space-between">
+          <Text color="muted">{t('submissions.outstandingCount', { count: outstandingCount })}</Text>
+          <Button
+            variant="secondary"
+            icon={BellRing}
+            label={t('submissions.remindRest')}
+            onPress={remindRest}
+          />
+        </Row>
       )}
     </>
   );

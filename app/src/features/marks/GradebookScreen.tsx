@@ -12,7 +12,7 @@ import { useShareDownload } from '../../offline';
 import { Button, createStyles, DataList, EmptyState, Row, Screen, spacing, useIsWideLayout } from '../../ui';
 import { GradebookHeader, GradebookRow } from './GradebookRows';
 
-const PHONE_COLUMN_COUNT = 3;
+const PHONE_COLUMN_COUNT = 2;
 const WIDE_COLUMN_COUNT = 8;
 
 export default function GradebookScreen({ params }: ScreenProps<'Gradebook'>) {

@@ -4,7 +4,7 @@ import Italic from 'lucide-react-native/icons/italic';
 import List from 'lucide-react-native/icons/list';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Underline from 'lucide-react-native/icons/underline';
-import { useMemo, useRef, useState } from 'react';
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import {
   EnrichedTextInput,
   type EnrichedTextInputInstance,
@@ -28,7 +28,7 @@ interface RichTextEditorProps {
   onChange: (html: string) => void;
 }
 
-export default function RichTextEditor({ initialHtml, onChange }: RichTextEditorProps) {
+function EditorWithToolbar({ initialHtml, onChange }: RichTextEditorProps) {
   const t = useTranslate();
   const styles = useStyles();
   const colors = useColors();
@@ -80,6 +80,17 @@ export default function RichTextEditor({ initialHtml, onChange }: RichTextEditor
       />
     </>
   );
+}
+
+/**
+ * Mounts the editor in a synchronous render. In a browser it destroys itself unless its effects run within 1 ms
+ * of its first render, and React delays the commit of a render that resumes from Suspense.
+ */
+export default function RichTextEditor(props: RichTextEditorProps) {
+  const [isCommitted, setIsCommitted] = useState(false);
+  // oxlint-disable-next-line react/set-state-in-effect -- The second, synchronous render is the purpose.
+  useLayoutEffect(() => setIsCommitted(true), []);
+  return isCommitted && <EditorWithToolbar {...props} />;
 }
 
 const useStyles = createStyles((colors) => ({
