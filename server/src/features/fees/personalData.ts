@@ -19,6 +19,11 @@ export async function exportPerson(scope: WorkspaceScope, { studentIds }: Person
 export async function erasePerson(scope: WorkspaceScope, { studentIds }: Person): Promise<void> {
   const studentId = { $in: studentIds };
   await getCollection(scope, ledgerEntryCollection).updateMany({ studentId }, { $set: { note: '' } });
+  // A UPI reference identifies the payer. A gateway's id stays, so that a repeated webhook credits nothing.
+  await getCollection(scope, ledgerEntryCollection).updateMany(
+    { studentId, reference: /^\d+$/ },
+    { $set: { reference: null } },
+  );
   await getCollection(scope, feeRecordCollection).updateMany(
     { studentId },
     { $set: { 'adjustments.$[].reason': '' } },

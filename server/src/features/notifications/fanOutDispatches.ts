@@ -26,9 +26,19 @@ function buildNotification(
   dispatch: NotificationDispatchDocument,
   recipient: Recipient,
 ): NotificationDocument {
-  const { workspaceId, kind, message, createdAt } = dispatch;
+  const { workspaceId, kind, message, actorId, createdAt } = dispatch;
   const path = buildRecipientPath(workspaceId, recipient.studentId, dispatch.path);
-  return { ...recipient, _id: createId(), workspaceId, kind, message, path, isRead: false, createdAt };
+  return {
+    ...recipient,
+    _id: createId(),
+    workspaceId,
+    kind,
+    message,
+    path,
+    actorId,
+    isRead: false,
+    createdAt,
+  };
 }
 
 async function dropMutedNotifications(scope: WorkspaceScope, notifications: NotificationDocument[]) {

@@ -32,6 +32,11 @@ export const notificationsFeature: ServerFeature = {
     };
   },
 
+  async erasePerson(scope, { userId }) {
+    await getCollection(scope, notificationDispatchCollection).deleteMany({ actorId: userId });
+    await getCollection(scope, notificationCollection).deleteMany({ actorId: userId });
+  },
+
   async eraseUser(scope, userId) {
     await getUnscopedCollection(scope, pushDeviceCollection).deleteMany({ userId });
     await getUnscopedCollection(scope, notificationCollection).deleteMany({ userId });

@@ -46,6 +46,8 @@ export interface NotificationDocument extends TenantDocument {
   message: Message;
   /** The absolute URL path of the screen to open. */
   path: string;
+  /** The user who caused it, whose words it may quote. */
+  actorId?: string | null;
   isRead: boolean;
   createdAt: Date;
 }

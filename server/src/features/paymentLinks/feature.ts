@@ -24,5 +24,6 @@ export const paymentLinksFeature: ServerFeature = {
   }),
   async erasePerson(scope, { studentIds }) {
     await getCollection(scope, paymentLinkCollection).deleteMany({ _id: { $in: studentIds } });
+    await getCollection(scope, paymentReportCollection).deleteMany({ studentId: { $in: studentIds } });
   },
 };
