@@ -1,3 +1,4 @@
+import { buffer as readBuffer } from 'node:stream/consumers';
 import { DAY_MS } from '@tuition/core/common';
 import { MAX_FILE_BYTES } from '@tuition/core/files';
 import { PLAN_LIMITS } from '@tuition/core/workspaces';
@@ -10,6 +11,7 @@ import {
   readHeicPhoto,
   uploadFile,
 } from '@tuition/dev/testing';
+import PdfDocument from 'pdfkit';
 import { workspaceCollection } from '../server/src/access';
 import {
   captureScreen,
@@ -26,7 +28,7 @@ import { addAssignment, createAssignment } from './support/assignment';
 import { submitPhoto } from './support/classwork';
 import { listDeviceFiles } from './support/deviceStorage';
 
-/** Collects the body of each request for an upload URL. The server refuses bytes of any other length. */
+/** Collects the body of each `files.createUpload` request. The server refuses bytes of any other length. */
 function recordUploadRequests(page) {
   const requests = [];
   page.on('request', (request) => {
@@ -39,6 +41,23 @@ function recordUploadRequests(page) {
 async function createPaddedPdf(sizeBytes) {
   const pdf = await createWorksheetPdf();
   return { ...pdf, name: 'scan.pdf', buffer: Buffer.concat([pdf.buffer], sizeBytes) };
+}
+
+/** A red page in CCITT Group 4, the encoding of office scanners. Each bit of the data is one row. */
+async function createScannedPdf() {
+  const document = new PdfDocument({ size: [100, 100] });
+  const image = document.ref({
+    Subtype: 'Image',
+    Width: 8,
+    Height: 8,
+    ImageMask: true,
+    Filter: 'CCITTFaxDecode',
+    DecodeParms: { K: -1, Columns: 8, Rows: 8, BlackIs1: true },
+  });
+  image.end(Buffer.from([0xff]));
+  document.page.xobjects.Scan = image;
+  document.addContent('1 0 0 rg 100 0 0 100 0 0 cm /Scan Do').end();
+  return { name: 'scan.pdf', mimeType: 'application/pdf', buffer: await readBuffer(document) };
 }
 
 async function measureWidth(locator) {
@@ -157,6 +176,15 @@ test('a PDF opens inside the app, zooms and scrolls to its last page', async ({ 
   await expect(page.getByRole('img', { name: /Question 200/ })).toBeInViewport();
 });
 
+test('a scanned PDF is decoded', async ({ server, openDevice }) => {
+  const { student, path } = await createAssignment(server, [await createScannedPdf()]);
+  const page = await openDevice(student, path);
+  await pressButton(page, /^scan\.pdf/);
+  const readPixel = () =>
+    page.locator('canvas').evaluate((canvas) => [...canvas.getContext('2d').getImageData(50, 50, 1, 1).data]);
+  await expect.poll(readPixel).toEqual([255, 0, 0, 255]);
+});
+
 test('the Files tab shows uses and the quota, and deleting frees space', async ({ server, openDevice }) => {
   const assignment = await createAssignment(server);
   const { classroom, student } = assignment;
@@ -207,7 +235,7 @@ test("with the quota full, a student's work waits until the tutor frees space", 
   await expect(findText(studentPage, 'Waiting to send')).toBeVisible();
 
   const tutorPage = await openDevice(classroom.owner, `/w/${classroom.workspaceId}/files`);
-  await expect(tutorPage.getByText('Your storage is almost full')).toBeVisible();
+  await expect(tutorPage.getByText('Your storage is full')).toBeVisible();
   await captureScreen(tutorPage, 'files-tab-full');
   await pressButton(tutorPage, 'Delete scan.pdf');
   await pressButton(tutorPage, 'Delete');

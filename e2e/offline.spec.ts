@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { appendFile, cp, readFile, writeFile } from 'node:fs/promises';
 import { IDEMPOTENCY_KEY_HEADER, MINUTE_MS } from '@tuition/core/common';
 import {
   addActiveStudent,
@@ -8,8 +8,10 @@ import {
   setValidUntil,
   signInUser,
   startDatabaseProxy,
+  startTestServer,
 } from '@tuition/dev/testing';
 import { STALL_TIMEOUT_MS } from '../app/src/offline/runWithStallTimeout';
+import { serveWebBuild } from '../server/src/http/serveWebBuild';
 import {
   captureScreen,
   expect,
@@ -92,6 +94,43 @@ test('the web app is installable, and precaches no large library', async ({ open
   ).toEqual([]);
 });
 
+test('a new release replaces the large libraries that the device has used', async ({
+  openDevice,
+}, testInfo) => {
+  const buildDirectory = testInfo.outputPath('build');
+  await cp('dist/dev-web', buildDirectory, { recursive: true });
+  async function publishRelease(hash) {
+    const assetPaths = [`/assets/used-${hash}.js`, `/assets/unused-${hash}.js`];
+    for (const assetPath of assetPaths) await writeFile(buildDirectory + assetPath, '');
+    await writeFile(`${buildDirectory}/on-demand-assets.json`, JSON.stringify(assetPaths));
+    await appendFile(`${buildDirectory}/serviceWorker.js`, `// ${hash}`);
+  }
+  await publishRelease('release1');
+  const releaseServer = await startTestServer({ webApp: serveWebBuild(buildDirectory) });
+  try {
+    const page = await openDevice(undefined, releaseServer.url, { serviceWorkers: 'allow' });
+    const listLibraries = async () =>
+      (await listCachedAssets(page)).filter((assetPath) => assetPath.includes('-release'));
+    await waitForServiceWorker(page);
+    await page.reload();
+    await page.evaluate(async () => (await fetch('/assets/used-release1.js')).text());
+    await expect.poll(listLibraries).toEqual(['/assets/used-release1.js']);
+
+    await publishRelease('release2');
+    await page.evaluate(async () => void (await navigator.serviceWorker.ready).update());
+    await expect
+      .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state))
+      .toBe('installed');
+    // A chunk that fails to load activates the waiting release, and the page then reloads.
+    await expect(async () => {
+      await page.evaluate(() => dispatchEvent(new Event('vite:preloadError')));
+      expect(await listLibraries()).toEqual(['/assets/used-release2.js']);
+    }).toPass({ timeout: 60_000 });
+  } finally {
+    await releaseServer.stop();
+  }
+});
+
 test('opened content, its attachments, the timetable and marks are readable after a cold start offline', async ({
   server,
   openDevice,
@@ -156,6 +195,7 @@ test('pages and queued work survive the app being killed offline, and two tabs s
 
   const secondTab = await page.context().newPage();
   await secondTab.goto('/study/more');
+  await findButton(secondTab, 'Sign out').waitFor();
   await captureScreen(secondTab, 'offline-banner');
   await pressButton(secondTab, '1 unsent item');
   await expect(findText(secondTab, 'Work on Quadratics')).toBeVisible();

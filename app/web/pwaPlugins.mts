@@ -6,6 +6,13 @@ import { VitePWA } from 'vite-plugin-pwa';
 const ON_DEMAND_MODULE_PATTERN =
   /node_modules\/(pdfjs-dist|@?mathjax|@tiptap|react-native-(enriched|wagmi-charts|reanimated)|jsqr)/;
 const PRECACHED_ASSET_PATTERN = /\.css$|-latin-.*\.woff2$/;
+const WORKBOX_PACKAGES = [
+  'workbox-core',
+  'workbox-precaching',
+  'workbox-routing',
+  'workbox-strategies',
+  'workbox-window',
+];
 
 /** Returns the chunk named `fileName` and every chunk that it imports statically, at any depth. */
 function listStaticChunks(bundle: Rolldown.OutputBundle, fileName: string): Rolldown.OutputChunk[] {
@@ -50,6 +57,11 @@ export function createPwaPlugins(): Plugin[] {
       this.emitFile({ type: 'asset', fileName: 'on-demand-assets.json', source });
     },
   };
+  const prebundlePlugin: Plugin = {
+    name: 'prebundle-workbox',
+    // The dev server would otherwise discover these when the worker starts, and reload the page.
+    config: () => ({ optimizeDeps: { include: WORKBOX_PACKAGES } }),
+  };
   const pwaPlugins = VitePWA({
     strategies: 'injectManifest',
     srcDir: fileURLToPath(new URL('serviceWorker', import.meta.url)),
@@ -80,5 +92,5 @@ export function createPwaPlugins(): Plugin[] {
       ],
     },
   });
-  return [assetListPlugin, ...pwaPlugins];
+  return [assetListPlugin, prebundlePlugin, ...pwaPlugins];
 }

@@ -17,7 +17,9 @@ function cacheEarlierAssets(registration: ServiceWorkerRegistration): void {
 function startServiceWorker(): void {
   const activateWaitingRelease = registerSW({ immediate: true });
   // A new release normally waits until every tab is closed. A chunk that the server no longer has ends the wait.
-  window.addEventListener('vite:preloadError', () => void activateWaitingRelease());
+  window.addEventListener('vite:preloadError', () => {
+    if (navigator.onLine) void activateWaitingRelease();
+  });
   void navigator.serviceWorker.ready.then(cacheEarlierAssets);
 }
 

@@ -23,12 +23,24 @@ function createAccount() {
   return { device, queryClient, syncAccess };
 }
 
+function listPersistedKeys(queryClient) {
+  const { clientState } = JSON.parse(serializeCache({ clientState: dehydrate(queryClient) }));
+  return clientState.queries.map((query) => query.queryKey);
+}
+
 test('the persisted cache keeps the newest queries that fit its limit', () => {
   const { queryClient } = createAccount();
   for (const updatedAt of [3, 1, 4, 2])
     queryClient.setQueryData([updatedAt], 'x'.repeat(MAX_CACHE_CHARACTERS * 0.4), { updatedAt });
-  const { clientState } = JSON.parse(serializeCache({ clientState: dehydrate(queryClient) }));
-  expect(clientState.queries.map((query) => query.queryKey)).toEqual([[4], [3]]);
+  expect(listPersistedKeys(queryClient)).toEqual([[4], [3]]);
+});
+
+test('the account stays in a full cache, however old it is', () => {
+  const { queryClient } = createAccount();
+  const largeData = 'x'.repeat(MAX_CACHE_CHARACTERS * 0.6);
+  queryClient.setQueryData(['account'], largeData, { updatedAt: 1 });
+  queryClient.setQueryData(['students'], largeData, { updatedAt: 2 });
+  expect(listPersistedKeys(queryClient)).toEqual([['account']]);
 });
 
 test('the oldest downloads are deleted when the downloads pass their limit', async () => {

@@ -6,4 +6,4 @@ export { completeTransfer, uploadLocalFile, type LocalFile } from './transferFil
 export { useReleaseFiles } from './unsentFiles';
 export * from './useDraft';
 export * from './useLeaveDevice';
-export * from './useSavedFile';
+export * from './fileQueries';

@@ -38,12 +38,22 @@ export function shouldPersistQuery({ state, meta }: Query): boolean {
   );
 }
 
-/** Serialises the most recently fetched queries that fit in `MAX_CACHE_CHARACTERS`. */
+/** Serialises the account, without which the app cannot start, and the newest queries that fit beside it. */
 export function serializeCache({ clientState, ...envelope }: PersistedClient): string {
   const completeJson = JSON.stringify({ ...envelope, clientState });
-  let excessCharacters = completeJson.length - MAX_CACHE_CHARACTERS;
-  if (excessCharacters <= 0) return completeJson;
-  const queries = orderBy(clientState.queries, [(query) => query.state.dataUpdatedAt], ['desc']);
-  while (excessCharacters > 0 && queries.length > 0) excessCharacters -= JSON.stringify(queries.pop()).length;
+  if (completeJson.length <= MAX_CACHE_CHARACTERS) return completeJson;
+  const rankedQueries = orderBy(
+    clientState.queries,
+    [({ queryKey, state }) => (queryKey[0] === 'account' ? Infinity : state.dataUpdatedAt)],
+    ['desc'],
+  );
+  const queries: typeof rankedQueries = [];
+  let remainingCharacters = MAX_CACHE_CHARACTERS;
+  for (const query of rankedQueries) {
+    const characterCount = JSON.stringify(query).length;
+    if (characterCount > remainingCharacters) continue;
+    remainingCharacters -= characterCount;
+    queries.push(query);
+  }
   return JSON.stringify({ ...envelope, clientState: { ...clientState, queries } });
 }

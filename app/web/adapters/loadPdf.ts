@@ -34,7 +34,7 @@ export function loadPdf(uri: string): PDFDocumentLoadingTask {
   });
 }
 
-/** Requests the worker's script, which the service worker then keeps for offline use. */
+/** Requests the worker's script and the decoders, which the service worker then keeps for offline use. */
 export async function prefetchPdfWorker(): Promise<void> {
-  await (await fetch(workerUrl)).arrayBuffer();
+  for (const url of [workerUrl, ...Object.values(WASM_URLS_BY_FILE_NAME)]) await (await fetch(url)).blob();
 }

@@ -1,9 +1,6 @@
 import { formatFileSize, MAX_ATTACHMENT_COUNT } from '@tuition/core/files';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Camera from 'lucide-react-native/icons/camera';
-import FileText from 'lucide-react-native/icons/file-text';
-import Images from 'lucide-react-native/icons/images';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState } from 'react';
 import { getErrorMessage } from '../../api';
@@ -11,17 +8,12 @@ import { useTranslate } from '../../i18n';
 import { useReleaseFiles } from '../../offline';
 import { useAdapters } from '../../ports/DeviceAdapters';
 import type { PickedFile } from '../../ports/FilePicker';
-import { Button, IconButton, ListRow, Notice, Row, RowGroup, Stack } from '../../ui';
+import { IconButton, ListRow, Notice, Row, RowGroup, Stack } from '../../ui';
 import { getAttachmentKey, isLocalFile, isPdf, type Attachment } from './attachment';
 import { FileViewer } from './FileViewer';
+import { SourceButton } from './SourceButton';
 import { FileThumbnail } from './StoredImage';
 import { openPicker, useImportFile, type FileSource } from './usePickFiles';
-
-const SOURCE_BUTTONS = {
-  camera: { icon: Camera, labelKey: 'files.takePhoto' },
-  photos: { icon: Images, labelKey: 'files.choosePhotos' },
-  pdf: { icon: FileText, labelKey: 'files.choosePdf' },
-} as const;
 
 const ALL_SOURCES: FileSource[] = ['camera', 'photos', 'pdf'];
 
@@ -126,15 +118,9 @@ export function AttachmentInput({
       <RowGroup>{value.map(renderRow)}</RowGroup>
       {refusals.length > 0 && <Notice tone="danger" text={refusals.join('\n')} />}
       {value.length < maxCount && (
-        <Row wraps>
+        <Row align="stretch">
           {sources.map((source) => (
-            <Button
-              key={source}
-              variant="secondary"
-              icon={SOURCE_BUTTONS[source].icon}
-              label={t(SOURCE_BUTTONS[source].labelKey)}
-              onPress={() => pickFiles(source)}
-            />
+            <SourceButton key={source} source={source} onPress={() => pickFiles(source)} />
           ))}
         </Row>
       )}

@@ -2,6 +2,7 @@ import { clamp } from 'es-toolkit';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import FileX from 'lucide-react-native/icons/file-x';
+import ImageIcon from 'lucide-react-native/icons/image';
 import Share2 from 'lucide-react-native/icons/share-2';
 import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
@@ -14,7 +15,14 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { useTranslate } from '../../i18n';
 import { useAdapters } from '../../ports/DeviceAdapters';
 import { createStyles, EmptyState, IconButton, QueryView, Row, spacing, Spinner, Text } from '../../ui';
-import { getAspectRatio, isPdf, useAttachmentUri, useShareAttachment, type Attachment } from './attachment';
+import {
+  getAspectRatio,
+  isPdf,
+  isUnconvertedHeic,
+  useAttachmentUri,
+  useShareAttachment,
+  type Attachment,
+} from './attachment';
 import { FITTED_ZOOM, MAX_SCALE, scaleAround, type Zoom } from './zoom';
 import { ZoomableView } from './ZoomableView';
 
@@ -94,25 +102,33 @@ function FilePage({ workspaceId, file, overlay, zoomStore, onSwipe, onClose }: F
         />
       </Row>
       <View style={styles.stage}>
-        <QueryView query={query}>
-          {(uri) =>
-            isPdf(file) ? (
-              <PdfDocument key={uri} uri={uri} zoomStore={zoomStore} />
-            ) : (
-              <ZoomableView zoomStore={zoomStore} aspectRatio={getAspectRatio(file)} onSwipe={onSwipe}>
-                {/* Android would otherwise decode the picture at its unzoomed size. */}
-                <Image
-                  aria-label={file.name}
-                  source={{ uri }}
-                  resizeMode="contain"
-                  resizeMethod="none"
-                  style={StyleSheet.absoluteFill}
-                />
-                {overlay}
-              </ZoomableView>
-            )
-          }
-        </QueryView>
+        {isUnconvertedHeic(file) ? (
+          <EmptyState
+            icon={ImageIcon}
+            title={t('files.noPreviewTitle')}
+            message={t('files.noPreviewMessage')}
+          />
+        ) : (
+          <QueryView query={query}>
+            {(uri) =>
+              isPdf(file) ? (
+                <PdfDocument key={uri} uri={uri} zoomStore={zoomStore} />
+              ) : (
+                <ZoomableView zoomStore={zoomStore} aspectRatio={getAspectRatio(file)} onSwipe={onSwipe}>
+                  {/* Android would otherwise decode the picture at its unzoomed size. */}
+                  <Image
+                    aria-label={file.name}
+                    source={{ uri }}
+                    resizeMode="contain"
+                    resizeMethod="none"
+                    style={StyleSheet.absoluteFill}
+                  />
+                  {overlay}
+                </ZoomableView>
+              )
+            }
+          </QueryView>
+        )}
       </View>
     </>
   );

@@ -17,23 +17,25 @@ export function StorageSummary({ usedBytes, quotaBytes }: { usedBytes: number; q
     onPress: () => navigation.navigate('Plan', { workspaceId }),
   };
   return (
-    <Panel>
-      <ProgressBar
-        label={t('files.storage')}
-        fraction={fraction}
-        tone={isNearlyFull ? 'danger' : 'brand'}
-        valueText={t('files.storageUsed', {
-          used: formatFileSize(usedBytes),
-          quota: formatFileSize(quotaBytes),
-        })}
-      />
+    <>
+      <Panel>
+        <ProgressBar
+          label={t('files.storage')}
+          fraction={fraction}
+          tone={isNearlyFull ? 'danger' : 'brand'}
+          valueText={t('files.storageUsed', {
+            used: formatFileSize(usedBytes),
+            quota: formatFileSize(quotaBytes),
+          })}
+        />
+      </Panel>
       {isNearlyFull && (
         <Notice
           tone="warning"
-          text={t('files.storageNearlyFull')}
+          text={t(fraction >= 1 ? 'files.storageFull' : 'files.storageNearlyFull')}
           action={hasPermission('workspace.manage') ? planAction : undefined}
         />
       )}
-    </Panel>
+    </>
   );
 }

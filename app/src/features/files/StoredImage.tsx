@@ -7,7 +7,7 @@ import { ActivityIndicator, Image, StyleSheet, View, type StyleProp, type ViewSt
 import { getErrorMessage } from '../../api';
 import { useTranslate } from '../../i18n';
 import { createStyles, Icon, RADIUS, Stack, Text, useColors, type QueryState } from '../../ui';
-import { getAspectRatio, isPdf, useAttachmentUri, type Attachment } from './attachment';
+import { getAspectRatio, isPdf, isUnconvertedHeic, useAttachmentUri, type Attachment } from './attachment';
 
 const THUMBNAIL_SIZE = 48;
 
@@ -64,7 +64,7 @@ export function FileThumbnail({ workspaceId, file }: { workspaceId: string; file
   const pictureIcon = error ? ImageOff : ImageIcon;
   return (
     <View aria-hidden style={[styles.frame, styles.thumbnail]}>
-      {uri && !isPdf(file) ? (
+      {uri && !isPdf(file) && !isUnconvertedHeic(file) ? (
         <Image source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />
       ) : (
         <Icon icon={isPdf(file) ? FileText : pictureIcon} color={isPdf(file) ? 'brand' : 'muted'} size={22} />

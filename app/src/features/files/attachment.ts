@@ -1,5 +1,5 @@
 import { useQueries, useQuery } from '@tanstack/react-query';
-import { PDF_MIME_TYPE, type FileReference, type FileVariant } from '@tuition/core/files';
+import { HEIC_MIME_TYPES, PDF_MIME_TYPE, type FileReference, type FileVariant } from '@tuition/core/files';
 import { NetworkError } from '../../api';
 import { getDownloadsDirectory, useFileQueries, type LocalFile } from '../../offline';
 import { useAdapters } from '../../ports/DeviceAdapters';
@@ -17,6 +17,11 @@ export function isLocalFile(attachment: Attachment): attachment is LocalFile {
 
 export function isPdf({ mime }: { mime: string }): boolean {
   return mime === PDF_MIME_TYPE;
+}
+
+/** True for a picked photo that this device cannot decode. The server converts it. */
+export function isUnconvertedHeic({ mime }: Attachment): boolean {
+  return HEIC_MIME_TYPES.includes(mime);
 }
 
 export function getAttachmentKey(attachment: Attachment): string {

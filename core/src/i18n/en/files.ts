@@ -20,6 +20,8 @@ export const files = {
   downloading: 'Downloading',
   tapToOpen: 'Tap to open',
   deleted: 'This file was deleted.',
+  noPreviewTitle: 'No preview yet',
+  noPreviewMessage: 'This photo is attached. You can see it once it has been sent.',
   pdfUnreadable: 'This PDF cannot be shown here. It may be damaged or need a password.',
 
   refusedFile: '{{name}} was not attached. {{reason}}',
@@ -42,7 +44,8 @@ export const files = {
   title: 'Files',
   storage: 'Storage',
   storageUsed: '{{used}} of {{quota}} used',
-  storageNearlyFull: 'Your storage is almost full. When it is, students’ photos wait on their phones.',
+  storageNearlyFull: 'Your storage is almost full.',
+  storageFull: 'Your storage is full. New files cannot arrive.',
   viewLabel: 'Show',
   views: {
     newest: 'Newest',

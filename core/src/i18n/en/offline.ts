@@ -9,7 +9,7 @@ export const offline = {
   discardTitle: 'Discard this unsent work?',
   discardMessage: 'Its text and photos will be deleted from this device.',
   title: 'Unsent work',
-  intro: 'This work is safe on this device. It is sent in this order when there is a connection.',
+  intro: 'This work is safe on this device. Waiting items are sent in order when there is a connection.',
   unsentCount_one: '1 unsent item',
   unsentCount_other: '{{count}} unsent items',
   sendNow: 'Send now',

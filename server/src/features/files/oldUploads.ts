@@ -2,7 +2,7 @@ import { subMonths } from 'date-fns/subMonths';
 import type { Filter } from 'mongodb';
 import { getCollection } from '../../access';
 import type { WorkspaceScope } from '../../scope';
-import { deleteFiles } from './deleteFiles';
+import { deleteLoadedFiles } from './deleteFiles';
 import { fileCollection, type FileDocument } from './store';
 
 const STUDENT_USE_KINDS = ['submission', 'doubt'];
@@ -31,10 +31,9 @@ export async function measureOldUploads(scope: WorkspaceScope, ageMonths: number
 
 export async function deleteOldUploads(scope: WorkspaceScope, ageMonths: number) {
   const files = await getCollection(scope, fileCollection).find(buildOldUploadsFilter(scope, ageMonths), {
-    fields: ['_id'],
+    fields: ['sizeBytes'],
     limit: MAX_FILES_PER_DELETION,
   });
-  const fileIds = files.map((file) => file._id);
-  const sizeBytes = await deleteFiles(scope, fileIds);
+  const sizeBytes = await deleteLoadedFiles(scope, files);
   return { fileCount: files.length, sizeBytes, hasMore: files.length === MAX_FILES_PER_DELETION };
 }

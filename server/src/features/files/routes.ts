@@ -2,7 +2,7 @@ import { getCollection } from '../../access';
 import { createError, createForbiddenError, createNotFoundError } from '../../errors';
 import { callerApi, createDownloadResponse, staffApi } from '../../http';
 import type { CallerScope } from '../../scope';
-import { deleteFiles } from './deleteFiles';
+import { deleteLoadedFiles } from './deleteFiles';
 import { canDeleteFile, canReadFile } from './fileAccess';
 import { listFiles } from './listFiles';
 import { deleteOldUploads, measureOldUploads } from './oldUploads';
@@ -37,7 +37,7 @@ export const filesRoutes = {
   delete: staffApi.files.delete.handler(async ({ context, input }) => {
     const file = await getReadableFile(context, input.fileId);
     if (!canDeleteFile(context, file)) throw createForbiddenError();
-    await deleteFiles(context, [file._id]);
+    await deleteLoadedFiles(context, [file]);
   }),
 
   measureOldUploads: staffApi.files.measureOldUploads.handler(({ context, input }) =>

@@ -140,6 +140,15 @@ test('a student is told that an attachment was deleted', async () => {
   await expect(student.api.files.download(worksheet)).rejects.toThrow('This file was deleted');
 });
 
+test('a resubmission drops a page that staff had deleted', async () => {
+  const { owner, student, workspaceId, submission } = await createClassroomWithSubmission();
+  const listPages = async () => (await student.api.content.getForStudent(submission)).submission.files;
+  const [{ id: fileId }] = await listPages();
+  await owner.api.files.delete({ workspaceId, fileId });
+  await student.api.submissions.submit({ ...submission, text: 'Corrected', fileIds: [fileId] });
+  expect(await listPages()).toEqual([]);
+});
+
 test('a reservation whose bytes never arrive is given back after an hour', async () => {
   const classroom = await createClassroom(server);
   await reserveUpload(classroom.owner, classroom);

@@ -1,4 +1,4 @@
-import { onlineManager, useQuery, useQueryClient, type UseQueryOptions } from '@tanstack/react-query';
+import { onlineManager, useQueryClient, type UseQueryOptions } from '@tanstack/react-query';
 import { nanoid } from 'nanoid';
 import { buildRoutePath, useApiClient, UserFacingError, type RouteInput, type RouteName } from '../api';
 import { useAdapters } from '../ports/DeviceAdapters';
@@ -52,12 +52,6 @@ export function useFileQueries() {
         return getExistingUri(key);
       }),
   };
-}
-
-/** Returns the local URI of an immutable file, downloading it under `fileKey` unless the device has it. */
-export function useSavedFile<Name extends RouteName>(fileKey: string, route: Name, input: RouteInput<Name>) {
-  const key = `${getDownloadsDirectory(useSession().userId)}/${fileKey}`;
-  return useQuery(useFileQueries().buildSavedFileQuery(key, route, input));
 }
 
 /** Returns a function that deletes this device's copies of a stored file. */
