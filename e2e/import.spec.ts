@@ -6,6 +6,7 @@ import {
   fillField,
   findButton,
   findText,
+  openTab,
   pickFiles,
   pressButton,
   test,
@@ -31,8 +32,10 @@ test('a tutor imports a workbook, and importing the roll again adds nothing', as
   await captureScreen(page, 'import-source');
   await chooseSample(page, 'roll-as-typed.xlsx');
   await expect(findText(page, '₹1,29,200')).toBeVisible();
-  await expect(findText(page, 'Never stored')).toBeVisible();
   await captureScreen(page, 'import-preview');
+  await openTab(page, 'Columns');
+  await expect(findText(page, 'Never stored')).toBeVisible();
+  await captureScreen(page, 'import-columns');
   await pressButton(page, 'Import 4 students');
   await expect(findText(page, '4 students imported')).toBeVisible();
   await captureScreen(page, 'import-result');
@@ -64,8 +67,10 @@ test('a tutor pastes cells and corrects a column', async ({ server, openDevice }
   const page = await openDevice(owner, `/w/${workspaceId}/import?batchId=${batchId}`);
   await fillField(page, 'Or paste cells from a sheet', 'Name\tHome\nKabir Rao\t9000000205');
   await pressButton(page, 'Preview pasted cells');
+  await openTab(page, 'Columns');
   await pressButton(page, /^Home 9000000205/);
   await pressButton(page.getByRole('dialog'), 'Guardian’s phone');
+  await openTab(page, 'Preview');
   await expect(findText(page, '90000 00205')).toBeVisible();
   await pressButton(page, 'Import 1 student');
   await expect(findText(page, '1 student imported')).toBeVisible();

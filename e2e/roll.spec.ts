@@ -49,6 +49,7 @@ test('a personal link connects a student to an email login', async ({ server, op
   );
   await pressButton(page, 'Sign in with email instead');
   await signInWithEmail(page, server, 'rao@example.com');
+  await expect(findText(page, 'You are signed in as rao@example.com.')).toBeVisible();
   await captureScreen(page, 'connect-student');
   await pressButton(page, 'Add to my login');
   await expect(findButton(page, /Class 10 Maths Mon, Wed, Fri/)).toBeVisible();
@@ -120,4 +121,18 @@ test("the owner promotes a batch to next year's", async ({ server, openDevice })
   await pressButton(page, 'Promote 2 students');
   await expect(page.getByRole('heading', { name: 'Class 11 Maths' })).toBeVisible();
   await expect(findText(page, /^(Kabir Rao|Meera Iyer|Zoya Khan)$/)).toHaveText(['Kabir Rao', 'Meera Iyer']);
+});
+
+test("a mistyped guardian's phone is corrected in place", async ({ server, openDevice }) => {
+  const classroom = await createClassroom(server);
+  const { workspaceId, studentId } = await addRollStudent(classroom);
+  const page = await openDevice(classroom.owner, `/w/${workspaceId}/students/${studentId}`);
+  await pressButton(page, /Add a phone number/);
+  await fillField(page, 'Guardian’s phone', '90000');
+  await pressButton(page, 'Save student');
+  await expect(findText(page, /Enter a 10-digit number/)).toBeVisible();
+  await captureScreen(page, 'edit-student');
+  await fillField(page, 'Guardian’s phone', '9000000205');
+  await pressButton(page, 'Save student');
+  await expect(findButton(page, 'Call Guardian')).toBeVisible();
 });

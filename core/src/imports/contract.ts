@@ -58,6 +58,8 @@ const importSummarySchema = z.object({
   /** Students on the roll who gain a batch, or a detail that was empty. */
   updatedStudentCount: z.number(),
   unchangedStudentCount: z.number(),
+  /** New students whose row names no batch. */
+  withoutBatchCount: z.number(),
   newBatchCount: z.number(),
   balanceInr: z.number(),
   problemRowCount: z.number(),

@@ -35,7 +35,8 @@ export default function BatchStudentsSection({ params }: { params: BatchParams }
           <Button
             variant="text"
             icon={Plus}
-            label={t('enrolments.addByName')}
+            label={t('enrolments.add')}
+            accessibleLabel={t('enrolments.addByName')}
             onPress={() => navigation.navigate('AddStudent', params)}
           />
           <Button

@@ -1,12 +1,21 @@
 import type { ImportPreview, ImportRequest } from '@tuition/core/imports';
-import { useContext, useState } from 'react';
+import { useState } from 'react';
 import { useTranslate } from '../../i18n';
-import { Button, Columns, ErrorNotice, Footer, Notice, ScrollBody, Stack, Text } from '../../ui';
-import { OpenPlansContext } from '../../ui/feedback';
-import { ChangesSections } from './ChangesSections';
-import { ProblemsSection } from './ProblemsSection';
+import {
+  Button,
+  Columns,
+  ErrorNotice,
+  Footer,
+  ScrollBody,
+  Stack,
+  Tabs,
+  Text,
+  useIsWideLayout,
+} from '../../ui';
+import { OutcomeSections } from './OutcomeSections';
 import { ReadingOptions } from './ReadingOptions';
-import { SummaryGrid } from './SummaryGrid';
+
+const PANE_NAMES = ['preview', 'columns'] as const;
 
 interface PreviewStepProps {
   request: ImportRequest;
@@ -24,12 +33,12 @@ export function PreviewStep({
   onStartAgain,
 }: PreviewStepProps) {
   const t = useTranslate();
-  const openPlans = useContext(OpenPlansContext);
+  const isWide = useIsWideLayout();
+  const [paneName, setPaneName] = useState<(typeof PANE_NAMES)[number]>('preview');
   const [runningTask, setRunningTask] = useState<'reading' | 'saving' | null>(null);
   const [error, setError] = useState<unknown>(null);
-  const { summary, blockers, columns, sheetNames, sheetIndex } = preview;
+  const { summary, blockers } = preview;
   const count = summary.newStudentCount + summary.updatedStudentCount;
-  const hasNameColumn = columns.some((column) => column.field === 'name');
 
   async function runTask(name: 'reading' | 'saving', task: () => Promise<void>): Promise<void> {
     setError(null);
@@ -44,41 +53,26 @@ export function PreviewStep({
 
   return (
     <>
-      <ScrollBody>
-        <Columns>
-          <Stack gap="xl">
-            <Stack gap="sm">
-              {blockers.map(({ message, isPlanLimit }, index) => (
-                <Notice
-                  key={index}
-                  tone="danger"
-                  text={t(message.key, message.params)}
-                  action={
-                    isPlanLimit && openPlans ? { label: t('common.seePlans'), onPress: openPlans } : undefined
-                  }
-                />
-              ))}
-              {sheetNames.length > 1 && (
-                <Notice text={t('imports.oneSheet', { sheet: sheetNames[sheetIndex] ?? '' })} />
-              )}
-              {hasNameColumn ? (
-                <SummaryGrid summary={summary} />
-              ) : (
-                <Notice tone="warning" text={t('imports.noNameColumn')} />
-              )}
-            </Stack>
-            {hasNameColumn && <ProblemsSection preview={preview} />}
-            <ChangesSections preview={preview} />
-          </Stack>
-          <Stack style={runningTask !== null && { pointerEvents: 'none' }}>
-            <ReadingOptions
-              request={request}
-              preview={preview}
-              onChange={(changes) => void changeRequest(changes)}
-            />
-            <Button variant="text" label={t('imports.startAgain')} onPress={onStartAgain} />
-          </Stack>
-        </Columns>
+      {!isWide && (
+        <Tabs
+          label={t('imports.title')}
+          options={PANE_NAMES.map((value) => ({ value, label: t(`imports.${value}`) }))}
+          value={paneName}
+          onChange={setPaneName}
+        />
+      )}
+      <ScrollBody key={paneName}>
+        <Stack style={runningTask !== null && { pointerEvents: 'none' }}>
+          <Columns>
+            {(isWide || paneName === 'preview') && (
+              <OutcomeSections request={request} preview={preview} onChange={changeRequest} />
+            )}
+            {(isWide || paneName === 'columns') && (
+              <ReadingOptions preview={preview} onChange={changeRequest} />
+            )}
+          </Columns>
+          <Button variant="text" label={t('imports.startAgain')} onPress={onStartAgain} />
+        </Stack>
       </ScrollBody>
       <Footer>
         <ErrorNotice error={error} />

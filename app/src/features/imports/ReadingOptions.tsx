@@ -1,31 +1,14 @@
-import { dateOrderSchema, type ImportPreview, type ImportRequest } from '@tuition/core/imports';
+import { dateOrderSchema } from '@tuition/core/imports';
 import { useTranslate } from '../../i18n';
-import { Checkbox, ChoiceInput, SelectInput, Stack } from '../../ui';
-import { useBatchOptions } from '../enrolments';
+import { Checkbox, ChoiceInput, Stack } from '../../ui';
 import { ColumnsSection } from './ColumnsSection';
+import type { PreviewPaneProps } from './OutcomeSections';
 
-interface ReadingOptionsProps {
-  request: ImportRequest;
-  preview: ImportPreview;
-  onChange: (changes: Partial<ImportRequest>) => void;
-}
-
-/** Everything that the server inferred from the source, for the user to correct. */
-export function ReadingOptions({ request, preview, onChange }: ReadingOptionsProps) {
+/** What the server inferred about the sheet's columns, for the user to correct. */
+export function ReadingOptions({ preview, onChange }: Omit<PreviewPaneProps, 'request'>) {
   const t = useTranslate();
-  const batchOptions = useBatchOptions();
   return (
     <Stack>
-      {preview.sheetNames.length > 1 && (
-        <SelectInput
-          label={t('imports.sheet')}
-          options={preview.sheetNames.map((label, value) => ({ label, value }))}
-          value={preview.sheetIndex}
-          onChange={(sheetIndex) =>
-            onChange({ sheetIndex, fields: undefined, hasHeader: undefined, dateOrder: undefined })
-          }
-        />
-      )}
       <ColumnsSection columns={preview.columns} onChangeFields={(fields) => onChange({ fields })} />
       <Checkbox
         label={t('imports.hasHeader')}
@@ -41,14 +24,6 @@ export function ReadingOptions({ request, preview, onChange }: ReadingOptionsPro
           }))}
           value={preview.dateOrder}
           onChange={(dateOrder) => onChange({ dateOrder })}
-        />
-      )}
-      {batchOptions.length > 0 && (
-        <SelectInput
-          label={t('imports.defaultBatch')}
-          options={[...batchOptions, { value: '', label: t('students.noBatch') }]}
-          value={request.batchId ?? ''}
-          onChange={(batchId) => onChange({ batchId: batchId || undefined })}
         />
       )}
     </Stack>

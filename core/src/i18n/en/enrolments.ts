@@ -47,6 +47,7 @@ export const enrolments = {
     chooseStudent: 'Same student as {{name}}',
     addAsNew: 'No, add as a new student',
   },
+  add: 'Add',
   addByName: 'Add by name',
   import: 'Import',
   promote: 'Promote',

@@ -9,5 +9,5 @@ export const workspaceExport = {
   download: 'Download zip',
   started: 'The download has started in your browser.',
   expired: 'This download link has expired. Start the export again from the app.',
-  openAgain: 'It did not start',
+  openAgain: 'Download again',
 };

@@ -182,6 +182,7 @@ export async function planImport(
     newStudentCount: people.length - existingPeople.length,
     updatedStudentCount,
     unchangedStudentCount: existingPeople.length - updatedStudentCount,
+    withoutBatchCount: additions.filter((addition) => addition.person.batches.size === 0).length,
     newBatchCount: batches.filter((batch) => !batch.target.existing).length,
     balanceInr: sumBy(people, (person) => person.balanceInr),
     problemRowCount: uniq(problems.map((problem) => problem.rowNumber)).length,
