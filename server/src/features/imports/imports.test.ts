@@ -193,7 +193,7 @@ test.each([
 
 test.each([
   ['repeatedRow', 'Name,Batch\nKabir Rao,Maths\nKabir Rao,Maths'],
-  ['feeWithoutBatch', 'Name,Balance\nKabir Rao,500'],
+  ['feeWithoutBatch', 'Name,Fee\nKabir Rao,500'],
   ['extraCells', 'Name,Batch,Fee\nKabir Rao,Maths,1,500'],
   ['aadhaar', 'Name,Roll no\nKabir Rao,0000 0000 0001'],
   ['lostLetters', 'Name,Batch\n????? ?????,Maths'],
