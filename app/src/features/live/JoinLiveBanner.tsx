@@ -1,6 +1,8 @@
 import type { StudentBatchParams, StudentParams } from '@tuition/core/common';
 import type { JoinableSession } from '@tuition/core/live';
+import { noop } from 'es-toolkit';
 import Video from 'lucide-react-native/icons/video';
+import { useEffect } from 'react';
 import { useApiQuery, useIsOnline } from '../../api';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
@@ -11,6 +13,10 @@ export function JoinLiveBanner({ student, session }: { student: StudentParams; s
   const styles = useStyles();
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
+  useEffect(() => {
+    // The room's code loads before the tap. If that fails, opening the room reports it.
+    if (isOnline) import('./room/LiveRoomScreen').catch(noop);
+  }, [isOnline]);
   const roomParams = {
     workspaceId: student.workspaceId,
     studentId: student.studentId,

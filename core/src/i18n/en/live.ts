@@ -24,7 +24,7 @@ export const live = {
   attended: 'Attended',
   notJoined: 'Not joined',
   duration: {
-    underMinute: 'under 1 min',
+    underMinute: '< 1 min',
     minutes: '{{minutes}} min',
     hours: '{{hours}} h {{minutes}} min',
   },

@@ -1,4 +1,4 @@
-import { escapeRegExp, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 import {
   buildBatchAccessFilter,
   enrolmentCollection,
@@ -9,7 +9,7 @@ import {
 import { createFieldError } from '../../errors';
 import type { StaffScope } from '../../scope';
 import { addBatchTitles } from '../batches';
-import { normalizeName } from '../students';
+import { buildSearchFilter, studentCollection } from '../students';
 
 const MAX_LISTED_ENROLMENTS = 30;
 
@@ -35,11 +35,18 @@ async function listInvitableStaff(scope: StaffScope) {
   return [...names].map(([id, name]) => ({ id, name }));
 }
 
+async function buildMatchFilter(scope: StaffScope, search: string) {
+  if (search === '') return {};
+  const students = await getCollection(scope, studentCollection).find(
+    buildSearchFilter(search, { includesPhones: false }),
+    { fields: ['_id'] },
+  );
+  return { studentId: { $in: students.map(({ _id }) => _id) } };
+}
+
 async function listInvitableStudents(scope: StaffScope, search: string) {
-  // MongoDB refuses a pattern that holds a null character.
-  const pattern = escapeRegExp(normalizeName(search)).replaceAll('\0', '');
   const enrolments = await getCollection(scope, enrolmentCollection).find(
-    { ...buildInvitableFilter(scope), studentSortName: { $regex: pattern } },
+    { ...buildInvitableFilter(scope), ...(await buildMatchFilter(scope, search)) },
     {
       fields: ['studentId', 'studentName', 'batchId'],
       sort: { studentSortName: 1, _id: 1 },

@@ -65,6 +65,6 @@ const useStyles = createStyles((colors) => ({
     borderRadius: RADIUS,
     backgroundColor: colors.mutedTint,
   },
-  activeFrame: { backgroundColor: colors.brand },
+  activeFrame: { backgroundColor: colors.success },
   destructiveFrame: { backgroundColor: colors.danger },
 }));
