@@ -1,5 +1,7 @@
 import { CommonActions } from '@react-navigation/native';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Plus from 'lucide-react-native/icons/plus';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useContext } from 'react';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation, useExtensions } from '../../navigation';
@@ -36,6 +38,7 @@ export default function MoreTab() {
             onPress={isRestricted ? undefined : () => navigation.navigate('Profile')}
           />
         </RowGroup>
+        <SwitchSection />
         <RowGroup>
           {menuItems.map(({ screen, icon, labelKey }) => (
             <ListRow
@@ -46,7 +49,16 @@ export default function MoreTab() {
             />
           ))}
         </RowGroup>
-        {!isRestricted && <SwitchSection />}
+        {!isRestricted && (
+          <RowGroup>
+            <ListRow icon={ScanLine} title={t('joining.title')} onPress={() => navigation.navigate('Join')} />
+            <ListRow
+              icon={Plus}
+              title={t('workspaces.createTitle')}
+              onPress={() => navigation.navigate('CreateWorkspace')}
+            />
+          </RowGroup>
+        )}
         <RowGroup>
           {membership && membership.role !== 'owner' && <LeaveWorkspaceRow />}
           <ListRow

@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslate } from '../../i18n';
 import type { LocalFile } from '../../offline';
-import { Button, FieldFrame, IconButton, Row, type FieldFrameProps } from '../../ui';
+import { Button, FieldFrame, IconButton, Row, Stack, type FieldFrameProps } from '../../ui';
 import { usePickFiles, type FileSource } from '../files';
 
 interface PictureInputProps extends FieldFrameProps {
@@ -29,7 +29,7 @@ export function PictureInput({ children, onPick, onRemove, ...frameProps }: Pict
     <FieldFrame {...frameProps}>
       <Row gap="md">
         {children}
-        <Row fills wraps gap="none">
+        <Stack gap="none" align="flex-start" style={{ flexShrink: 1 }}>
           <Button
             variant="text"
             icon={ImageIcon}
@@ -42,7 +42,7 @@ export function PictureInput({ children, onPick, onRemove, ...frameProps }: Pict
             label={t('account.takePicture')}
             onPress={() => pickPicture('camera')}
           />
-        </Row>
+        </Stack>
         {onRemove && <IconButton icon={Trash} label={t('common.remove')} onPress={onRemove} />}
       </Row>
     </FieldFrame>

@@ -1,13 +1,11 @@
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
-import Plus from 'lucide-react-native/icons/plus';
-import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useContext } from 'react';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { MembershipContext, useAccount } from '../../session';
 import { ListRow, RowGroup, Section, WorkspaceAvatar } from '../../ui';
 
-/** The user's other workspaces and classes, and the ways to add one. */
+/** The user's other workspaces and classes. It renders nothing when there are none. */
 export function SwitchSection() {
   const t = useTranslate();
   const navigation = useAppNavigation();
@@ -16,6 +14,8 @@ export function SwitchSection() {
   const otherMemberships = memberships.filter(
     ({ workspaceId }) => workspaceId !== currentMembership?.workspaceId,
   );
+  const canSwitchToStudy = currentMembership !== null && students.length > 0;
+  if (otherMemberships.length === 0 && !canSwitchToStudy) return null;
   return (
     <Section title={t('account.switchTo')}>
       <RowGroup>
@@ -28,21 +28,13 @@ export function SwitchSection() {
             onPress={() => navigation.reset({ routes: [{ name: 'StaffTabs', params: { workspaceId } }] })}
           />
         ))}
-      </RowGroup>
-      <RowGroup>
-        {currentMembership && students.length > 0 && (
+        {canSwitchToStudy && (
           <ListRow
             icon={GraduationCap}
             title={t('account.myClasses')}
             onPress={() => navigation.reset({ routes: [{ name: 'StudentTabs' }] })}
           />
         )}
-        <ListRow icon={ScanLine} title={t('joining.title')} onPress={() => navigation.navigate('Join')} />
-        <ListRow
-          icon={Plus}
-          title={t('workspaces.createTitle')}
-          onPress={() => navigation.navigate('CreateWorkspace')}
-        />
       </RowGroup>
     </Section>
   );

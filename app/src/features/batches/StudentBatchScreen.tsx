@@ -5,6 +5,7 @@ import { Suspense } from 'react';
 import { useApiQuery } from '../../api';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation, useExtensions, type ScreenProps } from '../../navigation';
+import { useAccount } from '../../session';
 import { EmptyState, Notice, QueryPlaceholder, Screen, Spinner, Stack } from '../../ui';
 import { BatchJoinLiveBanners } from '../live';
 import { SectionTabs } from './SectionTabs';
@@ -14,6 +15,7 @@ export default function StudentBatchScreen({
 }: ScreenProps<'StudentBatch'>) {
   const t = useTranslate();
   const navigation = useAppNavigation();
+  const { isRestricted } = useAccount();
   const query = useApiQuery('batches.getForStudent', params);
   const sections = useExtensions('studentBatchSections');
   const section = sections.find(({ name }) => name === sectionName) ?? sections[0];
@@ -38,7 +40,11 @@ export default function StudentBatchScreen({
           icon={UserX}
           title={t('batches.rejectedTitle')}
           message={t('batches.rejectedMessage')}
-          action={{ label: t('joining.title'), onPress: () => navigation.navigate('Join') }}
+          action={
+            isRestricted
+              ? undefined
+              : { label: t('joining.title'), onPress: () => navigation.navigate('Join') }
+          }
         />
       </Screen>
     );

@@ -32,7 +32,11 @@ export default function StudentHomeTab() {
               icon={GraduationCap}
               title={t('home.noBatchesTitle')}
               message={t('home.noBatchesMessage')}
-              action={{ label: t('joining.title'), onPress: () => navigation.navigate('Join') }}
+              action={
+                account.isRestricted
+                  ? undefined
+                  : { label: t('joining.title'), onPress: () => navigation.navigate('Join') }
+              }
             />
           ) : (
             <ScrollBody>
