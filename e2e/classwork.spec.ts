@@ -96,13 +96,13 @@ test('a tutor drafts, publishes, edits and removes rich content for two batches'
     await chooseOption(tutor, 'Material');
     await fillField(tutor, 'Title', 'Formula sheet');
     await fillField(tutor, 'Topic', 'Algebra');
-    await tutor.getByRole('group', { name: 'Notes or instructions' }).getByRole('textbox').click();
+    await tutor.getByRole('group', { name: 'Notes or instructions' }).locator('[contenteditable]').click();
     await tutor.keyboard.insertText(
       'Roots of $ax^2+bx+c=0$ are $\\frac{-b\\pm\\sqrt{b^2-4ac}}{2a}$ always. ',
     );
     await tutor.getByRole('checkbox', { name: 'Bold' }).click();
     await expect(
-      tutor.getByRole('group', { name: 'Notes or instructions' }).getByRole('textbox'),
+      tutor.getByRole('group', { name: 'Notes or instructions' }).locator('[contenteditable]'),
     ).toBeFocused();
     await tutor.keyboard.insertText('Memorise');
     await captureScreen(tutor, 'content-editor');

@@ -1,6 +1,14 @@
 import { createAnthropic } from '@ai-sdk/anthropic';
 import { createOpenAI } from '@ai-sdk/openai';
-import { APICallError, generateText, Output, type FilePart, type LanguageModel, type UserContent } from 'ai';
+import {
+  APICallError,
+  generateText,
+  NoObjectGeneratedError,
+  Output,
+  type FilePart,
+  type LanguageModel,
+  type UserContent,
+} from 'ai';
 import * as z from 'zod';
 import {
   FeedbackModelError,
@@ -52,6 +60,12 @@ function buildUserContent({ task, work }: FeedbackRequest): UserContent {
   ];
 }
 
+function getFailureReason(error: unknown): FeedbackModelError['reason'] {
+  // A refusal with text fails to parse as a draft. One without text resolves, and is handled with the result.
+  if (NoObjectGeneratedError.isInstance(error) && error.finishReason === 'content-filter') return 'refused';
+  return APICallError.isInstance(error) && error.statusCode === 413 ? 'tooLarge' : 'unavailable';
+}
+
 /** Returns undefined when AI_PROVIDER is unset, which switches "AI suggest" off. */
 export function createAiFeedbackModel(environment: Environment): FeedbackModel | undefined {
   if (!environment.AI_PROVIDER) return undefined;
@@ -77,9 +91,8 @@ export function createAiFeedbackModel(environment: Environment): FeedbackModel |
       } catch (error) {
         if (error instanceof FeedbackModelError) throw error;
         if (abortSignal.aborted) throw new FeedbackModelError('timeout');
-        const isTooLarge = APICallError.isInstance(error) && error.statusCode === 413;
         // Only the message is kept, because the SDK's error holds the request with the student's pages.
-        throw new FeedbackModelError(isTooLarge ? 'tooLarge' : 'unavailable', {
+        throw new FeedbackModelError(getFailureReason(error), {
           cause: new Error(String(error)),
         });
       }
