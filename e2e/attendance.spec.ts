@@ -99,11 +99,12 @@ test("attendance that would replace a colleague's is kept until it is saved agai
   const presentIds = classroom.students.map(({ studentId }) => studentId);
   await classroom.owner.api.attendance.save({ ...classParams, presentIds, absentIds: [] });
 
+  const rosterResponse = page.waitForResponse(
+    (response) => response.request().method() === 'GET' && response.url().endsWith('1800/attendance'),
+  );
   await page.context().setOffline(false);
-  await Promise.all([
-    page.waitForResponse(/1800\/attendance/),
-    pressButton(page, /Class 10 Maths.*Not sent/),
-  ]);
+  await pressButton(page, /Class 10 Maths.*Not sent/);
+  await rosterResponse;
   await expect(page.getByText('A colleague saved this attendance')).toBeVisible();
   await captureScreen(page, 'attendance-conflict');
   await pressButton(page, 'Save attendance');

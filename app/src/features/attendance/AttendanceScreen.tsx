@@ -80,7 +80,7 @@ function RosterScreen({ params, roster, query }: RosterScreenProps) {
         <Text variant="title" aria-live="polite">
           {t('attendance.presentOf', { present: students.length - absentees.length, count: students.length })}
         </Text>
-        {!isSaved && <Badge label={t('attendance.unsaved')} />}
+        {!isSaved && unsentItem?.state !== 'refused' && <Badge label={t('attendance.unsaved')} />}
         {isSaved && !unsentItem && <Badge tone="success" label={t('common.saved')} />}
       </Row>
       <Text color="muted">{t(`attendance.hints.${unsentItem ? 'saved' : roster.source}`)}</Text>

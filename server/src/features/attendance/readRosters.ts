@@ -5,15 +5,8 @@ import { groupBy } from 'es-toolkit';
 import { enrolmentCollection, getCollection, type EnrolmentDocument } from '../../access';
 import { indexById } from '../../db';
 import type { StaffScope, WorkspaceScope } from '../../scope';
-import { getBatch } from '../batches';
 import { studentCollection } from '../students';
-import {
-  describeClass,
-  findRunningBatches,
-  getClassPlan,
-  listClasses,
-  type ClassDetails,
-} from '../timetable';
+import { describeClass, findRunningBatches, getClass, listClasses, type ClassDetails } from '../timetable';
 import { attendanceCollection, liveAttendanceCollection, type AttendanceDocument } from './store';
 
 const ENROLMENT_FIELDS = ['batchId', 'studentId', 'studentName', 'status', 'validUntil', 'joinedAt'] as const;
@@ -110,9 +103,9 @@ export async function listTodaysRosters(scope: StaffScope) {
   return loadRostersWithPhones(scope, await listClasses(scope, batches, 1));
 }
 
-export async function getRoster(scope: StaffScope, { batchId, classKey }: ClassParams) {
-  const batch = await getBatch(scope, batchId);
-  const details = describeClass(scope, batch, await getClassPlan(scope, batch, classKey));
+export async function getRoster(scope: StaffScope, params: ClassParams) {
+  const { batch, plan } = await getClass(scope, params);
+  const details = describeClass(scope, batch, plan);
   const [roster] = await loadRostersWithPhones(scope, [details]);
   if (!roster) throw new Error(`No roster was built for class ${buildClassId(details)}`);
   return roster;

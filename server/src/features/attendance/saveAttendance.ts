@@ -3,8 +3,7 @@ import { buildClassId, type ClassParams, type ClassPlan } from '@tuition/core/ti
 import { enrolmentCollection, getCollection } from '../../access';
 import { createError } from '../../errors';
 import type { StaffScope } from '../../scope';
-import { getBatch } from '../batches';
-import { describeClass, getClassPlan, storeClassPlan } from '../timetable';
+import { describeClass, getClass, storeClassPlan } from '../timetable';
 import { attendanceCollection } from './store';
 
 function assertCanSave(scope: StaffScope, plan: ClassPlan, seenVersion: number): void {
@@ -19,10 +18,10 @@ function assertCanSave(scope: StaffScope, plan: ClassPlan, seenVersion: number):
 
 export async function saveAttendance(
   scope: StaffScope,
-  { batchId, classKey, presentIds, absentIds, version }: ApiInputs['attendance']['save'],
+  input: ApiInputs['attendance']['save'],
 ): Promise<void> {
-  const batch = await getBatch(scope, batchId);
-  const plan = await getClassPlan(scope, batch, classKey);
+  const { batchId, classKey, presentIds, absentIds, version } = input;
+  const { batch, plan } = await getClass(scope, input);
   assertCanSave(scope, plan, version);
 
   // Any status is accepted, because a student may have left while the attendance waited in an outbox.
@@ -52,7 +51,7 @@ export async function saveAttendance(
 }
 
 export async function deleteAttendance(scope: StaffScope, params: ClassParams): Promise<void> {
-  const plan = await getClassPlan(scope, await getBatch(scope, params.batchId), params.classKey);
+  const { plan } = await getClass(scope, params);
   if (!plan.attendance) return;
   await getCollection(scope, attendanceCollection).deleteOne({ _id: buildClassId(plan) });
   await storeClassPlan(scope, { ...plan, attendance: null });

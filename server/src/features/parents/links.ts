@@ -43,6 +43,7 @@ export function createLink(workspaceScope: WorkspaceScope, studentId: string): P
 }
 
 export async function revokeLink(scope: WorkspaceScope, studentId: string): Promise<void> {
+  await getStudent(scope, studentId);
   if ((await getCollection(scope, parentLinkCollection).deleteOne({ studentId })) === 0) return;
   await recordActivity(scope, [
     { category: 'students', studentId, message: { key: 'parents.activity.linkRevoked' } },

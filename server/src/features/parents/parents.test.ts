@@ -78,11 +78,18 @@ describe('the link', () => {
     expect((await fetch(url)).status).toBe(404);
   });
 
-  test("a link to another workspace's student cannot be created", async () => {
-    const { owner, workspaceId } = await createClassroom(server);
-    const request = owner.api.parents.createLink({ workspaceId, studentId: kabir.studentId });
-    await expect(request).rejects.toMatchObject({ status: 404 });
-  });
+  test.each(['get', 'createLink', 'revokeLink', 'getReportSummary', 'downloadReportCard'])(
+    "%s answers 404 for another workspace's student",
+    async (action) => {
+      const { owner, workspaceId } = await createClassroom(server);
+      const request = owner.api.parents[action]({
+        workspaceId,
+        studentId: kabir.studentId,
+        month: '2037-01',
+      });
+      await expect(request).rejects.toMatchObject({ status: 404 });
+    },
+  );
 
   test("a classmate's receipt answers 404", async () => {
     const { id: paymentId } = await recordPayment(meera);

@@ -12,7 +12,7 @@ import { createError, createFieldError } from '../../errors';
 import type { WorkspaceScope } from '../../scope';
 import { getBatch, type BatchDocument } from '../batches';
 import { queueNotification } from '../notifications';
-import { getClassPlan, loadTimetable } from './readTimetable';
+import { getClass, loadTimetable } from './readTimetable';
 import { buildExtraPlan, storeClassPlan } from './storeClassPlan';
 import { describeClass, formatClassStart } from './views';
 
@@ -32,15 +32,8 @@ export function assertDateIsNear(scope: WorkspaceScope, field: string, date: str
   if (!isDateInRange(date, range)) throw createFieldError(field, 'timetable.errors.dateTooFar');
 }
 
-async function getRunningBatch(scope: WorkspaceScope, batchId: string): Promise<BatchDocument> {
-  const batch = await getBatch(scope, batchId);
-  if (batch.archived) throw createError('CONFLICT', 'batches.archivedNotice');
-  return batch;
-}
-
-async function getChangeableClass(scope: WorkspaceScope, { batchId, classKey }: ClassParams) {
-  const batch = await getRunningBatch(scope, batchId);
-  const previousPlan = await getClassPlan(scope, batch, classKey);
+async function getChangeableClass(scope: WorkspaceScope, params: ClassParams) {
+  const { batch, plan: previousPlan } = await getClass(scope, params);
   if (previousPlan.attendance) throw createError('CONFLICT', 'timetable.errors.attendanceTaken');
   return { batch, previousPlan };
 }
@@ -59,6 +52,7 @@ async function applyChange(
   batch: BatchDocument,
   { type, previousPlan, plan }: ClassChange,
 ): Promise<void> {
+  if (batch.archived) throw createError('CONFLICT', 'batches.archivedNotice');
   if (!plan.isCancelled) await assertBatchIsFree(scope, batch, plan);
   await storeClassPlan(scope, plan);
 
@@ -83,7 +77,7 @@ export async function addClass(
   { batchId, date, start, end, note }: ClassFields,
 ): Promise<ClassPlan> {
   assertDateIsNear(scope, 'date', date);
-  const batch = await getRunningBatch(scope, batchId);
+  const batch = await getBatch(scope, batchId);
   const plan = { ...buildExtraPlan(scope, batchId, { date, start, end }), note };
   await applyChange(scope, batch, { type: 'added', previousPlan: plan, plan });
   return plan;

@@ -18,7 +18,9 @@ type BatchTime = Pick<ClassPlan, 'batchId' | 'time'>;
 function loadBatchesAndTeachers(scope: StaffScope) {
   return Promise.all([
     findRunningBatches(scope, scope.member),
-    getCollection(scope, memberCollection).find({ role: 'teacher' }, { fields: ['batchIds'] }),
+    scope.workspace.usage.teamMembers > 0
+      ? getCollection(scope, memberCollection).find({ role: 'teacher' }, { fields: ['batchIds'] })
+      : [],
   ]);
 }
 

@@ -1,3 +1,4 @@
+import { canAccessBatch } from '@tuition/core/access';
 import { addDaysToDate, formatNumericDate } from '@tuition/core/common';
 import type { ApiInputs } from '@tuition/core/contract';
 import { countDays, type Holiday } from '@tuition/core/timetable';
@@ -7,6 +8,7 @@ import { createId } from '../../db';
 import { createNotFoundError } from '../../errors';
 import { publishChange, type Channel } from '../../realtime';
 import type { StaffScope, WorkspaceScope } from '../../scope';
+import { findBatches } from '../batches';
 import { queueNotification } from '../notifications';
 import { assertDateIsNear, MAX_DAYS_FROM_TODAY } from './changeClass';
 import { findRunningBatches } from './readTimetable';
@@ -15,16 +17,17 @@ import { describeHoliday } from './views';
 
 /** Lists the holidays of the member's batches: those ahead, then those of the past year, nearest first. */
 export async function listHolidays(scope: StaffScope) {
-  const [batches, documents] = await Promise.all([
-    findRunningBatches(scope, scope.member),
-    getCollection(scope, timetableEntryCollection).find({
-      lastDate: { $gte: addDaysToDate(scope.today, -MAX_DAYS_FROM_TODAY) },
-      'entry.kind': 'holiday',
-    }),
-  ]);
-  const holidays = documents
-    .flatMap(({ entry }) => (entry.kind === 'holiday' ? [describeHoliday(entry, batches)] : []))
-    .filter(({ batchId, batchTitle }) => batchId === null || batchTitle !== null);
+  const documents = await getCollection(scope, timetableEntryCollection).find({
+    lastDate: { $gte: addDaysToDate(scope.today, -MAX_DAYS_FROM_TODAY) },
+    'entry.kind': 'holiday',
+  });
+  const entries = documents
+    .map(({ entry }) => entry)
+    .filter((entry) => entry.kind === 'holiday')
+    .filter(({ batchId }) => batchId === null || canAccessBatch(scope.member, batchId));
+  const batchIds = entries.flatMap(({ batchId }) => batchId ?? []);
+  const batches = batchIds.length > 0 ? await findBatches(scope, batchIds) : [];
+  const holidays = entries.map((holiday) => describeHoliday(holiday, batches));
   const [upcoming, past] = partition(
     sortBy(holidays, ['firstDate']),
     ({ lastDate }) => lastDate >= scope.today,
@@ -38,7 +41,7 @@ async function announceHoliday(
   event: 'holidayAdded' | 'batchHolidayAdded' | 'holidayRemoved',
 ): Promise<void> {
   const { batchId, name, firstDate, lastDate } = holiday;
-  const batches = (await findRunningBatches(scope)).filter(({ _id }) => batchId === null || _id === batchId);
+  const batches = await (batchId ? findBatches(scope, [batchId]) : findRunningBatches(scope));
   const channels = batches.map(({ _id }): Channel => `batch:${_id}`);
   publishChange(scope, channels, ['timetable', 'home']);
   if (lastDate < scope.today) return;

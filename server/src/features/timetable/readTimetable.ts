@@ -4,6 +4,7 @@ import {
   isDateInRange,
   isRemovedByHoliday,
   listClassPlans,
+  type ClassParams,
   type ClassPlan,
   type DateRange,
   type TimetableEntry,
@@ -12,8 +13,8 @@ import { buildBatchAccessFilter, getCollection, type MemberDocument } from '../.
 import { indexById } from '../../db';
 import { createNotFoundError } from '../../errors';
 import type { WorkspaceScope } from '../../scope';
-import { batchCollection } from '../batches';
-import { timetableEntryCollection } from './store';
+import { batchCollection, type BatchDocument } from '../batches';
+import { timetableEntryCollection, type TimetableEntryDocument } from './store';
 import { describeClass, describeHoliday, TIMETABLE_BATCH_FIELDS, type TimetableBatch } from './views';
 
 export type ClassDetails = ReturnType<typeof describeClass>;
@@ -29,17 +30,22 @@ export function findRunningBatches(
   );
 }
 
+function buildEntryFilter(batchIds: string[], range: DateRange) {
+  return {
+    lastDate: { $gte: range.firstDate },
+    firstDate: { $lte: range.lastDate },
+    batchId: { $in: [null, ...batchIds] },
+  };
+}
+
 async function findEntries(
   scope: WorkspaceScope,
   batches: TimetableBatch[],
   range: DateRange,
 ): Promise<TimetableEntry[]> {
+  const batchIds = batches.map((batch) => batch._id);
   const documents = await getCollection(scope, timetableEntryCollection).find(
-    {
-      lastDate: { $gte: range.firstDate },
-      firstDate: { $lte: range.lastDate },
-      batchId: { $in: [null, ...batches.map((batch) => batch._id)] },
-    },
+    buildEntryFilter(batchIds, range),
     { fields: ['entry'] },
   );
   return documents.map(({ entry }) => entry);
@@ -76,17 +82,24 @@ export async function listClasses(
   return (await loadTimetable(scope, batches, buildDateRange(scope.today, dayCount))).runningClasses;
 }
 
-/** Finds a class even when it is cancelled or falls on a holiday. Throws a 404 error when there is none. */
-export async function getClassPlan(
+/** Reads a class and its batch in one round trip, even when it is cancelled or on a holiday, or throws 404. */
+export async function getClass(
   scope: WorkspaceScope,
-  batch: TimetableBatch,
-  classKey: string,
-): Promise<ClassPlan> {
+  { batchId, classKey }: ClassParams,
+): Promise<{ batch: BatchDocument; plan: ClassPlan }> {
   const range = buildDateRange(getClassKeyDate(classKey), 1);
-  const entries = await findEntries(scope, [batch], range);
+  const pipeline = [{ $match: { workspaceId: scope.workspace._id, ...buildEntryFilter([batchId], range) } }];
+  const [batch] = await getCollection(scope, batchCollection).aggregate<
+    BatchDocument & { entryDocuments: TimetableEntryDocument[] }
+  >([
+    { $match: { _id: batchId } },
+    { $lookup: { from: timetableEntryCollection.name, as: 'entryDocuments', pipeline } },
+  ]);
+  if (!batch) throw createNotFoundError();
+  const entries = batch.entryDocuments.map(({ entry }) => entry);
   const plan = listClassPlans([batch], entries, range, scope.workspace.timeZone).find(
     (candidate) => candidate.classKey === classKey,
   );
   if (!plan) throw createNotFoundError();
-  return plan;
+  return { batch, plan };
 }

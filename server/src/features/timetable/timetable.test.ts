@@ -159,6 +159,15 @@ describe('holidays', () => {
     ]);
   });
 
+  test("a teacher does not list another batch's holiday", async () => {
+    const teacher = await addMember(classroom, 'teacher', [classroom.batchId]);
+    await addHoliday({ batchId: classroom.batchId });
+    await addHoliday({ batchId: (await addBatch(classroom, { subject: 'Science' })).batchId });
+    expect(await teacher.api.timetable.listHolidays({ workspaceId })).toMatchObject([
+      { batchTitle: 'Class 10 Maths' },
+    ]);
+  });
+
   test('removing a holiday brings its classes back', async () => {
     const { id: holidayId } = await addHoliday();
     await timetable.removeHoliday({ workspaceId, holidayId });
