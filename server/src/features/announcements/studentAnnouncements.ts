@@ -1,15 +1,9 @@
 import type { PageRequest } from '@tuition/core/common';
-import { getEffectiveStatus } from '@tuition/core/enrolments';
 import { subDays } from 'date-fns/subDays';
 import { groupBy, uniq } from 'es-toolkit';
-import {
-  enrolmentCollection,
-  getCollection,
-  workspaceCollection,
-  type EnrolmentDocument,
-  type WorkspaceDocument,
-} from '../../access';
-import { createWorkspaceScope, getUnscopedCollection } from '../../access/crossWorkspace';
+import { getCollection, type EnrolmentDocument, type WorkspaceDocument } from '../../access';
+import { getUnscopedCollection } from '../../access/crossWorkspace';
+import { listActiveEnrolments } from '../../access/listActiveEnrolments';
 import { createId, findPage } from '../../db';
 import { publishChange } from '../../realtime';
 import type { AccountScope, Scope, StudentScope, WorkspaceScope } from '../../scope';
@@ -80,27 +74,6 @@ export async function listRecentAnnouncements(
   const reader = { workspace: scope.workspace, studentId };
   const readIds = await findReadIds(scope, [reader], announcements);
   return announcements.map((announcement) => toStudentAnnouncement(announcement, reader, batches, readIds));
-}
-
-async function listActiveEnrolments(scope: AccountScope): Promise<(EnrolmentDocument & Reader)[]> {
-  const enrolments = await getUnscopedCollection(scope, enrolmentCollection).aggregate<
-    EnrolmentDocument & Reader
-  >([
-    { $match: { userId: scope.userId } },
-    {
-      $lookup: {
-        from: workspaceCollection.name,
-        localField: 'workspaceId',
-        foreignField: '_id',
-        as: 'workspace',
-      },
-    },
-    { $unwind: '$workspace' },
-  ]);
-  return enrolments.filter(
-    (enrolment) =>
-      getEffectiveStatus(enrolment, createWorkspaceScope(scope, enrolment.workspace).today) === 'active',
-  );
 }
 
 /** Lists the announcements to all of the login's Students, across workspaces. */
