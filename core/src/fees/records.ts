@@ -42,7 +42,7 @@ export function describeFeeRecord(
 }
 
 export const ageBucketSchema = z.enum(['upTo30', 'upTo60', 'upTo90', 'over90']);
-export type AgeBucket = z.infer<typeof ageBucketSchema>;
+type AgeBucket = z.infer<typeof ageBucketSchema>;
 
 export function getAgeBucket(dueOn: string, today: string): AgeBucket {
   const ageDays = (Date.parse(today) - Date.parse(dueOn)) / DAY_MS;

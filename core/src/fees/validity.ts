@@ -4,7 +4,7 @@ const MAX_EXTENSION_MONTH_COUNT = 1_200;
 const LAST_SUPPORTED_DATE = '2099-12-31';
 
 /** The part of one payment that counts toward one enrolment's validity. */
-export interface ValidityPayment {
+interface ValidityPayment {
   paymentId: string;
   amountInr: number;
   /** The part of `amountInr` that was refunded or reversed. */

@@ -7,7 +7,7 @@ import type { DemoInstitute, DemoStep } from '../demoInstitute';
 const UNPAID_DUE_COUNTS = [1, 0, 3, 0, 0, 1, 0, 0, 2, 0, 0, 0];
 const PART_PAYMENT_INR = 500;
 
-/** Lists a payment for each of a student's older dues, a few days after it fell due. */
+/** Lists a payment for each of a student's older dues, within a few days of when it fell due. */
 async function listPayments(
   { owner }: DemoInstitute,
   { params }: EnrolledStudent,
@@ -18,7 +18,7 @@ async function listPayments(
   const unpaidCount = UNPAID_DUE_COUNTS[index % UNPAID_DUE_COUNTS.length];
   const dues = records.filter((record) => record.isPosted && record.balanceInr > 0).slice(unpaidCount);
   return dues.map(({ dueOn, balanceInr }) => {
-    const usualDate = addDaysToDate(dueOn, index % 8);
+    const usualDate = dueOn.endsWith('-01') ? addDaysToDate(dueOn, index % 8) : dueOn;
     const mode = index % 3 === 0 ? ('online' as const) : ('cash' as const);
     return { ...params, amountInr: balanceInr, mode, paidOn: usualDate < today ? usualDate : today };
   });

@@ -14,7 +14,7 @@ export interface Payee {
   gatewayKeys: GatewayKeys | null;
 }
 
-export interface CheckoutRequest {
+interface CheckoutRequest {
   /** Unique for each request, and at most 40 characters. */
   checkoutId: string;
   amountInr: number;

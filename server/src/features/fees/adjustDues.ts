@@ -15,7 +15,7 @@ function buildChange(scope: WorkspaceScope, reason: string): StaffChange {
 
 function setDueAmount(ledger: Ledger, record: FeeRecordDocument, dueInr: number, change: StaffChange): void {
   if (dueInr === record.dueInr) return;
-  record.adjustments.push({ ...change, fromInr: record.dueInr, toInr: dueInr });
+  record.adjustments = [...record.adjustments, { ...change, fromInr: record.dueInr, toInr: dueInr }];
   record.dueInr = dueInr;
   ledger.account.credits.push(...fillRecord(record, []));
 }

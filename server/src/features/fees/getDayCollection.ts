@@ -1,55 +1,68 @@
 import type { PageRequest } from '@tuition/core/common';
 import type { PaymentMode } from '@tuition/core/fees';
 import { sortBy, sumBy } from 'es-toolkit';
-import { getCollection, getUserNames } from '../../access';
-import { addId, findPage } from '../../db';
+import { getCollection, userCollection } from '../../access';
+import { addId } from '../../db';
 import type { WorkspaceScope } from '../../scope';
-import { addStudentNames } from '../students';
-import { ledgerEntryCollection } from './store';
+import { studentCollection } from '../students';
+import { findJoinedPage } from './findJoinedPage';
+import { ledgerEntryCollection, LISTED_ENTRY_FIELDS } from './store';
 
 interface StaffTotals {
   _id: string | null;
   cashInr: number;
   onlineInr: number;
   reversedIds: string[];
+  users: { name: string }[];
 }
 
 function buildModeSum(mode: PaymentMode) {
   return { $sum: { $cond: [{ $eq: ['$mode', mode] }, '$amountInr', 0] } };
 }
 
-export async function getDayCollection(scope: WorkspaceScope, request: PageRequest & { date: string }) {
-  const entries = getCollection(scope, ledgerEntryCollection);
-  const filter = { paidOn: request.date };
-  const [page, staffTotals] = await Promise.all([
-    findPage(entries, { filter, sortField: 'recordedAt', direction: -1 }, request),
-    entries.aggregate<StaffTotals>([
-      { $match: filter },
-      {
-        $group: {
-          _id: '$collectedBy',
-          cashInr: buildModeSum('cash'),
-          onlineInr: buildModeSum('online'),
-          reversedIds: { $addToSet: '$reversedEntryId' },
-        },
+function readStaffTotals(scope: WorkspaceScope, paidOn: string): Promise<StaffTotals[]> {
+  return getCollection(scope, ledgerEntryCollection).aggregate<StaffTotals>([
+    { $match: { paidOn } },
+    {
+      $group: {
+        _id: '$collectedBy',
+        cashInr: buildModeSum('cash'),
+        onlineInr: buildModeSum('online'),
+        reversedIds: { $addToSet: '$reversedEntryId' },
       },
-    ]),
+    },
+    { $lookup: { as: 'users', from: userCollection.name, localField: '_id', foreignField: '_id' } },
   ]);
-  const [items, namesByUserId] = await Promise.all([
-    addStudentNames(scope, page.items),
-    getUserNames(scope, [
-      ...staffTotals.map(({ _id }) => _id),
-      ...page.items.map((entry) => entry.recordedBy),
-    ]),
+}
+
+export async function getDayCollection(scope: WorkspaceScope, request: PageRequest & { date: string }) {
+  const query = {
+    filter: { paidOn: request.date },
+    sortField: 'recordedAt',
+    direction: -1,
+    fields: LISTED_ENTRY_FIELDS,
+    joins: {
+      studentsById: { from: studentCollection, idField: 'studentId', fields: ['name'] },
+      usersById: { from: userCollection, idField: 'recordedBy', fields: ['name'] },
+    },
+  } as const;
+  const [{ page, studentsById, usersById }, staffTotals] = await Promise.all([
+    findJoinedPage(scope, ledgerEntryCollection, query, request),
+    readStaffTotals(scope, request.date),
   ]);
-  const getName = (userId: string | null) => userId && (namesByUserId.get(userId) ?? '');
   const reversedIds = new Set(staffTotals.flatMap((totals) => totals.reversedIds));
-  const byStaff = staffTotals.map((totals) => ({ ...totals, userId: totals._id, name: getName(totals._id) }));
+  const byStaff = staffTotals.map(({ _id: userId, users, cashInr, onlineInr }) => ({
+    userId,
+    name: userId && (users[0]?.name ?? ''),
+    cashInr,
+    onlineInr,
+  }));
   return {
     nextCursor: page.nextCursor,
-    items: items.map((entry) => ({
+    items: page.items.map((entry) => ({
       ...addId(entry),
-      recordedByName: getName(entry.recordedBy),
+      studentName: studentsById.get(entry.studentId)?.name ?? '',
+      recordedByName: entry.recordedBy && (usersById.get(entry.recordedBy)?.name ?? ''),
       isReversed: reversedIds.has(entry._id),
     })),
     cashInr: sumBy(staffTotals, (totals) => totals.cashInr),

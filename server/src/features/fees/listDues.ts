@@ -1,10 +1,12 @@
 import { getMonthOfDate, type PageRequest } from '@tuition/core/common';
-import { orderBy, sortBy, uniq } from 'es-toolkit';
+import { orderBy, sortBy } from 'es-toolkit';
 import { getCollection } from '../../access';
-import { addId, findPage, indexById } from '../../db';
+import { addId } from '../../db';
 import type { WorkspaceScope } from '../../scope';
-import { addBatchTitles } from '../batches';
-import { buildSearchFilter, studentCollection } from '../students';
+import { batchCollection } from '../batches';
+import { buildSearchFilter, studentCollection, type StudentDocument } from '../students';
+import { findJoinedPage } from './findJoinedPage';
+import { getRecordTitle } from './getRecordTitle';
 import { getTotalDuesInr } from './getRevenue';
 import {
   feeAccountCollection,
@@ -12,6 +14,8 @@ import {
   feeTotalsCollection,
   LISTED_RECORD_FIELDS,
 } from './store';
+
+const PAYER_FIELDS = ['name', 'sortName', 'phone', 'guardianPhone'] as const;
 
 interface SearchRequest extends PageRequest {
   search: string;
@@ -27,37 +31,34 @@ async function buildStudentFilter(scope: WorkspaceScope, field: string, search: 
   return { [field]: { $in: students.map((student) => student._id) } };
 }
 
-async function addPayers<Row extends { studentId: string }>(scope: WorkspaceScope, rows: Row[]) {
-  const studentsById = indexById(
-    await getCollection(scope, studentCollection).find(
-      { _id: { $in: uniq(rows.map((row) => row.studentId)) } },
-      { fields: ['name', 'sortName', 'phone', 'guardianPhone'] },
-    ),
-  );
-  return rows.map((row) => {
-    const student = studentsById.get(row.studentId);
-    const phone = student?.guardianPhone ?? student?.phone ?? null;
-    return { ...row, studentName: student?.name ?? '', sortName: student?.sortName ?? '', phone };
-  });
+function toPayer(
+  studentId: string,
+  studentsById: Map<string, Pick<StudentDocument, (typeof PAYER_FIELDS)[number]>>,
+) {
+  const student = studentsById.get(studentId);
+  const phone = student?.guardianPhone ?? student?.phone ?? null;
+  return { studentId, studentName: student?.name ?? '', sortName: student?.sortName ?? '', phone };
 }
 
 /** Lists the students who owe, longest owing first. */
 export async function listDues(scope: WorkspaceScope, request: SearchRequest) {
-  const filter = { owingSince: { $gt: '' }, ...(await buildStudentFilter(scope, '_id', request.search)) };
-  const [page, totalInr] = await Promise.all([
-    findPage(
-      getCollection(scope, feeAccountCollection),
-      { filter, sortField: 'owingSince', direction: 1, fields: ['balanceInr', 'owingSince'] },
-      request,
-    ),
+  const query = {
+    filter: { owingSince: { $gt: '' }, ...(await buildStudentFilter(scope, '_id', request.search)) },
+    sortField: 'owingSince',
+    direction: 1,
+    fields: ['balanceInr', 'owingSince'],
+    joins: { studentsById: { from: studentCollection, idField: '_id', fields: PAYER_FIELDS } },
+  } as const;
+  const [{ page, studentsById }, totalInr] = await Promise.all([
+    findJoinedPage(scope, feeAccountCollection, query, request),
     getTotalDuesInr(scope),
   ]);
-  const rows = page.items.map((account) => ({
+  const items = page.items.map((account) => ({
     ...addId(account),
-    studentId: account._id,
+    ...toPayer(account._id, studentsById),
     owingSince: account.owingSince ?? scope.today,
   }));
-  return { ...page, totalInr, items: sortBy(await addPayers(scope, rows), ['owingSince', 'sortName']) };
+  return { ...page, totalInr, items: sortBy(items, ['owingSince', 'sortName']) };
 }
 
 /** Lists one month's records, largest balance first, with the totals of those that are posted. */
@@ -66,23 +67,28 @@ export async function listRecords(
   request: SearchRequest & { month?: string; batchId?: string },
 ) {
   const { batchId, month = getMonthOfDate(scope.today) } = request;
-  const filter = {
-    month,
-    ...(batchId && { batchId }),
-    ...(await buildStudentFilter(scope, 'studentId', request.search)),
-  };
-  const [page, totals] = await Promise.all([
-    findPage(
-      getCollection(scope, feeRecordCollection),
-      { filter, sortField: 'balanceInr', direction: -1, fields: LISTED_RECORD_FIELDS },
-      request,
+  const studentFilter = await buildStudentFilter(scope, 'studentId', request.search);
+  const query = {
+    filter: { month, ...(batchId && { batchId }), ...studentFilter },
+    sortField: 'balanceInr',
+    direction: -1,
+    fields: LISTED_RECORD_FIELDS,
+    joins: {
+      studentsById: { from: studentCollection, idField: 'studentId', fields: PAYER_FIELDS },
+      batchesById: { from: batchCollection, idField: 'batchId', fields: ['subject', 'grade', 'name'] },
+    },
+  } as const;
+  const [{ page, studentsById, batchesById }, totals] = await Promise.all([
+    findJoinedPage(scope, feeRecordCollection, query, request),
+    getCollection(scope, feeTotalsCollection).findOne(
+      { month, batchId: batchId ?? null },
+      { fields: ['dueInr', 'paidInr'] },
     ),
-    getCollection(scope, feeTotalsCollection).findOne({ month, batchId: batchId ?? null }),
   ]);
-  const rows = page.items.map((record) => ({ ...addId(record), batchId: record.batchId ?? '' }));
-  const items = (await addPayers(scope, await addBatchTitles(scope, rows))).map((row) => ({
-    ...row,
-    title: row.title || row.batchTitle,
+  const items = page.items.map((record) => ({
+    ...addId(record),
+    ...toPayer(record.studentId, studentsById),
+    title: getRecordTitle(record, batchesById),
   }));
   return {
     ...page,

@@ -128,6 +128,15 @@ describe('export', () => {
     expect(String(await exportSheet(fixture, { sheet: 'dues', format: 'csv' }))).toContain("\n'=SUM(A1),");
   });
 
+  test('a batch charge is exported under its own title', async () => {
+    const fixture = await createFeeFixture(server);
+    const instalments = [{ dueOn: '2037-01-10', amountInr: 400 }];
+    await fixture.owner.api.fees.addBatchCharge({ ...fixture.params, title: 'Books', instalments });
+    expect(String(await exportSheet(fixture, { sheet: 'dues', format: 'csv' }))).toContain(
+      ',Books,10/01/2037,400,',
+    );
+  });
+
   test('only payments within the dates are exported', async () => {
     const fixture = await createFeeFixture(server);
     await fixture.payFee(111, { paidOn: '2036-12-31' });

@@ -1,4 +1,3 @@
-import { formatBatchTitle } from '@tuition/core/batches';
 import { getDateInZone, getMonthOfDate } from '@tuition/core/common';
 import { getFeeStatus, type FeePurpose } from '@tuition/core/fees';
 import type { MessageKey } from '@tuition/core/i18n';
@@ -9,12 +8,14 @@ import type { Cell, Sheet } from '../../documents/spreadsheet';
 import type { WorkspaceScope } from '../../scope';
 import { batchCollection } from '../batches';
 import { studentCollection } from '../students';
+import { getRecordTitle } from './getRecordTitle';
 import { describeRecord } from './getStatement';
 import { readLedgers } from './ledger/readLedgers';
 import {
   feeAccountCollection,
   feeRecordCollection,
   ledgerEntryCollection,
+  LISTED_ENTRY_FIELDS,
   LISTED_RECORD_FIELDS,
 } from './store';
 
@@ -67,10 +68,9 @@ async function* generateDueRows(
   });
   for await (const record of records) {
     const { kind, instalment, month } = record;
-    const batch = batchesById.get(record.batchId ?? '');
     yield [
       ...getStudentCells(record.studentId),
-      getPurpose({ kind, instalment, month, title: batch ? formatBatchTitle(batch) : record.title }),
+      getPurpose({ kind, instalment, month, title: getRecordTitle(record, batchesById) }),
       { date: record.dueOn },
       record.dueInr,
       record.paidInr,
@@ -104,7 +104,7 @@ async function* generateEntryRows(
   );
   const entries = getCollection(scope, ledgerEntryCollection).iterate(
     { paidOn: { $gte: fromDate, $lte: toDate } },
-    { sort: { paidOn: 1, recordedAt: 1 } },
+    { fields: LISTED_ENTRY_FIELDS, sort: { paidOn: 1, recordedAt: 1 } },
   );
   for await (const entry of entries) {
     yield [

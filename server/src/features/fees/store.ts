@@ -118,6 +118,20 @@ export interface LedgerEntryDocument
   reversedEntryId?: string;
 }
 
+/** What a list or a sheet shows of an entry. */
+export const LISTED_ENTRY_FIELDS = [
+  'studentId',
+  'kind',
+  'amountInr',
+  'mode',
+  'paidOn',
+  'note',
+  'receiptNumber',
+  'reference',
+  'recordedBy',
+  'recordedAt',
+] as const;
+
 export const ledgerEntryCollection = defineTenantCollection<LedgerEntryDocument>('payments', {
   indexes: [
     { key: { studentId: 1 } },

@@ -26,7 +26,7 @@ export interface Ledger {
   enrolments: LedgerEnrolment[];
   /** Every record with a balance, and any other that the loader was asked for. */
   records: FeeRecordDocument[];
-  /** `records` as they were loaded. */
+  /** `records` as they were loaded. They share their arrays, so replace a record's array and never mutate it. */
   storedRecordsById: Map<string, FeeRecordDocument>;
 }
 

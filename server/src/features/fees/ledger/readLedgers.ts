@@ -85,7 +85,7 @@ function assembleLedgers(scope: WorkspaceScope, documents: LedgerDocuments): Led
       student,
       account: { ...account, terms: enrolments.map((enrolment) => enrolment.terms) },
       enrolments,
-      records: structuredClone(storedRecords),
+      records: storedRecords.map((record) => ({ ...record })),
       storedRecordsById: indexById(storedRecords),
     };
   });
