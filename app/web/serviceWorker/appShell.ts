@@ -1,4 +1,4 @@
-import { matchPrecache, precacheAndRoute } from 'workbox-precaching';
+import { matchPrecache, precacheAndRoute, type PrecacheEntry } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 
 declare const self: ServiceWorkerGlobalScope;
@@ -14,8 +14,8 @@ async function respondToNavigation(request: Request): Promise<Response> {
 }
 
 /** Serves the app and its screens from the device, so that it starts without a network. */
-export function registerAppShell(): void {
-  precacheAndRoute(self.__WB_MANIFEST);
+export function registerAppShell(precacheManifest: (PrecacheEntry | string)[]): void {
+  precacheAndRoute(precacheManifest);
   registerRoute(
     new NavigationRoute(({ request }) => respondToNavigation(request), { denylist: [/^\/api\//] }),
   );

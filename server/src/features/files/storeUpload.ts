@@ -3,6 +3,7 @@ import { Readable } from 'node:stream';
 import { isAllowedMimeType, PDF_MIME_TYPE } from '@tuition/core/files';
 import { addHours } from 'date-fns/addHours';
 import { fileTypeFromFile } from 'file-type';
+import PQueue from 'p-queue';
 import { getCollection } from '../../access';
 import { createScope, getUnscopedCollection, loadWorkspaceScope } from '../../access/crossWorkspace';
 import { createError, createNotFoundError, hasErrorCode } from '../../errors';
@@ -20,6 +21,9 @@ const STORED_EDGE_PIXELS = 2_400;
 const THUMBNAIL_EDGE_PIXELS = 320;
 /** A stored file is abandoned when nothing has attached it for this long. */
 const UNATTACHED_LIFETIME_HOURS = 24;
+
+/** Shared by the whole process. It bounds the buffers and the file-system threads that large copies occupy. */
+const pdfWriteQueue = new PQueue({ concurrency: 2 });
 
 type StoredFields = Pick<FileDocument, 'name' | 'mime' | 'sizeBytes' | 'dimensions'>;
 
@@ -40,7 +44,7 @@ async function writeObjects(
   const mime = (await fileTypeFromFile(receivedPath))?.mime;
   if (!mime || !isAllowedMimeType(mime)) throw createError('UNSUPPORTED_MEDIA_TYPE', 'files.wrongType');
   if (mime === PDF_MIME_TYPE) {
-    await fileStore.writeObject(getObjectKey(file), createReadStream(receivedPath));
+    await pdfWriteQueue.add(() => fileStore.writeObject(getObjectKey(file), createReadStream(receivedPath)));
     return { name: file.name, mime, sizeBytes: file.sizeBytes };
   }
   const image = await normalizeImage(receivedPath, { maxEdgePixels: STORED_EDGE_PIXELS });
