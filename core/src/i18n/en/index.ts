@@ -9,6 +9,7 @@ import { common, errors, validation } from './common';
 import { content } from './content';
 import { doubts } from './doubts';
 import { enrolments } from './enrolments';
+import { exams } from './exams';
 import { fees } from './fees';
 import { files } from './files';
 import { home } from './home';
@@ -21,6 +22,7 @@ import { offline } from './offline';
 import { parents } from './parents';
 import { paymentLinks } from './paymentLinks';
 import { plans } from './plans';
+import { questions } from './questions';
 import { richText } from './richText';
 import { students } from './students';
 import { submissions } from './submissions';
@@ -42,6 +44,7 @@ export const en = {
   doubts,
   enrolments,
   errors,
+  exams,
   fees,
   files,
   home,
@@ -54,6 +57,7 @@ export const en = {
   parents,
   paymentLinks,
   plans,
+  questions,
   richText,
   students,
   submissions,

@@ -1,0 +1,5 @@
+export * from './contract';
+export * from './marking';
+export * from './results';
+export * from './schemas';
+export * from './sitting';

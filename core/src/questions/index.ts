@@ -1,0 +1,4 @@
+export * from './answerKey';
+export * from './contract';
+export * from './parseKeyList';
+export * from './parseQuestions';
