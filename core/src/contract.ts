@@ -9,6 +9,7 @@ import { batchesContract } from './batches';
 import { contentContract, submissionsContract } from './classwork';
 import { doubtsContract } from './doubts';
 import { enrolmentsContract } from './enrolments';
+import { examsContract } from './exams';
 import { feesContract } from './fees';
 import { filesContract } from './files';
 import { homeContract } from './home';
@@ -21,6 +22,7 @@ import { offlineContract } from './offline';
 import { parentsContract } from './parents';
 import { paymentLinksContract } from './paymentLinks';
 import { plansContract } from './plans';
+import { questionsContract } from './questions';
 import { richTextContract } from './richText';
 import { studentsContract } from './students';
 import { teamContract } from './team';
@@ -39,6 +41,7 @@ export const contract = {
   content: contentContract,
   doubts: doubtsContract,
   enrolments: enrolmentsContract,
+  exams: examsContract,
   fees: feesContract,
   files: filesContract,
   home: homeContract,
@@ -51,6 +54,7 @@ export const contract = {
   parents: parentsContract,
   paymentLinks: paymentLinksContract,
   plans: plansContract,
+  questions: questionsContract,
   richText: richTextContract,
   students: studentsContract,
   submissions: submissionsContract,

@@ -87,6 +87,7 @@ export interface DomainEvents {
   };
   /** Emitted after a member is removed, or their role or batches change. */
   memberAccessChanged: { userId: string };
+  questionContentRemoved: { contentId: string };
   enrolmentsActivated: { enrolments: EnrolmentDocument[] };
   /** `enrolments` are the documents as they were while active. */
   enrolmentsDeactivated: { enrolments: EnrolmentDocument[] };

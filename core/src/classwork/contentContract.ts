@@ -33,8 +33,8 @@ export const MAX_VIDEO_COUNT = 10;
 const contentStateSchema = z.enum(['draft', 'scheduled', 'published']);
 export type ContentState = z.infer<typeof contentStateSchema>;
 
-/** How students answer: not at all (material), by submitting in the app, or on paper in class. */
-const answerModeSchema = z.enum(['none', 'upload', 'paper']);
+/** How students answer: not at all (material), by uploading work, on paper in class, or in an exam's questions. */
+const answerModeSchema = z.enum(['none', 'upload', 'paper', 'questions']);
 export type AnswerMode = z.infer<typeof answerModeSchema>;
 
 const videoUrlSchema = createTextSchema(0, 500).regex(
@@ -49,7 +49,7 @@ export const contentFieldsSchema = z.object({
   body: richTextHtmlSchema.default(''),
   /** Blank entries are dropped. */
   videoUrls: z.array(videoUrlSchema).max(MAX_VIDEO_COUNT).default([]),
-  answerMode: answerModeSchema.exclude(['none']).default('upload'),
+  answerMode: answerModeSchema.exclude(['none', 'questions']).default('upload'),
   dueAt: createOptionalSchema(instantInputSchema),
   maxMarks: createOptionalSchema(createIntegerSchema(1, 10_000)),
   /** Ignored once the item is published. */

@@ -26,7 +26,10 @@ function findQuestionNumber(text: string, number: number): RegExpExecArray | nul
 function splitAnswers(text: string): { number: number; answer: string }[] {
   if (!/\d/.test(text)) {
     const groups = text.split(text.includes('\n') ? '\n' : /[ ,;]+/);
-    return (groups.length === 1 ? text.split('') : groups).map((answer, index) => ({ number: index + 1, answer }));
+    return (groups.length === 1 ? text.split('') : groups).map((answer, index) => ({
+      number: index + 1,
+      answer,
+    }));
   }
   const answers = [];
   let number = Number(new RegExp(`^${NUMBER_PREFIX}(\\d{1,3})`, 'im').exec(text)?.[1] ?? 1);

@@ -21,6 +21,8 @@ import { doubtsFeature } from './doubts/feature';
 import { doubtsRoutes } from './doubts/routes';
 import { enrolmentsFeature } from './enrolments/feature';
 import { enrolmentsRoutes } from './enrolments/routes';
+import { examsFeature } from './exams/feature';
+import { examsRoutes } from './exams/routes';
 import { feesFeature } from './fees/feature';
 import { feesRoutes } from './fees/routes';
 import { filesFeature } from './files/feature';
@@ -41,6 +43,8 @@ import { paymentLinksFeature } from './paymentLinks/feature';
 import { paymentLinksRoutes } from './paymentLinks/routes';
 import { plansFeature } from './plans/feature';
 import { plansRoutes } from './plans/routes';
+import { questionsFeature } from './questions/feature';
+import { questionsRoutes } from './questions/routes';
 import { richTextRoutes } from './richText/routes';
 import { studentsFeature } from './students/feature';
 import { studentsRoutes } from './students/routes';
@@ -65,6 +69,7 @@ export const router: ApiRouter = {
   content: contentRoutes,
   doubts: doubtsRoutes,
   enrolments: enrolmentsRoutes,
+  exams: examsRoutes,
   fees: feesRoutes,
   files: filesRoutes,
   home: homeRoutes,
@@ -77,6 +82,7 @@ export const router: ApiRouter = {
   parents: parentsRoutes,
   paymentLinks: paymentLinksRoutes,
   plans: plansRoutes,
+  questions: questionsRoutes,
   richText: richTextRoutes,
   students: studentsRoutes,
   submissions: submissionsRoutes,
@@ -97,6 +103,7 @@ export const features: ServerFeature[] = [
   classworkFeature,
   doubtsFeature,
   enrolmentsFeature,
+  examsFeature,
   feesFeature,
   filesFeature,
   importsFeature,
@@ -105,6 +112,7 @@ export const features: ServerFeature[] = [
   parentsFeature,
   paymentLinksFeature,
   plansFeature,
+  questionsFeature,
   studentsFeature,
   subscriptionsFeature,
   teamFeature,

@@ -24,7 +24,7 @@ export function buildContentFileUse({ _id, batchId, title, state }: ContentSumma
   } as const;
 }
 
-async function insertContent(
+export async function insertContent(
   scope: StaffScope,
   batch: BatchDocument,
   fields: ResolvedContentFields,

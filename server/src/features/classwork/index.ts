@@ -3,6 +3,7 @@ export { publishSubmissionChange } from './evaluateSubmission';
 export { getPublishedContentSummary } from './getContent';
 export { listDueWork } from './listDueWork';
 export { getPendingSubmissions } from './pendingSubmissions';
+export * from './questionContent';
 export {
   contentCollection,
   submissionCollection,

@@ -1,5 +1,6 @@
 import type { ApiInputs } from '@tuition/core/contract';
 import { getCollection } from '../../access';
+import { emitEvent } from '../../events';
 import type { StaffScope } from '../../scope';
 import { recordActivity } from '../activity';
 import { detachFiles } from '../files';
@@ -13,9 +14,10 @@ export async function removeContent(
   scope: StaffScope,
   request: ApiInputs['content']['remove'],
 ): Promise<void> {
-  const { _id: contentId, batchId, title } = await getContent(scope, request);
+  const { _id: contentId, batchId, title, answerMode } = await getContent(scope, request);
   await getCollection(scope, contentCollection).deleteOne({ _id: contentId });
   await detachFiles(scope, contentId);
+  if (answerMode === 'questions') await emitEvent(scope, 'questionContentRemoved', { contentId });
   const count = await deleteSubmissions(scope, contentId);
   if (count > 0) {
     await recordActivity(scope, [

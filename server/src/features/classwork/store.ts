@@ -65,7 +65,8 @@ export interface SubmissionDocument extends TenantDocument, ContentSnapshot {
   batchId: string;
   contentId: string;
   studentId: string;
-  state: 'pending' | 'returned' | 'evaluated';
+  /** `awaitingResult` is a finished exam whose marks are not released. It needs no evaluation. */
+  state: 'pending' | 'awaitingResult' | 'returned' | 'evaluated';
   text: string;
   files: FileReference[];
   /** Counts submissions, so that marks attach to the version that the tutor saw. */

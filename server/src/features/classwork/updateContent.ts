@@ -1,7 +1,7 @@
 import type { ApiInputs } from '@tuition/core/contract';
 import { isEqual } from 'es-toolkit';
 import { getCollection } from '../../access';
-import { createFieldError } from '../../errors';
+import { createError, createFieldError } from '../../errors';
 import type { StaffScope } from '../../scope';
 import { getBatch } from '../batches';
 import { attachFiles, detachFiles, updateFileUse } from '../files';
@@ -50,6 +50,7 @@ export async function updateContent(
 ): Promise<void> {
   const { batchId, contentId } = request;
   const previous = await getContent(scope, request);
+  if (previous.answerMode === 'questions') throw createError('CONFLICT', 'exams.notEditable');
   const fields = await resolveContentFields(scope, request, previous);
   const content = { ...previous, ...fields };
   await updateSubmissions(scope, previous, content);

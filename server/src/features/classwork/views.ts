@@ -8,7 +8,8 @@ export function toSubmissionView<Stored extends SubmissionSummaryDocument>(submi
   const missedDueDate = dueAt !== null && receivedAt !== null && receivedAt > dueAt;
   const isLate = missedDueDate && !isExcused;
   const pendingStatus = isLate ? 'late' : 'submitted';
-  const status: SubmissionSummary['status'] = state === 'pending' ? pendingStatus : state;
+  const status: SubmissionSummary['status'] =
+    state === 'pending' || state === 'awaitingResult' ? pendingStatus : state;
   return { ...submission, id: submission._id, isLate, isExcused: missedDueDate && isExcused, status };
 }
 

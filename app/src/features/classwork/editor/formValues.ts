@@ -31,7 +31,7 @@ export function toFormValues(content: Content): ContentFormValues {
     topic,
     body,
     videoUrls,
-    answerMode: answerMode === 'none' ? 'upload' : answerMode,
+    answerMode: answerMode === 'paper' ? 'paper' : 'upload',
     dueAt,
     maxMarks,
     state,

@@ -1,0 +1,1 @@
+export { questionCollection, type QuestionDocument } from './store';
