@@ -3,6 +3,7 @@ import type { LiveSessionParams } from '@tuition/core/live';
 import Video from 'lucide-react-native/icons/video';
 import { lazy } from 'react';
 import { defineScreen, STAFF_PATH, STUDY_PATH, type AppFeature } from '../../navigation';
+import { PreloadedRoomScreen } from './PreloadedRoomScreen';
 
 declare module '../../navigation/screens' {
   interface ScreenParams {
@@ -19,8 +20,8 @@ const section = { name: 'live', order: 40, labelKey: 'live.section' } as const;
 
 export const liveFeature: AppFeature = {
   screens: [
-    defineScreen('LiveRoom', `${STAFF_PATH}/${SESSION_PATH}`, () => import('./room/LiveRoomScreen')),
-    defineScreen('StudentLiveRoom', `${STUDY_PATH}/${SESSION_PATH}`, () => import('./room/LiveRoomScreen')),
+    { name: 'LiveRoom', path: `${STAFF_PATH}/${SESSION_PATH}`, Component: PreloadedRoomScreen },
+    { name: 'StudentLiveRoom', path: `${STUDY_PATH}/${SESSION_PATH}`, Component: PreloadedRoomScreen },
     defineScreen(
       'LiveAttendance',
       `${STAFF_PATH}/${SESSION_PATH}/attendance`,
