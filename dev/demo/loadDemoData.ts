@@ -6,18 +6,18 @@ import type { TuitionServer } from '../../server/src/createServer';
 import { runJob } from '../../server/src/jobs/job';
 import type { AdjustableClock } from '../standIns/AdjustableClock';
 import { importDirectory } from '../support/importDirectory';
-import { createDemoInstitute, type DemoStep } from './demoInstitute';
+import type { RunningServer } from '../support/users';
+import { createDemoInstitute, type DemoInstitute, type DemoStep } from './demoInstitute';
 
 const HISTORY_DAYS = 100;
 
-/** Plays the demo's history through the API, on a temporary port so that nobody sees the clock move. */
-export async function loadDemoData(server: TuitionServer, clock: AdjustableClock): Promise<void> {
-  const listener = createServer((request, response) => server.httpServer.emit('request', request, response));
-  await once(listener.listen(0, '127.0.0.1'), 'listening');
-  const url = `http://127.0.0.1:${(listener.address() as AddressInfo).port}`;
-
+/** Creates the demo institute and plays its history through the API, with `clock` set back for each step. */
+export async function playDemoHistory(
+  server: RunningServer & Pick<TuitionServer, 'jobs'>,
+  clock: AdjustableClock,
+): Promise<DemoInstitute> {
   clock.setTime(new Date(Date.now() - HISTORY_DAYS * DAY_MS));
-  const demo = await createDemoInstitute({ url, runtime: server.runtime });
+  const demo = await createDemoInstitute(server);
   const stepModules = await importDirectory<{ demoSteps: DemoStep[] }>(new URL('steps/', import.meta.url));
   const steps = stepModules.flatMap((module) => module.demoSteps);
   for (const step of steps.toSorted((first, second) => second.daysAgo - first.daysAgo)) {
@@ -26,5 +26,14 @@ export async function loadDemoData(server: TuitionServer, clock: AdjustableClock
     await step.run(demo, clock.now());
   }
   clock.resetTime();
+  return demo;
+}
+
+/** Plays the demo's history on a temporary port, so that nobody sees the clock move. */
+export async function loadDemoData(server: TuitionServer, clock: AdjustableClock): Promise<void> {
+  const listener = createServer((request, response) => server.httpServer.emit('request', request, response));
+  await once(listener.listen(0, '127.0.0.1'), 'listening');
+  const url = `http://127.0.0.1:${(listener.address() as AddressInfo).port}`;
+  await playDemoHistory({ ...server, url }, clock);
   listener.close();
 }

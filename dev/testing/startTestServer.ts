@@ -9,6 +9,7 @@ import { pino } from 'pino';
 import { createServer, type ServerOptions, type TuitionServer } from '../../server/src/createServer';
 import { runJob } from '../../server/src/jobs/job';
 import type { Services } from '../../server/src/ports/Services';
+import { playDemoHistory } from '../demo/loadDemoData';
 import { createDevServices } from '../standIns/createDevServices';
 import { createApiClient } from '../support/apiClient';
 import { startMailCatcher } from '../support/mailCatcher';
@@ -85,6 +86,7 @@ export async function startTestServer({
       if (!job) throw new Error(`No job is named "${name}"`);
       await runJob(instance.runtime, job);
     },
+    loadDemoData: () => playDemoHistory(instance, standIns.clock),
     startJobs: () => instance.startJobs(),
     /** Starts another server on the same database. */
     async startPeer(): Promise<RunningServer> {
