@@ -1,3 +1,5 @@
+// Hermes has no Intl.PluralRules, by which i18next chooses a plural form.
+import 'intl-pluralrules';
 import { AppRegistry } from 'react-native';
 import { name } from '../app.json';
 import { App } from '../src/App';

@@ -4,6 +4,7 @@ import { StatusBar } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SignInScreen } from './features/auth';
 import { PersonalLinkGate } from './features/students';
+import { LanguageProvider } from './i18n/LanguageProvider';
 import { SignedOutAccountCleanup } from './offline/SignedOutAccountCleanup';
 import { DeviceAdaptersContext, type DeviceAdapters } from './ports/DeviceAdapters';
 import { useStopPushWhileSignedOut } from './session/useStopPushWhileSignedOut';
@@ -27,18 +28,20 @@ export function App({ adapters }: { adapters: DeviceAdapters }) {
       <SafeAreaProvider style={{ backgroundColor: useColors().ground }}>
         <StatusBar barStyle="light-content" />
         {isLoaded && <SignedOutAccountCleanup currentUserId={session?.userId} />}
-        <FeedbackProvider>
-          {isLoaded && !session && (
-            <PersonalLinkGate initialUrl={initialUrl} onSignedIn={startSession}>
-              <SignInScreen initialUrl={initialUrl} onSignedIn={startSession} />
-            </PersonalLinkGate>
-          )}
-          {session && (
-            <Suspense fallback={<Spinner />}>
-              <SignedInApp key={session.token} session={session} initialUrl={initialUrl} />
-            </Suspense>
-          )}
-        </FeedbackProvider>
+        <LanguageProvider>
+          <FeedbackProvider>
+            {isLoaded && !session && (
+              <PersonalLinkGate initialUrl={initialUrl} onSignedIn={startSession}>
+                <SignInScreen initialUrl={initialUrl} onSignedIn={startSession} />
+              </PersonalLinkGate>
+            )}
+            {session && (
+              <Suspense fallback={<Spinner />}>
+                <SignedInApp key={session.token} session={session} initialUrl={initialUrl} />
+              </Suspense>
+            )}
+          </FeedbackProvider>
+        </LanguageProvider>
       </SafeAreaProvider>
     </DeviceAdaptersContext>
   );

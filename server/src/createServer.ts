@@ -16,6 +16,7 @@ import { rateLimitCollection } from './http';
 import { createHttpApp } from './http/createHttpApp';
 import type { Job } from './jobs/job';
 import { startScheduler } from './jobs/startScheduler';
+import { loadLanguages } from './language';
 import type { Services } from './ports/Services';
 import { createSocketServer, socketEventCollection } from './realtime/createSocketServer';
 import type { Runtime } from './scope';
@@ -70,6 +71,7 @@ export async function createServer({
     features,
     tokens: await createTokenSigner(settings.secretKey),
     sockets: createSocketServer(database),
+    languages: await loadLanguages(),
     writeQueue: new KeyedQueue(),
     listeners: features.flatMap((feature) => feature.listeners ?? []),
   };

@@ -1,5 +1,5 @@
 import type { Slot } from '@tuition/core/batches';
-import type { Translate } from '@tuition/core/i18n';
+import type { Language, Translate } from '@tuition/core/i18n';
 import type { ClientSession, Db } from 'mongodb';
 import type { Logger } from 'pino';
 import type { EnrolmentDocument, MemberDocument, WorkspaceDocument } from './access/store';
@@ -23,6 +23,8 @@ export interface Runtime {
   sockets: SocketServer;
   writeQueue: KeyedQueue;
   listeners: EventListeners[];
+  /** Keyed by language code. */
+  languages: Map<string, Language>;
 }
 
 /** One unit of work: a request, a socket event or a job step. Every operation takes a scope first. */
@@ -33,6 +35,8 @@ export interface Scope {
   /** The `performance.now()` value after which database operations fail with 503. */
   deadline: number;
   /** For text that the server renders itself: mail, pages, sheets and PDFs. */
+  language: Language;
+  /** Shorthand for `language.translate`. */
   translate: Translate;
   transaction?: { session: ClientSession; commitCallbacks: (() => void | Promise<void>)[] };
 }

@@ -1,4 +1,5 @@
 import type { DeviceAdapters } from '../../src/ports/DeviceAdapters';
+import { deviceLanguage } from './deviceLanguage';
 import { filePicker } from './filePicker';
 import { fileStorage } from './fileStorage';
 import { GoogleSignInPrompt } from './GoogleSignInPrompt';
@@ -16,6 +17,7 @@ export function createNativeAdapters(serverUrl: string): DeviceAdapters {
   const storage = createKeyValueStore();
   return {
     serverUrl,
+    deviceLanguage,
     filePicker,
     fileStorage,
     GoogleSignInPrompt,

@@ -3,8 +3,10 @@ import { OpenAPILink } from '@orpc/openapi-client/fetch';
 import { onlineManager } from '@tanstack/react-query';
 import { DEFAULT_REQUEST_TIMEOUT_MS, IDEMPOTENCY_KEY_HEADER } from '@tuition/core/common';
 import { contract } from '@tuition/core/contract';
+import { english } from '@tuition/core/i18n';
 import { delay } from 'es-toolkit';
 import { nanoid } from 'nanoid';
+import { getCurrentLanguage } from '../i18n/languageStore';
 import { hasErrorCode, isTransientError, NetworkError } from './errors';
 import { getRoute, type RouteInput, type RouteName, type RouteOutput } from './routes';
 
@@ -14,7 +16,8 @@ const TRANSFER_TIMEOUT_MS = 22_000;
 
 export interface ApiClient {
   serverUrl: string;
-  authHeaders: Record<string, string>;
+  /** Returns the session and language headers of a request. */
+  getHeaders: () => Record<string, string>;
   /** Retries a transient failure three times, with backoff and the same idempotency key. */
   callRoute<Name extends RouteName>(
     name: Name,
@@ -28,9 +31,10 @@ export function createApiClient(
   session?: { token: string; onExpired: () => void },
 ): ApiClient {
   const authHeaders: Record<string, string> = session ? { authorization: `Bearer ${session.token}` } : {};
+  const getHeaders = () => ({ ...authHeaders, 'accept-language': (getCurrentLanguage() ?? english).code });
   const link = new OpenAPILink<{ idempotencyKey: string }>(contract, {
     url: `${serverUrl}/api`,
-    headers: ({ context }) => ({ ...authHeaders, [IDEMPOTENCY_KEY_HEADER]: context.idempotencyKey }),
+    headers: ({ context }) => ({ ...getHeaders(), [IDEMPOTENCY_KEY_HEADER]: context.idempotencyKey }),
   });
 
   async function sendRequest(name: RouteName, input: unknown, idempotencyKey: string): Promise<unknown> {
@@ -55,7 +59,7 @@ export function createApiClient(
 
   return {
     serverUrl,
-    authHeaders,
+    getHeaders,
     async callRoute<Name extends RouteName>(
       name: Name,
       input: RouteInput<Name>,

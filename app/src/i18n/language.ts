@@ -1,14 +1,7 @@
-import { translateToEnglish, type Translate } from '@tuition/core/i18n';
-import type { Locale } from 'date-fns';
-import { enIN } from 'date-fns/locale/en-IN';
+import { english, type Language, type Translate } from '@tuition/core/i18n';
 import { createContext, useContext } from 'react';
 
-interface Language {
-  translate: Translate;
-  dateLocale: Locale;
-}
-
-const LanguageContext = createContext<Language>({ translate: translateToEnglish, dateLocale: enIN });
+export const LanguageContext = createContext(english);
 
 export function useLanguage(): Language {
   return useContext(LanguageContext);

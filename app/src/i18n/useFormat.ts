@@ -8,7 +8,7 @@ import { useLanguage } from './language';
 
 /** Formats dates day first, in the device's time zone. `isoText` is a date (`YYYY-MM-DD`) or an instant. */
 export function useFormat() {
-  const { translate, dateLocale } = useLanguage();
+  const { translate, dateLocale, formatDate } = useLanguage();
   return useMemo(() => {
     function formatPattern(isoText: string, pattern: string): string {
       return format(parseISO(isoText), pattern, { locale: dateLocale });
@@ -23,7 +23,7 @@ export function useFormat() {
     }
 
     function formatTime(instant: string): string {
-      return formatPattern(instant, 'h:mm\u00A0a');
+      return formatDate(instant, 'time').replace(' ', '\u00A0');
     }
 
     return {
@@ -32,12 +32,12 @@ export function useFormat() {
       formatDate: (isoText: string) => formatPattern(isoText, 'd MMM yyyy'),
       formatDateTime: (instant: string) => `${formatRelativeDay(instant)}, ${formatTime(instant)}`,
       /** `month` is `YYYY-MM`. */
-      formatMonth: (month: string) => formatPattern(month, 'MMMM yyyy'),
+      formatMonth: (month: string) => formatDate(month, 'month'),
       /** `timeOfDay` is `HH:mm`. */
       formatClockTime: (timeOfDay: string) => formatTime(`2000-01-01T${timeOfDay}`),
       /** `weekday` is 0 for Sunday. */
       formatWeekday: (weekday: number) => format(setDay(new Date(), weekday), 'EEE', { locale: dateLocale }),
       formatPattern,
     };
-  }, [translate, dateLocale]);
+  }, [translate, dateLocale, formatDate]);
 }

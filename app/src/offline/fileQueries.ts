@@ -25,7 +25,7 @@ function useDownloadFile() {
   const client = useApiClient();
   return <Name extends RouteName>(key: string, route: Name, input: RouteInput<Name>) =>
     completeTransfer(
-      fileStorage.downloadFile(key, client.serverUrl + buildRoutePath(route, input), client.authHeaders),
+      fileStorage.downloadFile(key, client.serverUrl + buildRoutePath(route, input), client.getHeaders()),
     );
 }
 

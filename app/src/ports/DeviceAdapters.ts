@@ -1,5 +1,6 @@
 import { createContext, type ComponentType } from 'react';
 import { useRequiredContext } from '../react/useRequiredContext';
+import type { DeviceLanguage } from './DeviceLanguage';
 import type { FilePicker } from './FilePicker';
 import type { FileStorage } from './FileStorage';
 import type { GoogleSignInPromptProps } from './GoogleSignInPrompt';
@@ -17,6 +18,7 @@ import type { WebRtc } from './WebRtc';
 export interface DeviceAdapters {
   /** The server's origin, without a trailing slash. */
   serverUrl: string;
+  deviceLanguage: DeviceLanguage;
   filePicker: FilePicker;
   fileStorage: FileStorage;
   GoogleSignInPrompt: ComponentType<GoogleSignInPromptProps>;

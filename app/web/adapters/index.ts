@@ -1,5 +1,6 @@
 import { lazy } from 'react';
 import type { DeviceAdapters } from '../../src/ports/DeviceAdapters';
+import { deviceLanguage } from './deviceLanguage';
 import { filePicker } from './filePicker';
 import { createFileStorage } from './fileStorage';
 import { network } from './network';
@@ -12,6 +13,7 @@ import { webRtc } from './webRtc';
 export function createWebAdapters(): DeviceAdapters {
   return {
     serverUrl: window.location.origin,
+    deviceLanguage,
     filePicker,
     fileStorage: createFileStorage(),
     GoogleSignInPrompt: lazy(() => import('./GoogleSignInPrompt')),

@@ -9,6 +9,7 @@ import {
   personNameSchema,
   phoneSchema,
 } from '../common';
+import { LANGUAGE_CODES } from '../i18n';
 import { teamRoleSchema } from '../team';
 import { planSchema } from '../workspaces';
 
@@ -39,6 +40,7 @@ const accountSchema = z.object({
   phone: z.string().nullable(),
   photoPath: z.string().nullable(),
   kind: userKindSchema.nullable(),
+  languageCode: z.string(),
   /** True in a session that was opened by a student's personal link. */
   isRestricted: z.boolean(),
   memberships: z.array(membershipSchema),
@@ -58,6 +60,10 @@ export const accountContract = {
   get: defineRoute('GET', '/account', { access: 'anySession' }).output(accountSchema),
   update: defineRoute('PATCH', '/account', { access: 'account' })
     .input(profileFieldsSchema.extend({ phone: phoneSchema.nullable(), kind: userKindSchema }).partial())
+    .output(emptyResponseSchema),
+  /** Sets the language of push notifications. A response follows its request's `Accept-Language` instead. */
+  setLanguage: defineRoute('PUT', '/account/language', { access: 'anySession', write: 'idempotent' })
+    .input(z.object({ languageCode: z.enum(LANGUAGE_CODES) }))
     .output(emptyResponseSchema),
   /** A PUT of a picture to `uploadPath` makes it the profile photo. */
   createPhotoUpload: defineRoute('POST', '/account/photo', { access: 'account', write: 'idempotent' }).output(

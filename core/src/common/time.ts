@@ -47,7 +47,7 @@ export function addMonthsToMonth(month: string, monthCount: number): string {
   return firstDay.toISOString().slice(0, 7);
 }
 
-/** Formats a date as `DD/MM/YYYY`, for text that is stored before its reader's language is known. */
+/** Formats a date as `DD/MM/YYYY`, which reads the same in every language. */
 export function formatNumericDate(date: string): string {
   return date.split('-').reverse().join('/');
 }

@@ -33,10 +33,9 @@ export type FeePurpose = Pick<FeeRecord, 'kind' | 'title' | 'instalment' | 'mont
 export function describeFeeRecord(
   { kind, title, instalment, month }: FeePurpose,
   translate: Translate,
-  formatMonth: (month: string) => string,
 ): string {
   if (kind === 'opening') return translate('fees.openingBalance');
-  if (kind === 'monthly') return translate('fees.monthlyFeeFor', { batch: title, month: formatMonth(month) });
+  if (kind === 'monthly') return translate('fees.monthlyFeeFor', { batch: title, month });
   if (!instalment) return title;
   return translate('fees.instalmentOf', { title, number: instalment.number, total: instalment.count });
 }

@@ -1,2 +1,3 @@
 export { en } from './en';
+export * from './languages';
 export * from './translate';

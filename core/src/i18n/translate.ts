@@ -1,3 +1,7 @@
+import type { Locale } from 'date-fns';
+import { format } from 'date-fns/format';
+import { enIN } from 'date-fns/locale/en-IN';
+import { parseISO } from 'date-fns/parseISO';
 import { createInstance } from 'i18next';
 import { en } from './en';
 
@@ -21,22 +25,72 @@ export interface Message {
 
 export type Translate = (key: MessageKey, params?: MessageParams) => string;
 
-export function createTranslate(language: string, messages: Messages): Translate {
+/** The default export of a language's file. Patterns are those of date-fns `format`. */
+export interface LanguageDefinition {
+  /** An ISO 639-1 code. */
+  code: string;
+  messages: Messages;
+  dateLocale: Locale;
+  datePattern: string;
+  /** `hour` is 0 to 23. */
+  getTimePattern: (hour: number) => string;
+}
+
+const DATE_STYLES = ['date', 'time', 'dateTime', 'month'] as const;
+type DateStyle = (typeof DATE_STYLES)[number];
+
+export interface Language {
+  code: string;
+  dateLocale: Locale;
+  translate: Translate;
+  /** `isoText` is a month, a date, a wall-clock time (`YYYY-MM-DDTHH:mm`) or an instant. */
+  formatDate: (isoText: string, style: DateStyle) => string;
+}
+
+export function createLanguage(definition: LanguageDefinition): Language {
+  const { code, messages, dateLocale, datePattern, getTimePattern } = definition;
+
+  function formatDate(isoText: string, style: DateStyle): string {
+    const date = parseISO(isoText);
+    const timePattern = getTimePattern(date.getHours());
+    const patterns = {
+      date: datePattern,
+      time: timePattern,
+      dateTime: `${datePattern}, ${timePattern}`,
+      month: 'MMMM yyyy',
+    };
+    return format(date, patterns[style], { locale: dateLocale });
+  }
+
   const instance = createInstance();
   void instance.init({
-    lng: language,
-    resources: { [language]: { translation: messages } },
+    lng: code,
+    resources: { [code]: { translation: messages } },
     initAsync: false,
     nsSeparator: false,
     // The result is plain text. HTML pages escape it where they insert it.
     interpolation: { escapeValue: false },
   });
+  // A placeholder such as `{{start, dateTime}}` takes ISO text, so a stored message has no language.
+  for (const style of DATE_STYLES)
+    instance.services.formatter?.add(style, (isoText: string) => formatDate(isoText, style));
+
   // `replace` keeps parameter names such as `context` from being read as i18next options.
-  return (key, params) =>
+  const translate: Translate = (key, params) =>
     instance.t(key, { replace: params, count: typeof params?.count === 'number' ? params.count : undefined });
+  return { code, dateLocale, translate, formatDate };
 }
 
-export const translateToEnglish = createTranslate('en', en);
+export const englishDefinition: LanguageDefinition = {
+  code: 'en',
+  messages: en,
+  dateLocale: enIN,
+  datePattern: 'dd/MM/yyyy',
+  getTimePattern: () => 'h:mm a',
+};
+
+export const english = createLanguage(englishDefinition);
+export const translateToEnglish = english.translate;
 
 export function isMessageKey(text: string): text is MessageKey {
   return translateToEnglish(text as MessageKey) !== text;

@@ -1,6 +1,6 @@
 /** The only way past workspace scoping: for sign-in, join lookup, a student's home, jobs and webhooks. */
 import { DEFAULT_REQUEST_TIMEOUT_MS, getDateAtOffset, getUtcOffsetMinutes } from '@tuition/core/common';
-import { translateToEnglish } from '@tuition/core/i18n';
+import { english } from '@tuition/core/i18n';
 import type { BaseDocument, CollectionDefinition } from '../db';
 import { ScopedCollection } from '../db/ScopedCollection';
 import type { Runtime, Scope, WorkspaceScope } from '../scope';
@@ -13,7 +13,8 @@ export function createScope(runtime: Runtime, timeoutMs = DEFAULT_REQUEST_TIMEOU
     runtime,
     now: runtime.services.clock.now(),
     deadline: performance.now() + timeoutMs,
-    translate: translateToEnglish,
+    language: english,
+    translate: english.translate,
   };
 }
 

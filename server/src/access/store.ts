@@ -19,6 +19,8 @@ export interface UserDocument extends BaseDocument {
   googleSubject?: string;
   phone?: string | null;
   photoId?: string | null;
+  /** The language of the device that was used last. Absent means English. */
+  languageCode?: string;
   /** The teams that the person has left, where their posts may remain. */
   formerWorkspaceIds?: string[];
   createdAt: Date;

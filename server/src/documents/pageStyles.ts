@@ -33,6 +33,8 @@ button:active,.button:active,button:disabled{opacity:.7}
 .secondary{background:var(--brandTint);color:var(--brand)}
 .row{display:flex;gap:12px;align-items:center;justify-content:space-between}
 .row>button,.row>.button,.row>.badge{flex:none}
+.languages{flex:none;display:grid;gap:4px}
+.languages a{padding:10px 12px;border:1px solid;border-radius:6px;color:inherit;text-decoration:none}
 .figure{font-size:2rem;font-weight:600;line-height:1.25}
 .number{padding-left:12px;text-align:right;white-space:nowrap}
 .caption{color:var(--muted);font-size:.875rem}

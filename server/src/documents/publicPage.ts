@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
-import type { Response } from 'express';
+import type { Request, Response } from 'express';
 import { html, Html } from './html';
+import { getPageLanguageCode, rememberPageLanguage, renderLanguageSwitch } from './pageLanguage';
 import { PAGE_STYLES } from './pageStyles';
 
 export interface PublicPage {
@@ -10,8 +11,6 @@ export interface PublicPage {
   subheading?: string;
   /** Usually `<section>` panels, with the classes of `pageStyles.ts`. The policy blocks `style` attributes. */
   body: Html;
-  /** A BCP 47 tag. Defaults to `en`. */
-  language?: string;
   /** Constant JavaScript source. Pass values to it in `data-` attributes. */
   script?: string;
   /** Third-party origins whose scripts, frames and requests the page may use. */
@@ -38,9 +37,9 @@ function buildSecurityPolicy({ script, trustedOrigins = [] }: PublicPage): strin
     .join('; ');
 }
 
-function renderPage({ title, heading, subheading, body, language = 'en', script }: PublicPage): Html {
+function renderPage(request: Request, { title, heading, subheading, body, script }: PublicPage): Html {
   return html`<!doctype html>
-    <html lang="${language}">
+    <html lang="${getPageLanguageCode(request)}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
@@ -50,9 +49,12 @@ function renderPage({ title, heading, subheading, body, language = 'en', script 
       </head>
       <body>
         <header>
-          <div>
-            <h1>${heading}</h1>
-            ${subheading && html`<p>${subheading}</p>`}
+          <div class="row">
+            <div>
+              <h1>${heading}</h1>
+              ${subheading && html`<p>${subheading}</p>`}
+            </div>
+            ${renderLanguageSwitch(request)}
           </div>
         </header>
         <main>${body}</main>
@@ -63,6 +65,7 @@ function renderPage({ title, heading, subheading, body, language = 'en', script 
 
 /** Sends a self-contained page whose address is a secret: it is not indexed, cached or sent as a referrer. */
 export function sendPublicPage(response: Response, page: PublicPage, status = 200): void {
+  rememberPageLanguage(response);
   response
     .status(status)
     .set({
@@ -73,5 +76,5 @@ export function sendPublicPage(response: Response, page: PublicPage, status = 20
       'x-robots-tag': 'noindex, nofollow',
     })
     .type('html')
-    .send(renderPage(page).markup);
+    .send(renderPage(response.req, page).markup);
 }

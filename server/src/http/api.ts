@@ -7,6 +7,7 @@ import { createScope } from '../access/crossWorkspace';
 import { authorizeAccount, authorizeCaller } from '../access/guard';
 import { verifySessionToken } from '../access/sessions';
 import { createError } from '../errors';
+import { applyLanguage } from '../language';
 import type {
   AccountScope,
   CallerScope,
@@ -21,7 +22,7 @@ import { enforceTimeout } from './enforceTimeout';
 
 export interface RequestContext {
   runtime: Runtime;
-  request: { token?: string; idempotencyKey?: string; ipAddress: string };
+  request: { token?: string; idempotencyKey?: string; ipAddress: string; languageCode: string };
 }
 
 interface Call {
@@ -87,7 +88,11 @@ function createGuardMiddleware<AdmittedScope extends Scope & Partial<WorkspaceSc
       (await next<Scope>({ context: scope })).output;
 
     return enforceTimeout(timeoutMs, async () => {
-      const scope = await admit(createScope(context.runtime, timeoutMs), {
+      const requestScope = applyLanguage(
+        createScope(context.runtime, timeoutMs),
+        context.request.languageCode,
+      );
+      const scope = await admit(requestScope, {
         route,
         token: context.request.token,
         input,

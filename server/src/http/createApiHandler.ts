@@ -4,6 +4,7 @@ import { IDEMPOTENCY_KEY_HEADER } from '@tuition/core/common';
 import type { Contract } from '@tuition/core/contract';
 import type { ErrorRequestHandler, RequestHandler } from 'express';
 import { createError, createNotFoundError, toApiError, type ApiError } from '../errors';
+import { getAcceptedLanguageCode } from '../language';
 import type { Runtime } from '../scope';
 import type { RequestContext } from './api';
 import { createMalformedBodyError } from './parseJsonBody';
@@ -31,6 +32,7 @@ export function createApiHandler(runtime: Runtime, router: ApiRouter): RequestHa
         token: request.get('authorization')?.replace(/^Bearer /i, ''),
         idempotencyKey: request.get(IDEMPOTENCY_KEY_HEADER),
         ipAddress: request.ip ?? '',
+        languageCode: getAcceptedLanguageCode(request),
       },
     };
     const { matched } = await handler.handle(request, response, { prefix: '/api', context });

@@ -1,4 +1,5 @@
 import { CommonActions } from '@react-navigation/native';
+import Languages from 'lucide-react-native/icons/languages';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanLine from 'lucide-react-native/icons/scan-line';
@@ -7,6 +8,7 @@ import { useTranslate } from '../../i18n';
 import { useAppNavigation, useExtensions } from '../../navigation';
 import { MembershipContext, useAccount } from '../../session';
 import { Avatar, joinDetails, ListRow, RowGroup, Screen, ScrollBody } from '../../ui';
+import { LanguageChoice } from '../auth';
 import { InvitationsNotice, LeaveWorkspaceRow } from '../team';
 import { SwitchSection } from './SwitchSection';
 import { useSignOut } from './useSignOut';
@@ -48,6 +50,11 @@ export default function MoreTab() {
               onPress={() => navigation.dispatch(CommonActions.navigate(screen, menuParams))}
             />
           ))}
+        </RowGroup>
+        <RowGroup>
+          <ListRow icon={Languages} title={t('common.language')}>
+            <LanguageChoice />
+          </ListRow>
         </RowGroup>
         {!isRestricted && (
           <RowGroup>

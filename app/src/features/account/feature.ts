@@ -28,4 +28,7 @@ export const accountFeature: AppFeature = {
   ],
   staffTabs: [moreTab],
   studentTabs: [moreTab],
+  backgroundComponents: [
+    { name: 'LanguageSync', order: 90, Component: lazy(() => import('./LanguageSync')) },
+  ],
 };

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '../../i18n';
 import { createStyles, Icon, Row, spacing, Stack, Text, useIsWideLayout } from '../../ui';
+import { LanguageChoice } from './LanguageChoice';
 
 export function SignInLayout({ children }: { children: ReactNode }) {
   const t = useTranslate();
@@ -31,7 +32,10 @@ export function SignInLayout({ children }: { children: ReactNode }) {
           </Stack>
         </View>
         <View style={[isWide && styles.widePane, { paddingBottom: insets.bottom }]}>
-          <Stack style={styles.column}>{children}</Stack>
+          <Stack style={styles.column}>
+            <LanguageChoice />
+            {children}
+          </Stack>
         </View>
       </ScrollView>
     </KeyboardAvoidingView>

@@ -1,4 +1,5 @@
 export * from './AccountLoadingScreen';
 export * from './DeletionSummary';
+export * from './LanguageChoice';
 export * from './SignInLayout';
 export * from './SignInScreen';

@@ -1,10 +1,9 @@
 import { formatRupees } from '@tuition/core/common';
 import { describeFeeRecord, type FeePurpose, type LedgerEntry } from '@tuition/core/fees';
-import { useFormat, useTranslate } from '../../i18n';
+import { useTranslate } from '../../i18n';
 
 export function useFeeTexts() {
   const t = useTranslate();
-  const { formatMonth } = useFormat();
 
   function describeEntry({ kind, receiptNumber }: LedgerEntry): string {
     if (receiptNumber === null) return t(`fees.entryKinds.${kind}`);
@@ -15,7 +14,7 @@ export function useFeeTexts() {
 
   return {
     describeEntry,
-    describeRecord: (record: FeePurpose) => describeFeeRecord(record, t, formatMonth),
+    describeRecord: (record: FeePurpose) => describeFeeRecord(record, t),
     describeProgress: ({ paidInr, dueInr }: { paidInr: number; dueInr: number }) =>
       t('fees.paidOfDue', { paid: formatRupees(paidInr), due: formatRupees(dueInr) }),
   };

@@ -35,6 +35,8 @@ export const common = {
   dayPeriod: 'AM or PM',
   am: 'AM',
   pm: 'PM',
+  language: 'Language',
+  translationNotice: 'Hindi is translated by an AI model.',
   mainMenu: 'Main menu',
   goHome: 'Go to home',
   discardTitle: 'Leave without saving?',

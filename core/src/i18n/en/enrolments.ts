@@ -79,7 +79,7 @@ export const enrolments = {
     expired: 'Access of {{student}} to {{batch}} ended',
     rejected: 'Rejected the request of {{student}} for {{batch}}',
     removed: 'Removed {{student}} from {{batch}}',
-    expirySet: 'Set the expiry date of {{student}} to {{date}}',
+    expirySet: 'Set the expiry date of {{student}} to {{date, date}}',
     expiryCleared: 'Cleared the expiry date of {{student}}',
   },
 };

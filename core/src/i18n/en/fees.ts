@@ -22,7 +22,7 @@ export const fees = {
     recordedOn: 'Recorded on',
   },
   openingBalance: 'Opening balance',
-  monthlyFeeFor: '{{batch}}, {{month}}',
+  monthlyFeeFor: '{{batch}}, {{month, month}}',
   renewalOf: '{{batch}}, one more month',
   instalmentOf: '{{title}} ({{number}} of {{total}})',
   balance: 'Balance {{amount}}',
@@ -182,7 +182,7 @@ export const fees = {
   home: { owed: 'Fees to pay: {{amount}}', view: 'View' },
   notifications: {
     due: 'A fee of {{amount}} is due.',
-    validityEnding: 'Your access to {{batch}} ends on {{date}}. Pay the fee to continue.',
+    validityEnding: 'Your access to {{batch}} ends on {{date, date}}. Pay the fee to continue.',
   },
   activity: {
     payment: 'Received {{amount}} from {{student}}, receipt {{number}}',
@@ -190,7 +190,7 @@ export const fees = {
     reversal: 'Reversed an entry of {{amount}} for {{student}}',
     charge: 'Charged {{student}} {{amount}} for {{title}}',
     opening: 'Set an opening balance of {{amount}} for {{student}}',
-    adjustment: 'Changed what {{student}} owes for {{date}} from {{from}} to {{to}}',
+    adjustment: 'Changed what {{student}} owes for {{date, date}} from {{from}} to {{to}}',
     terms: 'Set the monthly fee of {{student}} in {{batch}} to {{fee}} less {{concession}}',
   },
 };

@@ -19,7 +19,7 @@ export const parents = {
     send: 'Send on WhatsApp',
     sendFor: 'Send the report of {{name}}',
     download: 'Report card (PDF)',
-    cardTitle: 'Report card for {{month}}',
+    cardTitle: 'Report card for {{month, month}}',
     fileName: 'Report card {{month}}.pdf',
     rollNumber: 'Roll number',
     guardian: 'Guardian',

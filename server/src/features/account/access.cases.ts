@@ -4,6 +4,7 @@ import { uploadProfilePhoto } from '../../../../dev/support/profilePhoto';
 export const accessCases: AccessCases = {
   'account.get': { allowed: SIGNED_IN_CALLERS },
   'account.update': { allowed: SIGNED_IN_CALLERS, buildInput: () => ({ name: 'New Name' }) },
+  'account.setLanguage': { allowed: SIGNED_IN_CALLERS, buildInput: () => ({ languageCode: 'en' }) },
   'account.createPhotoUpload': { allowed: SIGNED_IN_CALLERS },
   'account.removePhoto': { allowed: SIGNED_IN_CALLERS },
   'account.downloadPhoto': {

@@ -1,8 +1,15 @@
-import { enrolmentCollection, getCollection, userCollection, type UserDocument } from '../../access';
+import {
+  enrolmentCollection,
+  getCollection,
+  memberCollection,
+  userCollection,
+  type UserDocument,
+} from '../../access';
 import { createWorkspaceScope, getUnscopedCollection } from '../../access/crossWorkspace';
 import { createError } from '../../errors';
 import type { Person } from '../../feature';
 import { defineErasureJob } from '../../jobs/defineErasureJob';
+import { applyLanguage } from '../../language';
 import type { AccountScope, Scope, WorkspaceScope } from '../../scope';
 import { runSerialTransaction } from '../../writes';
 import { idempotencyCollection } from '../../writes/store';
@@ -37,13 +44,21 @@ export async function deleteAccount(scope: AccountScope): Promise<void> {
   );
 }
 
+/** The name is stored in the workspace's records, so it is in the language of their owner. */
+async function getErasedStudentName(scope: WorkspaceScope): Promise<string> {
+  const member = await getCollection(scope, memberCollection).findOne({ role: 'owner' });
+  const owner =
+    member && (await getUnscopedCollection(scope, userCollection).findOne({ _id: member.userId }));
+  return applyLanguage(scope, owner?.languageCode).translate('account.deletedStudent');
+}
+
 async function removeFromRoll(scope: WorkspaceScope, studentIds: string[]): Promise<void> {
   const enrolments = await getCollection(scope, enrolmentCollection).find({
     studentId: { $in: studentIds },
     status: { $in: ['pending', 'active', 'expired'] },
   });
   await setEnrolmentStatus(scope, enrolments, 'removed');
-  await anonymizeStudents(scope, studentIds, scope.translate('account.deletedStudent'));
+  await anonymizeStudents(scope, studentIds, await getErasedStudentName(scope));
 }
 
 async function erasePerson(scope: WorkspaceScope, person: Person): Promise<void> {

@@ -1,5 +1,6 @@
 import type { Account } from '@tuition/core/account';
 import { getUtcOffsetMinutes } from '@tuition/core/common';
+import { english } from '@tuition/core/i18n';
 import {
   buildPhotoPath,
   memberCollection,
@@ -79,6 +80,7 @@ export async function getAccount(scope: AccountScope): Promise<Account> {
     ...addId(user),
     phone: user.phone ?? null,
     photoPath: buildPhotoPath(user),
+    languageCode: user.languageCode ?? english.code,
     isRestricted,
     memberships: members.map((member) => ({
       ...member,

@@ -15,6 +15,10 @@ export const accountRoutes = {
     await getUnscopedCollection(context, userCollection).updateOne({ _id: context.userId }, { $set: input });
   }),
 
+  setLanguage: accountApi.account.setLanguage.handler(async ({ context, input }) => {
+    await getUnscopedCollection(context, userCollection).updateOne({ _id: context.userId }, { $set: input });
+  }),
+
   createPhotoUpload: accountApi.account.createPhotoUpload.handler(async ({ context }) => ({
     uploadPath: await signPhotoUploadPath(context),
   })),

@@ -61,7 +61,7 @@ export async function buildRegisterSheet(
     name: `${translate('attendance.title')} ${month}`,
     columns: [
       translate('attendance.student'),
-      ...classes.map(formatClassStart),
+      ...classes.map((heldClass) => formatClassStart(scope, heldClass)),
       translate('attendance.present'),
       translate('attendance.absent'),
       translate('attendance.percentage'),

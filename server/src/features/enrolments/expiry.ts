@@ -1,4 +1,4 @@
-import { formatNumericDate, getDateInZone } from '@tuition/core/common';
+import { getDateInZone } from '@tuition/core/common';
 import { getEffectiveStatus } from '@tuition/core/enrolments';
 import { enrolmentCollection, getCollection, type EnrolmentDocument } from '../../access';
 import { getUnscopedCollection, runInEachWorkspace } from '../../access/crossWorkspace';
@@ -24,7 +24,7 @@ export async function setExpiryDate(
       category: 'students',
       studentId: enrolment.studentId,
       message: validUntil
-        ? { key: 'enrolments.activity.expirySet', params: { date: formatNumericDate(validUntil) } }
+        ? { key: 'enrolments.activity.expirySet', params: { date: validUntil } }
         : { key: 'enrolments.activity.expiryCleared' },
     },
   ]);

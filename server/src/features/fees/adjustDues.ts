@@ -1,4 +1,4 @@
-import { formatNumericDate, formatRupees, getMonthOfDate } from '@tuition/core/common';
+import { formatRupees, getMonthOfDate } from '@tuition/core/common';
 import type { AdjustmentFields, TermsFields } from '@tuition/core/fees';
 import type { EnrolmentDocument } from '../../access';
 import { createFieldError } from '../../errors';
@@ -29,7 +29,7 @@ export async function adjustRecord(
   const record = getById(ledger.records, feeRecordId);
   if (dueInr === record.dueInr) return;
   const params = {
-    date: formatNumericDate(record.dueOn),
+    date: record.dueOn,
     from: formatRupees(record.dueInr),
     to: formatRupees(dueInr),
   };

@@ -1,7 +1,5 @@
 import { isOpenStatus } from '@tuition/core/enrolments';
 import { describeFeeRecord, type FeePurpose } from '@tuition/core/fees';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { orderBy } from 'es-toolkit';
 import { getCollection, getUserNames } from '../../access';
 import { addId } from '../../db';
@@ -14,7 +12,7 @@ import { listRenewals } from './validity';
 
 /** Says what a record is for, in text that the server renders. */
 export function describeRecord(scope: Scope, record: FeePurpose): string {
-  return describeFeeRecord(record, scope.translate, (month) => format(parseISO(month), 'MMMM yyyy'));
+  return describeFeeRecord(record, scope.translate);
 }
 
 export function toFeeRecord(ledger: Ledger, record: FeeRecordDocument) {

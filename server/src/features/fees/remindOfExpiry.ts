@@ -1,4 +1,4 @@
-import { addDaysToDate, formatNumericDate, getDateInZone } from '@tuition/core/common';
+import { addDaysToDate, getDateInZone } from '@tuition/core/common';
 import { enrolmentCollection, getCollection } from '../../access';
 import { getUnscopedCollection, runInEachWorkspace } from '../../access/crossWorkspace';
 import type { Job } from '../../jobs/job';
@@ -33,7 +33,7 @@ async function remindExpiringStudents(scope: WorkspaceScope): Promise<void> {
         audience: { type: 'students', studentIds: [studentId] },
         message: {
           key: 'fees.notifications.validityEnding',
-          params: { batch: batchTitle, date: formatNumericDate(validUntil) },
+          params: { batch: batchTitle, date: validUntil },
         },
         path: '/fees',
       });

@@ -1,10 +1,11 @@
 import type { PushMessage } from '@tuition/core/notifications';
 import { addSeconds } from 'date-fns/addSeconds';
 import PQueue from 'p-queue';
-import { sessionCollection, workspaceCollection } from '../../access';
+import { sessionCollection, userCollection, workspaceCollection } from '../../access';
 import { getUnscopedCollection } from '../../access/crossWorkspace';
 import { indexById, type BaseDocument, type CollectionDefinition } from '../../db';
 import type { Job } from '../../jobs/job';
+import { applyLanguage } from '../../language';
 import type { PushOutcome, PushSender } from '../../ports/PushSender';
 import type { Scope } from '../../scope';
 import { renderPush } from './renderPush';
@@ -57,7 +58,11 @@ async function preparePushes(
     ),
   ]);
   const sessionIds = [...devices.values()].map(({ sessionId }) => sessionId);
-  const sessions = await loadByIds(scope, sessionCollection, sessionIds);
+  const userIds = [...notifications.values()].map(({ userId }) => userId);
+  const [sessions, users] = await Promise.all([
+    loadByIds(scope, sessionCollection, sessionIds),
+    loadByIds(scope, userCollection, userIds),
+  ]);
 
   const pushes = new Map<string, PreparedPush>();
   for (const delivery of deliveries) {
@@ -67,7 +72,8 @@ async function preparePushes(
     if (!notification || notification.isRead || !device || !workspace) continue;
     const session = sessions.get(device.sessionId);
     if (session?.userId !== notification.userId || session.expiresAt <= scope.now) continue;
-    pushes.set(delivery._id, { device, message: renderPush(scope, notification, workspace.name) });
+    const recipientScope = applyLanguage(scope, users.get(notification.userId)?.languageCode);
+    pushes.set(delivery._id, { device, message: renderPush(recipientScope, notification, workspace.name) });
   }
   return pushes;
 }

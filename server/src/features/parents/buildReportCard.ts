@@ -7,7 +7,7 @@ import { addBatchTitles } from '../batches';
 import { readFileBytes } from '../files';
 import type { StudentDocument } from '../students';
 import { formatClassStart } from '../timetable';
-import { formatMonth, getMonthlyReport, type MonthlyReport } from './getMonthlyReport';
+import { getMonthlyReport, type MonthlyReport } from './getMonthlyReport';
 
 function buildAttendanceCells(totals: AttendanceTotals): string[] {
   return [String(totals.presentCount), String(totals.absentCount), formatAttendancePercentage(totals)];
@@ -17,10 +17,8 @@ function buildScoreCells(score: { marks: number; maxMarks: number }): string[] {
   return [`${score.marks} / ${score.maxMarks}`, `${getPercent(score)}%`];
 }
 
-function buildAttendanceBlocks(
-  { translate }: WorkspaceScope,
-  { batches, absences }: MonthlyReport,
-): PdfBlock[] {
+function buildAttendanceBlocks(scope: WorkspaceScope, { batches, absences }: MonthlyReport): PdfBlock[] {
+  const { translate } = scope;
   if (batches.length === 0) return [{ type: 'paragraph', text: translate('attendance.emptyStudentMessage') }];
   const totalsTable: PdfBlock = {
     type: 'table',
@@ -39,7 +37,7 @@ function buildAttendanceBlocks(
       { title: translate('parents.report.absences') },
       { title: translate('timetable.date'), alignsRight: true },
     ],
-    rows: absences.map((absence) => [absence.batchTitle, formatClassStart(absence)]),
+    rows: absences.map((absence) => [absence.batchTitle, formatClassStart(scope, absence)]),
   };
   return absences.length > 0 ? [totalsTable, absencesTable] : [totalsTable];
 }
@@ -102,7 +100,7 @@ export async function buildReportCardBlocks(
 export async function buildReportCard(scope: WorkspaceScope, student: StudentDocument, month: string) {
   const { name, city, logoFileId } = scope.workspace;
   const body = await renderPdf({
-    title: scope.translate('parents.report.cardTitle', { month: formatMonth(month) }),
+    title: scope.translate('parents.report.cardTitle', { month }),
     letterhead: { name, subtitle: city, logo: logoFileId ? await readFileBytes(scope, logoFileId) : null },
     blocks: await buildReportCardBlocks(scope, student, month),
   });

@@ -2,8 +2,6 @@ import { getAttendancePercentage, sumAttendance } from '@tuition/core/attendance
 import { getDateInZone } from '@tuition/core/common';
 import { getAveragePercent } from '@tuition/core/marks';
 import { getMonthRange } from '@tuition/core/timetable';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { sortBy } from 'es-toolkit';
 import { enrolmentCollection, getCollection } from '../../access';
 import type { WorkspaceScope } from '../../scope';
@@ -11,10 +9,6 @@ import { getStudentAttendance } from '../attendance';
 import { listStudentMarks } from '../marks';
 
 export type MonthlyReport = Awaited<ReturnType<typeof getMonthlyReport>>;
-
-export function formatMonth(month: string): string {
-  return format(parseISO(month), 'MMMM yyyy');
-}
 
 /** What the parents' page, the report card and the WhatsApp message say about one month. */
 export async function getMonthlyReport(scope: WorkspaceScope, studentId: string, month: string) {

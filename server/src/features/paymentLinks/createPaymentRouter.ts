@@ -2,6 +2,7 @@ import express, { type ErrorRequestHandler, type Request, type Router } from 'ex
 import * as z from 'zod';
 import { createScope, loadWorkspaceScope } from '../../access/crossWorkspace';
 import { html } from '../../documents/html';
+import { createPageScope } from '../../documents/pageLanguage';
 import { sendPublicPage } from '../../documents/publicPage';
 import { createForbiddenError, createNotFoundError, toApiError } from '../../errors';
 import { getRateCounter, type RateLimit } from '../../http';
@@ -26,15 +27,15 @@ function getAdapter(runtime: Runtime, adapterName: string): PaymentLinks {
 }
 
 async function admitForm(runtime: Runtime, request: Request<{ token: string }>) {
-  const scope = await loadLinkScope(createScope(runtime), request.params.token);
+  const scope = await loadLinkScope(createPageScope(runtime, request), request.params.token);
   await getRateCounter(scope, FORM_RATE_LIMIT, request.params.token).consumeAttempt();
   return { scope, fields: formFieldsSchema.parse(request.body) };
 }
 
 /** A payer has a browser and no app, so a failure is a page too. */
 function createPageErrorHandler(runtime: Runtime): ErrorRequestHandler {
-  return (error, _request, response, _next) => {
-    const { translate } = createScope(runtime);
+  return (error, request, response, _next) => {
+    const { translate } = createPageScope(runtime, request);
     const { status, data } = toApiError(error instanceof URIError ? createNotFoundError() : error);
     if (status === 500) runtime.logger.error({ err: error }, 'Payment page failed');
     const isNotFound = status === 404;
@@ -51,7 +52,7 @@ function createPageRouter(runtime: Runtime): Router {
   const router = express.Router();
 
   router.get('/:token', async (request, response) => {
-    const scope = await loadLinkScope(createScope(runtime), request.params.token);
+    const scope = await loadLinkScope(createPageScope(runtime, request), request.params.token);
     sendPublicPage(response, await buildPaymentPage(scope, { isUnverified: 'unverified' in request.query }));
   });
 

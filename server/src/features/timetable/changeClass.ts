@@ -14,7 +14,7 @@ import { getBatch, type BatchDocument } from '../batches';
 import { queueNotification } from '../notifications';
 import { getClass, loadTimetable } from './readTimetable';
 import { buildExtraPlan, storeClassPlan } from './storeClassPlan';
-import { describeClass, formatClassStart } from './views';
+import { describeClass, toWallClockTime } from './views';
 
 export const MAX_DAYS_FROM_TODAY = 366;
 
@@ -60,8 +60,8 @@ async function applyChange(
   if (endsAt <= scope.now && describeClass(scope, batch, previousPlan).endsAt <= scope.now) return;
   const params = {
     batch: batchTitle,
-    time: formatClassStart(plan.time),
-    previousTime: formatClassStart(previousPlan.time),
+    time: toWallClockTime(plan.time),
+    previousTime: toWallClockTime(previousPlan.time),
     note: plan.note,
   };
   await queueNotification(scope, {

@@ -1,5 +1,5 @@
 import { canAccessBatch } from '@tuition/core/access';
-import { addDaysToDate, formatNumericDate } from '@tuition/core/common';
+import { addDaysToDate } from '@tuition/core/common';
 import type { ApiInputs } from '@tuition/core/contract';
 import { countDays, type Holiday } from '@tuition/core/timetable';
 import { partition, sortBy } from 'es-toolkit';
@@ -50,8 +50,8 @@ async function announceHoliday(
     name,
     batch: describeHoliday(holiday, batches).batchTitle ?? '',
     count: countDays(holiday),
-    firstDate: formatNumericDate(firstDate),
-    lastDate: formatNumericDate(lastDate),
+    firstDate,
+    lastDate,
   };
   await queueNotification(scope, {
     kind: 'timetable',

@@ -1,8 +1,7 @@
 import { formatBatchTitle } from '@tuition/core/batches';
-import { formatNumericDate, getInstantInZone } from '@tuition/core/common';
+import { getInstantInZone } from '@tuition/core/common';
 import { isMoved, type ClassPlan, type Holiday, type TimetableClass } from '@tuition/core/timetable';
-import { format } from 'date-fns/format';
-import type { WorkspaceScope } from '../../scope';
+import type { Scope, WorkspaceScope } from '../../scope';
 import type { BatchDocument } from '../batches';
 
 export const TIMETABLE_BATCH_FIELDS = [
@@ -45,7 +44,13 @@ export function describeHoliday(holiday: Holiday, batches: TimetableBatch[]) {
   return { ...holiday, batchTitle: batch ? formatBatchTitle(batch) : null };
 }
 
-/** Formats a start as `08/01/2027, 6:00 PM`, for text that is stored before its reader is known. */
-export function formatClassStart({ date, start }: { date: string; start: string }): string {
-  return `${formatNumericDate(date)}, ${format(`2000-01-01T${start}`, 'h:mm a')}`;
+type ClassStart = { date: string; start: string };
+
+/** Returns the wall-clock time `YYYY-MM-DDTHH:mm`, which a `dateTime` placeholder formats for its reader. */
+export function toWallClockTime({ date, start }: ClassStart): string {
+  return `${date}T${start}`;
+}
+
+export function formatClassStart({ language }: Scope, classStart: ClassStart): string {
+  return language.formatDate(toWallClockTime(classStart), 'dateTime');
 }

@@ -5,6 +5,7 @@ import { createScope } from '../../access/crossWorkspace';
 import { authorizeCaller } from '../../access/guard';
 import { createError } from '../../errors';
 import { getRateCounter, type RateLimit } from '../../http';
+import { applyLanguage } from '../../language';
 import type { Runtime, StaffScope } from '../../scope';
 import { streamArchive, toPathSegment } from './streamArchive';
 
@@ -20,6 +21,8 @@ interface DownloadClaims {
   userId: string;
   sessionId: string;
   includesFiles: boolean;
+  /** The link opens in a browser, whose language may differ from the app's. */
+  languageCode: string;
 }
 
 export async function createDownloadPath(scope: StaffScope, includesFiles: boolean): Promise<string> {
@@ -29,6 +32,7 @@ export async function createDownloadPath(scope: StaffScope, includesFiles: boole
     userId,
     sessionId,
     includesFiles,
+    languageCode: scope.language.code,
   } satisfies DownloadClaims;
   const expiresAt = new Date(scope.now.getTime() + TOKEN_LIFETIME_MS);
   return `${DOWNLOAD_PATH}/${await scope.runtime.tokens.signToken(TOKEN_PURPOSE, claims, expiresAt)}`;
@@ -43,10 +47,10 @@ export function createDownloadRouter(runtime: Runtime): Router {
       requestScope.now,
     );
     if (!claims) throw createError('GONE', 'workspaceExport.expired');
-    const { workspaceId, userId, sessionId, includesFiles } = claims;
+    const { workspaceId, userId, sessionId, includesFiles, languageCode } = claims;
     // The guard runs again, because the owner may have signed out or transferred the workspace.
     const scope = await authorizeCaller(
-      { ...requestScope, userId, sessionId },
+      { ...applyLanguage(requestScope, languageCode), userId, sessionId },
       { staff: 'workspace.manage' },
       { workspaceId },
     );

@@ -1,8 +1,8 @@
 import { createIntegerSchema, getMonthOfDate, monthSchema } from '@tuition/core/common';
 import { consentFormSchema } from '@tuition/core/parents';
 import { Router, urlencoded, type Request, type RequestHandler, type Response } from 'express';
-import { createScope } from '../../../access/crossWorkspace';
 import { html, type Html } from '../../../documents/html';
+import { createPageScope } from '../../../documents/pageLanguage';
 import { sendPublicPage } from '../../../documents/publicPage';
 import { toApiError } from '../../../errors';
 import type { Runtime, Scope } from '../../../scope';
@@ -108,7 +108,7 @@ const submitConsent: VisitHandler = async (visit, request, response) => {
 export function createPageRouter(runtime: Runtime): Router {
   function guardWithToken(handleVisit: VisitHandler): RequestHandler<PageParams> {
     return async (request, response) => {
-      const scope = createScope(runtime);
+      const scope = createPageScope(runtime, request);
       try {
         await handleVisit(await startVisit(scope, request.params.token), request, response);
       } catch (error) {

@@ -3,7 +3,7 @@ import { addMonthsToMonth, formatNumericDate, getDateInZone, getMonthOfDate } fr
 import { html, type Html } from '../../../documents/html';
 import type { Scope } from '../../../scope';
 import { formatClassStart } from '../../timetable';
-import { formatMonth, type MonthlyReport } from '../getMonthlyReport';
+import type { MonthlyReport } from '../getMonthlyReport';
 import type { ParentVisit } from '../links';
 import { renderHeading, renderTable } from './renderTable';
 
@@ -30,7 +30,7 @@ function renderMonthLinks({ scope, student, pagePath }: ParentVisit, month: stri
   }
   return html`<nav class="row">
     ${renderLink(addMonthsToMonth(month, -1), scope.translate('common.previousMonth'), '←')}
-    <h2>${formatMonth(month)}</h2>
+    <h2>${scope.language.formatDate(month, 'month')}</h2>
     ${renderLink(addMonthsToMonth(month, 1), scope.translate('common.nextMonth'), '→')}
   </nav>`;
 }
@@ -43,7 +43,7 @@ function renderAttendance(scope: Scope, { batches, absences, attendancePercent }
     value: formatAttendancePercentage(batch),
   }));
   const absenceRows = absences.slice(-MAX_ABSENCE_ROWS).map((absence) => ({
-    label: formatClassStart(absence),
+    label: formatClassStart(scope, absence),
     caption: absence.batchTitle,
     value: translate('attendance.absent'),
   }));
