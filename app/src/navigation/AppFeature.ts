@@ -37,6 +37,8 @@ export interface MenuItemDefinition extends Extension {
   icon: IconComponent;
   /** A staff item's screen receives `{ workspaceId }`. A student item's screen receives no parameters. */
   screen: ScreenName;
+  /** Marks a rarely used item. More lists these in their own group, and the side bar leaves them out. */
+  isAdministrative?: boolean;
 }
 
 /** The places where a feature adds to a screen that another feature owns, without importing it. */

@@ -1,4 +1,9 @@
-import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  getFocusedRouteNameFromRoute,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { hasPermission } from '@tuition/core/access';
 import { Suspense, useMemo, useState } from 'react';
 import { useTranslate } from '../i18n';
@@ -28,7 +33,7 @@ export function AppNavigator({
   const { serverUrl } = useAdapters();
   const navigationRef = useNavigationContainerRef<ScreenParamList>();
   const { isLoaded, area, setArea } = useCurrentArea();
-  const [currentRouteName, setCurrentRouteName] = useState('');
+  const [openRouteNames, setOpenRouteNames] = useState<string[]>([]);
   const membership = useAccount().memberships.find(({ workspaceId }) => workspaceId === area) ?? null;
 
   const screens = useMemo(() => features.flatMap((feature) => feature.screens ?? []), [features]);
@@ -47,13 +52,14 @@ export function AppNavigator({
   }, [membership, navigationRef]);
 
   function trackCurrentRoute() {
-    const route = navigationRef.getRootState()?.routes.at(-1);
+    const routes = navigationRef.getRootState()?.routes ?? [];
+    const route = routes.at(-1);
     const path = screens.find(({ name }) => name === route?.name)?.path ?? '';
     const workspaceId = getWorkspaceIdParam(route?.params);
     if (route?.name === 'StudentTabs' || path.startsWith(STUDY_PATH)) setArea(STUDY_AREA);
     else if (workspaceId && (route?.name === 'StaffTabs' || path.startsWith(STAFF_PATH)))
       setArea(workspaceId);
-    setCurrentRouteName(navigationRef.getCurrentRoute()?.name ?? '');
+    setOpenRouteNames(routes.map((entry) => getFocusedRouteNameFromRoute(entry) ?? entry.name).reverse());
   }
 
   if (!isLoaded) return null;
@@ -75,7 +81,7 @@ export function AppNavigator({
               {isWide && (membership || area === STUDY_AREA) && (
                 <MembershipContext value={membership}>
                   <Sidebar
-                    currentRouteName={currentRouteName}
+                    openRouteNames={openRouteNames}
                     dispatch={(action) => navigationRef.dispatch(action)}
                   />
                 </MembershipContext>

@@ -16,7 +16,7 @@ function getRecordKey(path: string, params: object): string {
 }
 
 function FeatureScreen({
-  definition: { path, Component },
+  definition: { path, permission, Component },
   params = {},
 }: {
   definition: ScreenDefinition;
@@ -28,7 +28,9 @@ function FeatureScreen({
     </ScreenBoundary>
   );
   return path.startsWith(STAFF_PATH) ? (
-    <MembershipGate workspaceId={getWorkspaceIdParam(params)}>{screen}</MembershipGate>
+    <MembershipGate workspaceId={getWorkspaceIdParam(params)} permission={permission}>
+      {screen}
+    </MembershipGate>
   ) : (
     screen
   );

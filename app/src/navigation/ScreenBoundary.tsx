@@ -1,4 +1,5 @@
 import { useIsFetching } from '@tanstack/react-query';
+import { hasPermission, type Permission } from '@tuition/core/access';
 import Lock from 'lucide-react-native/icons/lock';
 import { Suspense, type ReactNode } from 'react';
 import { buildQueryKey } from '../api';
@@ -24,12 +25,14 @@ export function ScreenBoundary({ children }: { children: ReactNode }) {
   );
 }
 
-/** Renders a staff screen only for a member of `workspaceId`. */
+/** Renders a staff screen only for a member of `workspaceId` whose role has `permission`. */
 export function MembershipGate({
   workspaceId,
+  permission = 'workspace.view',
   children,
 }: {
   workspaceId: string | undefined;
+  permission?: Permission;
   children: ReactNode;
 }) {
   const t = useTranslate();
@@ -38,7 +41,8 @@ export function MembershipGate({
   // A membership that was just created arrives with the refetch of the account.
   const isAccountLoading = useIsFetching({ queryKey: buildQueryKey('account.get', undefined) }) > 0;
 
-  if (membership) return <MembershipContext value={membership}>{children}</MembershipContext>;
+  if (membership && hasPermission(membership.role, permission))
+    return <MembershipContext value={membership}>{children}</MembershipContext>;
   if (isAccountLoading) return <LoadingScreen />;
   return (
     <Screen title={t('common.appName')}>

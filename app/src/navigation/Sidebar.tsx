@@ -16,7 +16,11 @@ import {
   WorkspaceAvatar,
   type IconComponent,
 } from '../ui';
-import { useExtensions } from './extensions';
+import type { TabDefinition } from './AppFeature';
+import { FeaturesContext, useExtensions } from './extensions';
+import { findCurrentLink } from './findCurrentLink';
+
+const MORE_TAB_NAME = 'More';
 
 function SidebarLink({
   label,
@@ -47,10 +51,11 @@ function SidebarLink({
 
 /** Replaces the tab bar on a wide screen, and stays beside every screen. */
 export function Sidebar({
-  currentRouteName,
+  openRouteNames,
   dispatch,
 }: {
-  currentRouteName: string;
+  /** The stack's screens, top first. A tab navigator is represented by its selected tab. */
+  openRouteNames: string[];
   dispatch: (action: NavigationAction) => void;
 }) {
   const t = useTranslate();
@@ -61,6 +66,15 @@ export function Sidebar({
   const tabs = useExtensions(membership ? 'staffTabs' : 'studentTabs');
   const menuItems = useExtensions(membership ? 'staffMenuItems' : 'studentMenuItems');
   const params = membership ? { workspaceId: membership.workspaceId } : undefined;
+  const screens = useContext(FeaturesContext).flatMap((feature) => feature.screens ?? []);
+  const dailyItems = menuItems.filter((item) => !item.isAdministrative);
+  const linkName = findCurrentLink(
+    [...tabs.map(({ name }) => name), ...menuItems.map(({ screen }) => screen)],
+    openRouteNames,
+    [...tabs, ...screens],
+  );
+  const isUnderMore = menuItems.some((item) => item.screen === linkName && item.isAdministrative);
+  const currentName = isUnderMore ? MORE_TAB_NAME : linkName;
 
   function openTab(screen: string) {
     dispatch(
@@ -68,11 +82,26 @@ export function Sidebar({
     );
   }
 
+  function renderTabLink({ name, labelKey, icon }: TabDefinition) {
+    return (
+      <SidebarLink
+        key={name}
+        label={t(labelKey)}
+        icon={icon}
+        isCurrent={name === currentName}
+        onPress={() => openTab(name)}
+      />
+    );
+  }
+
   return (
     <View
       role="navigation"
       aria-label={t('common.mainMenu')}
-      style={[styles.sidebar, { paddingTop: insets.top, paddingLeft: insets.left }]}
+      style={[
+        styles.sidebar,
+        { paddingTop: insets.top, paddingLeft: insets.left, paddingBottom: insets.bottom },
+      ]}
     >
       <ScrollView contentContainerStyle={styles.content}>
         <Row gap="md" padding="md">
@@ -88,26 +117,21 @@ export function Sidebar({
             </Text>
           </Stack>
         </Row>
-        {tabs.map(({ name, labelKey, icon }) => (
-          <SidebarLink
-            key={name}
-            label={t(labelKey)}
-            icon={icon}
-            isCurrent={name === currentRouteName}
-            onPress={() => openTab(name)}
-          />
-        ))}
-        {menuItems.length > 0 && <View style={styles.divider} />}
-        {menuItems.map(({ screen, labelKey, icon }) => (
+        {tabs.filter(({ name }) => name !== MORE_TAB_NAME).map(renderTabLink)}
+        {dailyItems.length > 0 && <View style={styles.divider} />}
+        {dailyItems.map(({ screen, labelKey, icon }) => (
           <SidebarLink
             key={screen}
             label={t(labelKey)}
             icon={icon}
-            isCurrent={screen === currentRouteName}
+            isCurrent={screen === currentName}
             onPress={() => dispatch(CommonActions.navigate(screen, params, { pop: true }))}
           />
         ))}
       </ScrollView>
+      <View style={styles.footer}>
+        {tabs.filter(({ name }) => name === MORE_TAB_NAME).map(renderTabLink)}
+      </View>
     </View>
   );
 }
@@ -115,7 +139,9 @@ export function Sidebar({
 const useStyles = createStyles((colors) => ({
   sidebar: { width: 240, backgroundColor: colors.bar },
   content: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
+  footer: { padding: spacing.sm, borderTopWidth: 1, borderTopColor: colors.barSelected },
   link: {
+    minHeight: 44,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

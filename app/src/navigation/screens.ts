@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import type { Permission } from '@tuition/core/access';
 import type { WorkspaceParams } from '@tuition/core/common';
 import { lazy, type ComponentType } from 'react';
 
@@ -30,6 +31,8 @@ export interface ScreenDefinition {
   name: ScreenName;
   path: string;
   Component: ComponentType<{ params: never }>;
+  /** Staff whose role lacks this permission get a refusal in place of the screen. */
+  permission?: Permission;
 }
 
 /** Declares a screen whose code loads when it is first opened. Parameters outside `path` go in the query string. */
@@ -37,8 +40,9 @@ export function defineScreen<Name extends ScreenName>(
   name: Name,
   path: string,
   loadModule: () => Promise<{ default: ComponentType<ScreenProps<NoInfer<Name>>> }>,
+  permission?: Permission,
 ): ScreenDefinition {
-  return { name, path, Component: lazy(loadModule) };
+  return { name, path, permission, Component: lazy(loadModule) };
 }
 
 export function useAppNavigation(): AppNavigation {

@@ -10,7 +10,9 @@ declare module '../../navigation/screens' {
 }
 
 export const activityFeature: AppFeature = {
-  screens: [defineScreen('Activity', `${STAFF_PATH}/activity`, () => import('./ActivityScreen'))],
+  screens: [
+    defineScreen('Activity', `${STAFF_PATH}/activity`, () => import('./ActivityScreen'), 'workspace.manage'),
+  ],
   staffMenuItems: [
     {
       screen: 'Activity',
@@ -18,6 +20,7 @@ export const activityFeature: AppFeature = {
       labelKey: 'activity.title',
       icon: ScrollText,
       permission: 'workspace.manage',
+      isAdministrative: true,
     },
   ],
 };

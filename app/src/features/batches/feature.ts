@@ -21,10 +21,20 @@ declare module '../../navigation/screens' {
 
 export const batchesFeature: AppFeature = {
   screens: [
-    defineScreen('NewBatch', `${STAFF_PATH}/new-batch`, () => import('./NewBatchScreen')),
-    defineScreen('EditBatch', `${STAFF_BATCH_PATH}/edit`, () => import('./EditBatchScreen')),
+    defineScreen('NewBatch', `${STAFF_PATH}/new-batch`, () => import('./NewBatchScreen'), 'batches.manage'),
+    defineScreen(
+      'EditBatch',
+      `${STAFF_BATCH_PATH}/edit`,
+      () => import('./EditBatchScreen'),
+      'batches.manage',
+    ),
     defineScreen('Batch', STAFF_BATCH_PATH, () => import('./BatchScreen')),
-    defineScreen('BatchInvite', `${STAFF_BATCH_PATH}/invite`, () => import('./BatchInviteScreen')),
+    defineScreen(
+      'BatchInvite',
+      `${STAFF_BATCH_PATH}/invite`,
+      () => import('./BatchInviteScreen'),
+      'students.manage',
+    ),
     defineScreen('StudentBatch', STUDY_BATCH_PATH, () => import('./StudentBatchScreen')),
   ],
   staffTabs: [

@@ -10,7 +10,12 @@ declare module '../../navigation/screens' {
 
 export const enrolmentsFeature: AppFeature = {
   screens: [
-    defineScreen('PromoteBatch', `${STAFF_BATCH_PATH}/promote`, () => import('./PromoteBatchScreen')),
+    defineScreen(
+      'PromoteBatch',
+      `${STAFF_BATCH_PATH}/promote`,
+      () => import('./PromoteBatchScreen'),
+      'students.manage',
+    ),
   ],
   batchSections: [
     {

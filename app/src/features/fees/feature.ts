@@ -14,7 +14,7 @@ const staffSection = { name: 'fees', labelKey: 'fees.title', permission: 'fees.m
 
 export const feesFeature: AppFeature = {
   screens: [
-    defineScreen('Fees', `${STAFF_PATH}/fees`, () => import('./overview/FeesScreen')),
+    defineScreen('Fees', `${STAFF_PATH}/fees`, () => import('./overview/FeesScreen'), 'fees.manage'),
     defineScreen('StudentFees', `${STUDY_PATH}/fees`, () => import('./student/StudentFeesScreen')),
   ],
   staffMenuItems: [

@@ -10,8 +10,17 @@ declare module '../../navigation/screens' {
 }
 
 export const importsFeature: AppFeature = {
-  screens: [defineScreen('Import', `${STAFF_PATH}/import`, () => import('./ImportScreen'))],
+  screens: [
+    defineScreen('Import', `${STAFF_PATH}/import`, () => import('./ImportScreen'), 'students.manage'),
+  ],
   staffMenuItems: [
-    { order: 70, labelKey: 'imports.title', icon: FileUp, screen: 'Import', permission: 'students.manage' },
+    {
+      order: 70,
+      labelKey: 'imports.title',
+      icon: FileUp,
+      screen: 'Import',
+      permission: 'students.manage',
+      isAdministrative: true,
+    },
   ],
 };

@@ -13,11 +13,17 @@ declare module '../../navigation/screens' {
 
 export const marksFeature: AppFeature = {
   screens: [
-    defineScreen('Gradebook', `${STAFF_BATCH_PATH}/gradebook`, () => import('./GradebookScreen')),
+    defineScreen(
+      'Gradebook',
+      `${STAFF_BATCH_PATH}/gradebook`,
+      () => import('./GradebookScreen'),
+      'classwork.manage',
+    ),
     defineScreen(
       'MarksGrid',
       `${STAFF_BATCH_PATH}/content/:contentId/marks`,
       () => import('./MarksGridScreen'),
+      'classwork.manage',
     ),
     defineScreen('MyMarks', 'my-marks', () => import('./MyMarksScreen')),
   ],

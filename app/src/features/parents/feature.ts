@@ -12,7 +12,9 @@ declare module '../../navigation/screens' {
 const sharedFields = { labelKey: 'parents.title', permission: 'students.manage' } as const;
 
 export const parentsFeature: AppFeature = {
-  screens: [defineScreen('Parents', `${STAFF_PATH}/parents`, () => import('./ParentsScreen'))],
+  screens: [
+    defineScreen('Parents', `${STAFF_PATH}/parents`, () => import('./ParentsScreen'), 'students.manage'),
+  ],
   staffMenuItems: [{ ...sharedFields, screen: 'Parents', order: 24, icon: HeartHandshake }],
   studentPageSections: [
     { ...sharedFields, name: 'parents', order: 50, Component: lazy(() => import('./StudentParentsSection')) },

@@ -9,6 +9,11 @@ declare module '../../navigation/screens' {
 
 export const paymentLinksFeature: AppFeature = {
   screens: [
-    defineScreen('PaymentSettings', `${STAFF_PATH}/online-payments`, () => import('./PaymentSettingsScreen')),
+    defineScreen(
+      'PaymentSettings',
+      `${STAFF_PATH}/online-payments`,
+      () => import('./PaymentSettingsScreen'),
+      'workspace.manage',
+    ),
   ],
 };

@@ -10,9 +10,16 @@ declare module '../../navigation/screens' {
 }
 
 export const plansFeature: AppFeature = {
-  screens: [defineScreen('Plan', `${STAFF_PATH}/plan`, () => import('./PlanScreen'))],
+  screens: [defineScreen('Plan', `${STAFF_PATH}/plan`, () => import('./PlanScreen'), 'workspace.manage')],
   backgroundComponents: [{ name: 'PurchaseRecovery', order: 80, Component: PurchaseRecovery }],
   staffMenuItems: [
-    { screen: 'Plan', order: 80, labelKey: 'plans.title', icon: Gem, permission: 'workspace.manage' },
+    {
+      screen: 'Plan',
+      order: 80,
+      labelKey: 'plans.title',
+      icon: Gem,
+      permission: 'workspace.manage',
+      isAdministrative: true,
+    },
   ],
 };

@@ -18,8 +18,18 @@ const STUDENT_PAGE_PATH = `${STAFF_PATH}/students/:studentId`;
 export const studentsFeature: AppFeature = {
   screens: [
     defineScreen('Student', STUDENT_PAGE_PATH, () => import('./StudentScreen')),
-    defineScreen('AddStudent', `${STAFF_PATH}/new-student`, () => import('./AddStudentScreen')),
-    defineScreen('EditStudent', `${STUDENT_PAGE_PATH}/edit`, () => import('./EditStudentScreen')),
+    defineScreen(
+      'AddStudent',
+      `${STAFF_PATH}/new-student`,
+      () => import('./AddStudentScreen'),
+      'students.manage',
+    ),
+    defineScreen(
+      'EditStudent',
+      `${STUDENT_PAGE_PATH}/edit`,
+      () => import('./EditStudentScreen'),
+      'students.manage',
+    ),
     defineScreen('ConnectStudent', 'connect/:token', () => import('./ConnectStudentScreen')),
   ],
   staffTabs: [

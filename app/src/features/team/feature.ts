@@ -14,9 +14,19 @@ declare module '../../navigation/screens' {
 
 export const teamFeature: AppFeature = {
   screens: [
-    defineScreen('Team', `${STAFF_PATH}/team`, () => import('./TeamScreen')),
-    defineScreen('InviteMember', `${STAFF_PATH}/team/invite`, () => import('./InviteMemberScreen')),
-    defineScreen('TeamMember', `${STAFF_PATH}/team/members/:userId`, () => import('./TeamMemberScreen')),
+    defineScreen('Team', `${STAFF_PATH}/team`, () => import('./TeamScreen'), 'workspace.manage'),
+    defineScreen(
+      'InviteMember',
+      `${STAFF_PATH}/team/invite`,
+      () => import('./InviteMemberScreen'),
+      'workspace.manage',
+    ),
+    defineScreen(
+      'TeamMember',
+      `${STAFF_PATH}/team/members/:userId`,
+      () => import('./TeamMemberScreen'),
+      'workspace.manage',
+    ),
     defineScreen(
       'TransferOwnership',
       `${STAFF_PATH}/team/transfer`,
@@ -25,6 +35,13 @@ export const teamFeature: AppFeature = {
     defineScreen('Invitations', 'invitations', () => import('./InvitationsScreen')),
   ],
   staffMenuItems: [
-    { screen: 'Team', order: 70, labelKey: 'team.title', icon: UsersRound, permission: 'workspace.manage' },
+    {
+      screen: 'Team',
+      order: 70,
+      labelKey: 'team.title',
+      icon: UsersRound,
+      permission: 'workspace.manage',
+      isAdministrative: true,
+    },
   ],
 };

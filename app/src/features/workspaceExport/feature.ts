@@ -9,7 +9,14 @@ declare module '../../navigation/screens' {
 }
 
 export const workspaceExportFeature: AppFeature = {
-  screens: [defineScreen('WorkspaceExport', `${STAFF_PATH}/export`, () => import('./WorkspaceExportScreen'))],
+  screens: [
+    defineScreen(
+      'WorkspaceExport',
+      `${STAFF_PATH}/export`,
+      () => import('./WorkspaceExportScreen'),
+      'workspace.manage',
+    ),
+  ],
   staffMenuItems: [
     {
       order: 75,
@@ -17,6 +24,7 @@ export const workspaceExportFeature: AppFeature = {
       icon: Download,
       screen: 'WorkspaceExport',
       permission: 'workspace.manage',
+      isAdministrative: true,
     },
   ],
 };

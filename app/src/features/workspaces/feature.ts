@@ -13,8 +13,18 @@ declare module '../../navigation/screens' {
 export const workspacesFeature: AppFeature = {
   screens: [
     defineScreen('CreateWorkspace', 'new-workspace', () => import('./CreateWorkspaceScreen')),
-    defineScreen('WorkspaceSettings', `${STAFF_PATH}/settings`, () => import('./WorkspaceSettingsScreen')),
-    defineScreen('DeleteWorkspace', `${STAFF_PATH}/settings/delete`, () => import('./DeleteWorkspaceScreen')),
+    defineScreen(
+      'WorkspaceSettings',
+      `${STAFF_PATH}/settings`,
+      () => import('./WorkspaceSettingsScreen'),
+      'workspace.manage',
+    ),
+    defineScreen(
+      'DeleteWorkspace',
+      `${STAFF_PATH}/settings/delete`,
+      () => import('./DeleteWorkspaceScreen'),
+      'workspace.manage',
+    ),
   ],
   staffMenuItems: [
     {
@@ -23,6 +33,7 @@ export const workspacesFeature: AppFeature = {
       labelKey: 'workspaces.settings',
       icon: Settings,
       permission: 'workspace.manage',
+      isAdministrative: true,
     },
   ],
 };
