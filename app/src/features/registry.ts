@@ -8,6 +8,7 @@ import { batchesFeature } from './batches/feature';
 import { classworkFeature } from './classwork/feature';
 import { doubtsFeature } from './doubts/feature';
 import { enrolmentsFeature } from './enrolments/feature';
+import { examsFeature } from './exams/feature';
 import { feesFeature } from './fees/feature';
 import { filesFeature } from './files/feature';
 import { homeFeature } from './home/feature';
@@ -20,6 +21,7 @@ import { offlineFeature } from './offline/feature';
 import { parentsFeature } from './parents/feature';
 import { paymentLinksFeature } from './paymentLinks/feature';
 import { plansFeature } from './plans/feature';
+import { questionsFeature } from './questions/feature';
 import { studentsFeature } from './students/feature';
 import { teamFeature } from './team/feature';
 import { timetableFeature } from './timetable/feature';
@@ -36,6 +38,7 @@ export const features: AppFeature[] = [
   classworkFeature,
   doubtsFeature,
   enrolmentsFeature,
+  examsFeature,
   feesFeature,
   filesFeature,
   homeFeature,
@@ -48,6 +51,7 @@ export const features: AppFeature[] = [
   parentsFeature,
   paymentLinksFeature,
   plansFeature,
+  questionsFeature,
   studentsFeature,
   teamFeature,
   timetableFeature,

@@ -20,6 +20,8 @@ export interface OutboxRequest<Name extends RouteName = RouteName> {
   label: Message;
   /** The URL path of the screen on which the item can be edited. */
   screenPath?: string;
+  /** Set for a frequent write whose result the screen already shows, so that sending it refetches nothing. */
+  skipsRefresh?: boolean;
 }
 
 export interface OutboxItem<Name extends RouteName = RouteName> extends OutboxRequest<Name> {
@@ -179,7 +181,7 @@ export class Outbox {
     const input =
       item.files.length > 0 ? { ...item.input, fileIds: [...fileIds, ...uploadedFileIds] } : item.input;
     await this.dependencies.client.callRoute(item.route, input, item.id);
-    await this.dependencies.onSent();
+    if (!item.skipsRefresh) await this.dependencies.onSent();
     await this.removeItem(item);
   }
 

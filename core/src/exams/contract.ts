@@ -149,7 +149,7 @@ export const examsContract = {
   start: defineRoute('POST', `${STUDENT_EXAM_PATH}/attempt`, sittingMeta)
     .input(studentContentParamsSchema)
     .output(emptyResponseSchema),
-  saveAnswers: defineRoute('PATCH', `${STUDENT_EXAM_PATH}/answers`, sittingMeta)
+  saveAnswers: defineRoute('PATCH', `${STUDENT_EXAM_PATH}/answers`, { ...studentMeta, write: 'idempotent' })
     .input(answersRequestSchema)
     .output(emptyResponseSchema),
   submit: defineRoute('POST', `${STUDENT_EXAM_PATH}/submission`, sittingMeta)

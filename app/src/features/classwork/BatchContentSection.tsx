@@ -44,7 +44,12 @@ export default function BatchContentSection({ params }: { params: BatchParams })
           <ContentRow
             content={content}
             trailing={renderStatus(content)}
-            onPress={() => navigation.navigate('Content', { ...params, contentId: content.id })}
+            onPress={() =>
+              navigation.navigate(content.answerMode === 'questions' ? 'Exam' : 'Content', {
+                ...params,
+                contentId: content.id,
+              })
+            }
           />
         )}
       />

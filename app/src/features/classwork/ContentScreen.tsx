@@ -1,7 +1,6 @@
 import type { Content, RosterFilter } from '@tuition/core/classwork';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useApiQuery, useApiWrite, usePagedQuery } from '../../api';
 import { useFormat, useTranslate } from '../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
@@ -9,36 +8,34 @@ import { Notice, QueryView, Screen, ScrollBody, Tabs, useFeedback } from '../../
 import { ContentDetails } from './ContentDetails';
 import { toFormValues } from './editor/formValues';
 import { SubmissionRoster } from './SubmissionRoster';
+import { useRemoveContentAction } from './useRemoveContentAction';
 
 export default function ContentScreen({ params: { section, ...params } }: ScreenProps<'Content'>) {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const { formatDateTime } = useFormat();
-  const { confirmAction, showToast } = useFeedback();
+  const { showToast } = useFeedback();
   const [filter, setFilter] = useState<RosterFilter>('all');
   const query = useApiQuery('content.get', params);
   const rosterQuery = usePagedQuery('submissions.list', { ...params, filter }, { keepsPreviousData: true });
   const updateContent = useApiWrite('content.update');
-  const removeContent = useApiWrite('content.remove');
   const content = query.data;
   const hasRoster = content?.state === 'published' && content.answerMode !== 'none';
   const showsRoster = hasRoster && section !== 'details';
+  const title = content?.title ?? t('content.title');
+  const removeAction = useRemoveContentAction(params, title);
+
+  // Notifications and the gradebook link here without knowing how an item is answered.
+  const hasQuestions = content?.answerMode === 'questions';
+  const { workspaceId, batchId, contentId } = params;
+  useEffect(() => {
+    if (hasQuestions) navigation.replace('Exam', { workspaceId, batchId, contentId });
+  }, [hasQuestions, navigation, workspaceId, batchId, contentId]);
 
   async function publishNow(draft: Content) {
     const attachmentIds = draft.attachments.map((file) => file.id);
     await updateContent({ ...params, ...toFormValues(draft), state: 'published', attachmentIds });
     showToast(t('content.savedMessages.published'));
-  }
-
-  async function confirmRemoval({ title }: Content) {
-    const request = {
-      title: t('content.remove'),
-      message: t('content.removeMessage', { title }),
-      confirmLabel: t('common.remove'),
-    };
-    if (!(await confirmAction(request))) return;
-    await removeContent(params);
-    navigation.goBack();
   }
 
   function renderDetails(shown: Content) {
@@ -56,7 +53,7 @@ export default function ContentScreen({ params: { section, ...params } }: Screen
   return (
     <Screen
       width={showsRoster ? 'regular' : 'narrow'}
-      title={content?.title ?? t('content.title')}
+      title={title}
       subtitle={content && t(`content.types.${content.type}`)}
       actions={
         content && [
@@ -67,16 +64,7 @@ export default function ContentScreen({ params: { section, ...params } }: Screen
           },
         ]
       }
-      menu={
-        content && [
-          {
-            label: t('content.remove'),
-            icon: Trash,
-            isDestructive: true,
-            onPress: () => confirmRemoval(content),
-          },
-        ]
-      }
+      menu={content && [removeAction]}
       mainAction={
         content &&
         content.state !== 'published' && {

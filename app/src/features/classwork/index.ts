@@ -1,2 +1,3 @@
 export * from './ContentRow';
 export * from './PendingSubmissionRow';
+export * from './useRemoveContentAction';

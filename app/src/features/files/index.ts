@@ -5,3 +5,4 @@ export { isLocalFile, isPdf, usePrefetchFiles, type Attachment } from './attachm
 export * from './FileViewer';
 export * from './StoredImage';
 export { usePickFiles, type FileSource } from './usePickFiles';
+export * from './readAsBase64';

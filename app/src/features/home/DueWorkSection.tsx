@@ -16,7 +16,7 @@ export function DueWorkSection({ profiles }: { profiles: StudentProfile[] }) {
               key={studentId + content.id}
               content={content}
               onPress={() =>
-                navigation.navigate('StudentContent', {
+                navigation.navigate(content.answerMode === 'questions' ? 'StudentExam' : 'StudentContent', {
                   workspaceId,
                   studentId,
                   batchId: content.batchId,

@@ -2,6 +2,7 @@ import { MIME_TYPES_BY_FORMAT } from '@tuition/core/common';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_MEGABYTES } from '@tuition/core/imports';
 import { UserFacingError } from '../../api';
 import { useAdapters } from '../../ports/DeviceAdapters';
+import { readAsBase64 } from '../files';
 
 // Android and Windows each have their own type for a CSV file.
 const SHEET_MIME_TYPES = [
@@ -12,17 +13,6 @@ const SHEET_MIME_TYPES = [
   'text/plain',
 ];
 
-/** React Native implements `fetch` for a local URI, and `FileReader`, as a browser does. */
-async function readAsBase64(uri: string): Promise<string> {
-  const blob = await (await fetch(uri)).blob();
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve((reader.result as string).split(',')[1] ?? '');
-    reader.onerror = () => reject(new UserFacingError({ key: 'imports.errors.unreadable' }));
-    reader.readAsDataURL(blob);
-  });
-}
-
 /** Returns a function that lets the user pick a sheet and reads it. It resolves to null when they cancel. */
 export function usePickSheet(): () => Promise<{ name: string; fileBase64: string } | null> {
   const { filePicker } = useAdapters();
@@ -32,6 +22,9 @@ export function usePickSheet(): () => Promise<{ name: string; fileBase64: string
     if (otherFile) throw new UserFacingError({ key: 'imports.errors.severalFiles' });
     if (file.sizeBytes > MAX_IMPORT_BYTES)
       throw new UserFacingError({ key: 'imports.errors.tooLarge', params: { limit: MAX_IMPORT_MEGABYTES } });
-    return { name: file.name, fileBase64: await readAsBase64(file.uri) };
+    return {
+      name: file.name,
+      fileBase64: await readAsBase64(file.uri, { key: 'imports.errors.unreadable' }),
+    };
   };
 }

@@ -38,13 +38,19 @@ export default function NewContentScreen({ params: { preset, ...params } }: Scre
       t('content.scheduledFor', { title, time: publishAt ? formatDateTime(publishAt) : '' }),
     )
     .join('\n');
+  const examInvitation = (
+    <Notice
+      text={t('exams.invitation')}
+      action={{ label: t('exams.setQuestions'), onPress: () => navigation.replace('NewExam', params) }}
+    />
+  );
   return (
     <Screen width="narrow" title={t('content.create')}>
       <ContentForm
         key={scheduledSeries.length}
         params={params}
         defaultValues={lastScheduled ? buildNextDayValues(lastScheduled) : firstValues}
-        header={lastScheduled && <Notice tone="success" text={seriesText} />}
+        header={lastScheduled ? <Notice tone="success" text={seriesText} /> : !preset && examInvitation}
         onSubmit={saveContent}
       />
     </Screen>

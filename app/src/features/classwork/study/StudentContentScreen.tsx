@@ -1,6 +1,7 @@
+import { useEffect } from 'react';
 import { useApiQuery, type RouteOutput } from '../../../api';
 import { useTranslate } from '../../../i18n';
-import type { ScreenProps } from '../../../navigation';
+import { useAppNavigation, type ScreenProps } from '../../../navigation';
 import { Button, Footer, Notice, QueryView, Screen, ScrollBody, Section } from '../../../ui';
 import { ContentDetails } from '../ContentDetails';
 import { StudentWork } from './StudentWork';
@@ -46,7 +47,15 @@ function StudentContent({
 
 export default function StudentContentScreen({ params }: ScreenProps<'StudentContent'>) {
   const t = useTranslate();
+  const navigation = useAppNavigation();
   const query = useApiQuery('content.getForStudent', params);
+
+  // Notifications and the list of marks link here without knowing how an item is answered.
+  const hasQuestions = query.data?.answerMode === 'questions';
+  useEffect(() => {
+    if (hasQuestions) navigation.replace('StudentExam', params);
+  }, [hasQuestions, navigation, params]);
+
   return (
     <Screen width="narrow" title={t(query.data ? `content.types.${query.data.type}` : 'content.title')}>
       <QueryView query={query}>{(content) => <StudentContent params={params} content={content} />}</QueryView>

@@ -26,7 +26,7 @@ export default function StudentContentSection({ params }: { params: StudentBatch
     if (unsentState) return <Badge tone="warning" label={t('offline.waiting')} />;
     if (submission) return <SubmissionBadges submission={submission} />;
     if (isLocked) return <Badge label={t('content.locked')} />;
-    if (answerMode !== 'upload') return undefined;
+    if (answerMode === 'none' || answerMode === 'paper') return undefined;
     const isOverdue = dueAt !== null && new Date(dueAt) < now;
     return (
       <Badge
@@ -48,7 +48,11 @@ export default function StudentContentSection({ params }: { params: StudentBatch
           onPress={
             isLocked
               ? undefined
-              : () => navigation.navigate('StudentContent', { ...params, contentId: content.id })
+              : () =>
+                  navigation.navigate(content.answerMode === 'questions' ? 'StudentExam' : 'StudentContent', {
+                    ...params,
+                    contentId: content.id,
+                  })
           }
         />
       )}

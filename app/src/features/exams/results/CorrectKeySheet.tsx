@@ -1,0 +1,63 @@
+import {
+  keyCorrectionSchema,
+  questionStatusSchema,
+  type ExamParams,
+  type ExamQuestion,
+} from '@tuition/core/exams';
+import { serializeAnswerKey } from '@tuition/core/questions';
+import { useApiQuery, useApiWrite } from '../../../api';
+import { ChoiceField, SubmitButton, TextField, useZodForm } from '../../../forms';
+import { useTranslate } from '../../../i18n';
+import { QueryView, Sheet, useFeedback } from '../../../ui';
+import { QuestionView } from '../../questions';
+
+interface CorrectKeySheetProps {
+  params: ExamParams;
+  question: ExamQuestion;
+  /** False when the question is printed on a PDF paper. */
+  hasBody: boolean;
+  onClose: () => void;
+}
+
+export function CorrectKeySheet({ params, question, hasBody, onClose }: CorrectKeySheetProps) {
+  const t = useTranslate();
+  const { showToast } = useFeedback();
+  const questionParams = { ...params, index: question.index };
+  const bodyQuery = useApiQuery('exams.getQuestion', questionParams, { isEnabled: hasBody });
+  const correctKey = useApiWrite('exams.correctKey');
+  const form = useZodForm({
+    schema: keyCorrectionSchema,
+    defaultValues: { answer: serializeAnswerKey(question.key), status: question.status },
+    async onSubmit(fields) {
+      await correctKey({ ...questionParams, ...fields });
+      onClose();
+      showToast(t('exams.markedAgain'));
+    },
+  });
+  return (
+    <Sheet title={t('exams.correctKeyFor', { number: question.number })} onClose={onClose}>
+      {hasBody && (
+        <QueryView query={bodyQuery}>
+          {(body) => <QuestionView workspaceId={params.workspaceId} question={{ ...question, ...body }} />}
+        </QueryView>
+      )}
+      <TextField
+        form={form}
+        name="answer"
+        label={t('questions.answer')}
+        hint={t(`questions.answerHints.${question.kind}`)}
+        autoCorrect={false}
+      />
+      <ChoiceField
+        form={form}
+        name="status"
+        label={t('exams.status')}
+        options={questionStatusSchema.options.map((value) => ({
+          value,
+          label: t(`exams.statuses.${value}`),
+        }))}
+      />
+      <SubmitButton form={form} submitLabel={t('exams.saveAndMark')} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,50 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useApiQuery, useApiWrite } from '../../api';
+import { useTranslate } from '../../i18n';
+import { useAppNavigation, type ScreenProps } from '../../navigation';
+import { QueryView, Screen, useConfirm } from '../../ui';
+import { QuestionForm } from './QuestionForm';
+
+export default function EditQuestionScreen({ params }: ScreenProps<'EditQuestion'>) {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  const confirmAction = useConfirm();
+  const query = useApiQuery('questions.get', params);
+  const updateQuestion = useApiWrite('questions.update');
+  const removeQuestion = useApiWrite('questions.remove');
+  const { workspaceId } = params;
+
+  async function confirmRemoval() {
+    const request = {
+      title: t('questions.remove'),
+      message: t('questions.removeMessage'),
+      confirmLabel: t('common.delete'),
+    };
+    if (!(await confirmAction(request))) return;
+    await removeQuestion(params);
+    navigation.popTo('QuestionBank', { workspaceId });
+  }
+
+  return (
+    <Screen
+      width="narrow"
+      title={t('questions.edit')}
+      actions={[{ label: t('questions.remove'), icon: Trash, onPress: confirmRemoval }]}
+    >
+      <QueryView query={query}>
+        {(question) => (
+          <QuestionForm
+            // Restarts the form when a cached question is replaced by a newer version.
+            key={JSON.stringify(question)}
+            workspaceId={workspaceId}
+            question={question}
+            onSubmit={async (input) => {
+              await updateQuestion({ ...input, ...params });
+              navigation.popTo('QuestionBank', { workspaceId });
+            }}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,4 @@
+export * from './ImportQuestions';
+export * from './OptionList';
+export * from './QuestionList';
+export * from './QuestionView';
