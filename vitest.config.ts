@@ -2,7 +2,8 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{core,server,app,dev}/**/*.test.ts'],
+    include: ['{core,server,app,dev,faults}/**/*.test.ts'],
+    exclude: ['**/node_modules/**', '**/*.integration.test.ts'],
     globalSetup: 'dev/testing/startTestDatabase.ts',
     setupFiles: 'dev/testing/seedPropertyTests.ts',
     // Each file starts its own server and database, so the files can share loaded modules.

@@ -7,7 +7,7 @@ const SMTP_TIMEOUT_MS = 7_000;
 const IMPLICIT_TLS_PORT = 465;
 const LOOPBACK_HOSTS = new Set(['127.0.0.1', '::1', 'localhost']);
 
-const smtpSettingsSchema = z.object({
+export const smtpSettingsSchema = z.object({
   SMTP_HOST: z.string(),
   SMTP_PORT: z.coerce.number().int().min(1).max(65_535).default(587),
   SMTP_USER: z.string().optional(),

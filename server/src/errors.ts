@@ -3,6 +3,7 @@ import { describeIssues, STATUS_BY_ERROR_CODE, type ErrorCode, type ErrorData } 
 import { translateToEnglish, type Message, type MessageKey, type MessageParams } from '@tuition/core/i18n';
 import type * as z from 'zod';
 import { isDatabaseUnavailableError } from './db/errors';
+import { isStorageUnavailableError } from './ports/FileStore';
 
 export type ApiError = ORPCError<ErrorCode, ErrorData>;
 
@@ -48,7 +49,7 @@ const MAX_REPORTED_ISSUES = 50;
 
 /** Converts anything thrown into the error that the client receives. */
 export function toApiError(error: unknown): ApiError {
-  if (isDatabaseUnavailableError(error)) return createUnavailableError();
+  if (isDatabaseUnavailableError(error) || isStorageUnavailableError(error)) return createUnavailableError();
   if (!(error instanceof ORPCError) || error.status === 500) {
     return createError('INTERNAL_SERVER_ERROR', 'errors.unexpected');
   }
