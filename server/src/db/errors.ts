@@ -1,16 +1,19 @@
 import { MongoError, MongoNetworkError, MongoServerError, MongoServerSelectionError } from 'mongodb';
 
 const DUPLICATE_KEY_CODE = 11000;
-const UNAVAILABLE_CODE_NAMES = new Set([
-  'MaxTimeMSExpired',
-  'NotWritablePrimary',
-  'NotPrimaryNoSecondaryOk',
-  'NotPrimaryOrSecondary',
-  'PrimarySteppedDown',
-  'InterruptedDueToReplStateChange',
-  'InterruptedAtShutdown',
-  'ShutdownInProgress',
-]);
+/** Matched by number, because a write error has no `codeName`. */
+const UNAVAILABLE_CODES = {
+  HostUnreachable: 6,
+  MaxTimeMSExpired: 50,
+  ShutdownInProgress: 91,
+  PrimarySteppedDown: 189,
+  ExceededTimeLimit: 262,
+  NotWritablePrimary: 10107,
+  InterruptedAtShutdown: 11600,
+  InterruptedDueToReplStateChange: 11602,
+  NotPrimaryNoSecondaryOk: 13435,
+  NotPrimaryOrSecondary: 13436,
+};
 const RETRYABLE_LABELS = [
   'TransientTransactionError',
   'UnknownTransactionCommitResult',
@@ -28,6 +31,6 @@ export function isDatabaseUnavailableError(error: unknown): boolean {
     error instanceof MongoServerSelectionError ||
     error.name === 'MongoWaitQueueTimeoutError' ||
     RETRYABLE_LABELS.some((label) => error.hasErrorLabel(label)) ||
-    (error instanceof MongoServerError && UNAVAILABLE_CODE_NAMES.has(error.codeName ?? ''))
+    (error instanceof MongoServerError && Object.values(UNAVAILABLE_CODES).includes(Number(error.code)))
   );
 }

@@ -16,3 +16,5 @@ export interface Job {
 export function runJob(runtime: Runtime, job: Job): Promise<void> {
   return job.run(createScope(runtime, JOB_TIMEOUT_MS));
 }
+
+export type JobObserver = (jobName: string, outcome: 'succeeded' | 'failed') => void;

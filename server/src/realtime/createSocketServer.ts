@@ -1,6 +1,6 @@
 import { createAdapter } from '@socket.io/mongo-adapter';
 import { SOCKET_PATH } from '@tuition/core/realtime';
-import type { Db } from 'mongodb';
+import type { ChangeStream, Collection, Db } from 'mongodb';
 import { Server } from 'socket.io';
 import { defineGlobalCollection } from '../db';
 import type { SocketServer } from './types';
@@ -12,6 +12,21 @@ export const socketEventCollection = defineGlobalCollection('socketEvents', [
   { key: { createdAt: 1 }, expireAfterSeconds: 300 },
 ]);
 
+/**
+ * Returns the event collection with a `watch` that closes the previous change stream. During a failover the
+ * adapter opens a new stream while the driver is resuming the old one, and each would deliver every event.
+ */
+function openEventCollection(database: Db): Collection {
+  let changeStream: ChangeStream | undefined;
+  return Object.assign(database.collection(socketEventCollection.name), {
+    watch(...parameters: Parameters<Collection['watch']>) {
+      void changeStream?.removeAllListeners('change').close();
+      changeStream = database.collection(socketEventCollection.name).watch(...parameters);
+      return changeStream;
+    },
+  });
+}
+
 export function createSocketServer(database: Db): SocketServer {
   return new Server({
     path: SOCKET_PATH,
@@ -19,6 +34,6 @@ export function createSocketServer(database: Db): SocketServer {
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
-    adapter: createAdapter(database.collection(socketEventCollection.name), { addCreatedAtField: true }),
+    adapter: createAdapter(openEventCollection(database), { addCreatedAtField: true }),
   });
 }

@@ -21,6 +21,8 @@ export interface FileDocument extends TenantDocument {
   mime: string;
   /** The bytes counted against the quota: as declared while `reserved`, as stored afterwards. */
   sizeBytes: number;
+  /** The SHA-256 of the first valid upload. Its URL accepts no other bytes afterwards. */
+  uploadHash?: string;
   /** Set on a stored picture. */
   dimensions?: { width: number; height: number };
   /** A `deleted` document stays while it has uses, so that their readers can be told what happened. */

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { Readable } from 'node:stream';
 import { isAllowedMimeType, PDF_MIME_TYPE } from '@tuition/core/files';
@@ -7,7 +8,6 @@ import PQueue from 'p-queue';
 import { getCollection } from '../../access';
 import { createScope, getUnscopedCollection, loadWorkspaceScope } from '../../access/crossWorkspace';
 import { createError, createNotFoundError, hasErrorCode } from '../../errors';
-import type { FileStore } from '../../ports/FileStore';
 import type { Runtime, WorkspaceScope } from '../../scope';
 import { runSerialTransaction } from '../../writes';
 import { releaseUsage } from '../workspaces';
@@ -36,19 +36,34 @@ export function findUpload(runtime: Runtime, { workspaceId, fileId }: UploadClai
   });
 }
 
+/** Two processes may receive the same URL at once. This keeps the later one from replacing the stored bytes. */
+async function claimContent(runtime: Runtime, fileId: string, receivedPath: string): Promise<void> {
+  const hash = createHash('sha256');
+  for await (const chunk of createReadStream(receivedPath)) hash.update(chunk);
+  const uploadHash = hash.digest('base64url');
+  const { matchedCount } = await getUnscopedCollection(createScope(runtime), fileCollection).updateOne(
+    { _id: fileId, $or: [{ uploadHash }, { uploadHash: { $exists: false } }] },
+    { $set: { uploadHash } },
+  );
+  if (matchedCount === 0) throw createError('GONE', 'files.uploadExpired');
+}
+
 async function writeObjects(
-  fileStore: FileStore,
+  runtime: Runtime,
   file: FileDocument,
   receivedPath: string,
 ): Promise<StoredFields> {
+  const { fileStore } = runtime.services;
   const mime = (await fileTypeFromFile(receivedPath))?.mime;
   if (!mime || !isAllowedMimeType(mime)) throw createError('UNSUPPORTED_MEDIA_TYPE', 'files.wrongType');
   if (mime === PDF_MIME_TYPE) {
+    await claimContent(runtime, file._id, receivedPath);
     await pdfWriteQueue.add(() => fileStore.writeObject(getObjectKey(file), createReadStream(receivedPath)));
     return { name: file.name, mime, sizeBytes: file.sizeBytes };
   }
   const image = await normalizeImage(receivedPath, { maxEdgePixels: STORED_EDGE_PIXELS });
   const thumbnail = await createThumbnail(image, THUMBNAIL_EDGE_PIXELS);
+  await claimContent(runtime, file._id, receivedPath);
   await fileStore.writeObject(getObjectKey(file), Readable.from(image.bytes));
   await fileStore.writeObject(getObjectKey(file, 'thumbnail'), Readable.from(thumbnail));
   return {
@@ -86,7 +101,7 @@ export async function storeUpload(
 ): Promise<void> {
   const file = await findUpload(runtime, claims);
   if (file.state === 'stored') return;
-  const fields = await writeObjects(runtime.services.fileStore, file, receivedPath);
+  const fields = await writeObjects(runtime, file, receivedPath);
   try {
     const scope = await loadWorkspaceScope(createScope(runtime), claims.workspaceId);
     await runSerialTransaction(scope, (transactionScope) => commitUpload(transactionScope, claims, fields));

@@ -7,7 +7,7 @@ import {
   startTestServer,
   uploadFile,
 } from '@tuition/dev/testing';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -33,6 +33,32 @@ test('a download returns the uploaded bytes under the original name', async () =
   const { body } = await owner.api.files.download({ workspaceId, fileId });
   expect(body.name).toBe('गणित "नोट्स".pdf');
   expect(Buffer.from(await body.arrayBuffer())).toEqual(pdf.buffer);
+});
+
+test('a full volume answers 503, so that the app retries the upload', async () => {
+  const { owner, workspaceId } = await createClassroom(server);
+  const ticket = await createUpload(owner, workspaceId);
+  const spy = vi
+    .spyOn(server.standIns.fileStore, 'writeObject')
+    .mockRejectedValueOnce(Object.assign(new Error('No space left on device'), { code: 'ENOSPC' }));
+  onTestFinished(() => spy.mockRestore());
+  expect([await putBytes(ticket, pdf.buffer), await putBytes(ticket, pdf.buffer)]).toEqual([503, 204]);
+});
+
+test('a second process refuses other bytes for an upload that is being stored', async () => {
+  const { owner, workspaceId } = await createClassroom(server);
+  const ticket = await createUpload(owner, workspaceId);
+  const peer = await server.startPeer();
+  const otherBytes = Buffer.concat([pdf.buffer.subarray(0, -1), Buffer.from('x')]);
+  let peerStatus;
+  const spy = vi
+    .spyOn(server.standIns.fileStore, 'writeObject')
+    .mockImplementationOnce(async (_key, body) => {
+      body.destroy();
+      peerStatus = (await fetch(peer.url + ticket.uploadPath, { method: 'PUT', body: otherBytes })).status;
+    });
+  onTestFinished(() => spy.mockRestore());
+  expect([await putBytes(ticket, pdf.buffer), peerStatus]).toEqual([204, 410]);
 });
 
 test('the stored type comes from the bytes', async () => {

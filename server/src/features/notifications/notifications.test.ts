@@ -172,6 +172,15 @@ test('a push carries the institute, the text and the screen, and is sent once', 
   ]);
 });
 
+test('overlapping runs of the job send a push once', async () => {
+  const { classroom, student } = await createClassWithStudent();
+  const target = await registerPushDevice(student);
+  await sendAnnouncement(classroom);
+  await server.runJob('fan-out-notifications');
+  await Promise.all([server.runJob('send-pushes'), server.runJob('send-pushes')]);
+  expect(listPushBodies(target)).toEqual(['Announcement: Holiday']);
+});
+
 test('a long text is cut to fit a Web Push message', async () => {
   const { classroom, student } = await createClassWithStudent();
   const target = await registerPushDevice(student);

@@ -3,7 +3,7 @@ import { addSeconds } from 'date-fns/addSeconds';
 import PQueue from 'p-queue';
 import { sessionCollection, userCollection, workspaceCollection } from '../../access';
 import { getUnscopedCollection } from '../../access/crossWorkspace';
-import { indexById, type BaseDocument, type CollectionDefinition } from '../../db';
+import { createId, indexById, type BaseDocument, type CollectionDefinition } from '../../db';
 import type { Job } from '../../jobs/job';
 import { applyLanguage } from '../../language';
 import type { PushOutcome, PushSender } from '../../ports/PushSender';
@@ -20,6 +20,8 @@ import {
 const DELIVERIES_PER_BATCH = 250;
 const MAX_CONCURRENT_SENDS = 25;
 const RETRY_DELAYS_SECONDS = [60, 120, 600, 1_800, 7_200];
+/** Longer than a batch takes. The deliveries of a killed process are due again after this long. */
+const CLAIM_LIFETIME_SECONDS = 300;
 
 interface PreparedPush {
   device: PushDeviceDocument;
@@ -129,6 +131,19 @@ async function sendDeliveries(
   ]);
 }
 
+/** Returns those `candidates` that no other run has taken meanwhile. */
+async function claimDeliveries(scope: Scope, candidates: BaseDocument[]): Promise<PushDeliveryDocument[]> {
+  const deliveries = getUnscopedCollection(scope, pushDeliveryCollection);
+  const _id = { $in: candidates.map((candidate) => candidate._id) };
+  const claimId = createId();
+  const nextAttemptAt = addSeconds(scope.runtime.services.clock.now(), CLAIM_LIFETIME_SECONDS);
+  await deliveries.updateMany(
+    { _id, nextAttemptAt: { $lte: scope.now } },
+    { $set: { claimId, nextAttemptAt } },
+  );
+  return deliveries.find({ _id, claimId });
+}
+
 /** Sends at least once: a crash repeats the batch in progress, and the device collapses the repeat by its tag. */
 export const sendPushesJob: Job = {
   name: 'send-pushes',
@@ -139,10 +154,10 @@ export const sendPushesJob: Job = {
     while (true) {
       const deliveries = await getUnscopedCollection(scope, pushDeliveryCollection).find(
         { nextAttemptAt: { $lte: scope.now } },
-        { sort: { nextAttemptAt: 1 }, limit: DELIVERIES_PER_BATCH },
+        { fields: ['_id'], sort: { nextAttemptAt: 1 }, limit: DELIVERIES_PER_BATCH },
       );
       if (deliveries.length === 0) return;
-      await sendDeliveries(scope, pushSender, deliveries);
+      await sendDeliveries(scope, pushSender, await claimDeliveries(scope, deliveries));
     }
   },
 };

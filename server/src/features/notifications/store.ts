@@ -91,6 +91,8 @@ export interface PushDeliveryDocument extends TenantDocument {
   deviceId: string;
   failureCount: number;
   nextAttemptAt: Date;
+  /** Identifies the job run that last took the delivery. */
+  claimId?: string;
 }
 
 export const pushDeliveryCollection = defineTenantCollection<PushDeliveryDocument>('pushDeliveries', {
