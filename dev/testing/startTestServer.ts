@@ -22,6 +22,8 @@ interface TestServerOptions {
   /** Defaults to a new database of the shared test mongod. The database is dropped on `stop`. */
   mongodbUrl?: string;
   webApp?: ServerOptions['webApp'];
+  logger?: ServerOptions['logger'];
+  secretKey?: string;
 }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
@@ -49,6 +51,8 @@ export async function startTestServer({
   services,
   mongodbUrl = createTestDatabaseUrl(),
   webApp,
+  logger = pino({ level: 'error' }),
+  secretKey = randomUUID(),
 }: TestServerOptions = {}) {
   const filesDirectory = await mkdtemp(path.join(tmpdir(), 'tuition-files-'));
   const mailCatcher = await startMailCatcher();
@@ -56,13 +60,13 @@ export async function startTestServer({
   const settings = {
     publicUrl: '',
     mongodbUrl,
-    secretKey: randomUUID(),
+    secretKey,
     trustedProxyCount: 0,
   };
   const options = {
     settings,
     services: { ...standIns, ...services },
-    logger: pino({ level: 'error' }),
+    logger,
     webApp,
   };
 

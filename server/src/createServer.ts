@@ -9,14 +9,18 @@ import {
   workspaceCollection,
 } from './access';
 import { createTokenSigner } from './access/TokenSigner';
-import { connectDatabase, createIndexes } from './db/connect';
+import { connectDatabase } from './db/connect';
 import { KeyedQueue } from './db/KeyedQueue';
+import { syncIndexes } from './db/syncIndexes';
 import { features, router } from './features/registry';
 import { rateLimitCollection } from './http';
 import { createHttpApp } from './http/createHttpApp';
-import type { Job } from './jobs/job';
+import type { Job, JobObserver } from './jobs/job';
 import { startScheduler } from './jobs/startScheduler';
 import { loadLanguages } from './language';
+import { drainConnections } from './lifecycle';
+import { migrations } from './migrations/registry';
+import { runMigrations } from './migrations/runMigrations';
 import type { Services } from './ports/Services';
 import { createSocketServer, socketEventCollection } from './realtime/createSocketServer';
 import type { Runtime } from './scope';
@@ -36,7 +40,8 @@ export interface TuitionServer {
   /** Not yet listening. */
   httpServer: Server;
   jobs: Job[];
-  startJobs(): Promise<void>;
+  startJobs(observer?: JobObserver): Promise<void>;
+  /** Lets running requests and jobs finish, and then closes the database connection. */
   close(): Promise<void>;
 }
 
@@ -60,7 +65,9 @@ export async function createServer({
 }: ServerOptions): Promise<TuitionServer> {
   const client = await connectDatabase(settings.mongodbUrl);
   const database = client.db();
-  await createIndexes(database, collections);
+  // Migrations come first, so that they can prepare the data for a new unique index.
+  await runMigrations(database, migrations);
+  await syncIndexes(database, collections);
 
   const runtime: Runtime = {
     settings,
@@ -87,12 +94,15 @@ export async function createServer({
     runtime,
     httpServer,
     jobs,
-    async startJobs() {
-      stopScheduler = await startScheduler(runtime, jobs);
+    async startJobs(observer) {
+      stopScheduler = await startScheduler(runtime, jobs, observer);
     },
     async close() {
-      // Closing the socket server also closes the HTTP server, which lets running requests finish.
-      await Promise.all([stopScheduler?.(), runtime.sockets.close()]);
+      const drained = drainConnections(httpServer);
+      // The apps reconnect to another process. The adapter stays open for the events of running requests.
+      runtime.sockets.engine.close();
+      await Promise.all([drained, stopScheduler?.()]);
+      await runtime.sockets.close();
       await client.close();
     },
   };

@@ -1,7 +1,6 @@
 import { DEFAULT_REQUEST_TIMEOUT_MS } from '@tuition/core/common';
-import { MongoClient, type Db } from 'mongodb';
+import { MongoClient } from 'mongodb';
 import { SetupError } from '../settings';
-import type { CollectionDefinition } from './definition';
 
 export async function connectDatabase(mongodbUrl: string): Promise<MongoClient> {
   const client = await MongoClient.connect(mongodbUrl, {
@@ -23,12 +22,4 @@ export async function connectDatabase(mongodbUrl: string): Promise<MongoClient> 
     );
   }
   return client;
-}
-
-export async function createIndexes(database: Db, definitions: CollectionDefinition[]): Promise<void> {
-  await Promise.all(
-    definitions.map(({ name, indexes }) =>
-      indexes.length > 0 ? database.collection(name).createIndexes(indexes) : database.createCollection(name),
-    ),
-  );
 }

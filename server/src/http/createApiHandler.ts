@@ -49,9 +49,10 @@ function convertExpressError(error: unknown): unknown {
 }
 
 export function createErrorHandler(runtime: Runtime): ErrorRequestHandler {
-  return (error: unknown, _request, response, next) => {
-    if (response.headersSent) return next(error);
+  return (error: unknown, _request, response, _next) => {
     const apiError = reportError(runtime, convertExpressError(error));
-    response.status(apiError.status).json(apiError.toJSON());
+    // express's own handler would print the error without redaction.
+    if (response.headersSent) response.destroy();
+    else response.status(apiError.status).json(apiError.toJSON());
   };
 }

@@ -3,6 +3,7 @@ import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import { createNotFoundError } from '../errors';
 import type { ServerFeature } from '../feature';
+import { createReadinessHandler } from '../monitoring/createReadinessHandler';
 import type { Runtime } from '../scope';
 import { createApiHandler, createErrorHandler, type ApiRouter } from './createApiHandler';
 import { generateOpenApiDocument } from './openApi';
@@ -20,6 +21,7 @@ export function createHttpApp(
   app.get('/healthz', (_request, response) => {
     response.json({ status: 'ok' });
   });
+  app.get('/readyz', createReadinessHandler(runtime));
   let openApiDocument: Promise<object> | undefined;
   app.get('/api/openapi.json', async (_request, response) => {
     openApiDocument ??= generateOpenApiDocument(runtime.settings.publicUrl);

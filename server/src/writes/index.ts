@@ -1,1 +1,2 @@
 export * from './transaction';
+export { confirmDurability } from './confirmDurability';

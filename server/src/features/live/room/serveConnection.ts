@@ -48,11 +48,12 @@ export function serveConnection(connection: RoomConnection): void {
     });
   }
 
-  socket.on('disconnect', (reason) => {
+  socket.on('disconnect', () => {
     queueLifecycleStep(async () => {
       connection.closeMedia();
       // At shutdown the database connection is closing. The app rejoins, or else its presence lapses.
-      if (reason !== 'server shutting down') await recordDisconnection(connection.createScope(), connection);
+      if (runtime.sockets.httpServer.listening)
+        await recordDisconnection(connection.createScope(), connection);
     });
   });
 }
