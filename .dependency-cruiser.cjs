@@ -12,7 +12,7 @@ module.exports = {
     forbidImport(
       'production-does-not-import-dev',
       { path: '^(core|server|app)/' },
-      { path: '^(dev|e2e|bench)/' },
+      { path: '^(dev|e2e|bench|faults)/' },
     ),
     forbidImport(
       'only-entry-points-import-adapters',

@@ -35,7 +35,7 @@ test('with a standalone mongod the dev server says how to make a replica set', a
     `--port=${port}`,
   ]);
   await mongod.start();
-  onTestFinished(async () => void (await mongod.stop('SIGTERM')));
+  onTestFinished(() => mongod.stop('SIGTERM'));
   await mongod.waitForOutput('Waiting for connections');
 
   expect(await runDevServer({ MONGODB_URL: `mongodb://127.0.0.1:${port}/tuition` })).toEqual({
