@@ -1,6 +1,7 @@
 /** The URL of every screen, tab and section in the demo institute, for the tests that open all of them. */
 import { addPendingStudent, type EnrolledStudent } from '../support/classroom';
 import { createAssignment, recordPaperTest, submitPages } from '../support/classwork';
+import { createExam, QUESTION_FIELDS, sitExam } from '../support/exams';
 import { startLiveClass } from '../support/liveRoom';
 import { addRollStudent, createLinkToken } from '../support/roll';
 import { addExtraClass, getServerDate } from '../support/timetable';
@@ -33,7 +34,15 @@ async function createRecords(demo: DemoInstitute, student: EnrolledStudent) {
     title: 'Unit test on Friday',
     body: 'It covers chapters 3 and 4.',
   });
+  const exam = await createExam(maths);
+  await sitExam(student, exam, ['B', 'A', '']);
+  await owner.api.exams.release(exam);
+  const runningExam = await createExam(maths, { title: 'Mock test 2', durationMinutes: 180 });
+  await student.api.exams.start({ ...runningExam, ...student.params });
   return {
+    examId: exam.contentId,
+    runningExamId: runningExam.contentId,
+    questionId: (await owner.api.questions.create({ ...maths.params, ...QUESTION_FIELDS })).id,
     contentId: assignment.contentId,
     submissionId: (await submitPages(student, assignment)).submissionId,
     paperTestId: paperTest.contentId,
@@ -83,6 +92,13 @@ function buildOwnerPaths({ params }: EnrolledStudent, ids: RecordIds): PathsByNa
     PendingSubmissions: `${workspace}/to-evaluate`,
     Gradebook: `${batch}/gradebook`,
     MarksGrid: `${batch}/content/${ids.paperTestId}/marks`,
+    QuestionBank: `${workspace}/questions`,
+    NewQuestion: `${workspace}/new-question`,
+    EditQuestion: `${workspace}/questions/${ids.questionId}`,
+    ImportQuestions: `${workspace}/paste-questions`,
+    NewExam: `${batch}/new-test`,
+    Exam: `${batch}/tests/${ids.examId}`,
+    ExamSchedule: `${batch}/tests/${ids.runningExamId}/edit`,
     Doubt: `${batch}/doubts/${ids.doubtId}`,
     NewAnnouncement: `${workspace}/new-announcement`,
     Announcement: `${workspace}/announcements/${ids.announcementId}`,
@@ -125,6 +141,8 @@ function buildStudentPaths({ params }: EnrolledStudent, ids: RecordIds): PathsBy
     'studentBatchSections/doubts': `${batch}?section=doubts`,
     'studentBatchSections/live': `${batch}?section=live`,
     StudentContent: `${batch}/content/${ids.contentId}`,
+    StudentExam: `${batch}/tests/${ids.runningExamId}`,
+    ExamSolutions: `${batch}/tests/${ids.examId}/solutions`,
     AskDoubt: `${batch}/ask-doubt`,
     StudentDoubt: `${batch}/doubts/${ids.doubtId}`,
     StudentAnnouncement: `${student}/announcements/${ids.announcementId}`,

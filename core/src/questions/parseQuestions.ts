@@ -1,11 +1,23 @@
-import { inferQuestionKind, OPTION_LETTERS, parseAnswerKey, type AnswerKey } from './answerKey';
+import {
+  getOptionIndex,
+  inferQuestionKind,
+  OPTION_LETTERS,
+  parseAnswerKey,
+  type AnswerKey,
+} from './answerKey';
 import { questionTextsSchema, type ImportProblem, type QuestionSource } from './contract';
 import { splitQuestions, type QuestionBlock } from './splitQuestions';
 
 /** Reads labels, a label followed by its option's text (`(b) 9 m`), or an option's text alone. */
-function resolveKey(answer: string, options: string[]): AnswerKey | null {
+function resolveKey(answer: string, options: string[], hasNumericLabels: boolean): AnswerKey | null {
   const key = parseAnswerKey(answer, options.length);
-  if (key) return key;
+  // `2` is ambiguous when it is also the text of an option other than the second.
+  const isAmbiguous =
+    !hasNumericLabels &&
+    /^\d$/.test(answer) &&
+    options.includes(answer) &&
+    options[getOptionIndex(answer)] !== answer;
+  if (key) return isAmbiguous ? null : key;
   const letter = OPTION_LETTERS.find((candidate, index) => {
     const option = options[index];
     if (!option || !answer.endsWith(option)) return false;
@@ -27,7 +39,11 @@ function buildQuestion(block: QuestionBlock): QuestionSource | ImportProblem['re
     solution: block.solutionLines?.join('\n'),
   });
   if (!texts) return 'invalidText';
-  const key = resolveKey(block.answer, texts.options);
+  const key = resolveKey(
+    block.answer,
+    texts.options,
+    block.options.some(({ style }) => style.includes('1')),
+  );
   return key ? { ...texts, key, kind: inferQuestionKind(key, texts.options.length) } : 'invalidAnswer';
 }
 

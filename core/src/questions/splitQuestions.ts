@@ -6,6 +6,7 @@ export interface QuestionBlock {
   line: number;
   number: number | null;
   textLines: string[];
+  /** `style` is the label that the list's first option would have, such as `(a)`. */
   options: { index: number; style: string; text: string }[];
   optionLines: string[];
   answer: string | null;
@@ -67,6 +68,8 @@ function parseQuestionStart(line: string): { number: number; text: string } | nu
 function parseAnswerLine(line: string): string | null {
   const [, colon, answer] = ANSWER_PATTERN.exec(line) ?? [];
   if (answer === undefined) return null;
+  // `Ans:-5` may mean 5 or -5. Keeping the colon makes the answer invalid.
+  if (/:-[\d.]/.test(line)) return `:${answer}`;
   return colon || /^([\d(+.−-]|[a-f]{1,4}\b)/i.test(answer) ? answer : null;
 }
 

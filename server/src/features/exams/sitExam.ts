@@ -3,6 +3,7 @@ import type { Answers, StudentExamParams } from '@tuition/core/exams';
 import { getCollection } from '../../access';
 import { createId } from '../../db';
 import { createError } from '../../errors';
+import { publishChange } from '../../realtime';
 import type { StudentScope } from '../../scope';
 import { runTransaction } from '../../writes';
 import { getPublishedContentSummary, recordAwaitedResults } from '../classwork';
@@ -94,6 +95,7 @@ export async function saveAnswers(
     $max: buildMaxOperand('lateAnswers', lateAnswers),
     $set: { lateReceivedAt: scope.now },
   });
+  publishChange(scope, [`staff:${scope.workspace._id}`, `student:${request.studentId}`], ['exams']);
 }
 
 /** Ends the attempt. A job marks a test, so that a whole batch can submit at once. */

@@ -20,8 +20,7 @@ export default function ExamScreen({ params: { section, ...params } }: ScreenPro
   const title = exam?.title ?? t('content.types.test');
   const removeAction = useRemoveContentAction(params, title);
   const showsQuestions = section === 'questions';
-  const canRelease =
-    exam?.type === 'test' && exam.releasedAt === null && Boolean(attemptsQuery.data?.items.length);
+  const canRelease = exam?.type === 'test' && exam.releasedAt === null;
 
   async function confirmRelease() {
     const request = {
