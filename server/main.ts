@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import { Router } from 'express';
 import * as z from 'zod';
 import { createAiFeedbackModel } from './adapters/aiFeedbackModel';
 import { createAppStoreBilling } from './adapters/appStoreBilling';
@@ -15,6 +16,7 @@ import { systemClock } from './adapters/systemClock';
 import { upiPaymentLinks } from './adapters/upiPaymentLinks';
 import { createServer } from './src/createServer';
 import { runSetPlanCommand } from './src/features/plans';
+import { serveAppLinkFiles } from './src/http/serveAppLinkFiles';
 import { serveWebBuild } from './src/http/serveWebBuild';
 import { handleShutdownSignals, logUncaughtErrors, startListening } from './src/lifecycle';
 import { createLogger } from './src/monitoring/createLogger';
@@ -83,9 +85,12 @@ async function runCommand([command, ...commandArguments]: string[]): Promise<voi
     },
     logger,
     // The build puts this file in dist/server and the web app in dist/web.
-    webApp: serveWebBuild(fileURLToPath(new URL('../web', import.meta.url)), {
-      allowsGoogleSignIn: googleIdentity !== undefined,
-    }),
+    webApp: Router().use(
+      serveAppLinkFiles(process.env),
+      serveWebBuild(fileURLToPath(new URL('../web', import.meta.url)), {
+        allowsGoogleSignIn: googleIdentity !== undefined,
+      }),
+    ),
   });
   if (command === 'set-plan') {
     console.log(await runSetPlanCommand(server.runtime, commandArguments));

@@ -1,7 +1,11 @@
-import 'react-native-get-random-values';
-import 'react-native-url-polyfill/auto';
-import { serverUrl } from '../app.json';
+import './polyfills';
 import { createNativeAdapters } from './adapters';
 import { registerApp } from './registerApp';
 
-registerApp(createNativeAdapters(serverUrl));
+// Babel replaces the variable with its value at build time.
+declare const process: { env: { TUITION_SERVER_HOST?: string } };
+
+const serverHost = process.env.TUITION_SERVER_HOST;
+if (!serverHost) throw new Error('TUITION_SERVER_HOST was unset when Metro started. See docs/phones.md.');
+
+registerApp(createNativeAdapters(`https://${serverHost}`));

@@ -32,7 +32,8 @@ for (const platform of ['android', 'ios']) {
       `--bundle-output=${bundlePath}`,
       `--assets-dest=${outputDirectory}`,
     ],
-    { cwd: 'app', stdio: 'inherit' },
+    // These bundles are never installed, so a reserved host name serves when none is set.
+    { cwd: 'app', stdio: 'inherit', env: { TUITION_SERVER_HOST: 'tuition.invalid', ...process.env } },
   );
   execFileSync(hermescPath, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath], {
     stdio: 'inherit',

@@ -1,10 +1,11 @@
-import { useEffect, useEffectEvent } from 'react';
-import { StyleSheet } from 'react-native';
+import { lazy, useEffect, useEffectEvent } from 'react';
+import { Platform } from 'react-native';
 import { useCameraDevice, useCameraPermission } from 'react-native-vision-camera';
-import { CodeScanner, type TargetBarcodeFormat } from 'react-native-vision-camera-barcode-scanner';
 import type { QrScannerProps } from '../../src/ports/QrScanner';
 
-const BARCODE_FORMATS: TargetBarcodeFormat[] = ['qr-code'];
+// Loaded lazily, because importing Android's scanner throws on iOS, where it is not linked.
+const QrCamera = lazy(() => (Platform.OS === 'ios' ? import('./IosQrCamera') : import('./AndroidQrCamera')));
+
 /** The list of cameras is empty until it has loaded, so a missing camera is reported only after this long. */
 const DEVICE_DISCOVERY_TIMEOUT_MS = 3_000;
 
@@ -26,17 +27,7 @@ export function QrScanner({ onScan, onUnavailable }: QrScannerProps) {
     return () => clearTimeout(timer);
   }, [hasPermission, hasBackCamera]);
 
-  // CodeScanner throws when there is no back camera.
+  // The camera view throws when there is no back camera.
   if (!hasPermission || !hasBackCamera) return null;
-  return (
-    <CodeScanner
-      isActive
-      style={StyleSheet.absoluteFill}
-      barcodeFormats={BARCODE_FORMATS}
-      onError={onUnavailable}
-      onBarcodeScanned={([barcode]) => {
-        if (barcode?.rawValue) onScan(barcode.rawValue);
-      }}
-    />
-  );
+  return <QrCamera onScan={onScan} onUnavailable={onUnavailable} />;
 }

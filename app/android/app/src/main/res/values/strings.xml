@@ -1,3 +1,4 @@
 <resources>
-    <string name="app_name">Tuition</string>
+    <string name="app_name" translatable="false">Tuition</string>
+    <string name="notification_channel_name">Class updates</string>
 </resources>

@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#F2A3B3</color>
+</resources>

@@ -1,0 +1,3 @@
+import { jest } from '@jest/globals';
+
+export default { configure: jest.fn(), addEventListener: jest.fn(() => jest.fn()) };

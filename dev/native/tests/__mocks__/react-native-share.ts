@@ -1,0 +1,3 @@
+import { jest } from '@jest/globals';
+
+export default { open: jest.fn() };

@@ -1,0 +1,14 @@
+const resolveReactNative = require('@react-native/jest-preset/jest/resolver');
+const resolveReanimated = require('react-native-reanimated/jest/resolver');
+
+/** Chains both libraries' resolvers, and replaces the preset's `.ios` extensions with those of NATIVE_PLATFORM. */
+module.exports = function resolveModule(request, options) {
+  return resolveReanimated(request, {
+    ...options,
+    extensions: options.extensions?.map((extension) =>
+      extension.replace('.ios.', `.${process.env.NATIVE_PLATFORM}.`),
+    ),
+    defaultResolver: (innerRequest, innerOptions) =>
+      resolveReactNative(innerRequest, { ...innerOptions, defaultResolver: options.defaultResolver }),
+  });
+};
