@@ -22,6 +22,11 @@ export interface DeviceAdapters {
   filePicker: FilePicker;
   fileStorage: FileStorage;
   GoogleSignInPrompt: ComponentType<GoogleSignInPromptProps>;
+  /**
+   * Gives the rich-text editor inside the view `containerId` its role and `label`, until the returned function
+   * is called. Undefined on a phone, where the editor takes accessibility props.
+   */
+  labelRichTextEditor?: (containerId: string, label: string) => () => void;
   network: Network;
   /** Undefined in a browser, which has no app store. */
   planBilling?: PlanBilling;

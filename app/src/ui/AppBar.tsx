@@ -1,14 +1,17 @@
 import { NavigationContext } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { useContext, useEffect, type ReactNode } from 'react';
+import { useContext, useEffect, type ComponentProps, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '../i18n';
 import { ActionMenu, type MenuActions } from './ActionMenu';
 import { IconButton, type Action } from './Button';
 import type { IconComponent } from './Icon';
 import { Row, Stack } from './layout';
-import { Text } from './Text';
-import { createStyles, spacing, useIsWideLayout } from './theme';
+import { MAX_HEADING_SCALE, Text } from './Text';
+import { createStyles, spacing, useIsStackedLayout, useIsWideLayout } from './theme';
+
+/** Lets a browser focus a text without making it a tab stop. */
+const PROGRAMMATIC_FOCUS_PROPS = { tabIndex: -1 };
 
 export interface AppBarProps {
   title: string;
@@ -33,11 +36,13 @@ export function AppBar({
   actions = [],
   menu = [],
   accessory,
+  titleRef,
   children,
-}: AppBarProps & { children?: ReactNode }) {
+}: AppBarProps & { titleRef: ComponentProps<typeof Text>['ref']; children?: ReactNode }) {
   const t = useTranslate();
   const styles = useStyles();
   const isWide = useIsWideLayout();
+  const isStacked = useIsStackedLayout();
   const color = useAppBarColor();
   const insets = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);
@@ -55,13 +60,27 @@ export function AppBar({
           onPress={() => navigation.goBack()}
         />
       )}
-      {leading && !isWide ? <Stack style={styles.titlesAtEdge}>{leading}</Stack> : null}
+      {leading && !isWide && !isStacked ? <Stack style={styles.titlesAtEdge}>{leading}</Stack> : null}
       <Stack fills gap="none" justify="center" style={[styles.titles, !hasBackButton && styles.titlesAtEdge]}>
-        <Text role="heading" aria-level={1} variant="title" color={color} numberOfLines={1}>
+        <Text
+          {...PROGRAMMATIC_FOCUS_PROPS}
+          ref={titleRef}
+          role="heading"
+          aria-level={1}
+          variant="title"
+          color={color}
+          numberOfLines={isStacked ? 2 : 1}
+          maxFontSizeMultiplier={MAX_HEADING_SCALE}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color={isWide ? 'muted' : 'onBarMuted'} numberOfLines={1}>
+          <Text
+            variant="caption"
+            color={isWide ? 'muted' : 'onBarMuted'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_HEADING_SCALE}
+          >
             {subtitle}
           </Text>
         ) : null}

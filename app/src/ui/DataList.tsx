@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useId, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 import { useTranslate } from '../i18n';
 import { Button } from './Button';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
@@ -28,6 +28,12 @@ interface DataListProps<Item> {
   empty: EmptyStateProps;
 }
 
+/** Recycling shuffles a browser's elements, so `base.css` orders them for Tab and screen readers by this index. */
+function OrderedCell({ index, ...props }: ComponentProps<typeof View> & { index: number }) {
+  const browserProps = { dataSet: { rowIndex: index } };
+  return <View {...props} {...browserProps} />;
+}
+
 /** A virtualised list that fills its parent, with paging, pull to refresh and every query state. */
 export function DataList<Item extends { id: string }>({
   query,
@@ -39,6 +45,7 @@ export function DataList<Item extends { id: string }>({
   const t = useTranslate();
   const styles = useStyles();
   const isWide = useIsWideLayout();
+  const tableId = useId();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const items = Array.isArray(query.data) ? query.data : query.data?.items;
   const tableColumns = isWide ? columns : undefined;
@@ -54,7 +61,9 @@ export function DataList<Item extends { id: string }>({
 
   return (
     <FlashList
+      tabIndex={0}
       data={items}
+      CellRendererComponent={Platform.OS === 'web' ? OrderedCell : undefined}
       keyExtractor={(item) => item.id}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
@@ -62,9 +71,13 @@ export function DataList<Item extends { id: string }>({
       onRefresh={refreshList}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1.5}
-      renderItem={({ item }) => (
+      renderItem={({ item, index }) => (
         <View style={isWide && styles.wideRow}>
-          {tableColumns ? <TableRow columns={tableColumns} item={item} /> : renderRow(item)}
+          {tableColumns ? (
+            <TableRow tableId={tableId} columns={tableColumns} item={item} index={index} />
+          ) : (
+            renderRow(item)
+          )}
           <Divider />
         </View>
       )}
@@ -77,10 +90,12 @@ export function DataList<Item extends { id: string }>({
           ) : (
             isWide && <View style={styles.spacer} />
           )}
-          {Boolean(items?.length) && (
+          {items && items.length > 0 && (
             <View style={isWide && styles.wideRow}>
               {(isWide || Boolean(header)) && <Divider />}
-              {tableColumns && <TableHeader columns={tableColumns} />}
+              {tableColumns && (
+                <TableHeader tableId={tableId} columns={tableColumns} itemCount={items.length} />
+              )}
             </View>
           )}
         </>

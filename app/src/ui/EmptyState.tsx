@@ -36,6 +36,12 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
 }
 
 const useStyles = createStyles((colors) => ({
-  container: { alignSelf: 'center', maxWidth: 400, paddingHorizontal: spacing.xl, paddingVertical: 40 },
+  container: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 400,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: 40,
+  },
   iconFrame: { padding: 18, borderRadius: 32, backgroundColor: colors.brandTint },
 }));

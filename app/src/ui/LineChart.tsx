@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import type ChartLinesComponent from './ChartLines';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
-import { createStyles, RADIUS, useColors, type Colors } from './theme';
+import { createStyles, RADIUS, useColors, useFontScale, type Colors } from './theme';
 
 const PLOT_HEIGHT = 150;
 const GUTTER = 10;
@@ -35,7 +35,8 @@ export function LineChart({ labels, series, formatValue, maxValue }: LineChartPr
   const selectedIndex = Math.min(tappedIndex, labels.length - 1);
   const scaleTop = maxValue ?? Math.max(1, ...series.flatMap(({ values }) => values));
   const columnWidth = width / labels.length;
-  const labelInterval = Math.ceil(MIN_LABEL_WIDTH / columnWidth);
+  const minLabelWidth = MIN_LABEL_WIDTH * useFontScale();
+  const labelInterval = Math.ceil(minLabelWidth / columnWidth);
   const lines = series.map(({ values, color, isDashed }) => ({
     values: values.map((value) => clamp(value, 0, scaleTop)),
     color: colors[color],
@@ -55,7 +56,7 @@ export function LineChart({ labels, series, formatValue, maxValue }: LineChartPr
     <Stack gap="sm">
       <Row wraps gap="lg" align="flex-start">
         {series.map(({ label, values, color }) => (
-          <Stack key={label} gap="none">
+          <Stack key={label} gap="none" style={styles.reading}>
             <Row>
               <View style={[styles.dot, { backgroundColor: colors[color] }]} />
               <Text variant="caption">{`${label} · ${labels[selectedIndex] ?? ''}`}</Text>
@@ -104,7 +105,7 @@ export function LineChart({ labels, series, formatValue, maxValue }: LineChartPr
         {labels.map((label, index) => (
           <View key={index} style={styles.column}>
             {(labels.length - 1 - index) % labelInterval === 0 && (
-              <View style={{ width: Math.max(MIN_LABEL_WIDTH, columnWidth) }}>
+              <View style={{ width: Math.max(minLabelWidth, columnWidth) }}>
                 <Text variant="micro" color="muted" align="center">
                   {label}
                 </Text>
@@ -118,6 +119,7 @@ export function LineChart({ labels, series, formatValue, maxValue }: LineChartPr
 }
 
 const useStyles = createStyles((colors) => ({
+  reading: { maxWidth: '100%' },
   plot: { flexDirection: 'row', height: PLOT_HEIGHT, overflow: 'hidden' },
   column: { flex: 1, alignItems: 'center', borderRadius: RADIUS },
   selectedColumn: { backgroundColor: colors.ground },

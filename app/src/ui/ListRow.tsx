@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAction } from './feedback';
 import { Icon, type IconComponent } from './Icon';
-import { Stack } from './layout';
+import { Row, Stack } from './layout';
 import { Text } from './Text';
-import { createStyles, spacing, type Colors } from './theme';
+import { createStyles, spacing, useIsStackedLayout, type Colors } from './theme';
 import { Touchable } from './Touchable';
 
 interface ListRowProps {
@@ -36,26 +36,34 @@ export function ListRow({
 }: ListRowProps) {
   const styles = useStyles();
   const { runAction } = useAction(() => onPress?.());
-  const contentStyle = [styles.content, Boolean(controls) && styles.contentBeforeControls];
+  const isStacked = useIsStackedLayout();
+  const lineCount = isStacked ? 6 : 3;
+  const contentStyle = [
+    styles.content,
+    Boolean(controls) && styles.contentBeforeControls,
+    isStacked && styles.stackedContent,
+  ];
   const content = (
     <>
       {icon ? <Icon icon={icon} color={color} size={22} /> : leading}
       <Stack fills gap="none">
-        <Text variant="strong" color={color} numberOfLines={3}>
+        <Text variant="strong" color={color} numberOfLines={lineCount}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" numberOfLines={3}>
+          <Text variant="caption" numberOfLines={lineCount}>
             {subtitle}
           </Text>
         ) : null}
         {children}
+        {isStacked && <Row wraps>{trailing}</Row>}
       </Stack>
-      {trailing === undefined && onPress && !controls ? <Icon icon={ChevronRight} /> : trailing}
+      {!isStacked &&
+        (trailing === undefined && onPress && !controls ? <Icon icon={ChevronRight} /> : trailing)}
     </>
   );
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isStacked && styles.stackedRow]}>
       {onPress ? (
         <Touchable onPress={runAction} style={contentStyle}>
           {content}
@@ -63,7 +71,7 @@ export function ListRow({
       ) : (
         <View style={contentStyle}>{content}</View>
       )}
-      {controls ? <View style={styles.controls}>{controls}</View> : null}
+      {controls ? <View style={[styles.controls, isStacked && styles.stackedRow]}>{controls}</View> : null}
     </View>
   );
 }
@@ -84,6 +92,8 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
+  stackedRow: { flexWrap: 'wrap', justifyContent: 'flex-end', maxWidth: '100%' },
+  stackedContent: { minWidth: '100%' },
   contentBeforeControls: { paddingRight: spacing.sm },
   controls: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
 }));

@@ -9,7 +9,10 @@ import { OpenPlansContext } from './feedback';
 import { Icon, type IconComponent } from './Icon';
 import { Row } from './layout';
 import { Text } from './Text';
-import { createStyles, RADIUS, spacing, useColors, type Tone } from './theme';
+import { createStyles, RADIUS, spacing, useColors, useFontScale, type Tone } from './theme';
+
+/** The action moves below a message that would be narrower than this. */
+const MIN_MESSAGE_WIDTH = 180;
 
 const ICONS_BY_TONE = {
   muted: Info,
@@ -41,7 +44,7 @@ export function Notice({
       role={tone === 'danger' ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor }]}
     >
-      <Row gap="md" style={styles.message}>
+      <Row gap="md" style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * useFontScale() }]}>
         <Icon icon={icon ?? ICONS_BY_TONE[tone]} color={tone} />
         <Text>{text}</Text>
       </Row>
@@ -65,5 +68,5 @@ export function ErrorNotice({ error }: { error: unknown }) {
 
 const useStyles = createStyles(() => ({
   notice: { borderRadius: RADIUS, paddingHorizontal: spacing.md },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 180, paddingVertical: spacing.md },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.md },
 }));

@@ -18,7 +18,7 @@ interface PeriodStepperProps {
 /** The name of a week or a month, between the arrows that lead to its neighbours. */
 export function PeriodStepper({ title, previousLabel, nextLabel, onStep }: PeriodStepperProps) {
   return (
-    <Row justify="space-between" style={STEPPER_STYLE}>
+    <Row wraps={false} justify="space-between" style={STEPPER_STYLE}>
       <IconButton icon={ChevronLeft} label={previousLabel} onPress={() => onStep(-1)} />
       <Text variant="heading" align="center" aria-live="polite">
         {title}

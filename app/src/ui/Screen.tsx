@@ -10,6 +10,7 @@ import { Icon } from './Icon';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
 import { createStyles, spacing, useIsWideLayout } from './theme';
+import { useScreenFocus } from './useScreenFocus';
 
 const MAX_WIDTHS = { narrow: 680, regular: 1200, full: undefined };
 
@@ -39,13 +40,17 @@ export function Screen({ mainAction, width = 'regular', tabs, children, ...appBa
   const isOnline = useIsOnline();
   const hasTabBar = useContext(HasTabBarContext);
   const tabBanner = useContext(TabBannerContext);
+  const { titleRef, recordFocus } = useScreenFocus();
   const paddingBottom = hasTabBar && !isWide ? 0 : insets.bottom;
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      onFocus={recordFocus}
       style={[styles.screen, { paddingLeft: isWide ? 0 : insets.left, paddingRight: insets.right }]}
     >
-      <AppBar {...appBarProps}>{isWide && mainAction && <Button {...mainAction} />}</AppBar>
+      <AppBar {...appBarProps} titleRef={titleRef}>
+        {isWide && mainAction && <Button {...mainAction} />}
+      </AppBar>
       {tabs}
       {!isOnline && (
         <Row role="status" style={styles.offlineBanner}>
@@ -71,7 +76,7 @@ export function Screen({ mainAction, width = 'regular', tabs, children, ...appBa
 /** Padded, scrolling content that fills its parent. */
 export function ScrollBody({ children, gap = 'xl' }: { children: ReactNode; gap?: keyof typeof spacing }) {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled">
+    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
       <Stack gap={gap} padding="lg">
         {children}
       </Stack>

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '../i18n';
 import { IconButton } from './Button';
 import { Row } from './layout';
-import { Text } from './Text';
+import { MAX_HEADING_SCALE, Text } from './Text';
 import { createStyles, RADIUS, spacing, useIsWideLayout } from './theme';
 
 interface SheetProps {
@@ -48,13 +48,14 @@ export function Sheet({ title, onClose, children, isVisible = true, onDismiss, i
           style={StyleSheet.absoluteFill}
         />
         <View style={[styles.sheet, isWide && styles.dialog, { paddingBottom: insets.bottom }]}>
-          <Row justify="space-between" style={styles.header}>
-            <Text role="heading" aria-level={2} variant="title">
+          <Row wraps={false} justify="space-between" style={styles.header}>
+            <Text role="heading" aria-level={2} variant="title" maxFontSizeMultiplier={MAX_HEADING_SCALE}>
               {title}
             </Text>
             <IconButton icon={X} label={t('common.close')} onPress={onClose} />
           </Row>
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={isFlush ? styles.flushContent : styles.content}
           >

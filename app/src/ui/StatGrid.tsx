@@ -1,7 +1,9 @@
 import { View } from 'react-native';
 import { Text } from './Text';
-import { createStyles, RADIUS, spacing, type Colors } from './theme';
+import { createStyles, RADIUS, spacing, useFontScale, type Colors } from './theme';
 import { Touchable } from './Touchable';
+
+const MIN_CELL_WIDTH = 136;
 
 interface Stat {
   label: string;
@@ -11,7 +13,7 @@ interface Stat {
 }
 
 function StatCell({ label, value, color, onPress }: Stat) {
-  const styles = useStyles();
+  const style = [useStyles().cell, { flexBasis: MIN_CELL_WIDTH * useFontScale() }];
   const content = (
     <>
       <Text variant="caption">{label}</Text>
@@ -21,11 +23,11 @@ function StatCell({ label, value, color, onPress }: Stat) {
     </>
   );
   return onPress ? (
-    <Touchable onPress={onPress} style={styles.cell}>
+    <Touchable onPress={onPress} style={style}>
       {content}
     </Touchable>
   ) : (
-    <View style={styles.cell}>{content}</View>
+    <View style={style}>{content}</View>
   );
 }
 
@@ -51,7 +53,7 @@ const useStyles = createStyles((colors) => ({
   },
   cell: {
     flexGrow: 1,
-    flexBasis: 136,
+    flexShrink: 1,
     backgroundColor: colors.surface,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,

@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
-import { spacing, useIsWideLayout } from './theme';
+import { spacing, useIsStackedLayout, useIsWideLayout } from './theme';
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof spacing;
@@ -12,6 +12,7 @@ interface StackProps extends ViewProps {
 }
 
 const FILL_STYLE = { flex: 1, minWidth: 0 };
+const ROW_STYLE = { flexDirection: 'row' } as const;
 
 export function Stack({ gap = 'lg', padding, align, justify, fills, style, ...props }: StackProps) {
   const layoutStyle = {
@@ -23,6 +24,7 @@ export function Stack({ gap = 'lg', padding, align, justify, fills, style, ...pr
   return <View {...props} style={[layoutStyle, fills && FILL_STYLE, style]} />;
 }
 
+/** Wraps when `wraps` is set, and by default when its children are spread apart and the text is large. */
 export function Row({
   gap = 'sm',
   align = 'center',
@@ -30,13 +32,24 @@ export function Row({
   style,
   ...props
 }: StackProps & { wraps?: boolean }) {
+  const wrapsByDefault = useIsStackedLayout() && props.justify === 'space-between';
   return (
     <Stack
       {...props}
       gap={gap}
       align={align}
-      style={[{ flexDirection: 'row', flexWrap: wraps ? 'wrap' : 'nowrap' }, style]}
+      style={[{ flexDirection: 'row', flexWrap: (wraps ?? wrapsByDefault) ? 'wrap' : 'nowrap' }, style]}
     />
+  );
+}
+
+/** Lays a few short fields or buttons out as equal columns, and one below the other when the text is large. */
+export function EqualRow({ gap = 'md', children }: Pick<StackProps, 'gap' | 'children'>) {
+  const isStacked = useIsStackedLayout();
+  return (
+    <Stack gap={gap} style={!isStacked && ROW_STYLE}>
+      {Children.map(children, (child) => child && <Stack fills={!isStacked}>{child}</Stack>)}
+    </Stack>
   );
 }
 

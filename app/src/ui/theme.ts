@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import {
   useColorScheme,
   useWindowDimensions,
@@ -10,6 +11,7 @@ export const spacing = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 
 export const RADIUS = 6;
 export const TOUCH_TARGET_SIZE = 48;
 const WIDE_LAYOUT_MIN_WIDTH = 900;
+const STACKED_LAYOUT_MAX_WIDTH = 260;
 
 const regularFont = { fontFamily: 'Mukta', fontWeight: '400' } as const;
 const semiboldFont = { fontFamily: 'Mukta', fontWeight: '600' } as const;
@@ -102,8 +104,25 @@ export function useColors(): Colors {
   return useColorScheme() === 'dark' ? darkColors : lightColors;
 }
 
+/** The browser's font size setting as a multiple of its default. It is 1 on a phone, which scales text itself. */
+export const BrowserFontScaleContext = createContext(1);
+
+export function useFontScale(): number {
+  return useWindowDimensions().fontScale * useContext(BrowserFontScaleContext);
+}
+
+/** The window's width relative to its text: a 360 px phone at 200% holds as much as 180 px at 100%. */
+function useScaledWindowWidth(): number {
+  return useWindowDimensions().width / Math.max(1, useFontScale());
+}
+
 export function useIsWideLayout(): boolean {
-  return useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
+  return useScaledWindowWidth() >= WIDE_LAYOUT_MIN_WIDTH;
+}
+
+/** True when the text is too large for the window to hold two columns of it. */
+export function useIsStackedLayout(): boolean {
+  return useScaledWindowWidth() < STACKED_LAYOUT_MAX_WIDTH;
 }
 
 /** Builds a component's styles once per colour scheme, and returns the hook that selects between them. */

@@ -3,6 +3,7 @@ import type { DeviceAdapters } from '../../src/ports/DeviceAdapters';
 import { deviceLanguage } from './deviceLanguage';
 import { filePicker } from './filePicker';
 import { createFileStorage } from './fileStorage';
+import { labelRichTextEditor } from './labelRichTextEditor';
 import { network } from './network';
 import { createPush } from './push';
 import { sessionStore } from './sessionStore';
@@ -17,6 +18,7 @@ export function createWebAdapters(): DeviceAdapters {
     filePicker,
     fileStorage: createFileStorage(),
     GoogleSignInPrompt: lazy(() => import('./GoogleSignInPrompt')),
+    labelRichTextEditor,
     network,
     PdfViewer: lazy(() => import('./PdfViewer')),
     preparePdfViewer: async () => (await import('./PdfViewer')).prefetchPdfWorker(),

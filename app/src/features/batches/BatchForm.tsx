@@ -2,7 +2,7 @@ import { batchFieldsSchema, type BatchFields } from '@tuition/core/batches';
 import type * as z from 'zod';
 import { FormBody, TextField, useFieldBinding, useZodForm } from '../../forms';
 import { useTranslate } from '../../i18n';
-import { Row, Stack } from '../../ui';
+import { EqualRow } from '../../ui';
 import { ScheduleClashNotice } from '../timetable';
 import { ScheduleInput } from './ScheduleInput';
 
@@ -20,24 +20,20 @@ export function BatchForm({ defaultValues, batchId, feeHint, onSubmit }: BatchFo
   const scheduleField = useFieldBinding(form, 'schedule');
   return (
     <FormBody form={form} submitLabel={t('batches.save')}>
-      <Row gap="md" align="flex-start">
-        <Stack fills>
-          <TextField
-            form={form}
-            name="subject"
-            label={t('batches.subject')}
-            placeholder={t('batches.subjectPlaceholder')}
-          />
-        </Stack>
-        <Stack fills>
-          <TextField
-            form={form}
-            name="grade"
-            label={t('batches.grade')}
-            placeholder={t('batches.gradePlaceholder')}
-          />
-        </Stack>
-      </Row>
+      <EqualRow>
+        <TextField
+          form={form}
+          name="subject"
+          label={t('batches.subject')}
+          placeholder={t('batches.subjectPlaceholder')}
+        />
+        <TextField
+          form={form}
+          name="grade"
+          label={t('batches.grade')}
+          placeholder={t('batches.gradePlaceholder')}
+        />
+      </EqualRow>
       <TextField
         form={form}
         name="name"
@@ -45,20 +41,16 @@ export function BatchForm({ defaultValues, batchId, feeHint, onSubmit }: BatchFo
         placeholder={t('batches.namePlaceholder')}
         isOptional
       />
-      <Row gap="md" align="flex-start">
-        <Stack fills>
-          <TextField
-            form={form}
-            name="feeMonthlyInr"
-            label={t('batches.fee')}
-            hint={feeHint}
-            inputMode="numeric"
-          />
-        </Stack>
-        <Stack fills>
-          <TextField form={form} name="capacity" label={t('batches.capacity')} inputMode="numeric" />
-        </Stack>
-      </Row>
+      <EqualRow>
+        <TextField
+          form={form}
+          name="feeMonthlyInr"
+          label={t('batches.fee')}
+          hint={feeHint}
+          inputMode="numeric"
+        />
+        <TextField form={form} name="capacity" label={t('batches.capacity')} inputMode="numeric" />
+      </EqualRow>
       <ScheduleInput {...scheduleField} />
       <ScheduleClashNotice batchId={batchId} schedule={scheduleField.value} />
     </FormBody>

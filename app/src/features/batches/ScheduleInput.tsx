@@ -3,7 +3,7 @@ import { formatTimeOfDay, parseTimeOfDay } from '@tuition/core/common';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useFormat, useTranslate } from '../../i18n';
-import { Button, FieldFrame, MultiChips, Panel, Row, Stack, TimeInput } from '../../ui';
+import { Button, EqualRow, FieldFrame, MultiChips, Panel, Row, Stack, TimeInput } from '../../ui';
 import { WEEKDAYS_FROM_MONDAY } from './useFormatSchedule';
 
 const NEW_TIMING: Timing = { days: [], start: '10:00', end: '11:00' };
@@ -49,22 +49,18 @@ export function ScheduleInput({
               values={timing.days}
               onChange={(days) => replaceTiming(index, { ...timing, days })}
             />
-            <Row gap="md">
-              <Stack fills>
-                <TimeInput
-                  label={t('batches.starts')}
-                  value={timing.start}
-                  onChange={(start) => replaceTiming(index, moveTiming(timing, start))}
-                />
-              </Stack>
-              <Stack fills>
-                <TimeInput
-                  label={t('batches.ends')}
-                  value={timing.end}
-                  onChange={(end) => replaceTiming(index, { ...timing, end })}
-                />
-              </Stack>
-            </Row>
+            <EqualRow>
+              <TimeInput
+                label={t('batches.starts')}
+                value={timing.start}
+                onChange={(start) => replaceTiming(index, moveTiming(timing, start))}
+              />
+              <TimeInput
+                label={t('batches.ends')}
+                value={timing.end}
+                onChange={(end) => replaceTiming(index, { ...timing, end })}
+              />
+            </EqualRow>
             {timings.length > 1 && (
               <Button
                 variant="text"

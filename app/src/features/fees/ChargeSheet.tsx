@@ -9,7 +9,7 @@ import { useFieldArray, useWatch } from 'react-hook-form';
 import { DateField, SubmitButton, TextField, useZodForm } from '../../forms';
 import { useTranslate } from '../../i18n';
 import { useWorkspaceToday } from '../../session';
-import { Button, Notice, Row, Sheet, Stack, Text, useFeedback } from '../../ui';
+import { Button, EqualRow, Notice, Row, Sheet, Text, useFeedback } from '../../ui';
 
 interface ChargeSheetProps {
   /** Says who is charged, when that is not one student. */
@@ -46,25 +46,21 @@ export function ChargeSheet({ notice, onSave, onClose }: ChargeSheetProps) {
       {notice ? <Notice text={notice} /> : null}
       <TextField form={form} name="title" label={t('fees.charge.title')} hint={t('fees.charge.titleHint')} />
       {fields.map(({ id }, index) => (
-        <Row key={id} gap="md" align="flex-start">
-          <Stack fills>
-            <TextField
-              form={form}
-              name={`instalments.${index}.amountInr`}
-              inputMode="numeric"
-              label={t(isSplit ? 'fees.charge.instalmentAmount' : 'fees.amount', { number: index + 1 })}
-            />
-          </Stack>
-          <Stack fills>
-            <DateField
-              form={form}
-              name={`instalments.${index}.dueOn`}
-              label={t(isSplit ? 'fees.charge.instalmentDate' : 'fees.columns.dueDate', {
-                number: index + 1,
-              })}
-            />
-          </Stack>
-        </Row>
+        <EqualRow key={id}>
+          <TextField
+            form={form}
+            name={`instalments.${index}.amountInr`}
+            inputMode="numeric"
+            label={t(isSplit ? 'fees.charge.instalmentAmount' : 'fees.amount', { number: index + 1 })}
+          />
+          <DateField
+            form={form}
+            name={`instalments.${index}.dueOn`}
+            label={t(isSplit ? 'fees.charge.instalmentDate' : 'fees.columns.dueDate', {
+              number: index + 1,
+            })}
+          />
+        </EqualRow>
       ))}
       <Row wraps justify="space-between">
         <Button

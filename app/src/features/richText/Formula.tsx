@@ -1,7 +1,7 @@
 import type { FormulaSpan } from '@tuition/core/richText';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
-import { createStyles, spacing, useColors } from '../../ui';
+import { createStyles, spacing, useColors, useFontScale } from '../../ui';
 
 /** Matches the maths font's x-height to the text's. */
 const MATHS_SCALE = 1.1;
@@ -13,7 +13,7 @@ const MAX_INLINE_WIDTH = 260;
 export function Formula({ formula, fontSize }: { formula: FormulaSpan; fontSize: number }) {
   const styles = useStyles();
   const colors = useColors();
-  const textEm = fontSize * useWindowDimensions().fontScale;
+  const textEm = fontSize * useFontScale();
   const mathsEm = textEm * MATHS_SCALE;
   const width = formula.width * mathsEm;
   const height = formula.height * mathsEm;

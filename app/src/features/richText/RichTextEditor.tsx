@@ -4,14 +4,25 @@ import Italic from 'lucide-react-native/icons/italic';
 import List from 'lucide-react-native/icons/list';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Underline from 'lucide-react-native/icons/underline';
-import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useContext, useEffect, useId, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
 import {
   EnrichedTextInput,
   type EnrichedTextInputInstance,
   type OnChangeStateEvent,
 } from 'react-native-enriched-html';
 import { useTranslate } from '../../i18n';
-import { createStyles, Divider, Row, spacing, ToggleIconButton, typography, useColors } from '../../ui';
+import { useAdapters } from '../../ports/DeviceAdapters';
+import {
+  BrowserFontScaleContext,
+  createStyles,
+  Divider,
+  Row,
+  spacing,
+  ToggleIconButton,
+  typography,
+  useColors,
+} from '../../ui';
 
 const FORMATS = [
   { name: 'bold', command: 'toggleBold', icon: Bold, labelKey: 'richText.bold' },
@@ -23,15 +34,19 @@ const FORMATS = [
 ] as const;
 
 interface RichTextEditorProps {
+  label: string;
   /** Read once, when the editor mounts. */
   initialHtml: string;
   onChange: (html: string) => void;
 }
 
-function EditorWithToolbar({ initialHtml, onChange }: RichTextEditorProps) {
+function EditorWithToolbar({ label, initialHtml, onChange }: RichTextEditorProps) {
   const t = useTranslate();
   const styles = useStyles();
   const colors = useColors();
+  const { labelRichTextEditor } = useAdapters();
+  const browserFontScale = useContext(BrowserFontScaleContext);
+  const containerId = useId();
   const editorRef = useRef<EnrichedTextInputInstance>(null);
   // The editor also reports its own normalising of the initial value, which is not an edit.
   const hasBeenFocused = useRef(false);
@@ -40,16 +55,26 @@ function EditorWithToolbar({ initialHtml, onChange }: RichTextEditorProps) {
   const [defaultValue] = useState(initialHtml === '' ? undefined : `<html>${initialHtml}</html>`);
   const htmlStyle = useMemo(
     () => ({
-      h2: { fontSize: typography.heading.fontSize, bold: true },
+      h2: { fontSize: typography.heading.fontSize * browserFontScale, bold: true },
       a: { color: colors.brand },
       ul: { bulletColor: colors.text, bulletSize: 5 },
       ol: { markerColor: colors.text },
     }),
-    [colors],
+    [colors, browserFontScale],
+  );
+  const editorStyle = useMemo(
+    () => ({
+      ...styles.editor,
+      fontSize: styles.editor.fontSize * browserFontScale,
+      lineHeight: styles.editor.lineHeight * browserFontScale,
+    }),
+    [styles, browserFontScale],
   );
 
+  useEffect(() => labelRichTextEditor?.(containerId, label), [labelRichTextEditor, containerId, label]);
+
   return (
-    <>
+    <View id={containerId}>
       <Row wraps gap="none" role="toolbar" aria-label={t('richText.formatting')}>
         {FORMATS.map(({ name, command, icon, labelKey }) => (
           <ToggleIconButton
@@ -65,11 +90,12 @@ function EditorWithToolbar({ initialHtml, onChange }: RichTextEditorProps) {
       <Divider />
       <EnrichedTextInput
         ref={editorRef}
+        accessibilityLabel={label}
         useHtmlNormalizer
         scrollEnabled={false}
         defaultValue={defaultValue}
         htmlStyle={htmlStyle}
-        style={styles.editor}
+        style={editorStyle}
         onFocus={() => {
           hasBeenFocused.current = true;
         }}
@@ -78,7 +104,7 @@ function EditorWithToolbar({ initialHtml, onChange }: RichTextEditorProps) {
           if (hasBeenFocused.current) onChange(event.nativeEvent.value);
         }}
       />
-    </>
+    </View>
   );
 }
 

@@ -46,7 +46,7 @@ export function RichTextInput({ value = '', onChange, ...frameProps }: RichTextI
         style={[styles.box, frameProps.error !== undefined && styles.invalidBox]}
       >
         <Suspense fallback={<Spinner />}>
-          <RichTextEditor initialHtml={value} onChange={onChange} />
+          <RichTextEditor label={frameProps.label} initialHtml={value} onChange={onChange} />
         </Suspense>
       </View>
       <Row justify="space-between">

@@ -1,5 +1,5 @@
 import type { RichTextSpan, TextSpan } from '@tuition/core/richText';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { createStyles, Row, Text, typography, useFeedback } from '../../ui';
 import { Formula } from './Formula';
 
@@ -21,14 +21,13 @@ function StyledText({
         {text}
       </Text>
     );
+  // In a browser, only a real anchor opens by keyboard.
+  const linkProps =
+    Platform.OS === 'web'
+      ? { href: url, hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' } }
+      : { onPress: () => void Linking.openURL(url).catch(showError) };
   return (
-    <Text
-      role="link"
-      variant={variant}
-      color="brand"
-      style={[style, styles.underline]}
-      onPress={() => void Linking.openURL(url).catch(showError)}
-    >
+    <Text {...linkProps} role="link" variant={variant} color="brand" style={[style, styles.underline]}>
       {text}
     </Text>
   );

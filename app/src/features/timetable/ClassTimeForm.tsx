@@ -15,7 +15,7 @@ import {
 import { useTranslate } from '../../i18n';
 import { useNow } from '../../react/useNow';
 import { useWorkspace } from '../../session';
-import { Notice, Row, Stack, TimeInput, type Option } from '../../ui';
+import { EqualRow, Notice, TimeInput, type Option } from '../../ui';
 
 interface ClassTimeFormProps {
   defaultValues: ClassFields;
@@ -62,14 +62,10 @@ export function ClassTimeForm({ defaultValues, batchOptions, submitLabel, onSubm
         label={t('timetable.date')}
         hint={isInWorkspaceZone ? undefined : t('timetable.workspaceTimeHint')}
       />
-      <Row gap="md" align="flex-start">
-        <Stack fills>
-          <TimeInput {...startField} label={t('batches.starts')} onChange={changeStart} />
-        </Stack>
-        <Stack fills>
-          <TimeField form={form} name="end" label={t('batches.ends')} />
-        </Stack>
-      </Row>
+      <EqualRow>
+        <TimeInput {...startField} label={t('batches.starts')} onChange={changeStart} />
+        <TimeField form={form} name="end" label={t('batches.ends')} />
+      </EqualRow>
       <ClashNotice batchId={batchId} date={date} start={start} end={end} />
       <TextField
         form={form}

@@ -3,7 +3,7 @@ import { useApiQuery, useApiWrite } from '../../api';
 import { DateField, SelectField, SubmitButton, TextField, useFieldBinding, useZodForm } from '../../forms';
 import { useTranslate } from '../../i18n';
 import { useWorkspace, useWorkspaceToday } from '../../session';
-import { DateInput, Row, Sheet, Stack } from '../../ui';
+import { DateInput, EqualRow, Sheet } from '../../ui';
 
 export function HolidaySheet({ onClose }: { onClose: () => void }) {
   const t = useTranslate();
@@ -34,18 +34,10 @@ export function HolidaySheet({ onClose }: { onClose: () => void }) {
         label={t('timetable.holidays.name')}
         placeholder={t('timetable.holidays.namePlaceholder')}
       />
-      <Row gap="md" align="flex-start">
-        <Stack fills>
-          <DateInput
-            {...firstDateField}
-            label={t('timetable.holidays.firstDate')}
-            onChange={changeFirstDate}
-          />
-        </Stack>
-        <Stack fills>
-          <DateField form={form} name="lastDate" label={t('timetable.holidays.lastDate')} />
-        </Stack>
-      </Row>
+      <EqualRow>
+        <DateInput {...firstDateField} label={t('timetable.holidays.firstDate')} onChange={changeFirstDate} />
+        <DateField form={form} name="lastDate" label={t('timetable.holidays.lastDate')} />
+      </EqualRow>
       <SelectField
         form={form}
         name="batchId"

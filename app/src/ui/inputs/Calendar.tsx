@@ -14,6 +14,8 @@ import { Touchable } from '../Touchable';
 const WEEKDAYS = range(7);
 // Every month shows six weeks, so that the arrows do not move between months.
 const WEEK_INDEXES = range(6);
+/** Seven columns must fit a small phone. */
+const MAX_CELL_TEXT_SCALE = 1.4;
 
 export function Calendar({ value, onChange }: { value: string | null; onChange: (date: string) => void }) {
   const styles = useStyles();
@@ -31,7 +33,9 @@ export function Calendar({ value, onChange }: { value: string | null; onChange: 
         onPress={() => onChange(date)}
         style={[styles.cell, date === today && styles.today, date === value && styles.selected]}
       >
-        <Text color={date === value ? 'onBrand' : 'text'}>{Number(date.slice(8))}</Text>
+        <Text maxFontSizeMultiplier={MAX_CELL_TEXT_SCALE} color={date === value ? 'onBrand' : 'text'}>
+          {Number(date.slice(8))}
+        </Text>
       </Touchable>
     );
   }
@@ -41,7 +45,14 @@ export function Calendar({ value, onChange }: { value: string | null; onChange: 
       <MonthStepper value={month} onChange={setMonth} />
       <Row gap="none">
         {WEEKDAYS.map((weekday) => (
-          <Text key={weekday} variant="caption" align="center" numberOfLines={1} style={styles.weekday}>
+          <Text
+            key={weekday}
+            variant="caption"
+            align="center"
+            maxFontSizeMultiplier={MAX_CELL_TEXT_SCALE}
+            numberOfLines={1}
+            style={styles.weekday}
+          >
             {formatWeekday(weekday)}
           </Text>
         ))}

@@ -3,7 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useFormat, useTranslate } from '../../i18n';
 import { Button } from '../Button';
-import { Row, Stack } from '../layout';
+import { EqualRow } from '../layout';
 import { Calendar } from './Calendar';
 import type { FieldFrameProps } from './FieldFrame';
 import { PickerInput } from './PickerInput';
@@ -60,19 +60,15 @@ export function DateTimeInput({
     onChange(newDate && parseISO(`${newDate}T${newTime}`).toISOString());
   }
   return (
-    <Row gap="md" align="flex-start">
-      <Stack fills>
-        <DateInput {...frameProps} value={date} onChange={(newDate) => changeInstant(newDate, time)} />
-      </Stack>
+    <EqualRow>
+      <DateInput {...frameProps} value={date} onChange={(newDate) => changeInstant(newDate, time)} />
       {date !== null && (
-        <Stack fills>
-          <TimeInput
-            label={t('common.time')}
-            value={time}
-            onChange={(newTime) => changeInstant(date, newTime)}
-          />
-        </Stack>
+        <TimeInput
+          label={t('common.time')}
+          value={time}
+          onChange={(newTime) => changeInstant(date, newTime)}
+        />
       )}
-    </Row>
+    </EqualRow>
   );
 }

@@ -2,6 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useEffect, useEffectEvent, useState, type ComponentProps } from 'react';
 import { TextInput as NativeTextInput, View } from 'react-native';
 import { Icon } from '../Icon';
+import { useScaledTextStyle } from '../Text';
 import { createStyles, spacing, typography, useColors } from '../theme';
 import { FieldFrame, useInputStyles, type FieldFrameProps } from './FieldFrame';
 
@@ -26,7 +27,7 @@ export function BareTextInput({
       {...props}
       style={[
         inputStyles.box,
-        styles.text,
+        useScaledTextStyle(styles.text),
         props.multiline && styles.multiline,
         isInvalid && inputStyles.invalidBox,
         style,

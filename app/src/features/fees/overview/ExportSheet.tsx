@@ -4,7 +4,7 @@ import { ChoiceField, DateField, SubmitButton, useZodForm } from '../../../forms
 import { useTranslate } from '../../../i18n';
 import { useShareDownload } from '../../../offline';
 import { useWorkspace, useWorkspaceToday } from '../../../session';
-import { Row, Sheet, Stack } from '../../../ui';
+import { EqualRow, Sheet } from '../../../ui';
 
 export function ExportSheet({ onClose }: { onClose: () => void }) {
   const t = useTranslate();
@@ -38,14 +38,10 @@ export function ExportSheet({ onClose }: { onClose: () => void }) {
         label={t('fees.export.sheet')}
         options={sheet.options.map((value) => ({ value, label: t(`fees.export.sheets.${value}`) }))}
       />
-      <Row gap="md" align="flex-start">
-        <Stack fills>
-          <DateField form={form} name="fromDate" label={t('fees.export.fromDate')} />
-        </Stack>
-        <Stack fills>
-          <DateField form={form} name="toDate" label={t('fees.export.toDate')} />
-        </Stack>
-      </Row>
+      <EqualRow>
+        <DateField form={form} name="fromDate" label={t('fees.export.fromDate')} />
+        <DateField form={form} name="toDate" label={t('fees.export.toDate')} />
+      </EqualRow>
       <ChoiceField
         form={form}
         name="format"

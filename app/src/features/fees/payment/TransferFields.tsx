@@ -3,7 +3,7 @@ import type { Control } from 'react-hook-form';
 import type * as z from 'zod';
 import { ChoiceField, DateField, TextField } from '../../../forms';
 import { useTranslate } from '../../../i18n';
-import { Row, Stack } from '../../../ui';
+import { EqualRow } from '../../../ui';
 
 type Schema = typeof paymentFieldsSchema;
 
@@ -26,14 +26,10 @@ export function TransferFields({ form, amountHint }: TransferFieldsProps) {
         label={t('fees.amount')}
         hint={amountHint}
       />
-      <Row gap="md" align="flex-start">
-        <Stack fills>
-          <ChoiceField form={form} name="mode" label={t('fees.mode')} options={modeOptions} />
-        </Stack>
-        <Stack fills>
-          <DateField form={form} name="paidOn" label={t('fees.date')} />
-        </Stack>
-      </Row>
+      <EqualRow>
+        <ChoiceField form={form} name="mode" label={t('fees.mode')} options={modeOptions} />
+        <DateField form={form} name="paidOn" label={t('fees.date')} />
+      </EqualRow>
       <TextField isOptional form={form} name="note" label={t('fees.note')} />
     </>
   );
