@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { lazy, Suspense, useEffect } from 'react';
+import { useEffect } from 'react';
 import { StatusBar } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SignInScreen } from './features/auth';
@@ -7,12 +7,13 @@ import { PersonalLinkGate } from './features/students';
 import { LanguageProvider } from './i18n/LanguageProvider';
 import { SignedOutAccountCleanup } from './offline/SignedOutAccountCleanup';
 import { DeviceAdaptersContext, type DeviceAdapters } from './ports/DeviceAdapters';
+import { createLazyComponent } from './react/createLazyComponent';
 import { useStopPushWhileSignedOut } from './session/useStopPushWhileSignedOut';
 import { useStoredSession } from './session/useStoredSession';
 import { Spinner, useColors } from './ui';
 import { FeedbackProvider } from './ui/FeedbackProvider';
 
-const SignedInApp = lazy(() => import('./SignedInApp'));
+const SignedInApp = createLazyComponent(() => import('./SignedInApp'), Spinner);
 
 export function App({ adapters }: { adapters: DeviceAdapters }) {
   const { isLoaded, session, initialUrl, startSession } = useStoredSession(adapters);
@@ -35,11 +36,7 @@ export function App({ adapters }: { adapters: DeviceAdapters }) {
                 <SignInScreen initialUrl={initialUrl} onSignedIn={startSession} />
               </PersonalLinkGate>
             )}
-            {session && (
-              <Suspense fallback={<Spinner />}>
-                <SignedInApp key={session.token} session={session} initialUrl={initialUrl} />
-              </Suspense>
-            )}
+            {session && <SignedInApp key={session.token} session={session} initialUrl={initialUrl} />}
           </FeedbackProvider>
         </LanguageProvider>
       </SafeAreaProvider>

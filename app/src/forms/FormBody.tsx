@@ -2,7 +2,8 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslate } from '../i18n';
-import { Button, ErrorNotice, Footer, ScrollBody, useConfirm, useIsWideLayout } from '../ui';
+import { Footer, ScrollBody, useConfirm, useIsWideLayout } from '../ui';
+import { SubmitButton, type SubmitProps } from './SubmitButton';
 import type { ZodForm } from './useZodForm';
 
 /** Asks before the screen is left with unsaved changes. Navigating from the form's `onSubmit` is allowed. */
@@ -22,24 +23,6 @@ export function useDiscardGuard<Values extends FieldValues, Parsed>(
     };
     if (form.isSubmittingRef.current || (await confirmAction(request))) navigation.dispatch(data.action);
   });
-}
-
-interface SubmitProps<Values extends FieldValues, Parsed> {
-  form: ZodForm<Values, Parsed>;
-  submitLabel: string;
-}
-
-/** The form's failure, if any, and its submit button. Use it directly in a `Sheet`. */
-export function SubmitButton<Values extends FieldValues, Parsed>({
-  form,
-  submitLabel,
-}: SubmitProps<Values, Parsed>) {
-  return (
-    <>
-      <ErrorNotice error={form.submitError} />
-      <Button label={submitLabel} onPress={form.submitForm} />
-    </>
-  );
 }
 
 interface FormBodyProps<Values extends FieldValues, Parsed> extends SubmitProps<Values, Parsed> {

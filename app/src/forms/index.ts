@@ -1,3 +1,4 @@
 export * from './fields';
 export * from './FormBody';
+export { SubmitButton } from './SubmitButton';
 export * from './useZodForm';

@@ -5,17 +5,10 @@ import { Suspense, type ReactNode } from 'react';
 import { buildQueryKey } from '../api';
 import { useTranslate } from '../i18n';
 import { MembershipContext, useAccount } from '../session';
-import { EmptyState, Screen, Spinner } from '../ui';
+import { EmptyState, Screen } from '../ui';
 import { ErrorBoundary } from './ErrorBoundary';
+import { LoadingScreen } from './lazyComponents';
 import { useAppNavigation } from './screens';
-
-function LoadingScreen() {
-  return (
-    <Screen title="">
-      <Spinner />
-    </Screen>
-  );
-}
 
 export function ScreenBoundary({ children }: { children: ReactNode }) {
   return (

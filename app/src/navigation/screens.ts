@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { Permission } from '@tuition/core/access';
 import type { WorkspaceParams } from '@tuition/core/common';
-import { lazy, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
+import { createLazyScreen } from './lazyComponents';
 
 /** Every screen's name and URL parameters. Each feature adds its own in its `feature.ts`. */
 export interface ScreenParams {
@@ -42,7 +43,7 @@ export function defineScreen<Name extends ScreenName>(
   loadModule: () => Promise<{ default: ComponentType<ScreenProps<NoInfer<Name>>> }>,
   permission?: Permission,
 ): ScreenDefinition {
-  return { name, path, permission, Component: lazy(loadModule) };
+  return { name, path, permission, Component: createLazyScreen(loadModule) };
 }
 
 export function useAppNavigation(): AppNavigation {

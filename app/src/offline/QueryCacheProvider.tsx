@@ -2,6 +2,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { MINUTE_MS } from '@tuition/core/common';
 import { useEffect, useState, type ReactNode } from 'react';
+import { trimPages } from '../api/trimPages';
 import { useAccountStorage, type AccountStorage } from './accountStorage';
 import { trimDownloads } from './downloads';
 import {
@@ -34,7 +35,7 @@ function createPersistence({ storage, userId }: AccountStorage) {
       persister,
       buster: CACHE_VERSION,
       maxAge: CACHE_LIFETIME_MS,
-      dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
+      dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery, serializeData: trimPages },
     },
     setIsWritable(value: boolean): void {
       isWritable = value;

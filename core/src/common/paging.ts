@@ -1,8 +1,10 @@
 import * as z from 'zod';
 
+export const MAX_PAGE_SIZE = 200;
+
 export const pageRequestShape = {
   cursor: z.string().max(1000).optional(),
-  limit: z.coerce.number<number>().int().min(1).max(200).default(40),
+  limit: z.coerce.number<number>().int().min(1).max(MAX_PAGE_SIZE).default(40),
 };
 
 export interface PageRequest {

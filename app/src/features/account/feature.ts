@@ -1,6 +1,6 @@
 import Menu from 'lucide-react-native/icons/menu';
 import { lazy } from 'react';
-import { defineScreen, type AppFeature } from '../../navigation';
+import { createLazyScreen, defineScreen, type AppFeature } from '../../navigation';
 import { DELETE_ACCOUNT_PATH } from '../auth';
 
 declare module '../../navigation/screens' {
@@ -17,7 +17,7 @@ const moreTab = {
   order: 100,
   labelKey: 'account.more',
   icon: Menu,
-  Component: lazy(() => import('./MoreTab')),
+  Component: createLazyScreen(() => import('./MoreTab')),
 } as const;
 
 export const accountFeature: AppFeature = {

@@ -1,7 +1,6 @@
 import type { StudentParams, WorkspaceParams } from '@tuition/core/common';
 import Megaphone from 'lucide-react-native/icons/megaphone';
-import { lazy } from 'react';
-import { defineScreen, STAFF_PATH, STUDY_PATH, type AppFeature } from '../../navigation';
+import { createLazyScreen, defineScreen, STAFF_PATH, STUDY_PATH, type AppFeature } from '../../navigation';
 
 declare module '../../navigation/screens' {
   interface ScreenParams {
@@ -36,7 +35,7 @@ export const announcementsFeature: AppFeature = {
       order: 50,
       labelKey: 'announcements.studentTab',
       icon: Megaphone,
-      Component: lazy(() => import('./StudentAnnouncementsTab')),
+      Component: createLazyScreen(() => import('./StudentAnnouncementsTab')),
     },
   ],
 };

@@ -1,8 +1,13 @@
 import type { BatchParams, WorkspaceParams } from '@tuition/core/common';
 import type { ClassParams } from '@tuition/core/timetable';
 import UserCheck from 'lucide-react-native/icons/user-check';
-import { lazy } from 'react';
-import { defineScreen, STAFF_BATCH_PATH, STAFF_PATH, type AppFeature } from '../../navigation';
+import {
+  createLazySection,
+  defineScreen,
+  STAFF_BATCH_PATH,
+  STAFF_PATH,
+  type AppFeature,
+} from '../../navigation';
 
 declare module '../../navigation/screens' {
   interface ScreenParams {
@@ -28,7 +33,7 @@ export const attendanceFeature: AppFeature = {
       name: 'attendance',
       order: 20,
       labelKey: 'attendance.title',
-      Component: lazy(() => import('./StudentAttendanceSection')),
+      Component: createLazySection(() => import('./StudentAttendanceSection')),
     },
   ],
 };

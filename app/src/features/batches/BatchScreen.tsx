@@ -2,12 +2,11 @@ import Archive from 'lucide-react-native/icons/archive';
 import Pencil from 'lucide-react-native/icons/pencil';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import UserCheck from 'lucide-react-native/icons/user-check';
-import { Suspense } from 'react';
 import { useApiQuery, useApiWrite } from '../../api';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation, useExtensions, type ScreenProps } from '../../navigation';
 import { useWorkspace } from '../../session';
-import { Notice, Screen, Spinner, Stack, useConfirm } from '../../ui';
+import { Notice, Screen, Stack, useConfirm } from '../../ui';
 import { SectionTabs } from './SectionTabs';
 import { useFormatSchedule } from './useFormatSchedule';
 
@@ -80,7 +79,7 @@ export default function BatchScreen({ params: { section: sectionName, ...params 
           />
         </Stack>
       )}
-      <Suspense fallback={<Spinner />}>{section && <section.Component params={params} />}</Suspense>
+      {section && <section.Component params={params} />}
     </Screen>
   );
 }

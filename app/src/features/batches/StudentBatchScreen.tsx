@@ -1,12 +1,11 @@
 import { isOpenStatus } from '@tuition/core/enrolments';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import UserX from 'lucide-react-native/icons/user-x';
-import { Suspense } from 'react';
 import { useApiQuery } from '../../api';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation, useExtensions, type ScreenProps } from '../../navigation';
 import { useAccount } from '../../session';
-import { EmptyState, Notice, QueryPlaceholder, Screen, Spinner, Stack } from '../../ui';
+import { EmptyState, Notice, QueryPlaceholder, Screen, Stack } from '../../ui';
 import { BatchJoinLiveBanners } from '../live';
 import { SectionTabs } from './SectionTabs';
 
@@ -63,7 +62,7 @@ export default function StudentBatchScreen({
       <BatchJoinLiveBanners params={params} />
       {/* The section loads beside the batch, and stays hidden until the enrolment is known to allow it. */}
       <Stack fills gap="none" style={!batch && { display: 'none' }}>
-        <Suspense fallback={<Spinner />}>{section && <section.Component params={params} />}</Suspense>
+        {section && <section.Component params={params} />}
       </Stack>
     </Screen>
   );

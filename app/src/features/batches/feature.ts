@@ -1,7 +1,7 @@
 import type { BatchParams, StudentBatchParams, WorkspaceParams } from '@tuition/core/common';
 import LibraryBig from 'lucide-react-native/icons/library-big';
-import { lazy } from 'react';
 import {
+  createLazyScreen,
   defineScreen,
   STAFF_BATCH_PATH,
   STAFF_PATH,
@@ -44,7 +44,7 @@ export const batchesFeature: AppFeature = {
       order: 20,
       labelKey: 'batches.title',
       icon: LibraryBig,
-      Component: lazy(() => import('./BatchesTab')),
+      Component: createLazyScreen(() => import('./BatchesTab')),
     },
   ],
 };

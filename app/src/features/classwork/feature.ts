@@ -1,6 +1,6 @@
 import type { BatchParams, StudentBatchParams, WorkspaceParams } from '@tuition/core/common';
-import { lazy } from 'react';
 import {
+  createLazySection,
   defineScreen,
   STAFF_BATCH_PATH,
   STAFF_PATH,
@@ -48,7 +48,7 @@ export const classworkFeature: AppFeature = {
       order: 10,
       labelKey: 'content.title',
       permission: 'classwork.manage',
-      Component: lazy(() => import('./BatchContentSection')),
+      Component: createLazySection(() => import('./BatchContentSection')),
     },
   ],
   studentBatchSections: [
@@ -56,7 +56,7 @@ export const classworkFeature: AppFeature = {
       name: 'content',
       order: 10,
       labelKey: 'content.title',
-      Component: lazy(() => import('./study/StudentContentSection')),
+      Component: createLazySection(() => import('./study/StudentContentSection')),
     },
   ],
 };

@@ -1,7 +1,13 @@
 import type { BatchParams, StudentBatchParams } from '@tuition/core/common';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import { lazy } from 'react';
-import { defineScreen, STAFF_BATCH_PATH, STUDY_BATCH_PATH, type AppFeature } from '../../navigation';
+import {
+  createLazyScreen,
+  createLazySection,
+  defineScreen,
+  STAFF_BATCH_PATH,
+  STUDY_BATCH_PATH,
+  type AppFeature,
+} from '../../navigation';
 
 declare module '../../navigation/screens' {
   interface ScreenParams {
@@ -28,16 +34,22 @@ export const doubtsFeature: AppFeature = {
       order: 50,
       labelKey: 'doubts.messages',
       icon: MessagesSquare,
-      Component: lazy(() => import('./MessagesTab')),
+      Component: createLazyScreen(() => import('./MessagesTab')),
     },
   ],
   batchSections: [
-    { ...doubtsSection, permission: 'doubts.answer', Component: lazy(() => import('./DoubtInbox')) },
+    {
+      ...doubtsSection,
+      permission: 'doubts.answer',
+      Component: createLazySection(() => import('./DoubtInbox')),
+    },
   ],
   studentBatchSections: [
     {
       ...doubtsSection,
-      Component: lazy(async () => ({ default: (await import('./askingScreens')).StudentDoubtsSection })),
+      Component: createLazySection(async () => ({
+        default: (await import('./askingScreens')).StudentDoubtsSection,
+      })),
     },
   ],
 };

@@ -1,6 +1,5 @@
 import type { BatchParams } from '@tuition/core/common';
-import { lazy } from 'react';
-import { defineScreen, STAFF_BATCH_PATH, type AppFeature } from '../../navigation';
+import { createLazySection, defineScreen, STAFF_BATCH_PATH, type AppFeature } from '../../navigation';
 
 declare module '../../navigation/screens' {
   interface ScreenParams {
@@ -22,7 +21,7 @@ export const enrolmentsFeature: AppFeature = {
       name: 'students',
       order: 20,
       labelKey: 'enrolments.title',
-      Component: lazy(() => import('./BatchStudentsSection')),
+      Component: createLazySection(() => import('./BatchStudentsSection')),
     },
   ],
 };

@@ -1,7 +1,13 @@
 import type { StudentParams, WorkspaceParams } from '@tuition/core/common';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
-import { lazy } from 'react';
-import { defineScreen, STAFF_PATH, STUDY_PATH, type AppFeature } from '../../navigation';
+import {
+  createLazyScreen,
+  createLazySection,
+  defineScreen,
+  STAFF_PATH,
+  STUDY_PATH,
+  type AppFeature,
+} from '../../navigation';
 
 declare module '../../navigation/screens' {
   interface ScreenParams {
@@ -21,10 +27,14 @@ export const feesFeature: AppFeature = {
     { screen: 'Fees', order: 10, labelKey: 'fees.title', icon: IndianRupee, permission: 'fees.manage' },
   ],
   batchSections: [
-    { ...staffSection, order: 50, Component: lazy(() => import('./overview/BatchFeesSection')) },
+    { ...staffSection, order: 50, Component: createLazySection(() => import('./overview/BatchFeesSection')) },
   ],
   studentPageSections: [
-    { ...staffSection, order: 20, Component: lazy(() => import('./statement/StatementSection')) },
+    {
+      ...staffSection,
+      order: 20,
+      Component: createLazySection(() => import('./statement/StatementSection')),
+    },
   ],
   studentTabs: [
     {
@@ -33,7 +43,7 @@ export const feesFeature: AppFeature = {
       order: 60,
       labelKey: 'fees.title',
       icon: IndianRupee,
-      Component: lazy(() => import('./student/MyFeesTab')),
+      Component: createLazyScreen(() => import('./student/MyFeesTab')),
     },
   ],
 };

@@ -1,6 +1,5 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import { lazy } from 'react';
-import type { AppFeature } from '../../navigation';
+import { createLazyScreen, type AppFeature } from '../../navigation';
 
 export const filesFeature: AppFeature = {
   staffTabs: [
@@ -11,7 +10,7 @@ export const filesFeature: AppFeature = {
       permission: 'classwork.manage',
       labelKey: 'files.title',
       icon: FolderOpen,
-      Component: lazy(() => import('./FilesTab')),
+      Component: createLazyScreen(() => import('./FilesTab')),
     },
   ],
 };

@@ -7,7 +7,7 @@ import { useApiQuery, useIsOnline } from '../../api';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { Button, createStyles, RADIUS, Row, spacing, Stack, Text } from '../../ui';
-import { loadRoomScreen } from './PreloadedRoomScreen';
+import { LazyRoomScreen } from './LazyRoomScreen';
 
 export function JoinLiveBanner({ student, session }: { student: StudentParams; session: JoinableSession }) {
   const t = useTranslate();
@@ -16,7 +16,7 @@ export function JoinLiveBanner({ student, session }: { student: StudentParams; s
   const isOnline = useIsOnline();
   useEffect(() => {
     // The room's code loads before the tap. If that fails, opening the room reports it.
-    if (isOnline) loadRoomScreen().catch(noop);
+    if (isOnline) LazyRoomScreen.loadComponent().catch(noop);
   }, [isOnline]);
   const roomParams = {
     workspaceId: student.workspaceId,

@@ -1,9 +1,8 @@
 import type { StudentParams, WorkspaceParams } from '@tuition/core/common';
 import type { LiveSessionParams } from '@tuition/core/live';
 import Video from 'lucide-react-native/icons/video';
-import { lazy } from 'react';
-import { defineScreen, STAFF_PATH, STUDY_PATH, type AppFeature } from '../../navigation';
-import { PreloadedRoomScreen } from './PreloadedRoomScreen';
+import { createLazySection, defineScreen, STAFF_PATH, STUDY_PATH, type AppFeature } from '../../navigation';
+import { LazyRoomScreen } from './LazyRoomScreen';
 
 declare module '../../navigation/screens' {
   interface ScreenParams {
@@ -20,8 +19,8 @@ const section = { name: 'live', order: 40, labelKey: 'live.section' } as const;
 
 export const liveFeature: AppFeature = {
   screens: [
-    { name: 'LiveRoom', path: `${STAFF_PATH}/${SESSION_PATH}`, Component: PreloadedRoomScreen },
-    { name: 'StudentLiveRoom', path: `${STUDY_PATH}/${SESSION_PATH}`, Component: PreloadedRoomScreen },
+    { name: 'LiveRoom', path: `${STAFF_PATH}/${SESSION_PATH}`, Component: LazyRoomScreen },
+    { name: 'StudentLiveRoom', path: `${STUDY_PATH}/${SESSION_PATH}`, Component: LazyRoomScreen },
     defineScreen(
       'LiveAttendance',
       `${STAFF_PATH}/${SESSION_PATH}/attendance`,
@@ -31,8 +30,8 @@ export const liveFeature: AppFeature = {
     defineScreen('NewMeeting', `${STAFF_PATH}/new-meeting`, () => import('./NewMeetingScreen')),
   ],
   batchSections: [
-    { ...section, permission: 'live.host', Component: lazy(() => import('./BatchLiveSection')) },
+    { ...section, permission: 'live.host', Component: createLazySection(() => import('./BatchLiveSection')) },
   ],
-  studentBatchSections: [{ ...section, Component: lazy(() => import('./StudentLiveSection')) }],
+  studentBatchSections: [{ ...section, Component: createLazySection(() => import('./StudentLiveSection')) }],
   staffMenuItems: [{ order: 35, labelKey: 'live.meetings.title', icon: Video, screen: 'Meetings' }],
 };

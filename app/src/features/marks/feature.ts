@@ -1,7 +1,6 @@
 import type { BatchParams } from '@tuition/core/common';
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import { lazy } from 'react';
-import { defineScreen, STAFF_BATCH_PATH, type AppFeature } from '../../navigation';
+import { createLazySection, defineScreen, STAFF_BATCH_PATH, type AppFeature } from '../../navigation';
 
 declare module '../../navigation/screens' {
   interface ScreenParams {
@@ -34,7 +33,7 @@ export const marksFeature: AppFeature = {
       order: 30,
       labelKey: 'marks.title',
       permission: 'classwork.manage',
-      Component: lazy(() => import('./StudentMarksSection')),
+      Component: createLazySection(() => import('./StudentMarksSection')),
     },
   ],
 };

@@ -1,7 +1,6 @@
 import type { WorkspaceParams } from '@tuition/core/common';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
-import { lazy } from 'react';
-import { defineScreen, STAFF_PATH, type AppFeature } from '../../navigation';
+import { createLazySection, defineScreen, STAFF_PATH, type AppFeature } from '../../navigation';
 
 declare module '../../navigation/screens' {
   interface ScreenParams {
@@ -17,6 +16,11 @@ export const parentsFeature: AppFeature = {
   ],
   staffMenuItems: [{ ...sharedFields, screen: 'Parents', order: 24, icon: HeartHandshake }],
   studentPageSections: [
-    { ...sharedFields, name: 'parents', order: 50, Component: lazy(() => import('./StudentParentsSection')) },
+    {
+      ...sharedFields,
+      name: 'parents',
+      order: 50,
+      Component: createLazySection(() => import('./StudentParentsSection')),
+    },
   ],
 };

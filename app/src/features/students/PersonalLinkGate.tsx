@@ -1,9 +1,10 @@
 import type { Session } from '@tuition/core/auth';
 import { parsePersonalLinkToken } from '@tuition/core/students';
-import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { createLazyComponent } from '../../react/createLazyComponent';
 import { Spinner } from '../../ui';
 
-const LinkSignInScreen = lazy(() => import('./LinkSignInScreen'));
+const LinkSignInScreen = createLazyComponent(() => import('./LinkSignInScreen'), Spinner);
 
 interface PersonalLinkGateProps {
   initialUrl: string | null;
@@ -18,13 +19,11 @@ export function PersonalLinkGate({ initialUrl, onSignedIn, children }: PersonalL
   const token = parsePersonalLinkToken(initialUrl ?? '');
   if (!token || token === declinedToken) return children;
   return (
-    <Suspense fallback={<Spinner />}>
-      <LinkSignInScreen
-        key={token}
-        token={token}
-        onSignedIn={onSignedIn}
-        onChooseEmail={() => setDeclinedToken(token)}
-      />
-    </Suspense>
+    <LinkSignInScreen
+      key={token}
+      token={token}
+      onSignedIn={onSignedIn}
+      onChooseEmail={() => setDeclinedToken(token)}
+    />
   );
 }

@@ -1,10 +1,9 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import { Suspense } from 'react';
 import { useApiQuery } from '../../api';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation, useExtensions, type ScreenProps } from '../../navigation';
 import { useWorkspace } from '../../session';
-import { Screen, Spinner } from '../../ui';
+import { Screen } from '../../ui';
 import { SectionTabs } from '../batches';
 
 export default function StudentScreen({
@@ -31,7 +30,7 @@ export default function StudentScreen({
       ]}
       tabs={section && <SectionTabs sections={sections} selectedName={section.name} />}
     >
-      <Suspense fallback={<Spinner />}>{section && <section.Component params={params} />}</Suspense>
+      {section && <section.Component params={params} />}
     </Screen>
   );
 }

@@ -1,7 +1,12 @@
 import type { StudentParams, WorkspaceParams } from '@tuition/core/common';
 import Users from 'lucide-react-native/icons/users';
-import { lazy } from 'react';
-import { defineScreen, STAFF_PATH, type AppFeature } from '../../navigation';
+import {
+  createLazyScreen,
+  createLazySection,
+  defineScreen,
+  STAFF_PATH,
+  type AppFeature,
+} from '../../navigation';
 import { MergedStudentRedirect } from './MergedStudentRedirect';
 
 declare module '../../navigation/screens' {
@@ -39,7 +44,7 @@ export const studentsFeature: AppFeature = {
       order: 30,
       labelKey: 'enrolments.title',
       icon: Users,
-      Component: lazy(() => import('./StudentsTab')),
+      Component: createLazyScreen(() => import('./StudentsTab')),
     },
   ],
   backgroundComponents: [{ name: 'mergedStudentRedirect', order: 50, Component: MergedStudentRedirect }],
@@ -48,7 +53,7 @@ export const studentsFeature: AppFeature = {
       name: 'overview',
       order: 0,
       labelKey: 'students.overview',
-      Component: lazy(() => import('./OverviewSection')),
+      Component: createLazySection(() => import('./OverviewSection')),
     },
   ],
 };

@@ -1,7 +1,7 @@
 import type { StudentParams, WorkspaceParams } from '@tuition/core/common';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { lazy } from 'react';
-import { defineScreen, STAFF_PATH, STUDY_PATH, type AppFeature } from '../../navigation';
+import { createLazyScreen, defineScreen, STAFF_PATH, STUDY_PATH, type AppFeature } from '../../navigation';
 
 declare module '../../navigation/screens' {
   interface ScreenParams {
@@ -26,7 +26,7 @@ export const timetableFeature: AppFeature = {
       name: 'MyTimetable',
       path: 'timetable',
       order: 20,
-      Component: lazy(() => import('./StudentTimetableTab')),
+      Component: createLazyScreen(() => import('./StudentTimetableTab')),
     },
   ],
   backgroundComponents: [

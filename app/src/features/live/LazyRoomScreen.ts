@@ -1,0 +1,3 @@
+import { createLazyScreen } from '../../navigation';
+
+export const LazyRoomScreen = createLazyScreen(() => import('./room/LiveRoomScreen'));
