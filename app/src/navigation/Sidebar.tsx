@@ -65,6 +65,7 @@ export function Sidebar({
   const membership = useContext(MembershipContext);
   const tabs = useExtensions(membership ? 'staffTabs' : 'studentTabs');
   const menuItems = useExtensions(membership ? 'staffMenuItems' : 'studentMenuItems');
+  const tabsRouteName = membership ? 'StaffTabs' : 'StudentTabs';
   const params = membership ? { workspaceId: membership.workspaceId } : undefined;
   const screens = useContext(FeaturesContext).flatMap((feature) => feature.screens ?? []);
   const dailyItems = menuItems.filter((item) => !item.isAdministrative);
@@ -76,10 +77,19 @@ export function Sidebar({
   const isUnderMore = menuItems.some((item) => item.screen === linkName && item.isAdministrative);
   const currentName = isUnderMore ? MORE_TAB_NAME : linkName;
 
+  // Both functions remove the open screens, so that an unsaved form or a live room can ask before it closes.
   function openTab(screen: string) {
+    const tabParams = { ...params, screen };
+    const areTabsOpen = tabs.some(({ name }) => openRouteNames.includes(name));
     dispatch(
-      CommonActions.navigate(membership ? 'StaffTabs' : 'StudentTabs', { ...params, screen }, { pop: true }),
+      areTabsOpen
+        ? CommonActions.navigate(tabsRouteName, tabParams, { pop: true })
+        : CommonActions.reset({ routes: [{ name: tabsRouteName, params: tabParams }] }),
     );
+  }
+
+  function openScreen(name: string) {
+    dispatch(CommonActions.reset({ routes: [{ name: 'Start' }, { name, params }] }));
   }
 
   function renderTabLink({ name, labelKey, icon }: TabDefinition) {
@@ -125,7 +135,7 @@ export function Sidebar({
             label={t(labelKey)}
             icon={icon}
             isCurrent={screen === currentName}
-            onPress={() => dispatch(CommonActions.navigate(screen, params, { pop: true }))}
+            onPress={() => openScreen(screen)}
           />
         ))}
       </ScrollView>

@@ -1,5 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import type { LiveSessionParams, RoomView } from '@tuition/core/live';
-import { useEffect, useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useApiClient } from '../../../api';
 import { useAdapters } from '../../../ports/DeviceAdapters';
@@ -15,7 +16,7 @@ export interface JoinedRoom {
   view: RoomView;
 }
 
-/** Stays in the room for as long as the calling screen is mounted. */
+/** Stays in the room while the calling screen has focus, so that no camera or microphone runs behind another screen. */
 export function useRoom({ workspaceId, liveSessionId, studentId }: RoomParams) {
   const api = useApiClient();
   const { webRtc, serverUrl } = useAdapters();
@@ -26,10 +27,12 @@ export function useRoom({ workspaceId, liveSessionId, studentId }: RoomParams) {
     return new RoomClient(webRtc, { serverUrl, fetchToken });
   }, [api, webRtc, serverUrl, workspaceId, liveSessionId, studentId]);
 
-  useEffect(() => {
-    client.joinRoom();
-    return () => client.leaveRoom();
-  }, [client]);
+  useFocusEffect(
+    useCallback(() => {
+      client.joinRoom();
+      return () => client.leaveRoom();
+    }, [client]),
+  );
 
   return { client, state: useStore(client.store) };
 }
