@@ -1,3 +1,4 @@
+export * from './ActionGrid';
 export * from './ActionMenu';
 export * from './Avatar';
 export * from './Badge';
@@ -32,4 +33,5 @@ export * from './Text';
 export * from './theme';
 export * from './ToggleIconButton';
 export * from './Touchable';
+export * from './useListSearch';
 export * from './useSharing';

@@ -10,6 +10,8 @@ import { staffClassSchema, timetableClassSchema } from '../timetable';
 /** A null section is one that the caller's role may not see. */
 const tutorHomeSchema = z.object({
   batchCount: z.number(),
+  /** The running batch that the setup checklist adds students to. Null when there is none. */
+  firstBatchId: z.string().nullable(),
   activeStudentCount: z.number(),
   todaysClasses: z.array(staffClassSchema),
   joinRequestCount: z.number().nullable(),

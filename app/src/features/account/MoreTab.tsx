@@ -1,15 +1,15 @@
-import { CommonActions } from '@react-navigation/native';
 import Languages from 'lucide-react-native/icons/languages';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useContext } from 'react';
 import { useTranslate } from '../../i18n';
-import { useAppNavigation, useExtensions } from '../../navigation';
+import { useAppNavigation } from '../../navigation';
 import { MembershipContext, useAccount } from '../../session';
-import { Avatar, joinDetails, ListRow, RowGroup, Screen, ScrollBody } from '../../ui';
+import { Avatar, joinDetails, ListRow, RowGroup, Screen, ScrollBody, Section } from '../../ui';
 import { LanguageChoice } from '../auth';
 import { InvitationsNotice, LeaveWorkspaceRow } from '../team';
+import { MenuItems } from './MenuItems';
 import { SwitchSection } from './SwitchSection';
 import { useSignOut } from './useSignOut';
 
@@ -19,8 +19,6 @@ export default function MoreTab() {
   const { name, email, photoPath, isRestricted } = useAccount();
   const signOut = useSignOut();
   const membership = useContext(MembershipContext);
-  const menuItems = useExtensions(membership ? 'staffMenuItems' : 'studentMenuItems');
-  const menuParams = membership ? { workspaceId: membership.workspaceId } : undefined;
 
   return (
     <Screen
@@ -41,31 +39,28 @@ export default function MoreTab() {
           />
         </RowGroup>
         <SwitchSection />
-        <RowGroup>
-          {menuItems.map(({ screen, icon, labelKey }) => (
-            <ListRow
-              key={screen}
-              icon={icon}
-              title={t(labelKey)}
-              onPress={() => navigation.dispatch(CommonActions.navigate(screen, menuParams))}
-            />
-          ))}
-        </RowGroup>
-        <RowGroup>
-          <ListRow icon={Languages} title={t('common.language')}>
-            <LanguageChoice />
-          </ListRow>
-        </RowGroup>
-        {!isRestricted && (
+        <MenuItems />
+        <Section title={t('account.accountGroup')}>
           <RowGroup>
-            <ListRow icon={ScanLine} title={t('joining.title')} onPress={() => navigation.navigate('Join')} />
-            <ListRow
-              icon={Plus}
-              title={t('workspaces.createTitle')}
-              onPress={() => navigation.navigate('CreateWorkspace')}
-            />
+            <ListRow icon={Languages} title={t('common.language')}>
+              <LanguageChoice />
+            </ListRow>
+            {!isRestricted && (
+              <ListRow
+                icon={ScanLine}
+                title={t('joining.title')}
+                onPress={() => navigation.navigate('Join')}
+              />
+            )}
+            {!isRestricted && (
+              <ListRow
+                icon={Plus}
+                title={t('workspaces.createTitle')}
+                onPress={() => navigation.navigate('CreateWorkspace')}
+              />
+            )}
           </RowGroup>
-        )}
+        </Section>
         <RowGroup>
           {membership && membership.role !== 'owner' && <LeaveWorkspaceRow />}
           <ListRow

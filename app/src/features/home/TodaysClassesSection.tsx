@@ -1,10 +1,22 @@
 import { buildClassId, type StaffClass } from '@tuition/core/timetable';
+import { useState } from 'react';
 import { usePrefetch } from '../../api';
 import { useFormat, useTranslate } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { useWorkspace, useWorkspaceToday } from '../../session';
-import { BatchAvatar, joinDetails, ListRow, Row, RowGroup, Section, Text } from '../../ui';
+import { BatchAvatar, Button, joinDetails, ListRow, Row, RowGroup, Section, Text } from '../../ui';
 import { AttendanceBadge } from '../attendance';
+
+const COLLAPSED_CLASS_COUNT = 5;
+
+/** Selects the running and next classes. Late in the day, the last ones that ended fill the list. */
+function selectCurrentClasses(classes: StaffClass[]): StaffClass[] {
+  const nextIndex = classes.findIndex(({ endsAt }) => Date.parse(endsAt) > Date.now());
+  const remainingClasses = nextIndex === -1 ? [] : classes.slice(nextIndex);
+  return remainingClasses.length < COLLAPSED_CLASS_COUNT
+    ? classes.slice(-COLLAPSED_CLASS_COUNT)
+    : remainingClasses.slice(0, COLLAPSED_CLASS_COUNT);
+}
 
 function ClassRow({ details }: { details: StaffClass }) {
   const t = useTranslate();
@@ -43,6 +55,8 @@ export function TodaysClassesSection({ classes }: { classes: StaffClass[] }) {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const { workspaceId } = useWorkspace();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleClasses = isExpanded ? classes : selectCurrentClasses(classes);
   // The rosters are fetched again whenever a class, its number of students or its attendance changes.
   usePrefetch('attendance.listTodaysRosters', { workspaceId }, JSON.stringify(classes));
   return (
@@ -54,9 +68,16 @@ export function TodaysClassesSection({ classes }: { classes: StaffClass[] }) {
       }}
     >
       <RowGroup emptyText={t('home.noClassesToday')}>
-        {classes.map((details) => (
+        {visibleClasses.map((details) => (
           <ClassRow key={buildClassId(details)} details={details} />
         ))}
+        {visibleClasses.length < classes.length && (
+          <Button
+            variant="text"
+            label={t('timetable.showAllClasses', { count: classes.length })}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
       </RowGroup>
     </Section>
   );

@@ -1,7 +1,6 @@
 import { formatInteger, formatRupees } from '@tuition/core/common';
 import type { TutorHome } from '@tuition/core/home';
 import LibraryBig from 'lucide-react-native/icons/library-big';
-import Plus from 'lucide-react-native/icons/plus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useApiQuery } from '../../api';
 import { useTranslate } from '../../i18n';
@@ -15,16 +14,20 @@ import {
   Screen,
   ScrollBody,
   StatGrid,
+  useIsWideLayout,
   WorkspaceAvatar,
 } from '../../ui';
 import { RevenueChart } from '../fees';
 import { NotificationBell, PushPermissionNotice } from '../notifications';
 import { InvitationsNotice } from '../team';
 import { PendingSubmissionsSection } from './PendingSubmissionsSection';
+import { QuickActions } from './QuickActions';
+import { SetupChecklist, useSetupStep, type SetupStep } from './SetupChecklist';
 import { TodaysClassesSection } from './TodaysClassesSection';
 
-function Dashboard({ home }: { home: TutorHome }) {
+function Dashboard({ home, setupStep }: { home: TutorHome; setupStep: SetupStep | null }) {
   const t = useTranslate();
+  const isWide = useIsWideLayout();
   const navigation = useAppNavigation();
   const { workspaceId, hasPermission } = useWorkspace();
 
@@ -43,6 +46,7 @@ function Dashboard({ home }: { home: TutorHome }) {
           action={{ label: t('home.review'), onPress: () => openTab('Students', { status: 'pending' }) }}
         />
       )}
+      {setupStep && <SetupChecklist step={setupStep} />}
       <StatGrid
         stats={[
           {
@@ -67,15 +71,15 @@ function Dashboard({ home }: { home: TutorHome }) {
           },
         ]}
       />
-      {home.batchCount === 0 ? (
+      {home.batchCount === 0 && !setupStep && (
         <EmptyState
           icon={LibraryBig}
           title={t('batches.emptyTitle')}
-          message={t(
-            hasPermission('batches.manage') ? 'batches.emptyMessage' : 'batches.emptyAssignedMessage',
-          )}
+          message={t('batches.emptyAssignedMessage')}
         />
-      ) : (
+      )}
+      {home.batchCount > 0 && !setupStep && !isWide && <QuickActions />}
+      {home.batchCount > 0 && (
         <Columns>
           <TodaysClassesSection classes={home.todaysClasses} />
           {home.pendingSubmissions && <PendingSubmissionsSection pending={home.pendingSubmissions} />}
@@ -98,24 +102,22 @@ function Dashboard({ home }: { home: TutorHome }) {
 export default function TutorHomeTab() {
   const t = useTranslate();
   const navigation = useAppNavigation();
-  const { workspaceId, workspaceName, logoPath, plan, hasPermission } = useWorkspace();
+  const { workspaceId, workspaceName, logoPath, plan, role } = useWorkspace();
   const query = useApiQuery('home.getTutorHome', { workspaceId });
-  const needsFirstBatch = query.data?.batchCount === 0 && hasPermission('batches.manage');
+  const setupStep = useSetupStep(query.data);
   return (
     <Screen
       leading={logoPath ? <WorkspaceAvatar name={workspaceName} logoPath={logoPath} /> : null}
       title={workspaceName}
-      subtitle={t('workspaces.planLabel', { plan: t(`workspaces.planNames.${plan}`) })}
-      accessory={<NotificationBell />}
-      mainAction={
-        needsFirstBatch && {
-          label: t('batches.create'),
-          icon: Plus,
-          onPress: () => navigation.navigate('NewBatch', { workspaceId }),
-        }
+      subtitle={
+        role === 'owner'
+          ? t('workspaces.planLabel', { plan: t(`workspaces.planNames.${plan}`) })
+          : t(`account.roles.${role}`)
       }
+      accessory={<NotificationBell />}
+      mainAction={setupStep?.mainAction}
     >
-      <QueryView query={query}>{(home) => <Dashboard home={home} />}</QueryView>
+      <QueryView query={query}>{(home) => <Dashboard home={home} setupStep={setupStep} />}</QueryView>
     </Screen>
   );
 }

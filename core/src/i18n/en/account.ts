@@ -8,6 +8,8 @@ export const account = {
   studyDetail: 'Join a batch with the code from your tutor',
   more: 'More',
   profile: 'Profile',
+  workspaceGroup: 'Manage workspace',
+  accountGroup: 'Your account',
   switchTo: 'Switch to',
   myClasses: 'Classes I study in',
   signOut: 'Sign out',

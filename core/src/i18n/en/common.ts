@@ -12,6 +12,7 @@ export const common = {
   loading: 'Loading',
   moreActions: 'More actions',
   moreActionsFor: 'More actions for {{name}}',
+  noMatch: 'Nothing matches “{{search}}”',
   optionalLabel: '{{label}} (optional)',
   remove: 'Remove',
   retry: 'Retry',

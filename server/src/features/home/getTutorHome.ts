@@ -29,6 +29,7 @@ export async function getTutorHome(scope: StaffScope) {
   ]);
   return {
     batchCount: batches.length,
+    firstBatchId: batches[0]?._id ?? null,
     activeStudentCount,
     todaysClasses: await listClasses(scope, batches, 1),
     joinRequestCount: hasPermission(role, 'students.manage')
