@@ -152,7 +152,6 @@ test('a tutor collects three months of fees by cash, UPI and link', async ({ ser
     await openTab(tutor, 'Revenue');
     await expect(findButton(tutor, 'Mar, Due ₹44,200, Collected ₹6,000')).toBeVisible();
     await captureScreen(tutor, 'fees-revenue');
-    await pressButton(tutor, 'More actions for Fees');
     await pressButton(tutor, 'Export for the accountant');
     await chooseOption(tutor, 'CSV');
     await captureScreen(tutor, 'fees-export');

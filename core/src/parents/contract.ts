@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {
   createPageSchema,
+  createTextSchema,
   defineDownloadRoute,
   defineRoute,
   emptyResponseSchema,
@@ -45,7 +46,13 @@ const staffMeta = { access: { staff: 'students.manage' } } as const;
 export const parentsContract = {
   /** Lists the guardians of active students. */
   list: defineRoute('GET', GUARDIANS_PATH, staffMeta)
-    .input(workspaceParamsSchema.extend({ consent: consentStatusSchema.optional(), ...pageRequestShape }))
+    .input(
+      workspaceParamsSchema.extend({
+        consent: consentStatusSchema.optional(),
+        search: createTextSchema(0, 80).default(''),
+        ...pageRequestShape,
+      }),
+    )
     .output(createPageSchema(guardianSchema)),
   get: defineRoute('GET', GUARDIAN_PATH, staffMeta)
     .input(studentParamsSchema)

@@ -6,7 +6,7 @@ import { useApiQuery } from '../../api';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { useWorkspace } from '../../session';
-import { Badge, DataList, joinDetails, Screen, Tabs, Text } from '../../ui';
+import { Badge, DataList, joinDetails, Screen, Tabs, Text, useListSearch } from '../../ui';
 import { BatchRow } from './BatchRow';
 
 const BATCH_STATES = ['running', 'archived'] as const;
@@ -17,6 +17,7 @@ export default function BatchesTab() {
   const { workspaceId, hasPermission } = useWorkspace();
   const [state, setState] = useState<(typeof BATCH_STATES)[number]>('running');
   const query = useApiQuery('batches.list', { workspaceId, state });
+  const { matchingItems, searchInput, noMatchState } = useListSearch(query.data, (batch) => batch.title);
   const canManage = hasPermission('batches.manage');
   const emptyText =
     state === 'archived'
@@ -46,8 +47,9 @@ export default function BatchesTab() {
       }
     >
       <DataList
-        query={query}
-        empty={{ icon: LibraryBig, ...emptyText }}
+        query={{ ...query, data: matchingItems }}
+        header={searchInput}
+        empty={noMatchState ?? { icon: LibraryBig, ...emptyText }}
         renderRow={(batch) => (
           <BatchRow
             batch={batch}

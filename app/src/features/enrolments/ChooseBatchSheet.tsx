@@ -1,11 +1,12 @@
 import { toValidationMessage } from '@tuition/core/common';
 import * as z from 'zod';
 import { useApiQuery } from '../../api';
-import { ChoiceField, SubmitButton, useZodForm } from '../../forms';
+import { ChoiceField, SelectField, SubmitButton, useZodForm } from '../../forms';
 import { useTranslate } from '../../i18n';
 import { useWorkspace } from '../../session';
 import { Notice, QueryView, Sheet } from '../../ui';
 
+const MAX_CHIP_COUNT = 6;
 const choiceSchema = z.object({ batchId: z.string().min(1, toValidationMessage('enrolments.chooseBatch')) });
 
 interface ChooseBatchSheetProps {
@@ -40,6 +41,7 @@ export function ChooseBatchSheet({
       onClose();
     },
   });
+  const BatchField = options.length > MAX_CHIP_COUNT ? SelectField : ChoiceField;
   return (
     <Sheet title={title} onClose={onClose}>
       <QueryView query={query}>
@@ -48,7 +50,7 @@ export function ChooseBatchSheet({
             <Notice text={t('enrolments.noOtherBatch')} />
           ) : (
             <>
-              <ChoiceField form={form} name="batchId" label={label} hint={hint} options={options} />
+              <BatchField form={form} name="batchId" label={label} hint={hint} options={options} />
               <SubmitButton form={form} submitLabel={submitLabel} />
             </>
           )

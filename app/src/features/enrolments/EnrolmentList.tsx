@@ -6,7 +6,7 @@ import { useApiWrite, usePagedQuery } from '../../api';
 import { useFormat, useTranslate } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { useWorkspace } from '../../session';
-import { Avatar, Button, DataList, joinDetails, ListRow, Row, useFeedback } from '../../ui';
+import { Avatar, Button, DataList, joinDetails, ListRow, Row, useFeedback, type Column } from '../../ui';
 import { EnrolmentControls } from './EnrolmentControls';
 import { EnrolmentStatusBadge } from './EnrolmentStatusBadge';
 import { RollMatchSheet } from './RollMatchSheet';
@@ -60,6 +60,11 @@ export function EnrolmentList({ batchId, status, filter }: EnrolmentListProps) {
     );
   }
 
+  const batchColumn: Column<ListedEnrolment> = {
+    title: t('batches.batch'),
+    flex: 2,
+    renderCell: (enrolment) => enrolment.batchTitle,
+  };
   return (
     <>
       <DataList
@@ -100,7 +105,7 @@ export function EnrolmentList({ batchId, status, filter }: EnrolmentListProps) {
             renderCell: (enrolment) => enrolment.studentName,
             onPress: openStudent,
           },
-          { title: t('batches.batch'), flex: 2, renderCell: (enrolment) => enrolment.batchTitle },
+          ...(batchId ? [] : [batchColumn]),
           {
             title: t('enrolments.status'),
             renderCell: (enrolment) => <EnrolmentStatusBadge status={enrolment.status} />,

@@ -5,10 +5,12 @@ import { useWorkspace } from '../../session';
 import type { Option } from '../../ui';
 
 export const STATUSES_IN_ORDER: EnrolmentStatus[] = ['active', 'pending', 'expired', 'removed', 'rejected'];
+const TEACHER_STATUSES: EnrolmentStatus[] = ['active', 'expired'];
 
 export function useStatusOptions(): Option<EnrolmentStatus>[] {
   const t = useTranslate();
-  return STATUSES_IN_ORDER.map((value) => ({ value, label: t(`enrolments.statuses.${value}`) }));
+  const statuses = useWorkspace().hasPermission('students.manage') ? STATUSES_IN_ORDER : TEACHER_STATUSES;
+  return statuses.map((value) => ({ value, label: t(`enrolments.statuses.${value}`) }));
 }
 
 /** The workspace's running batches. The list is empty until they load. */

@@ -29,7 +29,7 @@ function Dashboard({ home, setupStep }: { home: TutorHome; setupStep: SetupStep 
   const t = useTranslate();
   const isWide = useIsWideLayout();
   const navigation = useAppNavigation();
-  const { workspaceId, hasPermission } = useWorkspace();
+  const { workspaceId } = useWorkspace();
 
   function openTab(screen: string, params?: Record<string, string>) {
     navigation.navigate('StaffTabs', { workspaceId, screen, params });
@@ -101,7 +101,6 @@ function Dashboard({ home, setupStep }: { home: TutorHome; setupStep: SetupStep 
 
 export default function TutorHomeTab() {
   const t = useTranslate();
-  const navigation = useAppNavigation();
   const { workspaceId, workspaceName, logoPath, plan, role } = useWorkspace();
   const query = useApiQuery('home.getTutorHome', { workspaceId });
   const setupStep = useSetupStep(query.data);

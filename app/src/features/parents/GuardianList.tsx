@@ -10,6 +10,7 @@ import { useAppNavigation } from '../../navigation';
 import { useDraft } from '../../offline';
 import { useWorkspace } from '../../session';
 import { Button, DataList, joinDetails, ListRow } from '../../ui';
+import { useStudentSearch } from '../students';
 import { useDescribeConsent } from './useDescribeConsent';
 
 interface GuardianListProps {
@@ -31,7 +32,12 @@ export function GuardianList({ consentStatus, header, empty, messageButton }: Gu
   const navigation = useAppNavigation();
   const describeConsent = useDescribeConsent();
   const { workspaceId } = useWorkspace();
-  const query = usePagedQuery('parents.list', { workspaceId, consent: consentStatus });
+  const { search, searchInput, noMatchState } = useStudentSearch();
+  const query = usePagedQuery(
+    'parents.list',
+    { workspaceId, consent: consentStatus, search },
+    { keepsPreviousData: search !== '' },
+  );
   // The ticks are stored, because a phone with little memory may close the app while WhatsApp is open.
   const { draft: sentKeysById, updateDraft } = useDraft<Record<string, string>>(
     `parent-messages:${workspaceId}:${consentStatus ?? 'reports'}`,
@@ -46,8 +52,13 @@ export function GuardianList({ consentStatus, header, empty, messageButton }: Gu
   return (
     <DataList
       query={query}
-      header={header}
-      empty={{ icon: HeartHandshake, ...empty }}
+      header={
+        <>
+          {header}
+          {searchInput}
+        </>
+      }
+      empty={noMatchState ?? { icon: HeartHandshake, ...empty }}
       renderRow={(guardian) => (
         <ListRow
           title={guardian.studentName}

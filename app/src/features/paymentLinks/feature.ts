@@ -1,4 +1,5 @@
 import type { WorkspaceParams } from '@tuition/core/common';
+import Landmark from 'lucide-react-native/icons/landmark';
 import { defineScreen, STAFF_PATH, type AppFeature } from '../../navigation';
 
 declare module '../../navigation/screens' {
@@ -15,5 +16,15 @@ export const paymentLinksFeature: AppFeature = {
       () => import('./PaymentSettingsScreen'),
       'workspace.manage',
     ),
+  ],
+  staffMenuItems: [
+    {
+      screen: 'PaymentSettings',
+      order: 72,
+      labelKey: 'paymentLinks.settings.title',
+      icon: Landmark,
+      permission: 'workspace.manage',
+      isAdministrative: true,
+    },
   ],
 };

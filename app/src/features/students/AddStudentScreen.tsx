@@ -1,20 +1,23 @@
 import { newStudentFieldsSchema } from '@tuition/core/enrolments';
 import { normalizeName } from '@tuition/core/students';
 import { useState } from 'react';
-import { useApiClient, useApiWrite } from '../../api';
+import { useApiClient, useApiQuery, useApiWrite } from '../../api';
 import { FormBody, SelectField, TextField, useZodForm } from '../../forms';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
-import { Checkbox, Screen, Text, useFeedback } from '../../ui';
+import { Checkbox, QueryView, Screen, Text, useFeedback } from '../../ui';
 import { useBatchOptions } from '../enrolments';
 import { useFormatBatches } from './RollEntryRow';
 import { StudentDetailFields } from './StudentDetailFields';
 
 const EMPTY_FIELDS = { name: '', rollNumber: '', phone: '', email: '', guardianName: '', guardianPhone: '' };
 
-export default function AddStudentScreen({
-  params: { workspaceId, batchId = '' },
-}: ScreenProps<'AddStudent'>) {
+interface AddStudentFormProps {
+  workspaceId: string;
+  defaultBatchId: string;
+}
+
+function AddStudentForm({ workspaceId, defaultBatchId }: AddStudentFormProps) {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const client = useApiClient();
@@ -39,7 +42,7 @@ export default function AddStudentScreen({
 
   const form = useZodForm({
     schema: newStudentFieldsSchema,
-    defaultValues: { ...EMPTY_FIELDS, batchId },
+    defaultValues: { ...EMPTY_FIELDS, batchId: defaultBatchId },
     async onSubmit(fields) {
       if (!(await confirmNamesake(fields.name))) return;
       const { id: studentId } = await addStudent({ workspaceId, ...fields });
@@ -50,26 +53,37 @@ export default function AddStudentScreen({
   });
 
   return (
+    <FormBody form={form} submitLabel={t('students.save')}>
+      <Text color="muted">{t('students.addIntro')}</Text>
+      <TextField
+        form={form}
+        name="name"
+        label={t('students.fields.name')}
+        autoCapitalize="words"
+        autoComplete="off"
+        onSubmitEditing={form.submitForm}
+      />
+      <SelectField
+        form={form}
+        name="batchId"
+        label={t('students.fields.batch')}
+        options={[...batchOptions, { value: '', label: t('students.noBatch') }]}
+      />
+      <Checkbox label={t('students.addAnother')} value={addsAnother} onChange={setAddsAnother} />
+      <StudentDetailFields form={form} />
+    </FormBody>
+  );
+}
+
+export default function AddStudentScreen({ params: { workspaceId, batchId } }: ScreenProps<'AddStudent'>) {
+  const t = useTranslate();
+  const batchesQuery = useApiQuery('batches.list', { workspaceId });
+  const onlyBatchId = batchesQuery.data?.length === 1 ? batchesQuery.data[0]?.id : undefined;
+  return (
     <Screen width="narrow" title={t('students.add')}>
-      <FormBody form={form} submitLabel={t('students.save')}>
-        <Text color="muted">{t('students.addIntro')}</Text>
-        <TextField
-          form={form}
-          name="name"
-          label={t('students.fields.name')}
-          autoCapitalize="words"
-          autoComplete="off"
-          onSubmitEditing={form.submitForm}
-        />
-        <SelectField
-          form={form}
-          name="batchId"
-          label={t('students.fields.batch')}
-          options={[...batchOptions, { value: '', label: t('students.noBatch') }]}
-        />
-        <Checkbox label={t('students.addAnother')} value={addsAnother} onChange={setAddsAnother} />
-        <StudentDetailFields form={form} />
-      </FormBody>
+      <QueryView query={batchesQuery}>
+        {() => <AddStudentForm workspaceId={workspaceId} defaultBatchId={batchId ?? onlyBatchId ?? ''} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
 export * from './PersonalLinkGate';
 export * from './StudentSwitcher';
 export * from './useSelectedStudents';
+export * from './useStudentSearch';

@@ -2,7 +2,15 @@ import type { StaffBatch } from '@tuition/core/batches';
 import { teamRoleSchema, type MemberAccess } from '@tuition/core/team';
 import { xor } from 'es-toolkit';
 import { useTranslate } from '../../i18n';
-import { Checkbox, ChoiceInput, FieldFrame, QueryView, type QueryState } from '../../ui';
+import {
+  Checkbox,
+  ChoiceInput,
+  EmptyState,
+  FieldFrame,
+  QueryView,
+  useListSearch,
+  type QueryState,
+} from '../../ui';
 
 interface Binding<Value> {
   value: Value;
@@ -19,6 +27,10 @@ interface AccessInputsProps {
 /** Chooses a member's role and, for a teacher, their batches. */
 export function AccessInputs({ role, batchIds, batchesQuery }: AccessInputsProps) {
   const t = useTranslate();
+  const { matchingItems, searchInput, noMatchState } = useListSearch(
+    batchesQuery.data,
+    (batch) => batch.title,
+  );
   return (
     <>
       <ChoiceInput
@@ -33,7 +45,9 @@ export function AccessInputs({ role, batchIds, batchesQuery }: AccessInputsProps
           error={batchIds.error}
           hint={batchesQuery.data?.length === 0 ? t('team.noBatchesYet') : undefined}
         >
-          <QueryView query={batchesQuery}>
+          {searchInput}
+          {noMatchState && <EmptyState {...noMatchState} />}
+          <QueryView query={{ ...batchesQuery, data: matchingItems }}>
             {(batches) =>
               batches.map(({ id, title }) => (
                 <Checkbox

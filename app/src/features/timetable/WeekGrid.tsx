@@ -110,7 +110,7 @@ function Day<Class extends TimetableClass>({
   );
 }
 
-/** A week in the device's time zone: a row per day on a phone, and a column per day on a wide screen. */
+/** A week in the device's time zone: a column per day on a wide screen, and rows that start at today on a phone. */
 export function WeekGrid<Class extends TimetableClass>({
   weekStart,
   classes,
@@ -119,6 +119,8 @@ export function WeekGrid<Class extends TimetableClass>({
 }: WeekGridProps<Class>) {
   const styles = useStyles();
   const isWide = useIsWideLayout();
+  const t = useTranslate();
+  const [showsEarlierDays, setShowsEarlierDays] = useState(false);
   const week = getWeekRange(weekStart);
   const classesByDate = groupBy(
     classes.filter(({ time }) => isDateInRange(time.date, week)),
@@ -126,9 +128,20 @@ export function WeekGrid<Class extends TimetableClass>({
   );
   // Far from the workspace's time zone, a Monday or Sunday class can fall on a day outside the week.
   const dates = union(listDates(week), Object.keys(classesByDate)).sort();
+  const todayIndex = dates.findIndex((date) => isToday(parseISO(date)));
+  const hiddenDayCount = isWide || showsEarlierDays ? 0 : Math.max(todayIndex, 0);
   return (
     <View style={[styles.grid, isWide && styles.wideGrid]}>
-      {dates.map((date) => (
+      {hiddenDayCount > 0 && (
+        <View style={styles.day}>
+          <Button
+            variant="text"
+            label={t('timetable.showEarlierDays')}
+            onPress={() => setShowsEarlierDays(true)}
+          />
+        </View>
+      )}
+      {dates.slice(hiddenDayCount).map((date) => (
         <Day
           key={date}
           date={date}

@@ -31,9 +31,6 @@ export const fees = {
   dueOn: 'Due on {{date}}',
   receiptTitle: 'Receipt {{number}}',
   gateway: 'Payment link',
-  searchStudents: 'Search by name, phone or roll number',
-  noMatchTitle: 'No such student here',
-  noMatchMessage: 'Check the spelling, or clear the search.',
   notAdmitted: 'Approve this student first.',
   needsConnection: 'Payments need a connection. Try again when you are back online.',
 
@@ -69,6 +66,7 @@ export const fees = {
     collected: 'Collected',
     byBatch: 'By batch',
     otherCharges: 'Other charges',
+    collectedHint: 'Collected is all money received in the month, older dues included.',
     byAge: 'Dues by age',
     ages: {
       upTo30: 'Up to 30 days',

@@ -6,6 +6,7 @@ export const timetable = {
   nextWeek: 'Next week',
   thisWeek: 'Go to this week',
   noClasses: 'No classes',
+  showEarlierDays: 'Show earlier days',
   showAllClasses: 'Show all {{count}}',
   emptyTitle: 'No classes this week',
   emptyMessage: 'Give a batch its weekly timings, or add an extra class.',

@@ -42,7 +42,7 @@ async function buildPost(
   const files = await attachFiles(scope, input.fileIds, {
     kind: 'doubt',
     ownerId: _id,
-    label: scope.translate('doubts.doubt'),
+    label: '',
     batchId: doubt.batchId,
     staffPermission: 'doubts.answer',
     students: doubt.isPrivate ? { studentId: doubt.studentId } : 'active',

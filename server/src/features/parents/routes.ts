@@ -1,7 +1,7 @@
 import { getCollection } from '../../access';
 import { findPage, mapPage } from '../../db';
 import { createDownloadResponse, staffApi } from '../../http';
-import { studentCollection, type StudentDocument } from '../students';
+import { buildSearchFilter, studentCollection, type StudentDocument } from '../students';
 import { buildReportCard } from './buildReportCard';
 import { getMonthlyReport } from './getMonthlyReport';
 import { createLink, findLinkUrl, getStudent, revokeLink } from './links';
@@ -21,6 +21,7 @@ export const parentsRoutes = {
       // A withdrawal still needs an answer from staff after the student has left.
       ...(input.consent !== 'withdrawn' && { activeEnrolmentCount: { $gt: 0 } }),
       ...(input.consent && { 'consent.isGiven': IS_GIVEN_BY_STATUS[input.consent] }),
+      ...(input.search !== '' && buildSearchFilter(input.search, { includesPhones: true })),
     };
     const page = await findPage(
       getCollection(context, studentCollection),

@@ -8,11 +8,11 @@ import { useFormat, useTranslate } from '../../../i18n';
 import { useWorkspace, useWorkspaceToday } from '../../../session';
 import { DataList, IconButton, ListRow, StatGrid, Text } from '../../../ui';
 import { PendingReports, usePaymentLinks } from '../../paymentLinks';
+import { useStudentSearch } from '../../students';
 import { Amount } from '../Amount';
 import { PaymentSheet, type PaymentRequest } from '../payment/PaymentSheet';
 import { useOpenStatement } from '../useOpenStatement';
 import { RecordPaymentButton } from './RecordPaymentButton';
-import { useStudentSearch } from './useStudentSearch';
 
 export function DuesList() {
   const t = useTranslate();

@@ -22,8 +22,8 @@ export default function FeesScreen({ params }: ScreenProps<'Fees'>) {
   return (
     <Screen
       title={t('fees.title')}
+      actions={[{ label: t('fees.export.title'), icon: Download, onPress: () => setIsExporting(true) }]}
       menu={[
-        { label: t('fees.export.title'), icon: Download, onPress: () => setIsExporting(true) },
         hasPermission('workspace.manage') && {
           label: t('paymentLinks.settings.title'),
           icon: Landmark,

@@ -5,16 +5,21 @@ import { useState, type ReactNode } from 'react';
 import { usePagedQuery } from '../../../api';
 import { useTranslate } from '../../../i18n';
 import { useWorkspace, useWorkspaceToday } from '../../../session';
-import { DataList, joinDetails, ListRow, MonthStepper, ProgressBar, type Column } from '../../../ui';
+import {
+  DataList,
+  joinDetails,
+  ListRow,
+  MIN_SEARCHABLE_ROW_COUNT,
+  MonthStepper,
+  ProgressBar,
+  type Column,
+} from '../../../ui';
+import { useStudentSearch } from '../../students';
 import { FeeStatus, FeeStatusBadge } from '../FeeStatus';
 import { PaymentSheet, type PaymentRequest } from '../payment/PaymentSheet';
 import { useFeeTexts } from '../useFeeTexts';
 import { useOpenStatement } from '../useOpenStatement';
 import { RecordPaymentButton } from './RecordPaymentButton';
-import { useStudentSearch } from './useStudentSearch';
-
-/** A list shorter than this needs no search box. */
-const MIN_SEARCHABLE_ROW_COUNT = 10;
 
 /** One month's dues, of one batch or of the whole workspace. `children` are shown above the rows. */
 export function MonthRecordList({ batchId, children }: { batchId?: string; children?: ReactNode }) {

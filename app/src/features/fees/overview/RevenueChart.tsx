@@ -1,7 +1,7 @@
 import { formatRupees } from '@tuition/core/common';
 import type { MonthlyRevenue } from '@tuition/core/fees';
 import { useFormat, useTranslate } from '../../../i18n';
-import { LineChart, Panel, Section, type Action } from '../../../ui';
+import { LineChart, Panel, Section, Text, type Action } from '../../../ui';
 
 export function RevenueChart({ months, action }: { months: MonthlyRevenue[]; action?: Action }) {
   const t = useTranslate();
@@ -27,6 +27,7 @@ export function RevenueChart({ months, action }: { months: MonthlyRevenue[]; act
             },
           ]}
         />
+        <Text variant="caption">{t('fees.revenue.collectedHint')}</Text>
       </Panel>
     </Section>
   );

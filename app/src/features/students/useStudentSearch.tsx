@@ -1,7 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
-import { useTranslate } from '../../../i18n';
-import { SearchInput } from '../../../ui';
+import { useTranslate } from '../../i18n';
+import { SearchInput } from '../../ui';
 
 /** A list's search box. `noMatchState` is the list's empty state while there is a search, and null otherwise. */
 export function useStudentSearch() {
@@ -9,10 +9,14 @@ export function useStudentSearch() {
   const [search, setSearch] = useState('');
   return {
     search,
-    searchInput: <SearchInput label={t('fees.searchStudents')} onSearch={setSearch} />,
+    searchInput: <SearchInput label={t('students.search')} onSearch={setSearch} />,
     noMatchState:
       search === ''
         ? null
-        : { icon: SearchX, title: t('fees.noMatchTitle'), message: t('fees.noMatchMessage') },
+        : {
+            icon: SearchX,
+            title: t('students.noMatchTitle', { search }),
+            message: t('students.noMatchMessage'),
+          },
   };
 }
