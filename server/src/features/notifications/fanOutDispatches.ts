@@ -8,6 +8,7 @@ import { listUserChannels, publishChange } from '../../realtime';
 import type { WorkspaceScope } from '../../scope';
 import { runTransaction } from '../../writes';
 import { listRecipients, loadNamedStudents, type Recipient } from './listRecipients';
+import { getTimeOutsideQuietHours, isPushDeferrable } from './quietHours';
 import {
   notificationCollection,
   notificationDispatchCollection,
@@ -59,14 +60,15 @@ async function queuePushes(scope: WorkspaceScope, notifications: NotificationDoc
     { fields: ['userId'] },
   );
   const devicesByUserId = groupBy(devices, ({ userId }) => userId);
+  const deferredTime = getTimeOutsideQuietHours(scope);
   await getCollection(scope, pushDeliveryCollection).insertMany(
-    notifications.flatMap(({ _id: notificationId, userId }) =>
-      (devicesByUserId[userId] ?? []).map((device) => ({
+    notifications.flatMap((notification) =>
+      (devicesByUserId[notification.userId] ?? []).map((device) => ({
         _id: createId(),
-        notificationId,
+        notificationId: notification._id,
         deviceId: device._id,
         failureCount: 0,
-        nextAttemptAt: scope.now,
+        nextAttemptAt: isPushDeferrable(notification) ? deferredTime : scope.now,
       })),
     ),
   );
