@@ -1,5 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import { MINUTE_MS } from '../common';
+import type { ContentSummary } from './contentContract';
 
 const HOUR_MS = 60 * MINUTE_MS;
 /** In order of preference. */
@@ -29,4 +30,12 @@ export function areMarksInRange(marks: number | null, maxMarks: number | null): 
 export function orderByPositions<Item>(items: Item[], positions: number[]): Item[] {
   const positioned = items.map((item, index) => ({ item, position: positions[index] ?? index }));
   return sortBy(positioned, ['position']).map(({ item }) => item);
+}
+
+/** A timed test cannot be started after its due date. All other work is accepted late. */
+export function isClosedTest(
+  { type, answerMode, dueAt }: Pick<ContentSummary, 'type' | 'answerMode'> & { dueAt: Date | string | null },
+  now: Date,
+): boolean {
+  return type === 'test' && answerMode === 'questions' && dueAt !== null && new Date(dueAt) <= now;
 }
