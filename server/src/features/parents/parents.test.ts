@@ -209,3 +209,24 @@ test("erasing a person ends the link and removes the guardian's name", async () 
     consentHistory: [],
   });
 });
+
+describe('paying from the page', () => {
+  const submitPayForm = () => fetch(`${url}/pay`, { method: 'POST' });
+
+  test('the button leads to the payment page of that student', async () => {
+    const response = await submitPayForm();
+    expect(new URL(response.url).pathname).toMatch(/^\/pay\//);
+    expect(await response.text()).toContain('Kabir Rao');
+  });
+
+  test('the button is shown only while money is owed', async () => {
+    expect(await fetchText()).toContain('Pay ₹1,500');
+    await recordPayment(kabir, { amountInr: 1500 });
+    expect(await fetchText()).not.toContain('Pay ₹');
+  });
+
+  test('a link that is turned off gives no payment page', async () => {
+    await api.parents.revokeLink(kabir);
+    expect((await submitPayForm()).status).toBe(404);
+  });
+});

@@ -4,7 +4,7 @@ import { addStudentNames } from '../students';
 import { WEBHOOK_PATH } from './createPaymentRouter';
 import { createLink } from './links';
 import { confirmReport, listPendingReports, rejectReport } from './reports';
-import { findCollectingAdapter, getPayee, saveSettings } from './settings';
+import { canCollectOnline, getPayee, saveSettings } from './settings';
 
 export const paymentLinksRoutes = {
   getSettings: staffApi.paymentLinks.getSettings.handler(async ({ context, input }) => {
@@ -18,7 +18,7 @@ export const paymentLinksRoutes = {
   ),
 
   getAvailability: callerApi.paymentLinks.getAvailability.handler(async ({ context }) => ({
-    isAvailable: findCollectingAdapter(context, await getPayee(context)) !== undefined,
+    isAvailable: await canCollectOnline(context),
   })),
 
   create: callerApi.paymentLinks.create.handler(({ context, input }) => createLink(context, input.studentId)),

@@ -42,6 +42,10 @@ export function findCollectingAdapter({ runtime }: Scope, payee: Payee): Payment
   return runtime.services.paymentLinks.find((adapter) => adapter.canCollect(payee));
 }
 
+export async function canCollectOnline(scope: WorkspaceScope): Promise<boolean> {
+  return findCollectingAdapter(scope, await getPayee(scope)) !== undefined;
+}
+
 function requireField(name: keyof PaymentSettingsFields, value: string | null | undefined): string {
   if (!value) throw createFieldError(name, 'validation.required');
   return value;

@@ -7,6 +7,7 @@ import { sendPublicPage } from '../../../documents/publicPage';
 import { toApiError } from '../../../errors';
 import type { Runtime, Scope } from '../../../scope';
 import { buildReceiptPdf, getStatement } from '../../fees';
+import { canCollectOnline, createPaymentLink } from '../../paymentLinks';
 import { buildReportCard } from '../buildReportCard';
 import { getMonthlyReport } from '../getMonthlyReport';
 import { startVisit, type ParentVisit } from '../links';
@@ -62,15 +63,16 @@ function sendErrorPage({ runtime, translate }: Scope, response: Response, error:
 
 const showReport: VisitHandler = async (visit, request, response) => {
   const { scope, student } = visit;
-  const [report, statement] = await Promise.all([
+  const [report, statement, canPayOnline] = await Promise.all([
     getMonthlyReport(scope, student._id, getRequestedMonth(visit, request)),
     getStatement(scope, student._id),
+    canCollectOnline(scope),
   ]);
   sendPage(response, visit, [
     !student.consent &&
       html`<a class="notice warning" href="#consent">${scope.translate('parents.page.consentPrompt')}</a>`,
     ...renderReport(visit, report),
-    renderDues(scope, statement),
+    renderDues(visit, statement, { canPayOnline }),
     renderReceipts(visit, statement, { offset: 0, limit: RECENT_RECEIPT_COUNT }),
     renderConsent(visit),
   ]);
@@ -83,6 +85,11 @@ const showReceipts: VisitHandler = async (visit, request, response) => {
     renderReceipts(visit, await getStatement(scope, student._id), { offset, limit: RECEIPTS_PER_PAGE }),
     html`<a class="button secondary" href="${pagePath}">${scope.translate('parents.page.backToReport')}</a>`,
   ]);
+};
+
+const openPaymentPage: VisitHandler = async ({ scope, student }, _request, response) => {
+  const { url } = await createPaymentLink(scope, student._id);
+  response.redirect(303, new URL(url).pathname);
 };
 
 const downloadReceipt: VisitHandler = async ({ scope, student }, request, response) => {
@@ -120,6 +127,7 @@ export function createPageRouter(runtime: Runtime): Router {
   return Router()
     .get('/parents/:token', guardWithToken(showReport))
     .post('/parents/:token', urlencoded({ limit: '4kb' }), guardWithToken(submitConsent))
+    .post('/parents/:token/pay', guardWithToken(openPaymentPage))
     .get('/parents/:token/receipts', guardWithToken(showReceipts))
     .get('/parents/:token/receipts/:paymentId', guardWithToken(downloadReceipt))
     .get('/parents/:token/report-card', guardWithToken(downloadReportCard));

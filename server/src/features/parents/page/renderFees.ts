@@ -1,7 +1,6 @@
 import { formatNumericDate, formatRupees } from '@tuition/core/common';
 import { sumBy } from 'es-toolkit';
 import { html, type Html } from '../../../documents/html';
-import type { Scope } from '../../../scope';
 import { describeRecord, type getStatement } from '../../fees';
 import type { ParentVisit } from '../links';
 import { renderHeading, renderTable } from './renderTable';
@@ -10,8 +9,28 @@ type Statement = Awaited<ReturnType<typeof getStatement>>;
 
 const MAX_DUE_ROWS = 8;
 
-export function renderDues(scope: Scope, { records, balanceInr, creditInr }: Statement): Html {
+/** Asks for the balance, or with nothing owed, for the renewal of an ending validity. */
+function renderPayButton(
+  { scope: { translate }, pagePath }: ParentVisit,
+  { balanceInr, renewalInr }: Statement,
+): Html | null {
+  const amountInr = balanceInr || renewalInr;
+  if (amountInr === 0) return null;
+  const amount = formatRupees(amountInr);
+  return html`<form method="post" action="${pagePath}/pay">
+    ${balanceInr === 0 && html`<p>${translate('fees.statement.renewal', { amount })}</p>`}
+    <button>${translate('paymentLinks.payNow', { amount })}</button>
+  </form>`;
+}
+
+export function renderDues(
+  visit: ParentVisit,
+  statement: Statement,
+  { canPayOnline }: { canPayOnline: boolean },
+): Html {
+  const { scope } = visit;
   const { translate } = scope;
+  const { records, balanceInr, creditInr } = statement;
   const newestDues = records
     .filter((record) => record.isPosted && record.balanceInr > 0)
     .slice(0, MAX_DUE_ROWS);
@@ -27,6 +46,7 @@ export function renderDues(scope: Scope, { records, balanceInr, creditInr }: Sta
     ${renderHeading(translate('parents.page.dues'), formatRupees(balanceInr))}
     ${renderTable(rows) ?? html`<p class="notice success">${translate('parents.page.nothingDue')}</p>`}
     ${creditInr > 0 && html`<p>${translate('parents.page.credit', { amount: formatRupees(creditInr) })}</p>`}
+    ${canPayOnline && renderPayButton(visit, statement)}
   </section>`;
 }
 

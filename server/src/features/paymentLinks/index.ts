@@ -1,0 +1,2 @@
+export { createLink as createPaymentLink } from './links';
+export { canCollectOnline } from './settings';
