@@ -1,5 +1,3 @@
-// Hermes has no Intl.PluralRules, by which i18next chooses a plural form.
-import 'intl-pluralrules';
 import { AppRegistry } from 'react-native';
 import { name } from '../app.json';
 import { App } from '../src/App';

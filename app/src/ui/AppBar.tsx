@@ -51,7 +51,7 @@ export function AppBar({
   useEffect(() => navigation?.setOptions({ title }), [navigation, title]);
 
   return (
-    <Row gap="none" style={[styles.bar, isWide && styles.wideBar, { paddingTop: insets.top }]}>
+    <Row gap="none" style={[styles.bar, isWide && styles.wideBar, { borderTopWidth: insets.top }]}>
       {hasBackButton && (
         <IconButton
           icon={ArrowLeft}
@@ -94,7 +94,8 @@ export function AppBar({
 }
 
 const useStyles = createStyles((colors) => ({
-  bar: { backgroundColor: colors.bar, paddingHorizontal: spacing.xs },
+  // The top border lies behind the status bar, whose icons are light also above a wide screen's white bar.
+  bar: { backgroundColor: colors.bar, borderTopColor: colors.bar, paddingHorizontal: spacing.xs },
   wideBar: {
     backgroundColor: colors.surface,
     borderBottomColor: colors.rule,

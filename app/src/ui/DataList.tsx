@@ -1,9 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
-import { useId, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useId, useRef, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { useTranslate } from '../i18n';
 import { Button } from './Button';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { useScrollToFocusedField, type ScrollViewInstance } from './keyboard';
 import { Stack } from './layout';
 import { Divider } from './Panel';
 import { QueryPlaceholder, Spinner, type QueryState } from './QueryView';
@@ -46,6 +47,11 @@ export function DataList<Item extends { id: string }>({
   const styles = useStyles();
   const isWide = useIsWideLayout();
   const tableId = useId();
+  const listRef = useRef<FlashListRef<Item>>(null);
+  // FlashList declares the result as the ScrollView component, but returns its instance.
+  const scrollToFocusedField = useScrollToFocusedField(
+    () => listRef.current?.getNativeScrollRef() as ScrollViewInstance | null | undefined,
+  );
   const [isRefreshing, setIsRefreshing] = useState(false);
   const items = Array.isArray(query.data) ? query.data : query.data?.items;
   const tableColumns = isWide ? columns : undefined;
@@ -62,6 +68,8 @@ export function DataList<Item extends { id: string }>({
   return (
     <FlashList
       tabIndex={0}
+      ref={listRef}
+      onLayout={scrollToFocusedField}
       data={items}
       CellRendererComponent={Platform.OS === 'web' ? OrderedCell : undefined}
       keyExtractor={(item) => item.id}

@@ -1,14 +1,16 @@
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '../i18n';
 import { Button } from './Button';
 import { FeedbackContext, type ConfirmRequest, type Feedback } from './feedback';
+import { useKeyboardHeight } from './keyboard';
 import { Stack } from './layout';
 import { ErrorNotice } from './Notice';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { createStyles, RADIUS, spacing } from './theme';
+import { ToastOutletsContext } from './ToastOutlet';
 
 const TOAST_DURATION_MS = 3_000;
 const ERROR_DURATION_MS = 8_000;
@@ -22,6 +24,8 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
   const t = useTranslate();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  const [outletIds, setOutletIds] = useState<string[]>([]);
   const [toast, setToast] = useState<Toast | null>(null);
   const [confirmation, setConfirmation] = useState<PendingConfirmation | null>(null);
 
@@ -34,6 +38,11 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
     [],
   );
 
+  const registerOutlet = useCallback((outletId: string) => {
+    setOutletIds((ids) => [...ids, outletId]);
+    return () => setOutletIds((ids) => ids.filter((id) => id !== outletId));
+  }, []);
+
   useEffect(() => {
     if (!toast) return undefined;
     const timer = setTimeout(() => setToast(null), 'error' in toast ? ERROR_DURATION_MS : TOAST_DURATION_MS);
@@ -45,41 +54,45 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
     setConfirmation(null);
   }
 
-  return (
-    <FeedbackContext value={feedback}>
-      {children}
-      {toast && (
-        <View
-          style={[
-            styles.toastFrame,
-            {
-              bottom: insets.bottom + TOAST_BOTTOM_OFFSET,
-              pointerEvents: 'error' in toast ? 'auto' : 'none',
-            },
-          ]}
-        >
-          {'error' in toast ? (
-            <ErrorNotice error={toast.error} />
-          ) : (
-            <View role="status" aria-live="polite" style={styles.toast}>
-              <Text color="surface">{toast.text}</Text>
-            </View>
-          )}
+  const toastView = toast && (
+    <View
+      style={[
+        styles.toastFrame,
+        {
+          bottom: insets.bottom + keyboardHeight + TOAST_BOTTOM_OFFSET,
+          pointerEvents: 'error' in toast ? 'auto' : 'none',
+        },
+      ]}
+    >
+      {'error' in toast ? (
+        <ErrorNotice error={toast.error} />
+      ) : (
+        <View role="status" aria-live="polite" style={styles.toast}>
+          <Text color="surface">{toast.text}</Text>
         </View>
       )}
-      {confirmation && (
-        <Sheet title={confirmation.title} onClose={() => answerConfirmation(false)}>
-          <Text>{confirmation.message}</Text>
-          <Stack gap="sm">
-            <Button
-              variant={confirmation.isDestructive === false ? 'primary' : 'danger'}
-              label={confirmation.confirmLabel}
-              onPress={() => answerConfirmation(true)}
-            />
-            <Button variant="text" label={t('common.cancel')} onPress={() => answerConfirmation(false)} />
-          </Stack>
-        </Sheet>
-      )}
+    </View>
+  );
+
+  return (
+    <FeedbackContext value={feedback}>
+      <ToastOutletsContext value={{ toastView, topOutletId: outletIds.at(-1), registerOutlet }}>
+        {children}
+        {outletIds.length === 0 && toastView}
+        {confirmation && (
+          <Sheet title={confirmation.title} onClose={() => answerConfirmation(false)}>
+            <Text>{confirmation.message}</Text>
+            <Stack gap="sm">
+              <Button
+                variant={confirmation.isDestructive === false ? 'primary' : 'danger'}
+                label={confirmation.confirmLabel}
+                onPress={() => answerConfirmation(true)}
+              />
+              <Button variant="text" label={t('common.cancel')} onPress={() => answerConfirmation(false)} />
+            </Stack>
+          </Sheet>
+        )}
+      </ToastOutletsContext>
     </FeedbackContext>
   );
 }

@@ -7,6 +7,7 @@ import { useTranslate } from '../i18n';
 import { AppBar, type AppBarProps } from './AppBar';
 import { Button, type Action } from './Button';
 import { Icon } from './Icon';
+import { useFieldScrollProps } from './keyboard';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
 import { createStyles, spacing, useIsWideLayout } from './theme';
@@ -46,6 +47,8 @@ export function Screen({ mainAction, width = 'regular', tabs, children, ...appBa
     <KeyboardAvoidingView
       behavior="padding"
       onFocus={recordFocus}
+      // The keyboard covers the bottom inset, which the content already leaves free.
+      keyboardVerticalOffset={-paddingBottom}
       style={[styles.screen, { paddingLeft: isWide ? 0 : insets.left, paddingRight: insets.right }]}
     >
       <AppBar {...appBarProps} titleRef={titleRef}>
@@ -75,8 +78,9 @@ export function Screen({ mainAction, width = 'regular', tabs, children, ...appBa
 
 /** Padded, scrolling content that fills its parent. */
 export function ScrollBody({ children, gap = 'xl' }: { children: ReactNode; gap?: keyof typeof spacing }) {
+  const scrollProps = useFieldScrollProps();
   return (
-    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+    <ScrollView tabIndex={0} {...scrollProps}>
       <Stack gap={gap} padding="lg">
         {children}
       </Stack>

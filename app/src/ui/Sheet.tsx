@@ -4,9 +4,11 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } 
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '../i18n';
 import { IconButton } from './Button';
+import { useFieldScrollProps } from './keyboard';
 import { Row } from './layout';
 import { MAX_HEADING_SCALE, Text } from './Text';
 import { createStyles, RADIUS, spacing, useIsWideLayout } from './theme';
+import { ToastOutlet } from './ToastOutlet';
 
 interface SheetProps {
   title: string;
@@ -25,12 +27,14 @@ export function Sheet({ title, onClose, children, isVisible = true, onDismiss, i
   const t = useTranslate();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const scrollProps = useFieldScrollProps();
   const isWide = useIsWideLayout();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       visible={isVisible}
       onRequestClose={onClose}
@@ -38,6 +42,8 @@ export function Sheet({ title, onClose, children, isVisible = true, onDismiss, i
     >
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard covers the bottom inset, which the content already leaves free.
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.scrim, isWide && styles.centered, { paddingTop: insets.top + spacing.xl }]}
       >
         <Pressable
@@ -47,7 +53,13 @@ export function Sheet({ title, onClose, children, isVisible = true, onDismiss, i
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
-        <View style={[styles.sheet, isWide && styles.dialog, { paddingBottom: insets.bottom }]}>
+        <View
+          style={[
+            styles.sheet,
+            isWide ? styles.dialog : { paddingLeft: insets.left, paddingRight: insets.right },
+            { paddingBottom: insets.bottom },
+          ]}
+        >
           <Row wraps={false} justify="space-between" style={styles.header}>
             <Text role="heading" aria-level={2} variant="title" maxFontSizeMultiplier={MAX_HEADING_SCALE}>
               {title}
@@ -56,13 +68,14 @@ export function Sheet({ title, onClose, children, isVisible = true, onDismiss, i
           </Row>
           <ScrollView
             tabIndex={0}
-            keyboardShouldPersistTaps="handled"
+            {...scrollProps}
             contentContainerStyle={isFlush ? styles.flushContent : styles.content}
           >
             {children}
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
+      <ToastOutlet />
     </Modal>
   );
 }

@@ -1,21 +1,15 @@
 import { describe, expect, jest, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { translateToEnglish } from '@tuition/core/i18n';
+import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { launchCamera } from 'react-native-image-picker';
 import { features } from '../../../app/src/features/registry';
 import { listExtensions } from '../../../app/src/navigation/extensions';
-import {
-  createClient,
-  emitLayoutEvents,
-  fillField,
-  hasViewWithStyle,
-  launchApp,
-  pressButton,
-  waitUntilIdle,
-} from './support/app';
+import { createClient, launchApp, waitUntilIdle } from './support/app';
 import { SAFE_AREA_INSETS } from './support/deviceMetrics';
 import { fixture, requestLog } from './support/phoneEnvironmentValues';
+import { emitDeviceEvent, emitLayoutEvents, fillField, hasViewWithStyle, pressButton } from './support/views';
 
 const EXTENSION_KINDS = [
   'staffTabs',
@@ -43,7 +37,7 @@ async function expectWorkingScreen(): Promise<void> {
   expect(requestLog.filter(({ status }) => status !== null && status >= 400)).toEqual([]);
   expect(screen.queryByText(translateToEnglish('errors.loadFailed'))).not.toBeOnTheScreen();
   expect(screen.queryByText(translateToEnglish('errors.forbidden'))).not.toBeOnTheScreen();
-  expect(hasViewWithStyle('paddingTop', SAFE_AREA_INSETS.top)).toBe(true);
+  expect(hasViewWithStyle('borderTopWidth', SAFE_AREA_INSETS.top)).toBe(true);
   expect(hasViewWithStyle('paddingBottom', SAFE_AREA_INSETS.bottom)).toBe(true);
 }
 
@@ -109,6 +103,32 @@ describe('stories', () => {
     expect(await screen.findByText('Circles')).toBeOnTheScreen();
   });
 });
+
+if (Platform.OS === 'android') {
+  describe('the back button', () => {
+    test('returns from the sign-in code to the email address', async () => {
+      await launchApp(null);
+      await fillField('Email address', `back-${workspaceId.toLowerCase()}@example.com`);
+      await pressButton('Send code');
+      await screen.findByLabelText('6-digit code');
+      await emitDeviceEvent('hardwareBackPress');
+      expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
+    });
+
+    test('leads home from a screen that a link opened', async () => {
+      await launchApp(classroom.owner, `/w/${workspaceId}/new-batch`);
+      await emitDeviceEvent('hardwareBackPress');
+      expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
+    });
+
+    test('asks before it discards typed text', async () => {
+      await launchApp(classroom.owner, '/new-workspace');
+      await fillField('City', 'Pune');
+      await emitDeviceEvent('hardwareBackPress');
+      expect(await screen.findByText(translateToEnglish('common.discardTitle'))).toBeOnTheScreen();
+    });
+  });
+}
 
 describe('screens', () => {
   const registeredNames = [

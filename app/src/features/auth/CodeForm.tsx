@@ -2,6 +2,7 @@ import { verifyCodeSchema, type Session } from '@tuition/core/auth';
 import { SubmitButton, TextField, useZodForm } from '../../forms';
 import { useTranslate } from '../../i18n';
 import { Button, Row, Stack, Text, useFeedback } from '../../ui';
+import { useAndroidBackButton } from '../../ui/useAndroidBackButton';
 import { useSignInApi } from './queries';
 
 export interface CodeRequest {
@@ -24,6 +25,7 @@ export function CodeForm({ email, googleIdToken, onSignedIn, onChangeEmail }: Co
     defaultValues: { email, code: '' },
     onSubmit: async ({ code }) => onSignedIn(await verifyCode({ email, code, googleIdToken })),
   });
+  useAndroidBackButton(onChangeEmail);
 
   async function resendCode() {
     await requestCode(email);

@@ -4,20 +4,23 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '../../i18n';
 import { createStyles, Icon, Row, spacing, Stack, Text, useIsWideLayout } from '../../ui';
+import { useFieldScrollProps } from '../../ui/keyboard';
 import { LanguageChoice } from './LanguageChoice';
 
 export function SignInLayout({ children }: { children: ReactNode }) {
   const t = useTranslate();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const scrollProps = useFieldScrollProps();
   const isWide = useIsWideLayout();
   return (
-    <KeyboardAvoidingView role="main" behavior="padding" style={styles.screen}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, isWide && styles.wideContent]}
-      >
-        <View style={[styles.brandPane, isWide && styles.widePane, { paddingTop: insets.top + spacing.xl }]}>
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      style={[styles.screen, { borderTopWidth: insets.top }]}
+    >
+      <ScrollView {...scrollProps} contentContainerStyle={[styles.content, isWide && styles.wideContent]}>
+        <View style={[styles.brandPane, isWide && styles.widePane]}>
           <Stack gap="sm" style={styles.column}>
             <Row style={styles.logo}>
               <Icon icon={NotebookText} color="onBar" size={28} />
@@ -43,10 +46,11 @@ export function SignInLayout({ children }: { children: ReactNode }) {
 }
 
 const useStyles = createStyles((colors) => ({
-  screen: { flex: 1, backgroundColor: colors.surface },
+  // The top border keeps the form from scrolling under the status bar.
+  screen: { flex: 1, backgroundColor: colors.surface, borderTopColor: colors.bar },
   content: { flexGrow: 1 },
   wideContent: { flexDirection: 'row' },
-  brandPane: { backgroundColor: colors.bar },
+  brandPane: { backgroundColor: colors.bar, paddingTop: spacing.xl },
   widePane: { flex: 1, justifyContent: 'center' },
   column: { width: '100%', maxWidth: 440, alignSelf: 'center', padding: spacing.xl },
   logo: { marginBottom: spacing.lg },

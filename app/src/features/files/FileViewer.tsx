@@ -15,6 +15,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { useTranslate } from '../../i18n';
 import { useAdapters } from '../../ports/DeviceAdapters';
 import { createStyles, EmptyState, IconButton, QueryView, Row, spacing, Spinner, Text } from '../../ui';
+import { ToastOutlet } from '../../ui/ToastOutlet';
 import {
   getAspectRatio,
   isPdf,
@@ -203,6 +204,7 @@ export function FileViewer<File extends Attachment>({
           <ZoomButtons zoomStore={zoomStore} />
         </Row>
       </View>
+      <ToastOutlet />
     </Modal>
   );
 }

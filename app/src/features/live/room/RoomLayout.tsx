@@ -1,9 +1,10 @@
 import Maximize from 'lucide-react-native/icons/maximize';
 import Minimize from 'lucide-react-native/icons/minimize';
-import { useState, useSyncExternalStore } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { useTranslate } from '../../../i18n';
 import { createStyles, IconButton, RADIUS, spacing, useIsWideLayout } from '../../../ui';
+import { useKeyboardHeight } from '../../../ui/keyboard';
 import { ControlBar } from './ControlBar';
 import { RoomNotices } from './RoomNotices';
 import { RoomPanels } from './RoomPanels';
@@ -14,14 +15,6 @@ const PANEL_WIDTH = 360;
 /** Above the ratio of an upright phone whose window has been shortened by the keyboard. */
 const LANDSCAPE_ASPECT_RATIO = 1.5;
 
-function subscribeToKeyboard(listener: () => void): () => void {
-  const subscriptions = [
-    Keyboard.addListener('keyboardDidShow', listener),
-    Keyboard.addListener('keyboardDidHide', listener),
-  ];
-  return () => subscriptions.forEach((subscription) => subscription.remove());
-}
-
 /** A phone shows the video above the panels, or in their place when it is enlarged or turned on its side. */
 export function RoomLayout({ room, onEnd }: { room: JoinedRoom; onEnd: () => Promise<void> }) {
   const t = useTranslate();
@@ -29,7 +22,7 @@ export function RoomLayout({ room, onEnd }: { room: JoinedRoom; onEnd: () => Pro
   const [isEnlarged, setIsEnlarged] = useState(false);
   const isWide = useIsWideLayout();
   const { width, height } = useWindowDimensions();
-  const isKeyboardVisible = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+  const isKeyboardVisible = useKeyboardHeight() > 0;
   const isLandscapePhone = !isWide && width / height > LANDSCAPE_ASPECT_RATIO;
   const canEnlarge = !isWide && !isLandscapePhone;
   const isStageFilling = !canEnlarge || isEnlarged;
