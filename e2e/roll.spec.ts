@@ -82,7 +82,7 @@ test('a sibling joins the same batch, and the switch is remembered', async ({ se
   await expect(findText(page, 'Waiting for approval')).toBeVisible();
   await page.goto('/');
   await expect(findText(page, 'Pending')).toBeVisible();
-  await openTab(page, 'Aarav Mehta');
+  await openTab(page, 'Aarav');
   await expect(findText(page, 'Pending')).toBeHidden();
   await captureScreen(page, 'sibling-home');
 });

@@ -59,6 +59,7 @@ export const studentBatchSchema = batchSummarySchema.extend({
   workspaceName: z.string(),
   status: enrolmentStatusSchema,
   validUntil: z.string().nullable(),
+  isArchived: z.boolean(),
 });
 export type StudentBatch = z.infer<typeof studentBatchSchema>;
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { areMarksInRange, getNextTitle, getReminderTime, orderByPositions } from './rules';
+import { areMarksInRange, getNextTitle, getReminderTime, orderByPositions, sortByUrgency } from './rules';
 
 const HOUR_MS = 3_600_000;
 
@@ -50,4 +50,11 @@ test('positions restore the page order from any permutation', () => {
       expect(orderByPositions(shuffled, positions)).toEqual(pages);
     }),
   );
+});
+
+test('work that is due tomorrow is more urgent than work that is long overdue or undated', () => {
+  const [yesterday, tomorrow, lastWeek] = ['2037-01-09T18:00Z', '2037-01-11T18:00Z', '2037-01-02T18:00Z'];
+  const items = [null, lastWeek, tomorrow, yesterday].map((dueAt) => ({ dueAt }));
+  const sortedItems = sortByUrgency(items, new Date('2037-01-10T12:00Z'));
+  expect(sortedItems.map(({ dueAt }) => dueAt)).toEqual([yesterday, tomorrow, lastWeek, null]);
 });

@@ -39,3 +39,10 @@ export function isClosedTest(
 ): boolean {
   return type === 'test' && answerMode === 'questions' && dueAt !== null && new Date(dueAt) <= now;
 }
+
+/** Sorts by the distance of the due date from `now`, before or after. Work without a due date comes last. */
+export function sortByUrgency<Item extends { dueAt: string | null }>(items: Item[], now: Date): Item[] {
+  return sortBy(items, [
+    ({ dueAt }) => (dueAt === null ? Infinity : Math.abs(Date.parse(dueAt) - now.getTime())),
+  ]);
+}

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { studentAnnouncementSchema } from '../announcements';
 import { studentBatchSchema } from '../batches';
-import { contentSummarySchema, pendingSubmissionSchema } from '../classwork';
+import { contentSummarySchema, pendingSubmissionSchema, submissionSummarySchema } from '../classwork';
 import { defineRoute, WORKSPACE_PATH, workspaceParamsSchema } from '../common';
 import { monthlyRevenueSchema } from '../fees';
 import { joinableSessionSchema } from '../live';
@@ -36,7 +36,7 @@ const studentProfileSchema = z.object({
   liveSessions: z.array(joinableSessionSchema),
   nextClass: timetableClassSchema.nullable(),
   announcements: z.array(studentAnnouncementSchema),
-  dueWork: z.array(contentSummarySchema),
+  dueWork: z.array(contentSummarySchema.extend({ submission: submissionSummarySchema.nullable() })),
   feeBalanceInr: z.number(),
 });
 export type StudentProfile = z.infer<typeof studentProfileSchema>;

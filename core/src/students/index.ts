@@ -1,3 +1,4 @@
 export * from './contract';
 export * from './normalizeName';
 export * from './personalLink';
+export * from './getShortName';

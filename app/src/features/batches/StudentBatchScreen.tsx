@@ -1,12 +1,16 @@
 import { isOpenStatus } from '@tuition/core/enrolments';
+import { buildRecipientPath } from '@tuition/core/notifications';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useApiQuery } from '../../api';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation, useExtensions, type ScreenProps } from '../../navigation';
 import { useAccount } from '../../session';
-import { EmptyState, Notice, QueryPlaceholder, Screen, Stack } from '../../ui';
+import { EmptyState, joinDetails, QueryPlaceholder, Screen, Stack } from '../../ui';
 import { BatchJoinLiveBanners } from '../live';
+import { useMarkPathRead } from '../notifications';
+import { useSiblings } from '../students';
+import { ExpiredNotice } from './ExpiredNotice';
 import { SectionTabs } from './SectionTabs';
 
 export default function StudentBatchScreen({
@@ -19,7 +23,12 @@ export default function StudentBatchScreen({
   const sections = useExtensions('studentBatchSections');
   const section = sections.find(({ name }) => name === sectionName) ?? sections[0];
   const batch = query.data;
-  const titles = { title: batch?.title ?? t('batches.batch'), subtitle: batch?.workspaceName };
+  const sibling = useSiblings().findSibling(params.studentId);
+  const titles = {
+    title: batch?.title ?? t('batches.batch'),
+    subtitle: joinDetails(sibling?.shortName, batch?.workspaceName),
+  };
+  useMarkPathRead(buildRecipientPath(params.workspaceId, params.studentId, `/batches/${params.batchId}`));
 
   if (batch?.status === 'pending') {
     return (
@@ -56,7 +65,7 @@ export default function StudentBatchScreen({
       {!batch && <QueryPlaceholder query={query} />}
       {batch?.status === 'expired' && (
         <Stack padding="lg">
-          <Notice tone="warning" text={t('batches.expiredNotice')} />
+          <ExpiredNotice student={params} batch={batch} />
         </Stack>
       )}
       <BatchJoinLiveBanners params={params} />

@@ -1,3 +1,4 @@
 export * from './BatchRow';
 export * from './SectionTabs';
 export * from './useFormatSchedule';
+export * from './ExpiredNotice';

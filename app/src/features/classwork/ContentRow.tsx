@@ -11,10 +11,12 @@ const ICONS_BY_TYPE = { material: BookOpen, dpp: ListChecks, assignment: Noteboo
 
 export function ContentRow({
   content,
+  subject,
   trailing,
   onPress,
 }: {
   content: ContentSummary;
+  subject?: string;
   trailing?: ReactNode;
   onPress?: () => void;
 }) {
@@ -29,7 +31,7 @@ export function ContentRow({
     <ListRow
       icon={ICONS_BY_TYPE[content.type]}
       title={content.title}
-      subtitle={joinDetails(t(`content.types.${content.type}`), scheduleText || dateText)}
+      subtitle={joinDetails(subject, t(`content.types.${content.type}`), scheduleText || dateText)}
       trailing={trailing}
       onPress={onPress}
     />

@@ -1,3 +1,3 @@
-export * from './ContentRow';
+export * from './study/StudentContentRow';
 export * from './PendingSubmissionRow';
 export * from './useRemoveContentAction';

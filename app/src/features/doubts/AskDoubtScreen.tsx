@@ -4,6 +4,7 @@ import { useTranslate } from '../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
 import { useOutbox } from '../../offline';
 import { Checkbox, Screen, ScrollBody, TextInput } from '../../ui';
+import { useSiblings } from '../students';
 import { PhotoInput } from './PhotoInput';
 import { useDoubtDraft } from './usePostDraft';
 
@@ -11,6 +12,7 @@ export default function AskDoubtScreen({ params }: ScreenProps<'AskDoubt'>) {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const outbox = useOutbox();
+  const sibling = useSiblings().findSibling(params.studentId);
   const postDraft = useDoubtDraft(params);
   const { isLoaded, draft, updateDraft } = postDraft;
 
@@ -35,6 +37,7 @@ export default function AskDoubtScreen({ params }: ScreenProps<'AskDoubt'>) {
     <Screen
       width="narrow"
       title={t('doubts.ask')}
+      subtitle={sibling?.name}
       mainAction={isLoaded && { label: t('doubts.post'), onPress: postDoubt }}
     >
       {isLoaded && (

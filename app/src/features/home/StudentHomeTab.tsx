@@ -10,6 +10,7 @@ import { NotificationBell, PushPermissionNotice } from '../notifications';
 import { StudentSwitcher, useSelectedStudents } from '../students';
 import { AnnouncementsSection } from './AnnouncementsSection';
 import { DueWorkSection } from './DueWorkSection';
+import { EnrolmentNotices } from './EnrolmentNotices';
 import { MyBatchesSection } from './MyBatchesSection';
 import { NextClassSection } from './NextClassSection';
 
@@ -23,6 +24,7 @@ export default function StudentHomeTab() {
   const profiles = (query.data?.profiles ?? []).filter((profile) =>
     selectedStudents.some(({ studentId }) => studentId === profile.studentId),
   );
+  const hasActiveBatch = profiles.some(({ batches }) => batches.some(({ status }) => status === 'active'));
   return (
     <Screen tabs={<StudentSwitcher />} title={t('home.greeting', { name })} accessory={<NotificationBell />}>
       <QueryView query={query}>
@@ -45,16 +47,21 @@ export default function StudentHomeTab() {
                   <JoinLiveBanner key={profile.studentId + session.id} student={profile} session={session} />
                 )),
               )}
+              {profiles.map((profile) => (
+                <EnrolmentNotices key={profile.studentId} profile={profile} />
+              ))}
               <PushPermissionNotice isDismissible />
               <Columns>
-                <Stack gap="xl">
-                  <NextClassSection profiles={profiles} />
-                  <DueWorkSection profiles={profiles} />
-                </Stack>
+                {hasActiveBatch && (
+                  <Stack gap="xl">
+                    <NextClassSection profiles={profiles} />
+                    <DueWorkSection profiles={profiles} />
+                  </Stack>
+                )}
                 <Stack gap="xl">
                   <FeesOwedNotice profiles={profiles} />
-                  <AnnouncementsSection profiles={profiles} />
                   <MyBatchesSection profiles={profiles} />
+                  <AnnouncementsSection profiles={profiles} />
                 </Stack>
               </Columns>
             </ScrollBody>

@@ -69,6 +69,7 @@ export function JoinForm({
             form={form}
             name="studentName"
             label={t('joining.studentName')}
+            hint={selectedStudent && !isForSibling ? t('joining.siblingNameHint') : undefined}
             autoComplete="name"
             autoCapitalize="words"
             onSubmitEditing={form.submitForm}

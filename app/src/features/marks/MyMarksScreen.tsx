@@ -1,17 +1,16 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import { useState } from 'react';
+import { useApiQuery } from '../../api';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
-import { EmptyState, Screen, Tabs } from '../../ui';
-import { useSelectedStudents } from '../students';
+import { EmptyState, joinDetails, Screen } from '../../ui';
+import { StudentSwitcher, useInstituteChoice } from '../students';
 import { StudentMarksList } from './StudentMarksList';
 
 export default function MyMarksScreen() {
   const t = useTranslate();
   const navigation = useAppNavigation();
-  const students = useSelectedStudents();
-  const [chosenStudentId, setChosenStudentId] = useState<string | null>(null);
-  const student = students.find(({ studentId }) => studentId === chosenStudentId) ?? students[0];
+  const { student, instituteChips } = useInstituteChoice();
+  const activeEnrolments = useApiQuery('offline.listActiveEnrolments', undefined).data ?? [];
   if (!student) {
     return (
       <Screen title={t('marks.myMarks')}>
@@ -21,18 +20,20 @@ export default function MyMarksScreen() {
   }
 
   const params = { workspaceId: student.workspaceId, studentId: student.studentId };
-  const tabs = students.length > 1 && (
-    <Tabs
-      label={t('marks.tuition')}
-      options={students.map(({ studentId, workspaceName }) => ({ value: studentId, label: workspaceName }))}
-      value={student.studentId}
-      onChange={setChosenStudentId}
-    />
-  );
+  const activeBatchIds = activeEnrolments
+    .filter(({ studentId }) => studentId === student.studentId)
+    .map(({ batchId }) => batchId);
   return (
-    <Screen width="narrow" title={t('marks.myMarks')} subtitle={student.name} tabs={tabs}>
+    <Screen
+      width="narrow"
+      title={t('marks.myMarks')}
+      subtitle={joinDetails(student.name, student.workspaceName)}
+      tabs={<StudentSwitcher />}
+    >
       <StudentMarksList
         params={params}
+        filter={instituteChips}
+        canOpenMark={({ batchId }) => activeBatchIds.includes(batchId)}
         onOpenMark={({ batchId, contentId }) =>
           navigation.navigate('StudentContent', { ...params, batchId, contentId })
         }

@@ -1,6 +1,7 @@
 import type { StudentParams } from '@tuition/core/common';
 import { getPercent, type StudentMark } from '@tuition/core/marks';
 import ChartLine from 'lucide-react-native/icons/chart-line';
+import type { ReactNode } from 'react';
 import { usePagedQuery } from '../../api';
 import { useFormat, useTranslate } from '../../i18n';
 import { DataList, joinDetails, LineChart, ListRow, Panel, Stack, StatGrid, Text } from '../../ui';
@@ -41,9 +42,13 @@ function Progress({ marks, averagePercent }: { marks: StudentMark[]; averagePerc
 /** One student's average, progress over time and marks, newest first. */
 export function StudentMarksList({
   params,
+  filter,
+  canOpenMark = () => true,
   onOpenMark,
 }: {
   params: StudentParams;
+  filter?: ReactNode;
+  canOpenMark?: (mark: StudentMark) => boolean;
   onOpenMark: (mark: StudentMark) => void;
 }) {
   const t = useTranslate();
@@ -53,13 +58,22 @@ export function StudentMarksList({
   return (
     <DataList
       query={query}
-      header={averagePercent !== null && <Progress marks={items} averagePercent={averagePercent} />}
+      header={
+        averagePercent === null ? (
+          filter
+        ) : (
+          <>
+            {filter}
+            <Progress marks={items} averagePercent={averagePercent} />
+          </>
+        )
+      }
       empty={{ icon: ChartLine, title: t('marks.emptyTitle'), message: t('marks.emptyStudentMessage') }}
       renderRow={(mark) => (
         <ListRow
           title={mark.title}
           subtitle={joinDetails(t(`content.types.${mark.type}`), formatRelativeDay(mark.publishedAt))}
-          onPress={() => onOpenMark(mark)}
+          onPress={canOpenMark(mark) ? () => onOpenMark(mark) : undefined}
           trailing={
             <Stack gap="none" align="flex-end">
               <Text variant="strong">
@@ -70,7 +84,7 @@ export function StudentMarksList({
           }
         >
           {mark.feedback !== '' && (
-            <Text variant="caption" color="text" numberOfLines={2}>
+            <Text variant="caption" color="text" numberOfLines={canOpenMark(mark) ? 2 : undefined}>
               {mark.feedback}
             </Text>
           )}

@@ -1,27 +1,20 @@
-import type { Account } from '@tuition/core/account';
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Settings from 'lucide-react-native/icons/settings';
 import { useApiWrite, usePagedQuery } from '../../api';
 import { useFormat, useTranslate } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
-import { useAccount } from '../../session';
 import { Badge, DataList, Icon, joinDetails, ListRow, Screen } from '../../ui';
+import { useSiblings } from '../students';
 import { ICONS_BY_KIND } from './kindIcons';
 import { useNotificationSummary } from './queries';
 import { useOpenNotification } from './useOpenNotification';
-
-/** Returns the Student's name only when siblings share the login. */
-function findSiblingName({ students }: Account, studentId: string | null): string | undefined {
-  const hasSiblings = new Set(students.map(({ name }) => name)).size > 1;
-  return hasSiblings ? students.find((student) => student.studentId === studentId)?.name : undefined;
-}
 
 export default function NotificationsScreen() {
   const t = useTranslate();
   const { formatDateTime } = useFormat();
   const navigation = useAppNavigation();
-  const account = useAccount();
+  const { findSibling } = useSiblings();
   const query = usePagedQuery('notifications.list', {});
   const unreadCount = useNotificationSummary().data?.unreadCount ?? 0;
   const markAllRead = useApiWrite('notifications.markAllRead');
@@ -53,7 +46,7 @@ export default function NotificationsScreen() {
             leading={<Icon icon={ICONS_BY_KIND[kind]} color={isRead ? 'muted' : 'brand'} size={22} />}
             title={t(message.key, message.params)}
             color={isRead ? 'muted' : 'text'}
-            subtitle={joinDetails(findSiblingName(account, studentId), formatDateTime(createdAt))}
+            subtitle={joinDetails(findSibling(studentId)?.name, formatDateTime(createdAt))}
             trailing={isRead ? undefined : <Badge tone="brand" label={t('notifications.unread')} />}
             onPress={() => openNotification({ notificationId: id, path })}
           />

@@ -1,25 +1,20 @@
-import { normalizeName } from '@tuition/core/students';
-import { uniqBy } from 'es-toolkit';
 import { useTranslate } from '../../i18n';
-import { useAccount } from '../../session';
 import { Tabs } from '../../ui';
 import { useSelectedStudents, useSelectStudent } from './useSelectedStudents';
+import { useSiblings } from './useSiblings';
 
 /** A tab for each sibling who shares the login, for a `Screen`'s `tabs`. It renders nothing for one person. */
 export function StudentSwitcher() {
   const t = useTranslate();
-  const names = uniqBy(
-    useAccount().students.map((student) => student.name),
-    normalizeName,
-  );
-  const [selectedStudent] = useSelectedStudents();
+  const { siblings, findSibling } = useSiblings();
+  const selectedSibling = findSibling(useSelectedStudents()[0]?.studentId);
   const selectStudent = useSelectStudent();
-  if (!selectedStudent || names.length < 2) return null;
+  if (!selectedSibling) return null;
   return (
     <Tabs
       label={t('students.switchStudent')}
-      options={names.map((name) => ({ value: name, label: name }))}
-      value={selectedStudent.name}
+      options={siblings.map(({ name, shortName }) => ({ value: name, label: shortName }))}
+      value={selectedSibling.name}
       onChange={(name) => void selectStudent(name)}
     />
   );

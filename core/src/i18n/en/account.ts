@@ -42,6 +42,8 @@ export const account = {
   ownsWorkspace: 'You own a workspace. Transfer or delete it first.',
   ownedWorkspaceDetail: 'Transfer or delete it in its settings',
   restricted: 'Signed in with your tutor’s link',
+  linkSignOutTitle: 'Sign out of this phone?',
+  linkSignOutMessage: 'Your link works only once. To sign in again, you need a new link from your tutor.',
   restrictedMessage: 'Your tutor manages this sign-in. Ask them to change or remove your details.',
   deletedStudent: 'Deleted student',
   deletedUser: 'Deleted user',

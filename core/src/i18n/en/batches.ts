@@ -52,5 +52,8 @@ export const batches = {
   waitingMessage: '{{workspace}} has your request. This page opens as soon as your tutor approves it.',
   rejectedTitle: 'You are not in this batch',
   rejectedMessage: 'Ask your tutor, then join again with the batch code.',
-  expiredNotice: 'Your access to this batch has ended. Ask your tutor to renew it.',
+  expiredNotice: 'Your access to {{batch}} has ended. To renew it, pay the fee or ask your tutor.',
+  seeFees: 'See fees',
+  finished: 'Finished',
+  finishedNotice: 'This batch has finished. Your marks and receipts stay in the app.',
 };

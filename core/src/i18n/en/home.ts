@@ -32,6 +32,8 @@ export const home = {
   nextClass: 'Next class',
   dueWork: 'Due work',
   noDueWork: 'Nothing is due. Well done.',
+  pendingNotice: '{{batch}} opens as soon as your tutor approves your request.',
+  showEarlierBatches: 'Show earlier batches',
   myBatches: 'My batches',
   noBatchesTitle: 'Join your first batch',
   noBatchesMessage: 'Ask your tutor for the batch code, link or QR.',

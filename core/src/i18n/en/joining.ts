@@ -18,6 +18,7 @@ export const joining = {
     'A personal link opens one student’s record only. Ask your tutor to add you to a batch, or sign out and sign in with an email.',
   addSibling: 'Add a brother or sister',
   forSibling: 'This is for a brother or sister',
+  siblingNameHint: 'For a brother or sister, type their name instead.',
   forSiblingHint: 'They share this login, and you switch with one tap.',
   confirm: 'Ask to join',
   locked_one: 'Too many wrong codes. Try again in a minute.',

@@ -19,6 +19,7 @@ export const submissions = {
   status: 'Status',
   sent: 'Sent',
   toDo: 'To do',
+  closed: 'Closed',
   overdue: 'Overdue',
   emptyTitle: 'No students here',
   emptyMessage: 'Students are listed here once they are in the batch and match the filter.',

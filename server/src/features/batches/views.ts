@@ -35,5 +35,6 @@ export function toStudentBatch(
     workspaceName: scope.workspace.name,
     status: getEffectiveStatus(enrolment, scope.today),
     validUntil: enrolment.validUntil,
+    isArchived: batch.archived,
   };
 }

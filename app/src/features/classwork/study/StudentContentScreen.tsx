@@ -1,8 +1,11 @@
+import { buildRecipientPath } from '@tuition/core/notifications';
 import { useEffect } from 'react';
 import { useApiQuery, type RouteOutput } from '../../../api';
 import { useTranslate } from '../../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../../navigation';
 import { Button, Footer, Notice, QueryView, Screen, ScrollBody, Section } from '../../../ui';
+import { useMarkPathRead } from '../../notifications';
+import { useSiblings } from '../../students';
 import { ContentDetails } from '../ContentDetails';
 import { StudentWork } from './StudentWork';
 import { useStudentWork } from './useStudentWork';
@@ -49,6 +52,9 @@ export default function StudentContentScreen({ params }: ScreenProps<'StudentCon
   const t = useTranslate();
   const navigation = useAppNavigation();
   const query = useApiQuery('content.getForStudent', params);
+  const { workspaceId, studentId, batchId, contentId } = params;
+  const sibling = useSiblings().findSibling(studentId);
+  useMarkPathRead(buildRecipientPath(workspaceId, studentId, `/batches/${batchId}/content/${contentId}`));
 
   // Notifications and the list of marks link here without knowing how an item is answered.
   const hasQuestions = query.data?.answerMode === 'questions';
@@ -57,7 +63,11 @@ export default function StudentContentScreen({ params }: ScreenProps<'StudentCon
   }, [hasQuestions, navigation, params]);
 
   return (
-    <Screen width="narrow" title={t(query.data ? `content.types.${query.data.type}` : 'content.title')}>
+    <Screen
+      width="narrow"
+      title={t(query.data ? `content.types.${query.data.type}` : 'content.title')}
+      subtitle={sibling?.name}
+    >
       <QueryView query={query}>{(content) => <StudentContent params={params} content={content} />}</QueryView>
     </Screen>
   );

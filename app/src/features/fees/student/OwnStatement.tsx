@@ -1,9 +1,11 @@
 import { formatRupees, type StudentParams } from '@tuition/core/common';
 import type { LedgerEntry } from '@tuition/core/fees';
+import { buildRecipientPath } from '@tuition/core/notifications';
 import Download from 'lucide-react-native/icons/download';
 import { useApiQuery } from '../../../api';
 import { useTranslate } from '../../../i18n';
 import { IconButton, Notice, QueryView } from '../../../ui';
+import { useMarkPathRead } from '../../notifications';
 import { PayButton, useCanPayOnline } from '../../paymentLinks';
 import { BalancePanel } from '../statement/BalancePanel';
 import { StatementLists } from '../statement/StatementLists';
@@ -15,6 +17,7 @@ export function OwnStatement({ workspaceId, studentId }: StudentParams) {
   const query = useApiQuery('fees.getOwnStatement', params);
   const canPayOnline = useCanPayOnline(workspaceId);
   const shareReceipt = useShareReceipt(params);
+  useMarkPathRead(buildRecipientPath(workspaceId, studentId, '/fees'));
 
   function renderReceiptButton({ id, kind, receiptNumber }: LedgerEntry) {
     if (kind !== 'payment' || receiptNumber === null) return null;
