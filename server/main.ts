@@ -15,6 +15,7 @@ import { createSupportDesk } from './adapters/supportDesk';
 import { systemClock } from './adapters/systemClock';
 import { upiPaymentLinks } from './adapters/upiPaymentLinks';
 import { createServer } from './src/createServer';
+import { isDatabaseUnavailableError } from './src/db/errors';
 import { runSetPlanCommand } from './src/features/plans';
 import { serveAppLinkFiles } from './src/http/serveAppLinkFiles';
 import { serveWebBuild } from './src/http/serveWebBuild';
@@ -111,7 +112,9 @@ async function runCommand([command, ...commandArguments]: string[]): Promise<voi
 try {
   await runCommand(process.argv.slice(2));
 } catch (error) {
-  if (!(error instanceof SetupError)) throw error;
-  console.error(error.message);
+  if (error instanceof SetupError) console.error(error.message);
+  else if (isDatabaseUnavailableError(error))
+    console.error('MongoDB became unavailable during startup. Start the server again.');
+  else throw error;
   process.exit(1);
 }

@@ -31,6 +31,8 @@ const { mongodbUrl, secretKey } = source.runtime.settings;
 const course = await createCourse(source);
 const workload = new Workload([source.url]);
 await workload.playStudent(course);
+await source.runJob('fan-out-notifications');
+await source.runJob('mark-finished-attempts');
 const journalBeforeBackup = new Journal();
 journalBeforeBackup.facts.push(...workload.journal.facts);
 

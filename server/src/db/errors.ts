@@ -1,4 +1,10 @@
-import { MongoError, MongoNetworkError, MongoServerError, MongoServerSelectionError } from 'mongodb';
+import {
+  MongoBulkWriteError,
+  MongoError,
+  MongoNetworkError,
+  MongoServerError,
+  MongoServerSelectionError,
+} from 'mongodb';
 
 const DUPLICATE_KEY_CODE = 11000;
 /** Matched by number, because a write error has no `codeName`. */
@@ -26,6 +32,8 @@ export function isDuplicateKeyError(error: unknown): boolean {
 
 export function isDatabaseUnavailableError(error: unknown): boolean {
   if (!(error instanceof MongoError)) return false;
+  // A bulk write wraps the driver's network and server selection errors.
+  if (error instanceof MongoBulkWriteError && isDatabaseUnavailableError(error.errorResponse)) return true;
   return (
     error instanceof MongoNetworkError ||
     error instanceof MongoServerSelectionError ||

@@ -3,6 +3,7 @@ import { getUnscopedCollection } from '../access/crossWorkspace';
 import { isDuplicateKeyError } from '../db';
 import { createError, createUnavailableError } from '../errors';
 import type { Scope } from '../scope';
+import { confirmDurability } from './confirmDurability';
 import { idempotencyCollection, type IdempotencyDocument } from './store';
 import { runTransaction } from './transaction';
 
@@ -18,9 +19,18 @@ export interface WriteRequest {
 
 type Handler<CurrentScope> = (scope: CurrentScope) => Promise<unknown>;
 
-function replayResponse(record: IdempotencyDocument, request: WriteRequest): unknown {
+async function replayResponse(
+  scope: Scope,
+  record: IdempotencyDocument,
+  request: WriteRequest,
+): Promise<unknown> {
   if (record.requestHash !== request.requestHash)
     throw createError('CONFLICT', 'errors.reusedIdempotencyKey');
+  await confirmDurability(scope, idempotencyCollection, {
+    _id: record._id,
+    state: 'completed',
+    response: record.response,
+  });
   return (JSON.parse(record.response) as { output?: unknown }).output;
 }
 
@@ -48,7 +58,7 @@ async function runTransactionalWrite<CurrentScope extends Scope>(
       _id: request.recordId,
     });
     if (!record) throw error;
-    return replayResponse(record, request);
+    return replayResponse(scope, record, request);
   }
 }
 
@@ -70,7 +80,7 @@ async function runExternalWrite<CurrentScope extends Scope>(
     if (!isDuplicateKeyError(error)) throw error;
     const record = await records.findOne({ _id, state: 'completed' });
     if (!record) throw createUnavailableError();
-    return replayResponse(record, request);
+    return replayResponse(scope, record, request);
   }
   const output = await handler(scope).catch(async (error: unknown) => {
     await records.deleteOne({ _id, state: 'claimed' });

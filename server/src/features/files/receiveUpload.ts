@@ -8,7 +8,7 @@ import express, { type Request, type Router } from 'express';
 import { createScope } from '../../access/crossWorkspace';
 import { createError } from '../../errors';
 import type { Runtime } from '../../scope';
-import { findUpload, storeUpload } from './storeUpload';
+import { confirmStoredFile, findUpload, storeUpload } from './storeUpload';
 import { UPLOAD_PATH_PREFIX, verifyUploadToken } from './uploadTickets';
 
 /** A connection that carries no bytes for this long is closed. */
@@ -18,7 +18,7 @@ async function receiveUpload(runtime: Runtime, token: string, request: Request):
   const claims = await verifyUploadToken(createScope(runtime), token);
   const file = await findUpload(runtime, claims);
   // A stored file is immutable. A repeated request is a retry whose first response was lost.
-  if (file.state === 'stored') return;
+  if (file.state === 'stored') return confirmStoredFile(runtime, file);
   // Node delivers exactly Content-Length bytes or fails the stream, so this header bounds the body.
   if (Number(request.get('content-length')) !== file.sizeBytes)
     throw createError('BAD_REQUEST', 'files.sizeMismatch');

@@ -9,7 +9,7 @@ import { getCollection } from '../../access';
 import { createScope, getUnscopedCollection, loadWorkspaceScope } from '../../access/crossWorkspace';
 import { createError, createNotFoundError, hasErrorCode } from '../../errors';
 import type { Runtime, WorkspaceScope } from '../../scope';
-import { runSerialTransaction } from '../../writes';
+import { confirmDurability, runSerialTransaction } from '../../writes';
 import { releaseUsage } from '../workspaces';
 import { deleteObjects } from './deleteFiles';
 import { createThumbnail, normalizeImage } from './normalizeImage';
@@ -34,6 +34,10 @@ export function findUpload(runtime: Runtime, { workspaceId, fileId }: UploadClai
     workspaceId,
     state: { $ne: 'deleted' },
   });
+}
+
+export function confirmStoredFile(runtime: Runtime, { _id }: FileDocument): Promise<void> {
+  return confirmDurability(createScope(runtime), fileCollection, { _id, state: 'stored' });
 }
 
 /** Two processes may receive the same URL at once. This keeps the later one from replacing the stored bytes. */
@@ -100,7 +104,7 @@ export async function storeUpload(
   receivedPath: string,
 ): Promise<void> {
   const file = await findUpload(runtime, claims);
-  if (file.state === 'stored') return;
+  if (file.state === 'stored') return confirmStoredFile(runtime, file);
   const fields = await writeObjects(runtime, file, receivedPath);
   try {
     const scope = await loadWorkspaceScope(createScope(runtime), claims.workspaceId);

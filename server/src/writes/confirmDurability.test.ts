@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { createInstitute, createWorksheetPdf, startTestServer } from '@tuition/dev/testing';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { buildDatabaseUrl, startMongod } from '../../../dev/support/startMongod';
+
+const dataDirectory = await mkdtemp(path.join(tmpdir(), 'tuition-mongod-'));
+const mongod = await startMongod(dataDirectory, ['--setParameter=enableTestCommands=1']);
+const server = await startTestServer({ mongodbUrl: buildDatabaseUrl(mongod.url, 'tuition') });
+const { owner, workspaceId } = await createInstitute(server);
+const pdf = await createWorksheetPdf();
+afterAll(async () => {
+  await server.stop();
+  await mongod.stop();
+  await rm(dataDirectory, { recursive: true });
+});
+
+function createUpload(idempotencyKey = randomUUID()) {
+  const input = { workspaceId, name: pdf.name, mime: pdf.mimeType, sizeBytes: pdf.buffer.length };
+  return owner.api.files.createUpload(input, { context: { idempotencyKey } });
+}
+
+/** For the rest of the test reads succeed, and no update is confirmed by a majority. */
+async function simulateLostMajority() {
+  const admin = server.runtime.database.admin();
+  const writeConcernError = { code: 189, errmsg: 'Primary stepped down while waiting for replication' };
+  const data = { failCommands: ['update'], writeConcernError };
+  await admin.command({ configureFailPoint: 'failCommand', mode: 'alwaysOn', data });
+  onTestFinished(() => admin.command({ configureFailPoint: 'failCommand', mode: 'off' }));
+}
+
+test('a repeated write is not acknowledged without a majority', async () => {
+  const idempotencyKey = randomUUID();
+  await createUpload(idempotencyKey);
+  await simulateLostMajority();
+  await expect(createUpload(idempotencyKey)).rejects.toMatchObject({ status: 503 });
+});
+
+test('a repeated upload is not acknowledged without a majority', async () => {
+  const { uploadPath } = await createUpload();
+  const putBytes = async () =>
+    (await fetch(server.url + uploadPath, { method: 'PUT', body: pdf.buffer })).status;
+  const firstStatus = await putBytes();
+  await simulateLostMajority();
+  expect([firstStatus, await putBytes()]).toEqual([204, 503]);
+});
