@@ -76,7 +76,7 @@ export async function createServer({
     database,
     collections,
     features,
-    tokens: await createTokenSigner(settings.secretKey),
+    tokens: createTokenSigner(settings.secretKey),
     sockets: createSocketServer(database),
     languages: await loadLanguages(),
     writeQueue: new KeyedQueue(),

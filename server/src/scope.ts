@@ -4,8 +4,9 @@ import type { ClientSession, Db } from 'mongodb';
 import type { Logger } from 'pino';
 import type { EnrolmentDocument, MemberDocument, WorkspaceDocument } from './access/store';
 import type { TokenSigner } from './access/TokenSigner';
-import type { CollectionDefinition } from './db';
+import type { CollectionDefinition, TenantDocument } from './db';
 import type { KeyedQueue } from './db/KeyedQueue';
+import type { ReadBatcher } from './db/ReadBatcher';
 import type { ServerFeature } from './feature';
 import type { Services } from './ports/Services';
 import type { SocketServer } from './realtime/types';
@@ -34,6 +35,7 @@ export interface Scope {
   now: Date;
   /** The `performance.now()` value after which database operations fail with 503. */
   deadline: number;
+  readBatcher: ReadBatcher;
   /** For text that the server renders itself: mail, pages, sheets and PDFs. */
   language: Language;
   /** Shorthand for `language.translate`. */
@@ -49,6 +51,8 @@ export interface AccountScope extends Scope {
 export interface WorkspaceScope extends Scope {
   /** Read before any transaction began: never enforce a limit on its counters. */
   workspace: WorkspaceDocument;
+  /** The batch that the request names, as the guard read it. Use it through `getBatch`. */
+  requestedBatch?: TenantDocument;
   /** The date of `now` in the workspace's time zone. */
   today: string;
   utcOffsetMinutes: number;

@@ -1,5 +1,6 @@
-import { createHmac, webcrypto } from 'node:crypto';
-import { errors, jwtVerify, SignJWT, type JWTPayload } from 'jose';
+import { createHmac, createSecretKey } from 'node:crypto';
+import { SignJWT, type JWTPayload } from 'jose';
+import jwt from 'jsonwebtoken';
 
 /** Signs and hashes with the server's secret key. `purpose` keeps a value of one use from serving another. */
 export interface TokenSigner {
@@ -9,12 +10,8 @@ export interface TokenSigner {
   hashSecret(purpose: string, secret: string): string;
 }
 
-export async function createTokenSigner(secretKey: string): Promise<TokenSigner> {
-  const algorithm = { name: 'HMAC', hash: 'SHA-256' };
-  const key = await webcrypto.subtle.importKey('raw', Buffer.from(secretKey), algorithm, false, [
-    'sign',
-    'verify',
-  ]);
+export function createTokenSigner(secretKey: string): TokenSigner {
+  const key = createSecretKey(Buffer.from(secretKey));
   return {
     signToken: (purpose, claims, expiresAt) =>
       new SignJWT(claims)
@@ -23,14 +20,16 @@ export async function createTokenSigner(secretKey: string): Promise<TokenSigner>
         .setExpirationTime(expiresAt)
         .sign(key),
 
-    async verifyToken<Claims>(purpose: string, token: string, now: Date) {
-      try {
-        const options = { audience: purpose, algorithms: ['HS256'], currentDate: now };
-        return (await jwtVerify<Claims>(token, key, options)).payload;
-      } catch (error) {
-        if (error instanceof errors.JOSEError) return null;
-        throw error;
-      }
+    // Every request verifies a token. jose would send that HMAC to the thread pool, which costs more than the hash.
+    verifyToken<Claims>(purpose: string, token: string, now: Date) {
+      const options: jwt.VerifyOptions = {
+        audience: purpose,
+        algorithms: ['HS256'],
+        clockTimestamp: now.getTime() / 1000,
+      };
+      return new Promise<Claims | null>((resolve) => {
+        jwt.verify(token, key, options, (error, claims) => resolve(error ? null : (claims as Claims)));
+      });
     },
 
     hashSecret: (purpose, secret) =>

@@ -11,7 +11,7 @@ export function getCollection<Stored extends TenantDocument>(
   return new ScopedCollection(
     scope.runtime.database.collection<Stored>(definition.name),
     { workspaceId: scope.workspace._id },
-    { deadline: scope.deadline, session: scope.transaction?.session },
+    scope,
   );
 }
 

@@ -2,6 +2,7 @@
 import { DEFAULT_REQUEST_TIMEOUT_MS, getDateAtOffset, getUtcOffsetMinutes } from '@tuition/core/common';
 import { english } from '@tuition/core/i18n';
 import type { BaseDocument, CollectionDefinition } from '../db';
+import { createReadBatcher } from '../db/ReadBatcher';
 import { ScopedCollection } from '../db/ScopedCollection';
 import type { Runtime, Scope, WorkspaceScope } from '../scope';
 import { workspaceCollection, type WorkspaceDocument } from './store';
@@ -13,6 +14,7 @@ export function createScope(runtime: Runtime, timeoutMs = DEFAULT_REQUEST_TIMEOU
     runtime,
     now: runtime.services.clock.now(),
     deadline: performance.now() + timeoutMs,
+    readBatcher: createReadBatcher(runtime.database),
     language: english,
     translate: english.translate,
   };
@@ -22,12 +24,7 @@ export function getUnscopedCollection<Stored extends BaseDocument>(
   scope: Scope,
   definition: CollectionDefinition<Stored>,
 ): ScopedCollection<Stored> {
-  const execution = { deadline: scope.deadline, session: scope.transaction?.session };
-  return new ScopedCollection<Stored>(
-    scope.runtime.database.collection<Stored>(definition.name),
-    {},
-    execution,
-  );
+  return new ScopedCollection<Stored>(scope.runtime.database.collection<Stored>(definition.name), {}, scope);
 }
 
 export function createWorkspaceScope(

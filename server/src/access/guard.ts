@@ -6,7 +6,9 @@ import {
 } from '@tuition/core/access';
 import { idSchema } from '@tuition/core/common';
 import { getEffectiveStatus, type EnrolmentStatus } from '@tuition/core/enrolments';
+import { compact } from 'es-toolkit';
 import * as z from 'zod';
+import type { TenantDocument } from '../db';
 import { createError, createForbiddenError, createNotFoundError } from '../errors';
 import type { AccountScope, CallerScope } from '../scope';
 import { createWorkspaceScope, getUnscopedCollection } from './crossWorkspace';
@@ -34,13 +36,15 @@ const STATUSES_BY_ACCESS_LEVEL: Record<StudentAccessLevel, EnrolmentStatus[]> = 
   active: ['active'],
 };
 
+const ANY_TIE_RULE: WorkspaceAccessRule = { staff: 'workspace.view', student: 'linked' };
+
 interface AccessRecords {
   isRestricted: boolean;
   workspaces: WorkspaceDocument[];
-  members: MemberDocument[];
-  enrolments: EnrolmentDocument[];
+  members?: MemberDocument[];
+  enrolments?: EnrolmentDocument[];
   /** Undefined when the request names no batch. */
-  batches?: { workspaceId: string }[];
+  batches?: TenantDocument[];
 }
 
 export async function authorizeAccount(scope: AccountScope, rule: 'account' | 'anySession'): Promise<void> {
@@ -49,30 +53,36 @@ export async function authorizeAccount(scope: AccountScope, rule: 'account' | 'a
   if (rule === 'account' && session.isRestricted) throw createForbiddenError();
 }
 
-/** Reads the session, the workspace and the caller's ties to it in one round trip. */
+function buildLookup(from: string, as: keyof AccessRecords, filter: object) {
+  return { $lookup: { from, as, pipeline: [{ $match: filter }] } };
+}
+
+/** Reads the session, the workspace and those of the caller's ties that `rule` can admit, in one round trip. */
 async function loadAccessRecords(
   scope: AccountScope,
   { workspaceId, batchId }: z.infer<typeof targetSchema>,
-): Promise<AccessRecords> {
-  const batchPipeline = [{ $match: { _id: batchId } }, { $project: { workspaceId: 1 } }];
-  const callerMatch = { $match: { workspaceId, userId: scope.userId } };
-  const [records] = await getUnscopedCollection(scope, sessionCollection).aggregate<AccessRecords>([
-    { $match: { _id: scope.sessionId } },
-    {
-      $lookup: {
-        from: workspaceCollection.name,
-        as: 'workspaces',
-        pipeline: [{ $match: { _id: workspaceId } }],
-      },
-    },
-    { $lookup: { from: memberCollection.name, as: 'members', pipeline: [callerMatch] } },
-    { $lookup: { from: enrolmentCollection.name, as: 'enrolments', pipeline: [callerMatch] } },
-    ...(batchId
-      ? [{ $lookup: { from: BATCH_COLLECTION_NAME, as: 'batches', pipeline: batchPipeline } }]
-      : []),
-  ]);
+  rule: WorkspaceAccessRule,
+) {
+  const callerFilter = { workspaceId, userId: scope.userId };
+  const [records] = await getUnscopedCollection(scope, sessionCollection).aggregate<AccessRecords>(
+    compact([
+      { $match: { _id: scope.sessionId } },
+      buildLookup(workspaceCollection.name, 'workspaces', { _id: workspaceId }),
+      rule.staff && buildLookup(memberCollection.name, 'members', callerFilter),
+      rule.student && buildLookup(enrolmentCollection.name, 'enrolments', callerFilter),
+      batchId && buildLookup(BATCH_COLLECTION_NAME, 'batches', { _id: batchId }),
+    ]),
+  );
   if (!records) throw createSignedOutError();
-  return records;
+  const member = records.isRestricted ? undefined : records.members?.[0];
+  const enrolments = records.enrolments ?? [];
+  return {
+    workspace: records.workspaces[0],
+    batch: records.batches?.[0],
+    member,
+    enrolments,
+    hasTie: member !== undefined || enrolments.length > 0,
+  };
 }
 
 /**
@@ -87,11 +97,12 @@ export async function authorizeCaller(
   const target = targetSchema.safeParse(input).data;
   if (!target) throw createNotFoundError();
 
-  const records = await loadAccessRecords(accountScope, target);
-  const [workspace] = records.workspaces;
-  const member = records.isRestricted ? undefined : records.members[0];
-  if (!workspace || (!member && records.enrolments.length === 0)) throw createNotFoundError();
-  if (records.batches && records.batches[0]?.workspaceId !== workspace._id) throw createNotFoundError();
+  const records = await loadAccessRecords(accountScope, target, rule);
+  const { workspace, batch, member } = records;
+  // The second read happens only for a refusal, to choose between 403 and 404.
+  const hasTie = records.hasTie || (await loadAccessRecords(accountScope, target, ANY_TIE_RULE)).hasTie;
+  if (!workspace || !hasTie) throw createNotFoundError();
+  if (target.batchId && batch?.workspaceId !== workspace._id) throw createNotFoundError();
   const scope = createWorkspaceScope(accountScope, workspace);
 
   const isAdmittedAsStaff =
@@ -115,5 +126,12 @@ export async function authorizeCaller(
     throw isInactiveStudent ? createError('FORBIDDEN', 'enrolments.notActive') : createForbiddenError();
   }
   const { userId, sessionId } = accountScope;
-  return { ...scope, userId, sessionId, member: isAdmittedAsStaff ? member : null, enrolments };
+  return {
+    ...scope,
+    requestedBatch: batch,
+    userId,
+    sessionId,
+    member: isAdmittedAsStaff ? member : null,
+    enrolments,
+  };
 }

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import type {
   ClientSession,
   Collection,
@@ -9,6 +10,7 @@ import type {
 } from 'mongodb';
 import { createNotFoundError, createUnavailableError } from '../errors';
 import type { BaseDocument } from './definition';
+import type { ReadBatcher } from './ReadBatcher';
 
 export type SortOrder = Record<string, 1 | -1>;
 
@@ -21,6 +23,12 @@ export interface ReadOptions<Field> {
 
 type Update<Stored> = UpdateFilter<Stored> | Document[];
 
+interface Execution {
+  deadline: number;
+  readBatcher: ReadBatcher;
+  transaction?: { session: ClientSession };
+}
+
 /**
  * A collection whose every operation carries the scope's filter, transaction and deadline.
  * `ScopeKey` names the fields that the scope supplies on insert.
@@ -29,17 +37,17 @@ export class ScopedCollection<Stored extends BaseDocument, ScopeKey extends stri
   constructor(
     private readonly collection: Collection<Stored>,
     private readonly scopeFields: Record<ScopeKey, string>,
-    private readonly execution: { deadline: number; session?: ClientSession },
+    private readonly execution: Execution,
   ) {}
 
   private getOptions() {
     const remainingMs = Math.ceil(this.execution.deadline - performance.now());
     if (remainingMs <= 0) throw createUnavailableError();
-    return { session: this.execution.session, maxTimeMS: remainingMs };
+    return { session: this.execution.transaction?.session, maxTimeMS: remainingMs };
   }
 
   private getReadOptions({ fields, sort, limit }: ReadOptions<keyof Stored>) {
-    const projection = fields && Object.fromEntries(fields.map((field) => [field, 1]));
+    const projection = fields && Object.fromEntries(['_id', ...fields].map((field) => [field, 1]));
     return { ...this.getOptions(), projection, sort, limit };
   }
 
@@ -51,15 +59,43 @@ export class ScopedCollection<Stored extends BaseDocument, ScopeKey extends stri
     return { ...document, ...this.scopeFields } as unknown as OptionalUnlessRequiredId<Stored>;
   }
 
+  private buildReadPipeline(filter: Filter<Stored>, options: ReadOptions<keyof Stored>): Document[] {
+    const { projection, sort, limit } = this.getReadOptions(options);
+    return compact([
+      { $match: this.scopeFilter(filter) },
+      sort && { $sort: sort },
+      limit && { $limit: limit },
+      projection && { $project: projection },
+    ]);
+  }
+
+  /** Outside a transaction, a read shares its round trip with the scope's parallel reads. */
+  private runRead<Result extends Document>(
+    pipeline: Document[],
+    runCommand: () => Promise<Result[]>,
+  ): Promise<Result[]> {
+    const { session, maxTimeMS } = this.getOptions();
+    if (session) return runCommand();
+    const read = { collectionName: this.collection.collectionName, pipeline, maxTimeMS, runCommand };
+    return this.execution.readBatcher.load(read) as Promise<Result[]>;
+  }
+
+  private runPipeline<Result extends Document>(pipeline: Document[]): Promise<Result[]> {
+    const options = { ...this.getOptions(), batchSize: 10_000 };
+    return this.runRead(pipeline, () => this.collection.aggregate<Result>(pipeline, options).toArray());
+  }
+
   async find<Field extends keyof Stored = keyof Stored>(
     filter: Filter<Stored>,
     options: ReadOptions<Field> = {},
   ): Promise<Pick<Stored, NoInfer<Field> | '_id'>[]> {
     // A batch size above the limit returns the whole result in one round trip.
     const batchSize = (options.limit ?? 10_000) + 1;
-    return this.collection
-      .find<Stored>(this.scopeFilter(filter), { ...this.getReadOptions(options), batchSize })
-      .toArray();
+    return this.runRead(this.buildReadPipeline(filter, options), () =>
+      this.collection
+        .find<Stored>(this.scopeFilter(filter), { ...this.getReadOptions(options), batchSize })
+        .toArray(),
+    );
   }
 
   /** Streams a result that may be too large to hold in memory. */
@@ -77,7 +113,8 @@ export class ScopedCollection<Stored extends BaseDocument, ScopeKey extends stri
     filter: Filter<Stored>,
     options: Omit<ReadOptions<Field>, 'limit'> = {},
   ): Promise<Pick<Stored, NoInfer<Field> | '_id'> | null> {
-    return this.collection.findOne<Stored>(this.scopeFilter(filter), this.getReadOptions(options));
+    const [document] = await this.find(filter, { ...options, limit: 1 });
+    return document ?? null;
   }
 
   /** Throws a 404 error when no document matches. */
@@ -91,13 +128,16 @@ export class ScopedCollection<Stored extends BaseDocument, ScopeKey extends stri
   }
 
   async countDocuments(filter: Filter<Stored>, options: { limit?: number } = {}): Promise<number> {
-    return this.collection.countDocuments(this.scopeFilter(filter), { ...this.getOptions(), ...options });
+    const [result] = await this.runPipeline<{ count: number }>([
+      ...this.buildReadPipeline(filter, options),
+      { $count: 'count' },
+    ]);
+    return result?.count ?? 0;
   }
 
   /** Only the input is scoped. A `$lookup` or `$unionWith` stage must match `workspaceId` itself. */
   async aggregate<Result extends Document>(pipeline: Document[]): Promise<Result[]> {
-    const options = { ...this.getOptions(), batchSize: 10_000 };
-    return this.collection.aggregate<Result>([{ $match: this.scopeFields }, ...pipeline], options).toArray();
+    return this.runPipeline([{ $match: this.scopeFields }, ...pipeline]);
   }
 
   async insertOne(document: Omit<Stored, ScopeKey>): Promise<void> {

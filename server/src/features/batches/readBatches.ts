@@ -3,7 +3,10 @@ import { getCollection } from '../../access';
 import type { WorkspaceScope } from '../../scope';
 import { batchCollection, type BatchDocument } from './store';
 
-export function getBatch(scope: WorkspaceScope, batchId: string): Promise<BatchDocument> {
+/** Outside a transaction, it reuses the guard's read of the request's batch. */
+export async function getBatch(scope: WorkspaceScope, batchId: string): Promise<BatchDocument> {
+  if (!scope.transaction && scope.requestedBatch?._id === batchId)
+    return scope.requestedBatch as BatchDocument;
   return getCollection(scope, batchCollection).findOneOrThrow({ _id: batchId });
 }
 
