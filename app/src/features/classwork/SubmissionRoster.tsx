@@ -1,23 +1,12 @@
 import { rosterFilterSchema, type Content, type RosterFilter } from '@tuition/core/classwork';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Users from 'lucide-react-native/icons/users';
-import { useApiWrite, type PageItem, type RouteInput, type usePagedQuery } from '../../api';
+import { type PageItem, type RouteInput, type usePagedQuery } from '../../api';
 import { useFormat, useTranslate } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
-import {
-  Avatar,
-  Badge,
-  Button,
-  Chips,
-  DataList,
-  ListRow,
-  Row,
-  Text,
-  TabPanel,
-  useFeedback,
-  type Action,
-} from '../../ui';
+import { Avatar, Badge, Button, Chips, DataList, ListRow, Row, Text, TabPanel, type Action } from '../../ui';
 import { SubmissionBadges } from './SubmissionBadges';
+import { useRemindRest } from './useRemindRest';
 
 type RosterRow = PageItem<'submissions.list'>;
 
@@ -34,24 +23,13 @@ export function SubmissionRoster({ params, content, query, filter, onFilterChang
   const t = useTranslate();
   const navigation = useAppNavigation();
   const { formatDateTime } = useFormat();
-  const { showToast } = useFeedback();
-  const sendReminder = useApiWrite('submissions.remind');
+  const remindRest = useRemindRest(params);
   const counts = query.data?.counts;
   const outstandingCount = counts ? counts.notSubmitted + counts.returned : 0;
   const isOnPaper = content.answerMode === 'paper';
 
   function openSubmission(submissionId: string) {
     navigation.navigate('Evaluate', { ...params, submissionId });
-  }
-
-  async function remindRest() {
-    const { remindedCount: count, withoutLoginCount } = await sendReminder(params);
-    showToast(
-      t(withoutLoginCount > 0 ? 'submissions.remindedSome' : 'submissions.reminded', {
-        count,
-        withoutLoginCount,
-      }),
-    );
   }
 
   function getMainAction(): Action | false {

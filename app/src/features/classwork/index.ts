@@ -1,3 +1,4 @@
 export * from './study/StudentContentRow';
 export * from './PendingSubmissionRow';
 export * from './useRemoveContentAction';
+export * from './useRemindRest';

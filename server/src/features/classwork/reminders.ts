@@ -1,3 +1,4 @@
+import { isClosedTest } from '@tuition/core/classwork';
 import type { ApiInputs } from '@tuition/core/contract';
 import { getEffectiveStatus } from '@tuition/core/enrolments';
 import type { MessageKey } from '@tuition/core/i18n';
@@ -44,7 +45,8 @@ async function remindOutstandingStudents(
 /** "Remind the rest", which works once an hour for each item. */
 export async function sendManualReminder(scope: StaffScope, request: ApiInputs['submissions']['remind']) {
   const content = await getPublishedContentSummary(scope, request);
-  if (content.answerMode !== 'upload') throw createError('CONFLICT', 'submissions.notAccepted');
+  const isAnsweredInApp = content.answerMode === 'upload' || content.answerMode === 'questions';
+  if (!isAnsweredInApp || isClosedTest(content, scope.now)) throw createError('CONFLICT', 'submissions.notAccepted');
   const { matchedCount } = await getCollection(scope, contentCollection).updateOne(
     { _id: content._id, remindedAt: { $not: { $gt: subHours(scope.now, 1) } } },
     { $set: { remindedAt: scope.now } },

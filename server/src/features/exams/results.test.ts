@@ -60,6 +60,12 @@ describe('before the release', () => {
     expect([await countDueWork(student), await countDueWork(absentStudent)]).toEqual([0, 1]);
   });
 
+  test('a closed test is no longer due', async () => {
+    const absentStudent = await addActiveStudent(classroom, 'Zoya Khan');
+    server.clock.advanceTime(DAY_MS);
+    expect((await absentStudent.api.home.getStudentHome()).profiles[0].dueWork).toEqual([]);
+  });
+
   test('only a student who has not sat it is reminded', async () => {
     const absentStudent = await addActiveStudent(classroom, 'Zoya Khan');
     server.clock.setTime('2037-03-26T04:00:00Z');

@@ -7,7 +7,7 @@ import { useWatch } from 'react-hook-form';
 import type * as z from 'zod';
 import { CheckboxField, ChoiceField, TextField, useFieldBinding, type ZodForm } from '../../../forms';
 import { useTranslate } from '../../../i18n';
-import { Button, ChoiceInput, FieldFrame, joinDetails, Notice, Row, Stack } from '../../../ui';
+import { Button, ChoiceInput, EqualRow, FieldFrame, joinDetails, Notice, Row } from '../../../ui';
 
 type PresetName = keyof typeof MARKING_PRESETS;
 const PRESET_NAMES = Object.keys(MARKING_PRESETS) as PresetName[];
@@ -38,13 +38,12 @@ export function MarkingFields({ form, path }: SectionProps) {
         value={PRESET_NAMES.find((name) => isEqual(MARKING_PRESETS[name], marking)) ?? null}
         onChange={applyPreset}
       />
-      <Row align="flex-start">
+      <EqualRow>
         {(['correctMarks', 'penalty'] as const).map((name) => (
-          <Stack key={name} fills>
-            <TextField form={form} name={`${path}.${name}`} label={t(`exams.${name}`)} inputMode="decimal" />
-          </Stack>
+          <TextField key={name} form={form} name={`${path}.${name}`} label={t(`exams.${name}`)} inputMode="decimal" />
+          
         ))}
-      </Row>
+      </EqualRow>
       <CheckboxField form={form} name={`${path}.hasPartialCredit`} label={t('exams.partialCredit')} />
     </>
   );

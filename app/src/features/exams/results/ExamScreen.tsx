@@ -1,9 +1,10 @@
+import Bell from 'lucide-react-native/icons/bell';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useApiQuery, useApiWrite, usePagedQuery } from '../../../api';
 import { useTranslate } from '../../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../../navigation';
 import { QueryView, Screen, Tabs, useConfirm } from '../../../ui';
-import { useRemoveContentAction } from '../../classwork';
+import { useRemindRest, useRemoveContentAction } from '../../classwork';
 import { AttemptList } from './AttemptList';
 import { QuestionStatistics } from './QuestionStatistics';
 
@@ -16,6 +17,7 @@ export default function ExamScreen({ params: { section, ...params } }: ScreenPro
   const query = useApiQuery('exams.get', params);
   const attemptsQuery = usePagedQuery('exams.listAttempts', params);
   const releaseResults = useApiWrite('exams.release');
+  const remindRest = useRemindRest(params);
   const exam = query.data;
   const title = exam?.title ?? t('content.types.test');
   const removeAction = useRemoveContentAction(params, title);
@@ -45,7 +47,12 @@ export default function ExamScreen({ params: { section, ...params } }: ScreenPro
           },
         ]
       }
-      menu={exam && [removeAction]}
+      menu={
+        exam && [
+          exam.releasedAt === null && { label: t('submissions.remindRest'), icon: Bell, onPress: remindRest },
+          removeAction,
+        ]
+      }
       mainAction={canRelease && { label: t('exams.release'), onPress: confirmRelease }}
       tabs={
         <Tabs

@@ -2,7 +2,7 @@ import type { StudentExam, StudentExamParams } from '@tuition/core/exams';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useState, type ReactNode } from 'react';
 import { useTranslate } from '../../../i18n';
-import { Button, Footer, joinDetails, QueryView, Row, ScrollBody, Section, Stack, Text } from '../../../ui';
+import { Button, Footer, joinDetails, QueryView, EqualRow, ScrollBody, Section, Stack, Text } from '../../../ui';
 import { AttachmentList } from '../../files';
 import { QuestionText } from '../../questions';
 import type { ShownQuestion } from './answerViews';
@@ -69,23 +69,19 @@ export function QuestionPager({
         </QueryView>
       </ScrollBody>
       <Footer>
-        <Row>
-          <Stack fills>
+        <EqualRow>
             <Button
               variant="secondary"
               label={t('exams.previous')}
               isDisabled={position === 0}
               onPress={() => onPositionChange(position - 1)}
             />
-          </Stack>
-          <Stack fills>
             <Button
               label={t('exams.next')}
               isDisabled={position === total - 1}
               onPress={() => onPositionChange(position + 1)}
             />
-          </Stack>
-        </Row>
+        </EqualRow>
       </Footer>
       {isPaletteOpen && (
         <Palette
