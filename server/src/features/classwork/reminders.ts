@@ -46,7 +46,8 @@ async function remindOutstandingStudents(
 export async function sendManualReminder(scope: StaffScope, request: ApiInputs['submissions']['remind']) {
   const content = await getPublishedContentSummary(scope, request);
   const isAnsweredInApp = content.answerMode === 'upload' || content.answerMode === 'questions';
-  if (!isAnsweredInApp || isClosedTest(content, scope.now)) throw createError('CONFLICT', 'submissions.notAccepted');
+  if (!isAnsweredInApp || isClosedTest(content, scope.now))
+    throw createError('CONFLICT', 'submissions.notAccepted');
   const { matchedCount } = await getCollection(scope, contentCollection).updateOne(
     { _id: content._id, remindedAt: { $not: { $gt: subHours(scope.now, 1) } } },
     { $set: { remindedAt: scope.now } },

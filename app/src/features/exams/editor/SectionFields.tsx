@@ -40,8 +40,13 @@ export function MarkingFields({ form, path }: SectionProps) {
       />
       <EqualRow>
         {(['correctMarks', 'penalty'] as const).map((name) => (
-          <TextField key={name} form={form} name={`${path}.${name}`} label={t(`exams.${name}`)} inputMode="decimal" />
-          
+          <TextField
+            key={name}
+            form={form}
+            name={`${path}.${name}`}
+            label={t(`exams.${name}`)}
+            inputMode="decimal"
+          />
         ))}
       </EqualRow>
       <CheckboxField form={form} name={`${path}.hasPartialCredit`} label={t('exams.partialCredit')} />

@@ -2,7 +2,17 @@ import type { StudentExam, StudentExamParams } from '@tuition/core/exams';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useState, type ReactNode } from 'react';
 import { useTranslate } from '../../../i18n';
-import { Button, Footer, joinDetails, QueryView, EqualRow, ScrollBody, Section, Stack, Text } from '../../../ui';
+import {
+  Button,
+  Footer,
+  joinDetails,
+  QueryView,
+  EqualRow,
+  ScrollBody,
+  Section,
+  Stack,
+  Text,
+} from '../../../ui';
 import { AttachmentList } from '../../files';
 import { QuestionText } from '../../questions';
 import type { ShownQuestion } from './answerViews';
@@ -70,17 +80,17 @@ export function QuestionPager({
       </ScrollBody>
       <Footer>
         <EqualRow>
-            <Button
-              variant="secondary"
-              label={t('exams.previous')}
-              isDisabled={position === 0}
-              onPress={() => onPositionChange(position - 1)}
-            />
-            <Button
-              label={t('exams.next')}
-              isDisabled={position === total - 1}
-              onPress={() => onPositionChange(position + 1)}
-            />
+          <Button
+            variant="secondary"
+            label={t('exams.previous')}
+            isDisabled={position === 0}
+            onPress={() => onPositionChange(position - 1)}
+          />
+          <Button
+            label={t('exams.next')}
+            isDisabled={position === total - 1}
+            onPress={() => onPositionChange(position + 1)}
+          />
         </EqualRow>
       </Footer>
       {isPaletteOpen && (
