@@ -39,6 +39,7 @@ const environmentSchema = z.object({
   PORT: portSchema.default(3000),
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: portSchema.optional(),
+  MAX_REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(1_200),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   LOG_LEVEL: z.enum(['error', 'warn', 'info', 'debug']).default('info'),
   // The required adapters' settings are checked here too, so that one message names all that are missing.
@@ -70,6 +71,7 @@ async function runCommand([command, ...commandArguments]: string[]): Promise<voi
       publicUrl: environment.PUBLIC_URL,
       mongodbUrl: environment.MONGODB_URL,
       secretKey: environment.SECRET_KEY,
+      maxRequestsPerMinute: environment.MAX_REQUESTS_PER_MINUTE,
       trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
     },
     services: {

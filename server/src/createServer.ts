@@ -1,6 +1,7 @@
 import { createServer as createHttpServer, type Server } from 'node:http';
 import type { RequestHandler } from 'express';
 import type { Logger } from 'pino';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
 import {
   enrolmentCollection,
   memberCollection,
@@ -80,6 +81,10 @@ export async function createServer({
     sockets: createSocketServer(database),
     languages: await loadLanguages(),
     writeQueue: new KeyedQueue(),
+    requestLimiter: new RateLimiterMemory({
+      points: settings.maxRequestsPerMinute ?? Number.MAX_SAFE_INTEGER,
+      duration: 60,
+    }),
     listeners: features.flatMap((feature) => feature.listeners ?? []),
   };
   const httpServer = createHttpServer(createHttpApp(runtime, { router, features, webApp }));

@@ -2,6 +2,7 @@ import type { Slot } from '@tuition/core/batches';
 import type { Language, Translate } from '@tuition/core/i18n';
 import type { ClientSession, Db } from 'mongodb';
 import type { Logger } from 'pino';
+import type { RateLimiterMemory } from 'rate-limiter-flexible';
 import type { EnrolmentDocument, MemberDocument, WorkspaceDocument } from './access/store';
 import type { TokenSigner } from './access/TokenSigner';
 import type { CollectionDefinition, TenantDocument } from './db';
@@ -23,6 +24,8 @@ export interface Runtime {
   tokens: TokenSigner;
   sockets: SocketServer;
   writeQueue: KeyedQueue;
+  /** Counts each session's requests in this process. A shared counter would cost every read a write. */
+  requestLimiter: RateLimiterMemory;
   listeners: EventListeners[];
   /** Keyed by language code. */
   languages: Map<string, Language>;

@@ -9,6 +9,8 @@ export interface ServerSettings {
   secretKey: string;
   /** The number of reverse proxies whose X-Forwarded-For entries are trusted. */
   trustedProxyCount: number;
+  /** Per session and server process. Unlimited when omitted. */
+  maxRequestsPerMinute?: number;
 }
 
 /** A problem with the settings or the environment. Its message tells the operator what to change. */

@@ -31,11 +31,14 @@ export function signSessionToken(scope: Scope, session: SessionDocument): Promis
   );
 }
 
-/** Checks the signature and expiry. The caller must still check that the session is not revoked. */
+/** Checks the signature, expiry and rate. The caller must still check that the session is not revoked. */
 export async function verifySessionToken(scope: Scope, token: string | undefined): Promise<AccountScope> {
   const claims =
     token &&
     (await scope.runtime.tokens.verifyToken<{ sub: string; jti: string }>(TOKEN_PURPOSE, token, scope.now));
   if (!claims) throw createSignedOutError();
+  await scope.runtime.requestLimiter.consume(claims.jti).catch(() => {
+    throw createError('TOO_MANY_REQUESTS', 'errors.tooManyRequests', { count: 1 });
+  });
   return { ...scope, userId: claims.sub, sessionId: claims.jti };
 }

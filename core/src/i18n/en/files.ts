@@ -25,6 +25,7 @@ export const files = {
   pdfUnreadable: 'This PDF cannot be shown here. It may be damaged or need a password.',
 
   refusedFile: '{{name}} was not attached. {{reason}}',
+  tooMuchAtOnce: 'You can send up to {{maximum}} MB of files at a time. Remove some, or try again later.',
   tooLarge: 'A file can be at most 25 MB.',
   tooMany_one: 'Only one file can be attached here.',
   tooMany_other: 'Up to {{count}} files can be attached here.',

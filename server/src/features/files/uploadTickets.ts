@@ -1,5 +1,6 @@
 import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
+import { sumBy } from 'es-toolkit';
 import { getCollection } from '../../access';
 import { createId } from '../../db';
 import { createError } from '../../errors';
@@ -11,6 +12,7 @@ const TOKEN_PURPOSE = 'upload';
 const UPLOAD_URL_LIFETIME_MINUTES = 15;
 /** A reservation is abandoned when its bytes have not arrived this long after its latest URL was signed. */
 const RESERVATION_LIFETIME_HOURS = 1;
+const MAX_UNATTACHED_STUDENT_MEGABYTES = 150;
 export const UPLOAD_PATH_PREFIX = '/api/uploads';
 
 export type UploadClaims = { workspaceId: string; fileId: string; uploader: 'staff' | 'student' };
@@ -28,11 +30,28 @@ export async function verifyUploadToken(scope: Scope, token: string): Promise<Up
   return claims;
 }
 
+/** Keeps one student from holding the workspace's quota with uploads that nothing uses. */
+async function enforceUnattachedLimit(scope: CallerScope, sizeBytes: number): Promise<void> {
+  const unattachedFiles = await getCollection(scope, fileCollection).find(
+    { uploadedBy: scope.userId, uses: { $size: 0 }, state: { $ne: 'deleted' } },
+    { fields: ['sizeBytes'] },
+  );
+  if (
+    sumBy(unattachedFiles, (file) => file.sizeBytes) + sizeBytes >
+    MAX_UNATTACHED_STUDENT_MEGABYTES * 1024 ** 2
+  ) {
+    throw createError('PAYLOAD_TOO_LARGE', 'files.tooMuchAtOnce', {
+      maximum: MAX_UNATTACHED_STUDENT_MEGABYTES,
+    });
+  }
+}
+
 /** Reserves the file's size in the quota, so that an upload that would not fit is refused before it starts. */
 export async function createUploadTicket(
   scope: CallerScope,
   { name, mime, sizeBytes }: { name: string; mime: string; sizeBytes: number },
 ) {
+  if (!scope.member) await enforceUnattachedLimit(scope, sizeBytes);
   await reserveStorage(scope, sizeBytes, { isStudent: !scope.member });
   const fileId = createId();
   await getCollection(scope, fileCollection).insertOne({
