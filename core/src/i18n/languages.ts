@@ -7,7 +7,7 @@ interface Translation {
   load: () => Promise<{ default: LanguageDefinition }>;
 }
 
-export const TRANSLATIONS: Translation[] = [];
+export const TRANSLATIONS: Translation[] = [{ code: 'hi', name: 'हिन्दी', load: () => import('./hi') }];
 
 export const LANGUAGES = [{ code: english.code, name: 'English' }, ...TRANSLATIONS];
 export const LANGUAGE_CODES = LANGUAGES.map(({ code }) => code);

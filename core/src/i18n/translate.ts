@@ -81,7 +81,7 @@ export function createLanguage(definition: LanguageDefinition): Language {
   return { code, dateLocale, translate, formatDate };
 }
 
-export const englishDefinition: LanguageDefinition = {
+const englishDefinition: LanguageDefinition = {
   code: 'en',
   messages: en,
   dateLocale: enIN,

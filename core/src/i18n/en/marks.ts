@@ -21,7 +21,6 @@ export const marks = {
   percent: '{{percent}}%',
   newer: 'Newer',
   older: 'Older',
-  columnTitle: '{{title}} ({{maximum}})',
   exportColumnTitle: '{{title}}, {{date}} (out of {{maximum}})',
   averagePercent: 'Average %',
   batch: 'Batch',
