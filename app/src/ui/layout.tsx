@@ -48,7 +48,7 @@ export function EqualRow({ gap = 'md', children }: Pick<StackProps, 'gap' | 'chi
   const isStacked = useIsStackedLayout();
   return (
     <Stack gap={gap} style={!isStacked && ROW_STYLE}>
-      {Children.map(children, (child) => child && <Stack fills={!isStacked}>{child}</Stack>)}
+      {Children.map(children, (child) => (child ? <Stack fills={!isStacked}>{child}</Stack> : null))}
     </Stack>
   );
 }
@@ -58,7 +58,7 @@ export function Columns({ children }: { children: ReactNode }) {
   if (!useIsWideLayout()) return <Stack gap="xl">{children}</Stack>;
   return (
     <Row gap="xl" align="flex-start">
-      {Children.map(children, (child) => child && <Stack fills>{child}</Stack>)}
+      {Children.map(children, (child) => (child ? <Stack fills>{child}</Stack> : null))}
     </Row>
   );
 }

@@ -74,6 +74,8 @@ function createXmlHttpRequestClass(requestLog) {
 }
 
 module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
+  #timers = [];
+
   constructor(config, context) {
     super(config, context);
     for (const [ownerPath, names] of Object.entries(MISSING_BUILT_INS)) {
@@ -92,5 +94,18 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
       requestLog,
       transports: { WebSocket, XMLHttpRequest: createXmlHttpRequestClass(requestLog) },
     };
+
+    for (const name of ['setInterval', 'setTimeout']) {
+      this.global[name] = (...parameters) => {
+        this.#timers.push(globalThis[name](...parameters));
+        return this.#timers.at(-1);
+      };
+    }
+  }
+
+  /** Cancels the timers that outlive the app, such as the query cache's expiry. */
+  async teardown() {
+    for (const timer of this.#timers) clearTimeout(timer);
+    await super.teardown();
   }
 };

@@ -5,12 +5,14 @@ import { Dimensions, NativeModules } from 'react-native';
 import { WINDOW } from './deviceMetrics';
 import { transports } from './phoneEnvironmentValues';
 
-jest.requireActual('react-native/Libraries/Core/setUpXHR');
-// React Native's `fetch` installs itself on first use, together with `Headers`, `Request` and `Response`.
-Object.assign(globalThis, transports, { fetch: globalThis.fetch, self: globalThis, RN$Bridgeless: true });
-
 NativeModules.FileReaderModule = {};
 NativeModules.RNGetRandomValues = {
   getRandomBase64: (byteLength: number) => randomBytes(byteLength).toString('base64'),
 };
 Dimensions.set({ window: WINDOW, screen: WINDOW });
+
+jest.requireActual('react-native/Libraries/Core/setUpXHR');
+Object.assign(globalThis, transports, { self: globalThis, RN$Bridgeless: true });
+// React Native loads each of these on its first read, which would otherwise be in jest's teardown.
+for (const name of ['fetch', 'AbortController', 'AbortSignal', 'Blob', 'File', 'FileReader', 'FormData'])
+  Reflect.get(globalThis, name);
