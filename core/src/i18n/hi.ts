@@ -925,6 +925,7 @@ const messages: Messages = {
     nothingToFree: 'इतनी पुरानी कोई फ़ाइल नहीं है।',
     deleteOldUploads_one: '{{count}} फ़ाइल मिटाएँ ({{size}})',
     deleteOldUploads_other: '{{count}} फ़ाइलें मिटाएँ ({{size}})',
+    tooMuchAtOnce: 'एक बार में {{maximum}} MB तक की फ़ाइलें भेजी जा सकती हैं। कुछ हटाएँ, या बाद में कोशिश करें।',
   },
   home: {
     title: 'होम',
