@@ -124,6 +124,7 @@ test('a bubble sheet answer that arrives after the end counts once the tutor acc
   await page.getByRole('button', { name: /^NEET mock/ }).click();
   await pressButton(page, 'Start test');
   await Promise.all([page.waitForResponse('**/answers'), chooseOption(page, 'Question 1, option B')]);
+  await expect(page.getByRole('img', { name: /^1\. \S/ })).toBeVisible();
   await captureScreen(page, 'exams-bubble-sheet');
   await page.context().setOffline(true);
   await chooseOption(page, 'Question 2, option C');

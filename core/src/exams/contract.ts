@@ -110,7 +110,9 @@ export type StudentExamParams = z.infer<typeof studentContentParamsSchema>;
 
 export const examsContract = {
   create: defineRoute('POST', `${BATCH_PATH}/exams`, bulkMeta)
-    .input(batchParamsSchema.extend({ ...examFieldsSchema.shape, paperFileIds: fileIdsSchema.default([]) }))
+    .input(
+      batchParamsSchema.extend({ ...examFieldsSchema.shape, paperFileIds: fileIdsSchema.max(1).default([]) }),
+    )
     .output(idResponseSchema),
   get: defineRoute('GET', EXAM_PATH, staffMeta).input(contentParamsSchema).output(staffExamSchema),
   getQuestion: defineRoute('GET', `${EXAM_PATH}/questions/{index}`, staffMeta)

@@ -66,6 +66,8 @@ const questionSummarySchema = z.object({
 
 const importProblemSchema = z.object({
   line: z.number(),
+  /** The start of the question, by which the tutor finds it. */
+  excerpt: z.string(),
   reason: z.enum(['noAnswer', 'invalidAnswer', 'invalidOptions', 'invalidText', 'invalidMaths']),
 });
 export type ImportProblem = z.infer<typeof importProblemSchema>;

@@ -8,6 +8,16 @@ import {
 import { questionTextsSchema, type ImportProblem, type QuestionSource } from './contract';
 import { splitQuestions, type QuestionBlock } from './splitQuestions';
 
+const EXCERPT_LENGTH = 80;
+
+export function createImportProblem(
+  line: number,
+  text: string,
+  reason: ImportProblem['reason'],
+): ImportProblem {
+  return { line, reason, excerpt: text.trim().slice(0, EXCERPT_LENGTH) };
+}
+
 /** Reads labels, a label followed by its option's text (`(b) 9 m`), or an option's text alone. */
 function resolveKey(answer: string, options: string[], hasNumericLabels: boolean): AnswerKey | null {
   const key = parseAnswerKey(answer, options.length);
@@ -67,7 +77,8 @@ export function parseQuestions(text: string) {
   const problems: ImportProblem[] = [];
   for (const block of mergePlainParagraphs(splitQuestions(text))) {
     const result = buildQuestion(block);
-    if (typeof result === 'string') problems.push({ line: block.line, reason: result });
+    if (typeof result === 'string')
+      problems.push(createImportProblem(block.line, block.textLines.join(' '), result));
     else questions.push({ ...result, line: block.line });
   }
   return { questions, problems };

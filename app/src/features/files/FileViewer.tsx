@@ -27,7 +27,7 @@ import {
 import { FITTED_ZOOM, MAX_SCALE, scaleAround, type Zoom } from './zoom';
 import { ZoomableView } from './ZoomableView';
 
-function ZoomButtons({ zoomStore }: { zoomStore: StoreApi<Zoom> }) {
+export function ZoomButtons({ zoomStore }: { zoomStore: StoreApi<Zoom> }) {
   const t = useTranslate();
   const canZoomOut = useStore(zoomStore, ({ scale }) => scale > 1);
   const canZoomIn = useStore(zoomStore, ({ scale }) => scale < MAX_SCALE);
@@ -52,7 +52,7 @@ function ZoomButtons({ zoomStore }: { zoomStore: StoreApi<Zoom> }) {
   );
 }
 
-function PdfDocument({ uri, zoomStore }: { uri: string; zoomStore: StoreApi<Zoom> }) {
+export function PdfDocument({ uri, zoomStore }: { uri: string; zoomStore: StoreApi<Zoom> }) {
   const t = useTranslate();
   const { PdfViewer } = useAdapters();
   const scale = useStore(zoomStore, (zoom) => zoom.scale);

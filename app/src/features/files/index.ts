@@ -6,3 +6,4 @@ export * from './FileViewer';
 export * from './StoredImage';
 export { usePickFiles, type FileSource } from './usePickFiles';
 export * from './readAsBase64';
+export * from './InlinePdf';

@@ -43,8 +43,12 @@ function PreviewList({ workspaceId, preview }: { workspaceId: string; preview: P
       }
       ListHeaderComponent={
         <Stack gap="sm">
-          {preview.problems.map(({ line, reason }) => (
-            <Notice key={line} tone="warning" text={t(`questions.problems.${reason}`, { line })} />
+          {preview.problems.map(({ line, reason, excerpt }) => (
+            <Notice
+              key={line}
+              tone="warning"
+              text={[t(`questions.problems.${reason}`, { line }), excerpt].join('\n')}
+            />
           ))}
         </Stack>
       }

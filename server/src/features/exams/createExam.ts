@@ -1,5 +1,6 @@
 import type { ApiInputs } from '@tuition/core/contract';
 import type { ExamQuestion } from '@tuition/core/exams';
+import { PDF_MIME_TYPE } from '@tuition/core/files';
 import { inferQuestionKind, MAX_QUESTION_COUNT, parseKeyList } from '@tuition/core/questions';
 import { pick } from 'es-toolkit';
 import { getCollection } from '../../access';
@@ -100,7 +101,6 @@ async function copyBankQuestions(
 export async function createExam(scope: StaffScope, request: CreateRequest): Promise<string> {
   const { batchId, type, source, sections } = request;
   const isPdf = source === 'pdf';
-  if (isPdf && request.paperFileIds.length === 0) throw createError('BAD_REQUEST', 'exams.paperRequired');
   const schedule = resolveSchedule(scope.now, type, request);
   const bankSections = isPdf ? [] : await loadBankSections(scope, sections);
   const questions = buildExamQuestions(sections, isPdf ? sections.map(parseKeySection) : bankSections);
@@ -108,6 +108,8 @@ export async function createExam(scope: StaffScope, request: CreateRequest): Pro
 
   const fields = { ...schedule, batchId, type, source, questions };
   const exam = { ...fields, _id: await createQuestionContent(scope, batchId, toContentFields(fields)) };
+  const paperFiles = isPdf ? await attachExamFiles(scope, exam, 'paper', request.paperFileIds) : [];
+  if (isPdf && paperFiles[0]?.mime !== PDF_MIME_TYPE) throw createError('BAD_REQUEST', 'exams.paperRequired');
   await copyBankQuestions(scope, exam, bankSections.flat());
   await getCollection(scope, examCollection).insertOne({
     ...exam,
@@ -116,7 +118,7 @@ export async function createExam(scope: StaffScope, request: CreateRequest): Pro
     showsTopRanks: false,
     isPaperShared: false,
     sectionNames: sections.map(({ name }) => name),
-    paperFiles: isPdf ? await attachExamFiles(scope, exam, 'paper', request.paperFileIds) : [],
+    paperFiles,
   });
   return exam._id;
 }

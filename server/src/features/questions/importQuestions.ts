@@ -1,5 +1,10 @@
 import type { ApiInputs } from '@tuition/core/contract';
-import { MAX_QUESTION_COUNT, MAX_QUESTION_FILE_BYTES, parseQuestions } from '@tuition/core/questions';
+import {
+  createImportProblem,
+  MAX_QUESTION_COUNT,
+  MAX_QUESTION_FILE_BYTES,
+  parseQuestions,
+} from '@tuition/core/questions';
 import { detect as detectEncoding } from 'chardet';
 import { omit, sortBy } from 'es-toolkit';
 import iconv from 'iconv-lite';
@@ -31,7 +36,7 @@ export async function previewImport(text: string) {
       questions.push({ ...(await renderQuestion(source)), line, pictures: [], solutionPictures: [] });
     } catch (error) {
       if (!hasErrorCode(error, 'BAD_REQUEST')) throw error;
-      problems.push({ line, reason: 'invalidMaths' });
+      problems.push(createImportProblem(line, source.text, 'invalidMaths'));
     }
   }
   return { questions, problems: sortBy(problems, ['line']) };

@@ -36,7 +36,7 @@ test('the sample imports its four complete questions', async () => {
 
 test("the preview names the line of the sample's question that has no answer", async () => {
   expect((await api.previewImport({ workspaceId, text: sampleText })).problems).toEqual([
-    { line: 26, reason: 'noAnswer' },
+    { line: 26, reason: 'noAnswer', excerpt: 'Which of these is a vector?' },
   ]);
 });
 

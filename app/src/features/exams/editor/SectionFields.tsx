@@ -7,7 +7,7 @@ import { useWatch } from 'react-hook-form';
 import type * as z from 'zod';
 import { CheckboxField, ChoiceField, TextField, useFieldBinding, type ZodForm } from '../../../forms';
 import { useTranslate } from '../../../i18n';
-import { Button, ChoiceInput, EqualRow, FieldFrame, joinDetails, Notice, Row } from '../../../ui';
+import { Button, ChoiceInput, EqualRow, FieldFrame, joinDetails, Notice, Stack } from '../../../ui';
 
 type PresetName = keyof typeof MARKING_PRESETS;
 const PRESET_NAMES = Object.keys(MARKING_PRESETS) as PresetName[];
@@ -101,7 +101,7 @@ export function BankQuestionsField({
       label={t('exams.questionCount', { count: value.length })}
       error={value.length === 0 ? error : undefined}
     >
-      <Row wraps>
+      <Stack gap="sm">
         <Button
           variant="secondary"
           icon={ClipboardPaste}
@@ -114,7 +114,7 @@ export function BankQuestionsField({
           label={t('exams.pickFromBank')}
           onPress={() => onAdd('bank')}
         />
-      </Row>
+      </Stack>
     </FieldFrame>
   );
 }

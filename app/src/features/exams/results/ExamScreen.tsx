@@ -1,5 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Send from 'lucide-react-native/icons/send';
 import { useApiQuery, useApiWrite, usePagedQuery } from '../../../api';
 import { useTranslate } from '../../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../../navigation';
@@ -34,6 +35,9 @@ export default function ExamScreen({ params: { section, ...params } }: ScreenPro
     if (await confirmAction(request)) await releaseResults(params);
   }
 
+  const releaseAction = canRelease && { label: t('exams.release'), icon: Send, onPress: confirmRelease };
+  // Releasing closes the test, so it is not the main action until someone has finished.
+  const hasFinishedAttempt = attemptsQuery.data?.items.some(({ isFinished }) => isFinished) ?? false;
   return (
     <Screen
       title={title}
@@ -50,10 +54,11 @@ export default function ExamScreen({ params: { section, ...params } }: ScreenPro
       menu={
         exam && [
           exam.releasedAt === null && { label: t('submissions.remindRest'), icon: Bell, onPress: remindRest },
+          !hasFinishedAttempt && releaseAction,
           removeAction,
         ]
       }
-      mainAction={canRelease && { label: t('exams.release'), onPress: confirmRelease }}
+      mainAction={hasFinishedAttempt && releaseAction}
       tabs={
         <Tabs
           label={t('content.sections')}

@@ -3,8 +3,17 @@ import { toggleOption, type QuestionOutline, type StudentExam } from '@tuition/c
 import { OPTION_LETTERS } from '@tuition/core/questions';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useTranslate } from '../../../i18n';
-import { createStyles, Row, spacing, Stack, Text, ToggleIconButton, Touchable } from '../../../ui';
-import { AttachmentList } from '../../files';
+import {
+  createStyles,
+  Row,
+  spacing,
+  Stack,
+  Text,
+  ToggleIconButton,
+  Touchable,
+  useIsWideLayout,
+} from '../../../ui';
+import { InlinePdf } from '../../files';
 import { OptionBubble } from '../../questions';
 import { NumberInput } from './NumberInput';
 import type { Attempt } from './useAttempt';
@@ -59,7 +68,7 @@ function BubbleRow({ question, attempt }: { question: QuestionOutline; attempt: 
   );
 }
 
-/** The answer sheet of a PDF paper. The paper stays one tap away while the sheet scrolls. */
+/** A PDF paper and its answer sheet, which scroll separately. */
 export function BubbleSheet({
   workspaceId,
   exam,
@@ -71,40 +80,45 @@ export function BubbleSheet({
 }) {
   const t = useTranslate();
   const styles = useStyles();
+  const isWide = useIsWideLayout();
+  const [paper] = exam.paperFiles;
   return (
-    <>
-      <Stack padding="md">
-        <AttachmentList workspaceId={workspaceId} files={exam.paperFiles} />
+    <Stack fills gap="none" style={isWide && styles.wideLayout}>
+      {paper && <InlinePdf workspaceId={workspaceId} file={paper} />}
+      <Stack gap="none" style={isWide ? styles.wideSheet : styles.sheet}>
+        <FlashList
+          data={exam.questions}
+          extraData={attempt}
+          keyExtractor={({ index }) => String(index)}
+          keyboardShouldPersistTaps="handled"
+          renderItem={({ item, index }) => (
+            <>
+              {item.sectionIndex !== exam.questions[index - 1]?.sectionIndex && (
+                <Row wraps justify="space-between" style={styles.sectionHeader}>
+                  <Text role="heading" aria-level={2} variant="strong">
+                    {exam.sectionNames[item.sectionIndex]}
+                  </Text>
+                  <Text variant="caption">
+                    {t('exams.markingSummary', {
+                      correct: item.marking.correctMarks,
+                      penalty: item.marking.penalty,
+                    })}
+                  </Text>
+                </Row>
+              )}
+              <BubbleRow question={item} attempt={attempt} />
+            </>
+          )}
+        />
       </Stack>
-      <FlashList
-        data={exam.questions}
-        extraData={attempt}
-        keyExtractor={({ index }) => String(index)}
-        keyboardShouldPersistTaps="handled"
-        renderItem={({ item, index }) => (
-          <>
-            {item.sectionIndex !== exam.questions[index - 1]?.sectionIndex && (
-              <Row wraps justify="space-between" style={styles.sectionHeader}>
-                <Text role="heading" aria-level={2} variant="strong">
-                  {exam.sectionNames[item.sectionIndex]}
-                </Text>
-                <Text variant="caption">
-                  {t('exams.markingSummary', {
-                    correct: item.marking.correctMarks,
-                    penalty: item.marking.penalty,
-                  })}
-                </Text>
-              </Row>
-            )}
-            <BubbleRow question={item} attempt={attempt} />
-          </>
-        )}
-      />
-    </>
+    </Stack>
   );
 }
 
 const useStyles = createStyles((colors) => ({
+  wideLayout: { flexDirection: 'row' },
+  sheet: { height: '42%', borderTopWidth: 1, borderColor: colors.outline },
+  wideSheet: { width: 340, borderLeftWidth: 1, borderColor: colors.outline },
   sectionHeader: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   row: {
     paddingLeft: spacing.lg,

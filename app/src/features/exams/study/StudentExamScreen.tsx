@@ -50,7 +50,7 @@ export default function StudentExamScreen({ params }: ScreenProps<'StudentExam'>
   const hasSolutions = Boolean(query.data?.releasedAt ?? query.data?.result);
   return (
     <Screen
-      width="narrow"
+      width={query.data?.source === 'pdf' ? 'regular' : 'narrow'}
       title={query.data?.title ?? t('content.types.test')}
       mainAction={
         hasSolutions && {
