@@ -11,6 +11,8 @@ import {
 import { signInUser, type RunningServer, type SignedInUser } from '../support/users';
 
 export const DEMO_TUTOR_EMAIL = 'asha@sunrise.example';
+export const DEMO_MANAGER_EMAIL = 'manoj@sunrise.example';
+export const DEMO_TEACHER_EMAIL = 'tara@sunrise.example';
 export const DEMO_STUDENT_EMAIL = 'aarav@student.example';
 
 export interface DemoBatch extends Classroom {

@@ -12,7 +12,12 @@ import { userCollection } from '../../server/src/access';
 import { createServer } from '../../server/src/createServer';
 import type { Services } from '../../server/src/ports/Services';
 import { parseEnvironment, SetupError } from '../../server/src/settings';
-import { DEMO_STUDENT_EMAIL, DEMO_TUTOR_EMAIL } from '../demo/demoInstitute';
+import {
+  DEMO_MANAGER_EMAIL,
+  DEMO_STUDENT_EMAIL,
+  DEMO_TEACHER_EMAIL,
+  DEMO_TUTOR_EMAIL,
+} from '../demo/demoInstitute';
 import { loadDemoData } from '../demo/loadDemoData';
 import { createDevServices } from '../standIns/createDevServices';
 import { getStoredCollection } from '../support/classroom';
@@ -92,6 +97,8 @@ export async function startDevServer(realServices: Partial<Services> = {}): Prom
   console.log(`
 Tuition is running at ${url}
   Tutor login:   ${DEMO_TUTOR_EMAIL}
+  Manager login: ${DEMO_MANAGER_EMAIL}
+  Teacher login: ${DEMO_TEACHER_EMAIL}
   Student login: ${DEMO_STUDENT_EMAIL}
   Sign-in codes appear here and at ${url}/dev/mail
 `);

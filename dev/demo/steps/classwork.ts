@@ -1,7 +1,7 @@
-import { addDays } from 'date-fns/addDays';
 import { createAssignment, recordPaperTest, submitPages } from '../../support/classwork';
 import { createWorksheetPdf, uploadFile } from '../../support/sampleFiles';
 import type { DemoBatch, DemoStep } from '../demoInstitute';
+import { getDemoInstant } from '../getDemoInstant';
 
 const PAPER_TESTS = [
   { daysAgo: 60, title: 'Real numbers', marks: [15, 22, 11, 19.5, 21, 17, 8, 18] },
@@ -62,7 +62,7 @@ export const demoSteps: DemoStep[] = [
         title: 'Balancing equations',
         body: String.raw`<p>Count the atoms on each side:</p><p>$$\ce{2H2 + O2 -> 2H2O}$$</p>`,
       });
-      const dueAt = addDays(now, 2).toISOString();
+      const dueAt = getDemoInstant(now, 2, '20:00').toISOString();
       await submitAndEvaluate(
         maths,
         await createAssignment(maths, {
@@ -83,7 +83,7 @@ export const demoSteps: DemoStep[] = [
         topic: 'Quadratic equations',
         body: '<p>Solve by factorisation. <b>Show every step.</b></p><ol><li>$x^2 - 5x + 6 = 0$</li><li>$2x^2 - 8 = 0$</li></ol>',
         attachmentIds: [await uploadFile(owner, workspaceId, await createWorksheetPdf())],
-        dueAt: addDays(now, 3).toISOString(),
+        dueAt: getDemoInstant(now, 3, '20:00').toISOString(),
       });
       for (const student of maths.students.slice(1, 5)) await submitPages(student, params);
       for (const day of [1, 2, 3]) {
@@ -93,8 +93,8 @@ export const demoSteps: DemoStep[] = [
           topic: 'Kinematics',
           body: `<p>A particle moves as $s = ${day + 1}t^2 + 3t$. Find its speed at $t = 2$.</p>`,
           state: 'scheduled',
-          publishAt: addDays(now, day + 1).toISOString(),
-          dueAt: addDays(now, day + 2).toISOString(),
+          publishAt: getDemoInstant(now, day + 1, '06:00').toISOString(),
+          dueAt: getDemoInstant(now, day + 1, '21:00').toISOString(),
         });
       }
     },

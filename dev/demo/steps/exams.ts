@@ -1,7 +1,7 @@
 import { MARKING_PRESETS } from '@tuition/core/exams';
-import { addDays } from 'date-fns/addDays';
 import { sitExam } from '../../support/exams';
 import type { DemoBatch, DemoStep } from '../demoInstitute';
+import { getDemoInstant } from '../getDemoInstant';
 
 const TEXTS_BY_CHAPTER = {
   Electricity: String.raw`1. A 12 V battery drives 2 A through a wire. Its resistance is
@@ -49,7 +49,7 @@ export const demoSteps: DemoStep[] = [
         ...science.params,
         source: 'bank' as const,
         sections: await importSections(science),
-        closesAt: addDays(now, 7).toISOString(),
+        closesAt: getDemoInstant(now, 7, '21:00').toISOString(),
         durationMinutes: 15,
       };
       const { id } = await owner.api.exams.create({ ...fields, type: 'test', title: 'Weekly quiz 6' });

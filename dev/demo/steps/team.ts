@@ -2,7 +2,7 @@ import type { InvitationFields } from '@tuition/core/team';
 import { uploadFile } from '../../support/sampleFiles';
 import { createSampleLogo } from '../../support/sampleLogo';
 import { signInUser } from '../../support/users';
-import type { DemoInstitute, DemoStep } from '../demoInstitute';
+import { DEMO_MANAGER_EMAIL, DEMO_TEACHER_EMAIL, type DemoInstitute, type DemoStep } from '../demoInstitute';
 
 async function inviteAndAccept(
   { server, owner, workspaceId }: DemoInstitute,
@@ -24,12 +24,12 @@ export const demoSteps: DemoStep[] = [
         fileId: await uploadFile(owner, workspaceId, await createSampleLogo()),
       });
       await inviteAndAccept(demo, 'Tara Nair', {
-        email: 'tara@sunrise.example',
+        email: DEMO_TEACHER_EMAIL,
         role: 'teacher',
         batchIds: [science.batchId],
       });
       await inviteAndAccept(demo, 'Manoj Kulkarni', {
-        email: 'manoj@sunrise.example',
+        email: DEMO_MANAGER_EMAIL,
         role: 'manager',
         batchIds: [],
       });
