@@ -4,7 +4,7 @@ import { useContext } from 'react';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation, useExtensions } from '../../navigation';
 import { MembershipContext } from '../../session';
-import { ActionGrid, ListRow, RowGroup, Section, type Action } from '../../ui';
+import { ActionGrid, ListRow, RowGroup, Section, useIsWideLayout, type Action } from '../../ui';
 
 function MenuRows({ actions }: { actions: Action[] }) {
   return (
@@ -20,6 +20,7 @@ function MenuRows({ actions }: { actions: Action[] }) {
 export function MenuItems() {
   const t = useTranslate();
   const navigation = useAppNavigation();
+  const hasSidebar = useIsWideLayout();
   const membership = useContext(MembershipContext);
   const params = membership ? { workspaceId: membership.workspaceId } : undefined;
   const actions = useExtensions(membership ? 'staffMenuItems' : 'studentMenuItems').map(
@@ -35,7 +36,7 @@ export function MenuItems() {
   const [administrativeActions, dailyActions] = partition(actions, (action) => action.isAdministrative);
   return (
     <>
-      <ActionGrid actions={dailyActions} />
+      {!hasSidebar && <ActionGrid actions={dailyActions} />}
       {administrativeActions.length > 0 && (
         <Section title={t('account.workspaceGroup')}>
           <MenuRows actions={administrativeActions} />

@@ -7,9 +7,11 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { useWorkspace } from '../../session';
-import { Badge, Button, Icon, ListRow, Row, RowGroup, Section, spacing, type Action } from '../../ui';
+import { Badge, Button, Icon, ListRow, Row, RowGroup, Section, spacing, Stack, type Action } from '../../ui';
 
 const STEP_NAMES = ['workspace', 'batch', 'student'] as const;
+/** Aligns the labels of text buttons with the title of a `ListRow` that has an icon. */
+const OTHER_ACTIONS_STYLE = { paddingLeft: 42, paddingBottom: spacing.xs };
 
 export interface SetupStep {
   name: 'batch' | 'student';
@@ -67,18 +69,20 @@ export function SetupChecklist({ step }: { step: SetupStep }) {
             trailing={<Badge tone="success" label={t('common.done')} />}
           />
         ))}
-        <ListRow
-          icon={CircleDot}
-          color="brand"
-          title={t(`home.setup.steps.${step.name}`)}
-          subtitle={t(`home.setup.hints.${step.name}`)}
-        >
-          <Row wraps style={{ paddingVertical: spacing.sm }}>
+        <Stack gap="none">
+          <ListRow
+            icon={CircleDot}
+            color="brand"
+            title={t(`home.setup.steps.${step.name}`)}
+            subtitle={t(`home.setup.hints.${step.name}`)}
+            onPress={step.mainAction.onPress}
+          />
+          <Row wraps style={OTHER_ACTIONS_STYLE}>
             {step.otherActions.map((action) => (
-              <Button key={action.label} variant="secondary" {...action} />
+              <Button key={action.label} variant="text" {...action} />
             ))}
           </Row>
-        </ListRow>
+        </Stack>
         {STEP_NAMES.slice(currentIndex + 1).map((name) => (
           <ListRow key={name} icon={Circle} color="muted" title={t(`home.setup.steps.${name}`)} />
         ))}

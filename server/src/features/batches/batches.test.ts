@@ -20,6 +20,13 @@ test('twenty parallel creations on Basic make three batches', async () => {
   expect(await institute.owner.api.batches.list({ workspaceId: institute.workspaceId })).toHaveLength(3);
 });
 
+test('batches are listed by title, with Class 9 before Class 10', async () => {
+  const institute = await createInstitute(server);
+  for (const grade of ['JEE', 'Class 10', 'Class 9']) await addBatch(institute, { grade });
+  const batches = await institute.owner.api.batches.list({ workspaceId: institute.workspaceId });
+  expect(batches.map(({ title }) => title)).toEqual(['Class 9 Maths', 'Class 10 Maths', 'JEE Maths']);
+});
+
 test('an archived batch does not count against the limit until it is restored', async () => {
   const classroom = await createClassroom(server);
   await classroom.owner.api.batches.setArchived({ ...classroom.params, archived: true });

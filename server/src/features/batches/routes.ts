@@ -7,13 +7,17 @@ import { batchCollection } from './store';
 import { setBatchArchived, updateBatch } from './updateBatch';
 import { toStaffBatch, toStudentBatch } from './views';
 
+const titleCollator = new Intl.Collator('en-IN', { numeric: true });
+
 export const batchesRoutes = {
   list: staffApi.batches.list.handler(async ({ context, input }) => {
     const batches = await getCollection(context, batchCollection).find(
       { archived: input.state === 'archived', ...buildBatchAccessFilter(context.member, '_id') },
       { sort: { _id: 1 } },
     );
-    return batches.map((batch) => toStaffBatch(context, batch));
+    return batches
+      .map((batch) => toStaffBatch(context, batch))
+      .sort((first, second) => titleCollator.compare(first.title, second.title));
   }),
 
   get: staffApi.batches.get.handler(async ({ context, input }) =>

@@ -53,6 +53,11 @@ async function listNames(consent) {
   return items.map(({ studentName }) => studentName);
 }
 
+test('the list of parents is searched by the name of the student', async () => {
+  const { items } = await api.parents.list({ workspaceId: classroom.workspaceId, search: 'meer' });
+  expect(items.map(({ id }) => id)).toEqual([meera.studentId]);
+});
+
 describe('the link', () => {
   test('parallel requests create one link', async () => {
     const links = await Promise.all(range(5).map(() => api.parents.createLink(meera)));
