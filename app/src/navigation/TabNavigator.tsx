@@ -3,7 +3,16 @@ import { useNavigationState, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslate } from '../i18n';
-import { createStyles, Icon, RADIUS, spacing, Text, Touchable, useIsWideLayout } from '../ui';
+import {
+  createStyles,
+  Icon,
+  MAX_BAR_LABEL_SCALE,
+  RADIUS,
+  spacing,
+  Text,
+  Touchable,
+  useIsWideLayout,
+} from '../ui';
 import { HasTabBarContext } from '../ui/Screen';
 import type { TabDefinition, TabProps } from './AppFeature';
 import { useExtensions } from './extensions';
@@ -35,7 +44,7 @@ function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs:
             <View style={[styles.iconFrame, isSelected && styles.selectedIconFrame]}>
               <Icon icon={tab.icon} color={color} size={22} />
             </View>
-            <Text variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            <Text variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_LABEL_SCALE}>
               {t(tab.labelKey)}
             </Text>
           </Touchable>
@@ -84,7 +93,8 @@ const useStyles = createStyles((colors) => ({
     borderTopColor: colors.rule,
     borderTopWidth: 1,
   },
-  tab: { flex: 1, alignItems: 'center', paddingTop: 6, paddingBottom: spacing.xs },
+  // A long label takes its width from the short ones.
+  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', paddingTop: 6, paddingBottom: spacing.xs },
   iconFrame: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs, borderRadius: RADIUS },
   selectedIconFrame: { backgroundColor: colors.brandTint },
 }));

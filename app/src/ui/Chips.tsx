@@ -112,7 +112,7 @@ const useStyles = createStyles((colors) => ({
   wrappingGroup: { flexWrap: 'wrap' },
   scroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
   scrollerContent: { paddingHorizontal: spacing.lg },
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: spacing.xs },
   chip: {
     paddingHorizontal: spacing.md,
     paddingVertical: 9,

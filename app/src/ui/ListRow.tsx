@@ -76,6 +76,19 @@ export function ListRow({
   );
 }
 
+/** Holds several parts of a row's `trailing`: one above the other, or in a line when they move below the title. */
+export function TrailingGroup({ gap = 'xs', children }: { gap?: keyof typeof spacing; children: ReactNode }) {
+  return useIsStackedLayout() ? (
+    <Row fills wraps>
+      {children}
+    </Row>
+  ) : (
+    <Stack gap={gap} align="flex-end">
+      {children}
+    </Stack>
+  );
+}
+
 /** Joins the parts of a subtitle, skipping the absent ones. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');

@@ -4,7 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useFormat, useTranslate } from '../i18n';
 import { IconButton } from './Button';
 import { Row } from './layout';
-import { Text } from './Text';
+import { MAX_HEADING_SCALE, Text } from './Text';
 
 const STEPPER_STYLE = { width: '100%', maxWidth: 430, alignSelf: 'center' } as const;
 
@@ -20,7 +20,7 @@ export function PeriodStepper({ title, previousLabel, nextLabel, onStep }: Perio
   return (
     <Row wraps={false} justify="space-between" style={STEPPER_STYLE}>
       <IconButton icon={ChevronLeft} label={previousLabel} onPress={() => onStep(-1)} />
-      <Text variant="heading" align="center" aria-live="polite">
+      <Text variant="heading" align="center" aria-live="polite" maxFontSizeMultiplier={MAX_HEADING_SCALE}>
         {title}
       </Text>
       <IconButton icon={ChevronRight} label={nextLabel} onPress={() => onStep(1)} />

@@ -1,4 +1,5 @@
-import { ScrollView, View } from 'react-native';
+import { useEffect, useRef, useState, type ComponentRef } from 'react';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import type { SingleChoiceProps } from './Chips';
 import { Text } from './Text';
 import { createStyles, spacing, useIsWideLayout } from './theme';
@@ -8,9 +9,24 @@ import { Touchable } from './Touchable';
 export function Tabs<Value extends string>({ label, options, value, onChange }: SingleChoiceProps<Value>) {
   const styles = useStyles();
   const isWide = useIsWideLayout();
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [barWidth, setBarWidth] = useState(0);
+  const [centersByValue, setCentersByValue] = useState<Partial<Record<string, number>>>({});
+  const scrollOffset = Math.max(0, (centersByValue[value ?? ''] ?? 0) - barWidth / 2);
+
+  // Centres the selected tab when the tabs do not all fit.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ x: scrollOffset, animated: false });
+  }, [scrollOffset]);
+
+  function recordCenter(tabValue: Value, { nativeEvent: { layout } }: LayoutChangeEvent) {
+    setCentersByValue((centers) => ({ ...centers, [tabValue]: layout.x + layout.width / 2 }));
+  }
+
   return (
-    <View style={styles.bar}>
+    <View style={styles.bar} onLayout={(event) => setBarWidth(event.nativeEvent.layout.width)}>
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={isWide ? styles.wideContent : styles.content}
@@ -23,6 +39,7 @@ export function Tabs<Value extends string>({ label, options, value, onChange }: 
                 key={option.value}
                 role="tab"
                 aria-selected={isSelected}
+                onLayout={(event) => recordCenter(option.value, event)}
                 onPress={() => onChange(option.value)}
                 style={[styles.tab, isWide && styles.wideTab, isSelected && styles.selectedTab]}
               >

@@ -4,6 +4,10 @@ import { BrowserFontScaleContext, typography, useColors, type Colors } from './t
 
 /** Headings grow less than body text, as they do in Android's and iOS's own text styles. */
 export const MAX_HEADING_SCALE = 1.5;
+/** For a cell of a grid whose columns must all fit a small phone. */
+export const MAX_CELL_TEXT_SCALE = 1.4;
+/** For the label below an icon, in a bar that must fit six of them. */
+export const MAX_BAR_LABEL_SCALE = 1.2;
 
 interface TextProps extends ComponentProps<typeof NativeText> {
   variant?: keyof typeof typography;

@@ -15,7 +15,7 @@ body{background:var(--ground);color:var(--text);font:1rem/1.5 Mukta,system-ui,sa
 header{background:var(--bar);color:#fff}
 header>div,main{max-width:560px;margin:auto;padding:16px}
 main,section,form{display:grid;gap:12px;grid-template-columns:minmax(0,1fr)}
-main{gap:16px}
+main{gap:16px;container-type:inline-size}
 section{padding:16px;border:1px solid var(--rule);border-radius:6px;background:var(--surface)}
 h1{font-size:1.25rem}
 h2{font-size:1.125rem}
@@ -32,6 +32,7 @@ button,.button{display:block;border:0;background:var(--brand);color:var(--onBran
 button:active,.button:active,button:disabled{opacity:.7}
 .secondary{background:var(--brandTint);color:var(--brand)}
 .row{display:flex;gap:12px;align-items:center;justify-content:space-between}
+.wraps{flex-wrap:wrap;row-gap:0}
 .row>button,.row>.button,.row>.badge{flex:none}
 .languages{flex:none;display:grid;gap:4px}
 .languages a{padding:10px 12px;border:1px solid;border-radius:6px;color:inherit;text-decoration:none}
@@ -45,4 +46,5 @@ button:active,.button:active,button:disabled{opacity:.7}
 .warning{background:var(--warningTint);color:var(--warning)}
 .danger{background:var(--dangerTint);color:var(--danger)}
 .picture{width:220px;max-width:100%;margin:auto}
+@container(max-width:14rem){td{display:block}.number{padding:0 0 8px;text-align:left}nav h2{font-size:.75rem}.figure{font-size:1.5rem}}
 `;

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '../../i18n';
-import { createStyles, Icon, Row, spacing, Stack, Text, useIsWideLayout } from '../../ui';
+import { createStyles, Icon, Row, spacing, Stack, Text, useIsStackedLayout, useIsWideLayout } from '../../ui';
 import { useFieldScrollProps } from '../../ui/keyboard';
 import { LanguageChoice } from './LanguageChoice';
 
@@ -13,6 +13,7 @@ export function SignInLayout({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   const scrollProps = useFieldScrollProps();
   const isWide = useIsWideLayout();
+  const isStacked = useIsStackedLayout();
   return (
     <KeyboardAvoidingView
       role="main"
@@ -31,7 +32,7 @@ export function SignInLayout({ children }: { children: ReactNode }) {
             <Text role="heading" aria-level={1} variant="display" color="onBar">
               {t('auth.headline')}
             </Text>
-            <Text color="onBarMuted">{t('auth.tagline')}</Text>
+            {!isStacked && <Text color="onBarMuted">{t('auth.tagline')}</Text>}
           </Stack>
         </View>
         <View style={[isWide && styles.widePane, { paddingBottom: insets.bottom }]}>

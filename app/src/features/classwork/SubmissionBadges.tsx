@@ -1,6 +1,6 @@
 import type { SubmissionSummary } from '@tuition/core/classwork';
 import { useTranslate } from '../../i18n';
-import { Badge, Stack } from '../../ui';
+import { Badge, TrailingGroup } from '../../ui';
 
 const TONES_BY_STATUS = {
   submitted: 'info',
@@ -20,9 +20,9 @@ export function SubmissionBadges({
       ? t('submissions.score', { marks, maximum: maxMarks })
       : t(`submissions.statuses.${status}`);
   return (
-    <Stack gap="xs" align="flex-end">
+    <TrailingGroup>
       <Badge tone={TONES_BY_STATUS[status]} label={label} />
       {isLate && status !== 'late' && <Badge tone="danger" label={t('submissions.statuses.late')} />}
-    </Stack>
+    </TrailingGroup>
   );
 }

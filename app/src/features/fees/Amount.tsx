@@ -1,7 +1,7 @@
 import { formatRupees } from '@tuition/core/common';
 import type { LedgerEntry } from '@tuition/core/fees';
 import { useTranslate } from '../../i18n';
-import { Badge, Stack, Text } from '../../ui';
+import { Badge, Text, TrailingGroup } from '../../ui';
 
 /** A figure at the end of a row. It never wraps: the row's title gives way. */
 export function Amount({ amountInr, isCancelled }: { amountInr: number; isCancelled?: boolean }) {
@@ -20,9 +20,9 @@ export function Amount({ amountInr, isCancelled }: { amountInr: number; isCancel
 export function EntryAmount({ entry }: { entry: LedgerEntry }) {
   const t = useTranslate();
   return (
-    <Stack gap="none" align="flex-end">
+    <TrailingGroup gap="none">
       <Amount amountInr={entry.amountInr} isCancelled={entry.isReversed || entry.kind === 'reversal'} />
       {entry.isReversed && <Badge label={t('fees.statement.reversed')} />}
-    </Stack>
+    </TrailingGroup>
   );
 }

@@ -1,7 +1,7 @@
 import { formatRupees } from '@tuition/core/common';
 import { getFeeStatus, type FeeRecord } from '@tuition/core/fees';
 import { useTranslate } from '../../i18n';
-import { Badge, Stack, Text } from '../../ui';
+import { Badge, Text, TrailingGroup } from '../../ui';
 
 const TONES_BY_STATUS = {
   upcoming: 'info',
@@ -22,13 +22,13 @@ export function FeeStatus({ record }: { record: FeeRecord }) {
   const t = useTranslate();
   const isPartial = getFeeStatus(record) === 'partial';
   return (
-    <Stack gap="xs" align="flex-end">
+    <TrailingGroup>
       <FeeStatusBadge record={record} />
       <Text variant="label">
         {isPartial
           ? t('fees.balance', { amount: formatRupees(record.balanceInr) })
           : formatRupees(record.dueInr)}
       </Text>
-    </Stack>
+    </TrailingGroup>
   );
 }

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import type { PageItem, RouteOutput } from '../../api';
 import { useTranslate } from '../../i18n';
-import { createStyles, spacing, Text, Touchable } from '../../ui';
+import { createStyles, spacing, Text, Touchable, useIsStackedLayout } from '../../ui';
 
 /** Percentages below this are shown in the danger colour. */
 const LOW_PERCENT = 40;
@@ -17,11 +17,14 @@ export function GradebookHeader({
 }) {
   const t = useTranslate();
   const styles = useStyles();
+  const isStacked = useIsStackedLayout();
   return (
     <View style={[styles.row, styles.header]}>
-      <Text variant="micro" color="muted" style={styles.name}>
-        {t('submissions.student')}
-      </Text>
+      {!isStacked && (
+        <Text variant="micro" color="muted" style={styles.name}>
+          {t('submissions.student')}
+        </Text>
+      )}
       {columns.map(({ id, title, maxMarks }) => (
         <Touchable key={id} onPress={() => onOpenColumn(id)} style={[styles.cell, styles.columnButton]}>
           <Text variant="micro" color="brand" align="right" numberOfLines={2}>
@@ -42,11 +45,12 @@ export function GradebookHeader({
 export function GradebookRow({ row, onPress }: { row: PageItem<'marks.getGradebook'>; onPress: () => void }) {
   const t = useTranslate();
   const styles = useStyles();
+  const isStacked = useIsStackedLayout();
   const { averagePercent } = row;
   const isLow = averagePercent !== null && averagePercent < LOW_PERCENT;
   return (
-    <Touchable onPress={onPress} style={styles.row}>
-      <Text variant="label" numberOfLines={2} style={styles.name}>
+    <Touchable onPress={onPress} style={[styles.row, isStacked && styles.stackedRow]}>
+      <Text variant="label" numberOfLines={2} style={isStacked ? styles.stackedName : styles.name}>
         {row.studentName}
       </Text>
       {row.marks.map((marks, index) => (
@@ -72,6 +76,8 @@ const useStyles = createStyles((colors) => ({
   },
   header: { alignItems: 'flex-end', backgroundColor: colors.mutedTint },
   name: { flex: 1.8 },
+  stackedRow: { flexWrap: 'wrap' },
+  stackedName: { width: '100%' },
   cell: { flex: 1 },
   columnButton: { justifyContent: 'flex-end' },
 }));

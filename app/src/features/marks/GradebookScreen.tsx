@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Table from 'lucide-react-native/icons/table';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useApiQuery, usePagedQuery } from '../../api';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
@@ -13,7 +13,8 @@ import { Button, createStyles, DataList, EmptyState, Row, Screen, spacing, useIs
 import { GradebookHeader, GradebookRow } from './GradebookRows';
 
 const PHONE_COLUMN_COUNT = 2;
-const WIDE_COLUMN_COUNT = 8;
+const MAX_COLUMN_COUNT = 8;
+const WINDOW_WIDTH_PER_COLUMN = 160;
 
 export default function GradebookScreen({ params }: ScreenProps<'Gradebook'>) {
   const t = useTranslate();
@@ -21,7 +22,8 @@ export default function GradebookScreen({ params }: ScreenProps<'Gradebook'>) {
   const navigation = useAppNavigation();
   const shareDownload = useShareDownload();
   const isWide = useIsWideLayout();
-  const columnCount = isWide ? WIDE_COLUMN_COUNT : PHONE_COLUMN_COUNT;
+  const fittingColumnCount = Math.floor(useWindowDimensions().width / WINDOW_WIDTH_PER_COLUMN);
+  const columnCount = isWide ? Math.min(MAX_COLUMN_COUNT, fittingColumnCount) : PHONE_COLUMN_COUNT;
   const [columnOffset, setColumnOffset] = useState(0);
   const { data: batch } = useApiQuery('batches.get', params);
   const query = usePagedQuery(

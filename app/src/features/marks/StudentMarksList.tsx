@@ -4,7 +4,7 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import type { ReactNode } from 'react';
 import { usePagedQuery } from '../../api';
 import { useFormat, useTranslate } from '../../i18n';
-import { DataList, joinDetails, LineChart, ListRow, Panel, Stack, StatGrid, Text } from '../../ui';
+import { DataList, joinDetails, LineChart, ListRow, Panel, StatGrid, Text, TrailingGroup } from '../../ui';
 
 const CHARTED_MARK_COUNT = 12;
 
@@ -75,12 +75,12 @@ export function StudentMarksList({
           subtitle={joinDetails(t(`content.types.${mark.type}`), formatRelativeDay(mark.publishedAt))}
           onPress={canOpenMark(mark) ? () => onOpenMark(mark) : undefined}
           trailing={
-            <Stack gap="none" align="flex-end">
+            <TrailingGroup gap="none">
               <Text variant="strong">
                 {t('submissions.score', { marks: mark.marks, maximum: mark.maxMarks })}
               </Text>
               <Text variant="caption">{t('marks.percent', { percent: getPercent(mark) })}</Text>
-            </Stack>
+            </TrailingGroup>
           }
         >
           {mark.feedback !== '' && (

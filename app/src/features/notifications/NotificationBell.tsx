@@ -28,7 +28,7 @@ export function NotificationBell() {
     >
       <Icon icon={Bell} color={useAppBarColor()} size={22} />
       {unreadCount > 0 && (
-        <View style={[styles.count, { backgroundColor: isWide ? colors.brand : colors.onBar }]}>
+        <View aria-hidden style={[styles.count, { backgroundColor: isWide ? colors.brand : colors.onBar }]}>
           <Text variant="micro" color={isWide ? 'onBrand' : 'bar'} allowFontScaling={false}>
             {countText}
           </Text>

@@ -5,7 +5,15 @@ import Minus from 'lucide-react-native/icons/minus';
 import { View } from 'react-native';
 import { useTranslate } from '../../i18n';
 import { useWorkspace } from '../../session';
-import { createStyles, Icon, RowGroup, spacing, Text } from '../../ui';
+import {
+  createStyles,
+  Icon,
+  MAX_CELL_TEXT_SCALE,
+  RowGroup,
+  spacing,
+  Text,
+  useIsStackedLayout,
+} from '../../ui';
 import { formatAmount } from './formatAmount';
 
 const FEATURES = ['analytics', 'aiSuggestions', 'prioritySupport'] as const;
@@ -14,7 +22,7 @@ function CellValue({ value }: { value: string | boolean }) {
   const t = useTranslate();
   if (typeof value === 'string')
     return (
-      <Text variant="label" align="center">
+      <Text variant="label" align="center" maxFontSizeMultiplier={MAX_CELL_TEXT_SCALE}>
         {value}
       </Text>
     );
@@ -33,10 +41,14 @@ interface ComparisonRowProps {
 
 function ComparisonRow({ label, getValue, isHeader }: ComparisonRowProps) {
   const styles = useStyles();
+  const isStacked = useIsStackedLayout();
   const currentPlan = useWorkspace().plan;
   return (
-    <View role="row" style={styles.row}>
-      <View role={isHeader ? 'columnheader' : 'rowheader'} style={styles.labelCell}>
+    <View role="row" style={[styles.row, isStacked && styles.stackedRow]}>
+      <View
+        role={isHeader ? 'columnheader' : 'rowheader'}
+        style={[styles.labelCell, isStacked && styles.stackedLabelCell]}
+      >
         <Text variant="caption">{label}</Text>
       </View>
       {planSchema.options.map((plan) => (
@@ -84,6 +96,8 @@ export function PlanComparison() {
 const useStyles = createStyles((colors) => ({
   row: { flexDirection: 'row', minHeight: 44 },
   labelCell: { flex: 1.3, justifyContent: 'center', paddingLeft: spacing.md, paddingVertical: spacing.xs },
-  valueCell: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  stackedRow: { flexWrap: 'wrap' },
+  stackedLabelCell: { minWidth: '100%' },
+  valueCell: { minHeight: 44, flex: 1, alignItems: 'center', justifyContent: 'center' },
   currentCell: { backgroundColor: colors.brandTint },
 }));

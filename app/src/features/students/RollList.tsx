@@ -55,7 +55,7 @@ export function RollList({ search, header }: { search: string; header: ReactNode
       columns={[
         {
           title: t('enrolments.student'),
-          flex: 2,
+          flex: 3,
           renderCell: (student) => student.name,
           onPress: (student) => navigation.navigate('Student', { workspaceId, studentId: student.id }),
         },

@@ -7,15 +7,13 @@ import { useFormat } from '../../i18n';
 import { useNow } from '../../react/useNow';
 import { Row } from '../layout';
 import { MonthStepper } from '../PeriodStepper';
-import { Text } from '../Text';
+import { MAX_CELL_TEXT_SCALE, Text } from '../Text';
 import { createStyles, RADIUS, TOUCH_TARGET_SIZE } from '../theme';
 import { Touchable } from '../Touchable';
 
 const WEEKDAYS = range(7);
 // Every month shows six weeks, so that the arrows do not move between months.
 const WEEK_INDEXES = range(6);
-/** Seven columns must fit a small phone. */
-const MAX_CELL_TEXT_SCALE = 1.4;
 
 export function Calendar({ value, onChange }: { value: string | null; onChange: (date: string) => void }) {
   const styles = useStyles();

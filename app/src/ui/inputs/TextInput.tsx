@@ -3,10 +3,11 @@ import { useEffect, useEffectEvent, useState, type ComponentProps } from 'react'
 import { TextInput as NativeTextInput, View } from 'react-native';
 import { Icon } from '../Icon';
 import { useScaledTextStyle } from '../Text';
-import { createStyles, spacing, typography, useColors } from '../theme';
+import { createStyles, spacing, typography, useColors, useFontScale } from '../theme';
 import { FieldFrame, useInputStyles, type FieldFrameProps } from './FieldFrame';
 
 const SEARCH_DEBOUNCE_MS = 250;
+const MULTILINE_MIN_HEIGHT = 104;
 
 type NativeProps = ComponentProps<typeof NativeTextInput>;
 export type TextInputProps = NativeProps & FieldFrameProps;
@@ -20,6 +21,7 @@ export function BareTextInput({
 }: NativeProps & { label: string; isInvalid?: boolean }) {
   const inputStyles = useInputStyles();
   const styles = useStyles();
+  const fontScale = useFontScale();
   return (
     <NativeTextInput
       aria-label={label}
@@ -28,7 +30,7 @@ export function BareTextInput({
       style={[
         inputStyles.box,
         useScaledTextStyle(styles.text),
-        props.multiline && styles.multiline,
+        props.multiline && { minHeight: MULTILINE_MIN_HEIGHT * fontScale, textAlignVertical: 'top' },
         isInvalid && inputStyles.invalidBox,
         style,
       ]}
@@ -74,7 +76,6 @@ export function SearchInput({ label, onSearch }: { label: string; onSearch: (tex
 
 const useStyles = createStyles((colors) => ({
   text: { fontFamily: typography.body.fontFamily, fontSize: typography.body.fontSize, color: colors.text },
-  multiline: { minHeight: 104, textAlignVertical: 'top' },
   search: { justifyContent: 'center' },
   searchText: { paddingLeft: 40 },
   searchIcon: { position: 'absolute', left: spacing.md, pointerEvents: 'none' },

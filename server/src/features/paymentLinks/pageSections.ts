@@ -68,7 +68,7 @@ export async function renderUpiCheckout(
     <div class="picture" role="img" aria-label="${translate('paymentLinks.page.qrLabel')}">
       ${new Html(qrSvg)}
     </div>
-    <div class="row">
+    <div class="row wraps">
       <strong>${upiId}</strong>
       <button id="copy" class="secondary" data-text="${upiId}" data-done="${translate('common.copied')}">
         ${translate('common.copy')}

@@ -59,6 +59,7 @@ export function DrawingSurface({ file, annotations, tool, onDraw }: DrawingSurfa
 
   return (
     <View
+      testID="drawing-surface"
       style={[StyleSheet.absoluteFill, styles.surface]}
       onLayout={({ nativeEvent }) => {
         size.current = nativeEvent.layout;

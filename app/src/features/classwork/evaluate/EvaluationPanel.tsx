@@ -15,6 +15,9 @@ import {
   Stack,
   Text,
   TOUCH_TARGET_SIZE,
+  typography,
+  useFontScale,
+  useIsStackedLayout,
   useIsWideLayout,
 } from '../../../ui';
 import { CommentBar } from './CommentBar';
@@ -34,6 +37,9 @@ export function EvaluationPanel({ params, submission, form }: EvaluationPanelPro
   const styles = useStyles();
   const client = useApiClient();
   const isWide = useIsWideLayout();
+  const isStacked = useIsStackedLayout();
+  const fontScale = useFontScale();
+  const oneLineHeight = TOUCH_TARGET_SIZE + typography.body.lineHeight * Math.max(0, fontScale - 1);
   const marksField = useFieldBinding(form, 'marks');
   const { value: feedback = '', ...feedbackField } = useFieldBinding(form, 'feedback');
   const [hasSuggestion, setHasSuggestion] = useState(false);
@@ -89,7 +95,11 @@ export function EvaluationPanel({ params, submission, form }: EvaluationPanelPro
           isInvalid={feedbackField.error !== undefined}
           style={[
             styles.feedback,
-            !isWide && feedback.length <= ONE_LINE_FEEDBACK_LENGTH && styles.shortFeedback,
+            !isWide &&
+              feedback.length <= ONE_LINE_FEEDBACK_LENGTH && {
+                minHeight: oneLineHeight,
+                height: oneLineHeight,
+              },
           ]}
         />
         {submission.submittedAt !== null && (
@@ -115,7 +125,7 @@ export function EvaluationPanel({ params, submission, form }: EvaluationPanelPro
               inputMode="decimal"
               enterKeyHint="done"
               label={t('submissions.marksOutOf', { maximum: maxMarks })}
-              placeholder={t('submissions.marks')}
+              placeholder={isStacked ? undefined : t('submissions.marks')}
               value={String(marksField.value ?? '')}
               onChangeText={marksField.onChange}
               onSubmitEditing={() => void saveOutcome('evaluated')}
@@ -137,7 +147,6 @@ export function EvaluationPanel({ params, submission, form }: EvaluationPanelPro
 }
 
 const useStyles = createStyles(() => ({
-  feedback: { flex: 1, maxHeight: 128 },
-  shortFeedback: { minHeight: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE },
+  feedback: { flex: 1, minHeight: 104, maxHeight: 128 },
   marks: { width: 80, textAlign: 'center' },
 }));

@@ -2,6 +2,7 @@ import { ActivityIndicator, View } from 'react-native';
 import {
   createStyles,
   Icon,
+  MAX_BAR_LABEL_SCALE,
   RADIUS,
   spacing,
   Text,
@@ -48,7 +49,7 @@ export function ControlButton({
           <Icon icon={icon} color={iconColor} size={22} />
         )}
       </View>
-      <Text variant="micro" align="center">
+      <Text variant="micro" align="center" maxFontSizeMultiplier={MAX_BAR_LABEL_SCALE}>
         {label}
       </Text>
     </Touchable>

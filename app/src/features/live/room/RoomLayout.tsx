@@ -1,9 +1,9 @@
 import Maximize from 'lucide-react-native/icons/maximize';
 import Minimize from 'lucide-react-native/icons/minimize';
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTranslate } from '../../../i18n';
-import { createStyles, IconButton, RADIUS, spacing, useIsWideLayout } from '../../../ui';
+import { createStyles, IconButton, RADIUS, spacing, useIsStackedLayout, useIsWideLayout } from '../../../ui';
 import { useKeyboardHeight } from '../../../ui/keyboard';
 import { ControlBar } from './ControlBar';
 import { RoomNotices } from './RoomNotices';
@@ -12,6 +12,8 @@ import { Stage } from './Stage';
 import type { JoinedRoom } from './useRoom';
 
 const PANEL_WIDTH = 360;
+/** The room scrolls when the video and a notice leave less than this, as on a small phone or with large text. */
+const MIN_PANEL_HEIGHTS = { regular: 216, stacked: 300 };
 /** Above the ratio of an upright phone whose window has been shortened by the keyboard. */
 const LANDSCAPE_ASPECT_RATIO = 1.5;
 
@@ -21,6 +23,7 @@ export function RoomLayout({ room, onEnd }: { room: JoinedRoom; onEnd: () => Pro
   const styles = useStyles();
   const [isEnlarged, setIsEnlarged] = useState(false);
   const isWide = useIsWideLayout();
+  const minPanelHeight = MIN_PANEL_HEIGHTS[useIsStackedLayout() ? 'stacked' : 'regular'];
   const { width, height } = useWindowDimensions();
   const isKeyboardVisible = useKeyboardHeight() > 0;
   const isLandscapePhone = !isWide && width / height > LANDSCAPE_ASPECT_RATIO;
@@ -28,7 +31,10 @@ export function RoomLayout({ room, onEnd }: { room: JoinedRoom; onEnd: () => Pro
   const isStageFilling = !canEnlarge || isEnlarged;
   return (
     <View style={[styles.fill, isWide && styles.wideFrame]}>
-      <View style={[styles.fill, isWide && styles.columns]}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={isWide ? styles.columns : styles.rows}
+      >
         <View style={isStageFilling && styles.fill}>
           <Stage room={room} fills={isStageFilling} />
           {canEnlarge && (
@@ -43,10 +49,18 @@ export function RoomLayout({ room, onEnd }: { room: JoinedRoom; onEnd: () => Pro
           )}
           <RoomNotices room={room} />
         </View>
-        <View style={[isWide ? styles.sidePanels : styles.fill, !isWide && isStageFilling && styles.hidden]}>
-          <RoomPanels room={room} />
+        <View
+          style={[
+            isWide ? styles.sidePanels : styles.fill,
+            !isKeyboardVisible && { minHeight: minPanelHeight },
+            !isWide && isStageFilling && styles.hidden,
+          ]}
+        >
+          <View style={StyleSheet.absoluteFill}>
+            <RoomPanels room={room} />
+          </View>
         </View>
-      </View>
+      </ScrollView>
       {!isKeyboardVisible && <ControlBar room={room} onEnd={onEnd} />}
     </View>
   );
@@ -54,7 +68,8 @@ export function RoomLayout({ room, onEnd }: { room: JoinedRoom; onEnd: () => Pro
 
 const useStyles = createStyles((colors) => ({
   fill: { flex: 1, backgroundColor: colors.surface },
-  columns: { flexDirection: 'row' },
+  columns: { flex: 1, flexDirection: 'row' },
+  rows: { flexGrow: 1 },
   wideFrame: {
     marginBottom: spacing.sm,
     borderColor: colors.rule,

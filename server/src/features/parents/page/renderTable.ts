@@ -7,7 +7,7 @@ interface TableRow {
 }
 
 export function renderHeading(title: string, figure: string | null): Html {
-  return html`<div class="row">
+  return html`<div class="row wraps">
     <h2>${title}</h2>
     ${figure && html`<p class="figure">${figure}</p>`}
   </div>`;
