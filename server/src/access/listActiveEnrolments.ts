@@ -3,7 +3,7 @@ import type { AccountScope } from '../scope';
 import { createWorkspaceScope, getUnscopedCollection } from './crossWorkspace';
 import {
   enrolmentCollection,
-  workspaceCollection,
+  WORKSPACE_STAGES,
   type EnrolmentDocument,
   type WorkspaceDocument,
 } from './store';
@@ -16,15 +16,7 @@ interface ActiveEnrolment extends EnrolmentDocument {
 export async function listActiveEnrolments(scope: AccountScope): Promise<ActiveEnrolment[]> {
   const enrolments = await getUnscopedCollection(scope, enrolmentCollection).aggregate<ActiveEnrolment>([
     { $match: { userId: scope.userId, status: 'active' } },
-    {
-      $lookup: {
-        from: workspaceCollection.name,
-        localField: 'workspaceId',
-        foreignField: '_id',
-        as: 'workspace',
-      },
-    },
-    { $unwind: '$workspace' },
+    ...WORKSPACE_STAGES,
   ]);
   return enrolments.filter(
     (enrolment) =>

@@ -24,7 +24,8 @@ export const rateLimitCollection = defineGlobalCollection('rateLimits', [
  */
 export function getRateCounter({ runtime }: Scope, limit: RateLimit, subject: string) {
   const limiter = new RateLimiterMongo({
-    storeClient: runtime.database,
+    // A failover may forget the last few attempts, which does not justify waiting for replication.
+    storeClient: runtime.database.client.db(runtime.database.databaseName, { writeConcern: { w: 1 } }),
     tableName: rateLimitCollection.name,
     disableIndexesCreation: true,
     keyPrefix: limit.name,

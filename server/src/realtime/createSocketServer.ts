@@ -18,7 +18,9 @@ export const socketEventCollection = defineGlobalCollection('socketEvents', [
  */
 function openEventCollection(database: Db): Collection {
   let changeStream: ChangeStream | undefined;
-  return Object.assign(database.collection(socketEventCollection.name), {
+  // Events are best-effort, so they do not wait for the journal and delay the next commit.
+  const collection = database.collection(socketEventCollection.name, { writeConcern: { w: 1 } });
+  return Object.assign(collection, {
     watch(...parameters: Parameters<Collection['watch']>) {
       void changeStream?.removeAllListeners('change').close();
       changeStream = database.collection(socketEventCollection.name).watch(...parameters);

@@ -9,7 +9,7 @@ import { buildBatchAccessFilter, enrolmentCollection, getCollection } from '../.
 import type { StaffScope } from '../../scope';
 import { listAttendanceTotals } from '../attendance';
 import { batchCollection } from '../batches';
-import { listStudentWorkStats, listSubmissionRates } from '../marks';
+import { findPastDueWork, listStudentWorkStats, listSubmissionRates } from '../marks';
 
 const MAX_LISTED_STUDENTS = 50;
 
@@ -21,15 +21,16 @@ async function loadRecords(scope: StaffScope, batchId: string | undefined) {
   const batchIds = batches.map(({ _id }) => _id);
   const since = subDays(scope.now, ANALYTICS_PERIOD_DAYS);
   const canSeeWork = hasPermission(scope.member.role, 'classwork.manage');
-  const [enrolments, attendance, submissionRates] = await Promise.all([
+  const [enrolments, attendance, work] = await Promise.all([
     getCollection(scope, enrolmentCollection).find(
       { batchId: { $in: batchIds }, status: 'active' },
       { fields: ['studentId', 'studentName', 'batchId', 'joinedAt'] },
     ),
     listAttendanceTotals(scope, batchIds, addDaysToDate(scope.today, -ANALYTICS_PERIOD_DAYS)),
-    canSeeWork ? listSubmissionRates(scope, batches, since) : [],
+    canSeeWork ? findPastDueWork(scope, batchIds, since) : [],
   ]);
-  const workStats = canSeeWork ? await listStudentWorkStats(scope, enrolments, since) : [];
+  const workStats = canSeeWork ? await listStudentWorkStats(scope, enrolments, work, since) : [];
+  const submissionRates = listSubmissionRates(batches, work);
   return { batches, enrolments, attendance, submissionRates, workStats };
 }
 

@@ -104,6 +104,25 @@ test('receipts name who has and who has not read', async () => {
   expect(await listReceiptNames(owner, { workspaceId, announcementId }, 'unread')).toEqual(['Meera Iyer']);
 });
 
+test('the unread list pages past a run of readers', async () => {
+  const classroom = await createClassroom(server);
+  const { owner, workspaceId } = classroom;
+  const { id: announcementId } = await owner.api.announcements.send({ workspaceId, ...fields });
+  for (const name of ['Asha', 'Bala', 'Chitra', 'Dev']) {
+    const reader = await addActiveStudent(classroom, name);
+    await reader.api.announcements.markRead({ workspaceId, announcementId });
+  }
+  for (const name of ['Yash', 'Zoya']) await addActiveStudent(classroom, name);
+
+  const request = { workspaceId, announcementId, status: 'unread', limit: 1 };
+  const firstPage = await owner.api.announcements.listReceipts(request);
+  const lastPage = await owner.api.announcements.listReceipts({ ...request, cursor: firstPage.nextCursor });
+  expect([firstPage, lastPage]).toMatchObject([
+    { items: [{ studentName: 'Yash' }] },
+    { items: [{ studentName: 'Zoya' }], nextCursor: null },
+  ]);
+});
+
 test('a teacher’s receipts name only their own students', async () => {
   const { owner, workspaceId, maths } = await createTwoBatches();
   const teacher = await addMember(maths, 'teacher', [maths.batchId]);

@@ -1,11 +1,13 @@
 import type { PageRequest } from '@tuition/core/common';
 import type { ApiInputs } from '@tuition/core/contract';
 import { enrolmentCollection, getCollection } from '../../access';
-import { findPage, mapPage } from '../../db';
+import { findPage, mapPage, toPage } from '../../db';
 import type { StaffScope } from '../../scope';
-import { addStudentNames, studentCollection } from '../students';
+import { addStudentNames, studentCollection, type StudentDocument } from '../students';
 import { loadAnnouncement } from './staffAnnouncements';
 import { receiptCollection, type AnnouncementDocument } from './store';
+
+const CHUNK_GROWTH_FACTOR = 3;
 
 interface ReceiptQuery extends PageRequest {
   announcementId: string;
@@ -37,21 +39,34 @@ async function listReaders(scope: StaffScope, { announcementId, studentIds, ...r
   return { items: receipts.map((receipt) => ({ ...receipt, id: receipt.studentId })), nextCursor };
 }
 
-async function listNonReaders(scope: StaffScope, { announcementId, studentIds, ...request }: ReceiptQuery) {
-  const receipts = await getCollection(scope, receiptCollection).find(
-    { announcementId },
-    { fields: ['studentId'] },
-  );
-  const filter = {
-    _id: { $nin: receipts.map(({ studentId }) => studentId), ...(studentIds && { $in: studentIds }) },
-    activeEnrolmentCount: { $gt: 0 },
-  };
-  const page = await findPage(
-    getCollection(scope, studentCollection),
-    { filter, sortField: 'sortName', direction: 1, fields: ['name'] },
-    request,
-  );
-  return mapPage(page, ({ _id, name }) => ({ id: _id, studentName: name, readAt: null }));
+/** Walks the audience in growing chunks until a page is full, so the cost follows the page and not the audience. */
+async function listNonReaders(
+  scope: StaffScope,
+  { announcementId, studentIds, cursor, limit }: ReceiptQuery,
+) {
+  const filter = { ...(studentIds && { _id: { $in: studentIds } }), activeEnrolmentCount: { $gt: 0 } };
+  const nonReaders: Pick<StudentDocument, '_id' | 'name' | 'sortName'>[] = [];
+  let chunkRequest: PageRequest = { cursor, limit: limit * CHUNK_GROWTH_FACTOR };
+  while (nonReaders.length <= limit) {
+    const chunk = await findPage(
+      getCollection(scope, studentCollection),
+      { filter, sortField: 'sortName', direction: 1, fields: ['name', 'sortName'] },
+      chunkRequest,
+    );
+    const receipts = await getCollection(scope, receiptCollection).find(
+      { announcementId, studentId: { $in: chunk.items.map(({ _id }) => _id) } },
+      { fields: ['studentId'] },
+    );
+    const readerIds = new Set(receipts.map(({ studentId }) => studentId));
+    nonReaders.push(...chunk.items.filter(({ _id }) => !readerIds.has(_id)));
+    if (!chunk.nextCursor) break;
+    chunkRequest = { cursor: chunk.nextCursor, limit: chunkRequest.limit * CHUNK_GROWTH_FACTOR };
+  }
+  return mapPage(toPage(nonReaders, 'sortName', limit), ({ _id, name }) => ({
+    id: _id,
+    studentName: name,
+    readAt: null,
+  }));
 }
 
 export async function listReceipts(scope: StaffScope, input: ApiInputs['announcements']['listReceipts']) {

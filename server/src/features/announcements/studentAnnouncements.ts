@@ -64,15 +64,29 @@ export async function listRecentAnnouncements(
   batches: BatchDocument[],
 ) {
   if (batches.length === 0) return [];
-  const announcements = await getCollection(scope, announcementCollection).find(
+  const announcements = await getCollection(scope, announcementCollection).aggregate<
+    AnnouncementDocument & { receipts: unknown[] }
+  >([
     {
-      ...buildAudienceFilter(batches.map(({ _id }) => _id)),
-      sentAt: { $gte: subDays(scope.now, RECENT_WINDOW_DAYS) },
+      $match: {
+        ...buildAudienceFilter(batches.map(({ _id }) => _id)),
+        sentAt: { $gte: subDays(scope.now, RECENT_WINDOW_DAYS) },
+      },
     },
-    { sort: { sentAt: -1, _id: -1 }, limit: RECENT_ANNOUNCEMENT_COUNT },
-  );
+    { $sort: { sentAt: -1, _id: -1 } },
+    { $limit: RECENT_ANNOUNCEMENT_COUNT },
+    {
+      $lookup: {
+        from: receiptCollection.name,
+        localField: '_id',
+        foreignField: 'announcementId',
+        pipeline: [{ $match: { workspaceId: scope.workspace._id, studentId } }],
+        as: 'receipts',
+      },
+    },
+  ]);
   const reader = { workspace: scope.workspace, studentId };
-  const readIds = await findReadIds(scope, [reader], announcements);
+  const readIds = new Set(announcements.filter(({ receipts }) => receipts.length > 0).map(({ _id }) => _id));
   return announcements.map((announcement) => toStudentAnnouncement(announcement, reader, batches, readIds));
 }
 

@@ -6,7 +6,7 @@ import { enrolmentCollection, getCollection, type EnrolmentDocument } from '../.
 import { indexById } from '../../db';
 import type { StaffScope, WorkspaceScope } from '../../scope';
 import { studentCollection } from '../students';
-import { describeClass, findRunningBatches, getClass, listClasses, type ClassDetails } from '../timetable';
+import { describeClass, getClass, listStaffClasses, type ClassDetails } from '../timetable';
 import { attendanceCollection, liveAttendanceCollection, type AttendanceDocument } from './store';
 
 const ENROLMENT_FIELDS = ['batchId', 'studentId', 'studentName', 'status', 'validUntil', 'joinedAt'] as const;
@@ -99,8 +99,7 @@ async function loadRostersWithPhones(scope: StaffScope, classes: ClassDetails[])
 }
 
 export async function listTodaysRosters(scope: StaffScope) {
-  const batches = await findRunningBatches(scope, scope.member);
-  return loadRostersWithPhones(scope, await listClasses(scope, batches, 1));
+  return loadRostersWithPhones(scope, await listStaffClasses(scope, scope.today));
 }
 
 export async function getRoster(scope: StaffScope, params: ClassParams) {

@@ -7,7 +7,12 @@ import type { Scope, WorkspaceScope } from '../../scope';
 import { listOwedRecords, sumAmounts } from './ledger/allocations';
 import { getById, getNetFeeInr, type Ledger } from './ledger/Ledger';
 import { readLedger } from './ledger/readLedgers';
-import { ledgerEntryCollection, type FeeRecordDocument, type StaffChange } from './store';
+import {
+  ledgerEntryCollection,
+  LISTED_ENTRY_FIELDS,
+  type FeeRecordDocument,
+  type StaffChange,
+} from './store';
 import { listRenewals } from './validity';
 
 /** Says what a record is for, in text that the server renders. */
@@ -23,7 +28,10 @@ export function toFeeRecord(ledger: Ledger, record: FeeRecordDocument) {
 async function readStatement(scope: WorkspaceScope, studentId: string) {
   const [ledger, entries] = await Promise.all([
     readLedger(scope, studentId, {}),
-    getCollection(scope, ledgerEntryCollection).find({ studentId }),
+    getCollection(scope, ledgerEntryCollection).find(
+      { studentId },
+      { fields: [...LISTED_ENTRY_FIELDS, 'reversedEntryId'] },
+    ),
   ]);
   const reversedIds = new Set(entries.map((entry) => entry.reversedEntryId));
   const statement = {

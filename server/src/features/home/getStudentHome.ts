@@ -2,7 +2,7 @@ import { getEffectiveStatus } from '@tuition/core/enrolments';
 import { groupBy } from 'es-toolkit';
 import {
   enrolmentCollection,
-  workspaceCollection,
+  WORKSPACE_STAGES,
   type EnrolmentDocument,
   type WorkspaceDocument,
 } from '../../access';
@@ -58,15 +58,7 @@ async function getProfile(accountScope: AccountScope, enrolments: JoinedEnrolmen
 export async function getStudentHome(scope: AccountScope) {
   const enrolments = await getUnscopedCollection(scope, enrolmentCollection).aggregate<JoinedEnrolment>([
     { $match: { userId: scope.userId } },
-    {
-      $lookup: {
-        from: workspaceCollection.name,
-        localField: 'workspaceId',
-        foreignField: '_id',
-        as: 'workspace',
-      },
-    },
-    { $unwind: '$workspace' },
+    ...WORKSPACE_STAGES,
     { $lookup: { from: batchCollection.name, localField: 'batchId', foreignField: '_id', as: 'batch' } },
     { $unwind: '$batch' },
     buildRunningSessionsLookup(),

@@ -1,6 +1,7 @@
 import { isOpenStatus } from '@tuition/core/enrolments';
 import { uniqBy } from 'es-toolkit';
-import { enrolmentCollection, getCollection } from '../../access';
+import { enrolmentCollection } from '../../access';
+import { getUnscopedCollection } from '../../access/crossWorkspace';
 import { accountApi } from '../../http';
 import { runSerialTransaction } from '../../writes';
 import { toBatchSummary } from '../batches';
@@ -10,10 +11,11 @@ import { joinBatch } from './joinBatch';
 
 export const joiningRoutes = {
   preview: accountApi.joining.preview.handler(async ({ context, input }) => {
-    const { batch, workspaceScope } = await findBatchByCode(context, input.code);
-    const enrolments = await getCollection(workspaceScope, enrolmentCollection).find({
-      userId: context.userId,
-    });
+    const [{ batch, workspaceScope }, ownEnrolments] = await Promise.all([
+      findBatchByCode(context, input.code),
+      getUnscopedCollection(context, enrolmentCollection).find({ userId: context.userId }),
+    ]);
+    const enrolments = ownEnrolments.filter(({ workspaceId }) => workspaceId === batch.workspaceId);
     const enrolledStudentIds = new Set(
       enrolments
         .filter(({ batchId, status }) => batchId === batch._id && isOpenStatus(status))

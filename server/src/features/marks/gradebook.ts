@@ -28,15 +28,22 @@ async function buildRows(
   columns: { _id: string }[],
 ) {
   const studentFilter = { studentId: { $in: enrolments.map(({ studentId }) => studentId) } };
-  const [submissions, averages] = await Promise.all([
-    getCollection(scope, submissionCollection).find(
-      { ...studentFilter, contentId: { $in: columns.map(({ _id }) => _id) } },
-      { fields: ['studentId', 'contentId', 'marks'] },
-    ),
+  const [markedColumns, averages] = await Promise.all([
+    // One document per column is much cheaper to decode than one per cell.
+    getCollection(scope, submissionCollection).aggregate<{
+      _id: string;
+      studentIds: string[];
+      marks: (number | null)[];
+    }>([
+      { $match: { ...studentFilter, contentId: { $in: columns.map(({ _id }) => _id) } } },
+      { $group: { _id: '$contentId', studentIds: { $push: '$studentId' }, marks: { $push: '$marks' } } },
+    ]),
     getAveragesByStudentId(scope, { ...studentFilter, batchId }),
   ]);
   const marksByCell = new Map(
-    submissions.map(({ studentId, contentId, marks }) => [studentId + contentId, marks]),
+    markedColumns.flatMap(({ _id, studentIds, marks }) =>
+      studentIds.map((studentId, index) => [studentId + _id, marks[index]] as const),
+    ),
   );
   return enrolments.map(({ studentId, studentName }) => ({
     id: studentId,

@@ -1,3 +1,3 @@
 export { recordMarks } from './recordMarks';
 export { listStudentMarks } from './studentMarks';
-export { listStudentWorkStats, listSubmissionRates } from './workStats';
+export { findPastDueWork, listStudentWorkStats, listSubmissionRates } from './workStats';

@@ -15,7 +15,13 @@ import { addRollStudent } from '../../../../dev/support/roll';
 import { enrolmentCollection, getCollection } from '../../access';
 import { createScope, loadWorkspaceScope } from '../../access/crossWorkspace';
 import { getPublishedContentSummary } from '../classwork';
-import { listStudentMarks, listStudentWorkStats, listSubmissionRates, recordMarks } from './index';
+import {
+  findPastDueWork,
+  listStudentMarks,
+  listStudentWorkStats,
+  listSubmissionRates,
+  recordMarks,
+} from './index';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -156,16 +162,16 @@ describe('work statistics', () => {
 
   test('the submission rate counts only work that has fallen due', async () => {
     const batches = [{ _id: classroom.batchId, activeCount: 1 }];
-    expect(await listSubmissionRates(await loadScope(), batches, since)).toMatchObject([
-      { submittedCount: 1, expectedCount: 2 },
-    ]);
+    const work = await findPastDueWork(await loadScope(), [classroom.batchId], since);
+    expect(listSubmissionRates(batches, work)).toMatchObject([{ submittedCount: 1, expectedCount: 2 }]);
   });
 
   test('work is missed only by a student who had joined before it fell due', async () => {
     const newcomer = await addActiveStudent(classroom, 'Kabir Rao');
     const scope = await loadScope();
     const enrolments = await getCollection(scope, enrolmentCollection).find({}, { sort: { joinedAt: 1 } });
-    expect(await listStudentWorkStats(scope, enrolments, since)).toEqual([
+    const work = await findPastDueWork(scope, [classroom.batchId], since);
+    expect(await listStudentWorkStats(scope, enrolments, work, since)).toEqual([
       { studentId: student.studentId, averagePercent: 75, assignedCount: 2, missedCount: 1 },
       { studentId: newcomer.studentId, averagePercent: null, assignedCount: 0, missedCount: 0 },
     ]);

@@ -51,8 +51,11 @@ export const parentsRoutes = {
   ),
 
   getReportSummary: staffApi.parents.getReportSummary.handler(async ({ context, input }) => {
-    const student = await getStudent(context, input.studentId);
-    return getMonthlyReport(context, student._id, input.month);
+    const [report] = await Promise.all([
+      getMonthlyReport(context, input.studentId, input.month),
+      getStudent(context, input.studentId),
+    ]);
+    return report;
   }),
   downloadReportCard: staffApi.parents.downloadReportCard.handler(async ({ context, input }) => {
     const student = await getStudent(context, input.studentId);

@@ -1,7 +1,6 @@
 import { formatBatchTitle } from '@tuition/core/batches';
 import {
   areSimultaneous,
-  buildDateRange,
   getWeekRange,
   haveSameTeacher,
   type ClassPlan,
@@ -10,18 +9,18 @@ import {
 import { groupBy } from 'es-toolkit';
 import { getCollection, memberCollection } from '../../access';
 import type { StaffScope } from '../../scope';
-import { findRunningBatches, loadTimetable } from './readTimetable';
+import { findRunningBatches, listStaffClasses, loadTimetable } from './readTimetable';
 
 type Teachers = { batchIds: string[] }[];
 type BatchTime = Pick<ClassPlan, 'batchId' | 'time'>;
 
+async function findTeachers(scope: StaffScope): Promise<Teachers> {
+  if (scope.workspace.usage.teamMembers === 0) return [];
+  return getCollection(scope, memberCollection).find({ role: 'teacher' }, { fields: ['batchIds'] });
+}
+
 function loadBatchesAndTeachers(scope: StaffScope) {
-  return Promise.all([
-    findRunningBatches(scope, scope.member),
-    scope.workspace.usage.teamMembers > 0
-      ? getCollection(scope, memberCollection).find({ role: 'teacher' }, { fields: ['batchIds'] })
-      : [],
-  ]);
+  return Promise.all([findRunningBatches(scope, scope.member), findTeachers(scope)]);
 }
 
 function areClashing(teachers: Teachers, first: BatchTime, second: BatchTime): boolean {
@@ -47,9 +46,8 @@ export async function getWeekWithClashes(scope: StaffScope, date: string) {
 }
 
 export async function listClashes(scope: StaffScope, batchId: string, time: ClassTime) {
-  const [batches, teachers] = await loadBatchesAndTeachers(scope);
-  const { runningClasses } = await loadTimetable(scope, batches, buildDateRange(time.date, 1));
-  return runningClasses.filter((other) => areClashing(teachers, { batchId, time }, other));
+  const [classes, teachers] = await Promise.all([listStaffClasses(scope, time.date), findTeachers(scope)]);
+  return classes.filter((other) => areClashing(teachers, { batchId, time }, other));
 }
 
 /** A new batch has no id and no teacher, so the owner teaches it. */

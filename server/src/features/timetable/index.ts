@@ -1,3 +1,10 @@
-export { findRunningBatches, getClass, listClasses, loadTimetable, type ClassDetails } from './readTimetable';
+export {
+  buildRunningBatchFilter,
+  getClass,
+  listClasses,
+  listStaffClasses,
+  loadTimetable,
+  type ClassDetails,
+} from './readTimetable';
 export { buildExtraPlan, storeClassPlan } from './storeClassPlan';
 export { describeClass, formatClassStart } from './views';
