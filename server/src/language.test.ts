@@ -116,6 +116,10 @@ describe.each([
     expect(await fetchText(url + query, headers)).toContain(`<html lang="${expectedCode}">`);
   });
 
+  test('says that its Hindi is model-translated', async () => {
+    expect(await fetchText(`${url}?lang=hi`)).toContain('हिन्दी अनुवाद AI मॉडल ने किया है।');
+  });
+
   test('explains a broken link in the chosen language', async () => {
     expect(await fetchText(`${url}x?lang=hi`)).toContain('नया लिंक माँगें');
   });

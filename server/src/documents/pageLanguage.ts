@@ -1,5 +1,5 @@
 import { DAY_MS } from '@tuition/core/common';
-import { LANGUAGE_CODES, LANGUAGES } from '@tuition/core/i18n';
+import { english, LANGUAGE_CODES, LANGUAGES } from '@tuition/core/i18n';
 import { parseCookie } from 'cookie';
 import type { Request, Response } from 'express';
 import { createScope } from '../access/crossWorkspace';
@@ -36,6 +36,12 @@ export function rememberPageLanguage(response: Response): void {
       httpOnly: true,
       sameSite: 'lax',
     });
+}
+
+export function renderTranslationNotice({ language, translate }: Scope): Html | false {
+  return (
+    language.code !== english.code && html`<p class="caption">${translate('common.translationNotice')}</p>`
+  );
 }
 
 /** Links to the same page in each other language. The response to a form has no address to link to. */

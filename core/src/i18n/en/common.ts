@@ -10,7 +10,6 @@ export const common = {
   done: 'Done',
   edit: 'Edit',
   loading: 'Loading',
-  moreActions: 'More actions',
   moreActionsFor: 'More actions for {{name}}',
   noMatch: 'Nothing matches “{{search}}”',
   optionalLabel: '{{label}} (optional)',

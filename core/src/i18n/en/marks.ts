@@ -25,7 +25,7 @@ export const marks = {
   averagePercent: 'Average %',
   batch: 'Batch',
   date: 'Date',
-  exportFormats: { xlsx: 'Export for Excel', csv: 'Export as CSV' },
+  exportFormats: { xlsx: 'Export to Excel', csv: 'Export as CSV' },
   emptyTitle: 'No marks yet',
   emptyGradebookMessage: 'Publish work that has maximum marks, or add a paper test.',
   emptyStudentMessage: 'Marks appear here once work or a test is evaluated.',

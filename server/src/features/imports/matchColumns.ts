@@ -19,7 +19,7 @@ const FEE = '(fees?|फीस|शुल्क)';
 /** Each pattern is tested against a heading's words, joined without spaces and without `FILLER_WORDS`. */
 const HEADING_PATTERNS: Record<ImportField, RegExp> = {
   name: new RegExp(`^(${STUDENT}|${STUDENT}?(full|first)?(names?|नाम|नाव)${STUDENT}?)$`),
-  lastName: /^(lastname|surname|familyname|उपनाम)$/,
+  lastName: /^(lastname|surname|familyname|उपनाम|सरनेम)$/,
   rollNumber: /^(roll|admission|adm|reg|registration|enroll?ment|gr|रोल|अनुक्रमांक)$/,
   phone: new RegExp(`^${STUDENT}?${PHONE}${STUDENT}?$`),
   email: new RegExp(`^(${STUDENT}|${GUARDIAN})?([eg]?mail|ईमेल)$`),
@@ -28,10 +28,10 @@ const HEADING_PATTERNS: Record<ImportField, RegExp> = {
   grade: /^(class|std|standard|grade|कक्षा)$/,
   batch: /^(batch|course|subject|group|बैच|विषय)(name|नाम)?$/,
   joinedOn:
-    /^(doj|doa|joined(on)?|joining|date(joined|joining|admission)|(join|joined|joining|admission|start|enroll?ment)date|प्रवेश(तिथि|दिनांक|तारीख))$/,
-  monthlyFee: new RegExp(`^(monthly|मासिक)?(tuition)?${FEE}(monthly|month|permonth|pm)?$`),
+    /^(doj|doa|joined(on)?|joining|date(joined|joining|admission)|(join|joined|joining|admission|start|enroll?ment)date|(प्रवेश|दाखिले)(तिथि|दिनांक|तारीख))$/,
+  monthlyFee: new RegExp(`^(monthly|मासिक|महीने)?(tuition)?${FEE}(monthly|month|permonth|pm)?$`),
   balance: new RegExp(
-    `^(opening|old|previous|total)?${FEE}?(balance|bal|pending|dues?|arrears?|outstanding|बकाया|शेष)+${FEE}?$`,
+    `^(opening|old|previous|total|पिछला)?${FEE}?(balance|bal|pending|dues?|arrears?|outstanding|बकाया|शेष)+${FEE}?$`,
   ),
   status: /^(status|स्थिति)$/,
 };

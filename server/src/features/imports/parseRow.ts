@@ -10,7 +10,8 @@ const MAX_NAME_LENGTH = 80;
 const MAX_QUOTED_LENGTH = 40;
 const BLANK_PATTERN = /^((₹|rs\.?)? ?[-–—_.]*|#?n[./]?a\.?|nil|nill|none|null|nan)$/i;
 const AADHAAR_PATTERN = /(?<!\d)\d{4}[ -]?\d{4}[ -]?\d{4}(?!\d)/;
-const INACTIVE_STATUS_PATTERN = /^(left|inactive|dropped( out)?|discontinued|removed|rejected|expired)$/i;
+const INACTIVE_STATUS_PATTERN =
+  /^(left|inactive|dropped( out)?|discontinued|removed|rejected|expired|हटाए गए|नामंज़ूर|वैधता खत्म)$/i;
 
 export interface ParsedRow {
   rowNumber: number;

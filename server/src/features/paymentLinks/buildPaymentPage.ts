@@ -1,5 +1,6 @@
 import { formatRupees } from '@tuition/core/common';
 import { html } from '../../documents/html';
+import { renderTranslationNotice } from '../../documents/pageLanguage';
 import type { PublicPage } from '../../documents/publicPage';
 import { getBill, type Bill } from '../fees';
 import { prepareCheckout, type LinkScope } from './links';
@@ -60,6 +61,7 @@ export async function buildPaymentPage(
     ...warnings.map((text) => renderNotice('warning', text)),
     renderBill(scope, bill),
     content.body,
+    renderTranslationNotice(scope),
   ];
   return {
     ...content,

@@ -2,7 +2,7 @@ import { createIntegerSchema, getMonthOfDate, monthSchema } from '@tuition/core/
 import { consentFormSchema } from '@tuition/core/parents';
 import { Router, urlencoded, type Request, type RequestHandler, type Response } from 'express';
 import { html, type Html } from '../../../documents/html';
-import { createPageScope } from '../../../documents/pageLanguage';
+import { createPageScope, renderTranslationNotice } from '../../../documents/pageLanguage';
 import { sendPublicPage } from '../../../documents/publicPage';
 import { toApiError } from '../../../errors';
 import type { Runtime, Scope } from '../../../scope';
@@ -40,7 +40,8 @@ function sendPage(
     heading: student.name,
     subheading: workspace.name,
     body: html`${parts}
-      <p class="caption">${translate('parents.page.privacy')}</p>`,
+      <p class="caption">${translate('parents.page.privacy')}</p>
+      ${renderTranslationNotice(scope)}`,
   };
   sendPublicPage(response, page, status);
 }
