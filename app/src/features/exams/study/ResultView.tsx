@@ -11,9 +11,11 @@ export function ResultView({ result, maxMarks }: { result: ExamResult; maxMarks:
       <StatGrid
         stats={[
           { label: t('exams.score'), value: formatScore(result.marks, maxMarks), color: 'brand' },
-          standing !== null && { label: t('exams.rank'), value: String(standing.rank) },
+          standing !== null && {
+            label: t('exams.rank'),
+            value: formatScore(standing.rank, standing.studentCount),
+          },
           standing !== null && { label: t('exams.percentile'), value: String(standing.percentile) },
-          standing !== null && { label: t('exams.sat'), value: String(standing.studentCount) },
         ]}
       />
       <Section title={t('exams.bySection')}>

@@ -1,9 +1,12 @@
 import type { StudentExam } from '@tuition/core/exams';
+import { buildRecipientPath } from '@tuition/core/notifications';
 import { useApiQuery } from '../../../api';
 import { useTranslate } from '../../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../../navigation';
 import { OutboxItemStatus } from '../../../offline';
 import { Notice, QueryView, Screen, ScrollBody } from '../../../ui';
+import { useMarkPathRead } from '../../notifications';
+import { useSiblings } from '../../students';
 import { ExamIntroduction } from './ExamIntroduction';
 import { ResultView } from './ResultView';
 import { useClockJumpListener, useHasPassed } from './serverClock';
@@ -46,12 +49,16 @@ export default function StudentExamScreen({ params }: ScreenProps<'StudentExam'>
   const t = useTranslate();
   const navigation = useAppNavigation();
   const query = useApiQuery('exams.getForStudent', params);
+  const { workspaceId, studentId, batchId, contentId } = params;
+  const sibling = useSiblings().findSibling(studentId);
+  useMarkPathRead(buildRecipientPath(workspaceId, studentId, `/batches/${batchId}/content/${contentId}`));
   useClockJumpListener(() => void query.refetch());
   const hasSolutions = Boolean(query.data?.releasedAt ?? query.data?.result);
   return (
     <Screen
       width={query.data?.source === 'pdf' ? 'regular' : 'narrow'}
       title={query.data?.title ?? t('content.types.test')}
+      subtitle={sibling?.name}
       mainAction={
         hasSolutions && {
           label: t('exams.solutions'),
