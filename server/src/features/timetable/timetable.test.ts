@@ -121,6 +121,23 @@ test('today is the date in the workspace time zone', async () => {
   expect(todaysClasses).toMatchObject([{ startsAt: '2037-01-07T12:30:00.000Z' }]);
 });
 
+describe('an extra class on a weekday without a slot', () => {
+  beforeEach(async () => {
+    await timetable.addClass({ ...classroom.params, ...TUESDAY_MORNING });
+    setTime(`${TUESDAY_MORNING.date}T09:00`);
+  });
+
+  test('is on Tutor Home', async () => {
+    const { todaysClasses } = await classroom.owner.api.home.getTutorHome({ workspaceId });
+    expect(todaysClasses).toMatchObject([{ time: TUESDAY_MORNING }]);
+  });
+
+  test('is not on the Tutor Home of a teacher of other batches', async () => {
+    const teacher = await addMember(classroom, 'teacher');
+    expect((await teacher.api.home.getTutorHome({ workspaceId })).todaysClasses).toEqual([]);
+  });
+});
+
 test('an expired student has no classes', async () => {
   await setValidUntil(classroom, student, '2037-01-04');
   expect(await listWeek()).toEqual([]);
