@@ -84,8 +84,8 @@ test('the server bundle is built only from core and server', async () => {
 
 test.each([
   ['dev/web/standInPush.ts', 'dev:pushToken'],
-  ['dev/web/stubWebRtc.tsx', 's=stub room'],
-  ['dev/web/localPlanBilling.ts', 'On a phone this opens'],
+  ['dev/app/stubWebRtc.tsx', 's=stub room'],
+  ['dev/app/localPlanBilling.ts', 'On a phone this opens'],
 ])('the web bundle does not contain %s', async (sourcePath, distinctiveText) => {
   expect(await readFile(sourcePath, 'utf8')).toContain(distinctiveText);
   const scripts = await readBuiltFiles('dist/web', '.js');

@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { readdir } from 'node:fs/promises';
 import { listRoutes } from '@tuition/core/common';
 import { contract } from '@tuition/core/contract';
-import { partition } from 'es-toolkit';
+import { groupBy, partition } from 'es-toolkit';
 import { createAccessFixture, type AccessCases, type AccessFixture } from '../testing/accessFixture';
 import { callRoute, saveSnapshot, SNAPSHOT_SECRET_KEY, type RouteCall } from '../testing/dataSnapshot';
 import startTestDatabase from '../testing/startTestDatabase';
@@ -12,6 +12,17 @@ import { startTestServer } from '../testing/startTestServer';
 const FEATURES_URL = new URL('../../server/src/features/', import.meta.url);
 /** In the future, so that no TTL index deletes a restored document. */
 const START_TIME = '2037-06-15T05:00:00Z';
+/** These sign their caller out, or need a time slot that another case of the same caller takes. */
+const ISOLATED_ROUTE_NAMES = [
+  'auth.signOut',
+  'auth.signOutEverywhere',
+  'account.delete',
+  'attendance.delete',
+  'attendance.getRoster',
+  'timetable.moveClass',
+  'timetable.cancelClass',
+  'timetable.restoreClass',
+];
 
 async function loadAccessCases(): Promise<AccessCases> {
   const fileNames = (await readdir(FEATURES_URL, { recursive: true })).filter((name) =>
@@ -43,17 +54,27 @@ const stopDatabase = await startTestDatabase();
 const server = await startTestServer({ secretKey: SNAPSHOT_SECRET_KEY });
 server.clock.setTime(START_TIME);
 const cases = await loadAccessCases();
-const sharedFixture = await createAccessFixture(server);
-const [readRoutes, writeRoutes] = partition(listRoutes(contract), ({ method }) => method === 'GET');
+const calls: RouteCall[] = [];
 
-for (const { name } of writeRoutes) {
-  const fixture = cases[name]?.isDestructive ? await createAccessFixture(server) : sharedFixture;
-  await callRoute(server.url, await prepareCall(fixture, cases, name));
+// Each part of the contract gets one workspace, which its writes fill and its reads then cover.
+for (const routes of Object.values(groupBy(listRoutes(contract), ({ name }) => name.replace(/\..*/, '')))) {
+  const sharedFixture = await createAccessFixture(server);
+  const [readRoutes, writeRoutes] = partition(routes, ({ method }) => method === 'GET');
+  for (const { name, method } of [...writeRoutes, ...readRoutes]) {
+    const needsOwnFixture = cases[name]?.isDestructive || ISOLATED_ROUTE_NAMES.includes(name);
+    const call = await prepareCall(
+      needsOwnFixture ? await createAccessFixture(server) : sharedFixture,
+      cases,
+      name,
+    );
+    if (method === 'GET') calls.push(call);
+    else await callRoute(server.url, call);
+  }
 }
-const calls = [];
-for (const { name } of readRoutes) calls.push(await prepareCall(sharedFixture, cases, name));
 await server.runJob('fan-out-notifications');
 
+// Some responses depend on the time, so they are recorded and later repeated at one instant.
+server.clock.freezeTime();
 const reads = [];
 for (const call of calls) reads.push({ ...call, response: await callRoute(server.url, call) });
 console.log(`Saved ${await saveSnapshot(server, commit, reads)}`);

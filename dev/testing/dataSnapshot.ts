@@ -93,6 +93,7 @@ export async function startServerFromSnapshot(
   await client.close();
 
   const server = await startTestServer({ mongodbUrl, secretKey: SNAPSHOT_SECRET_KEY });
+  server.clock.freezeTime();
   server.clock.setTime(snapshot.savedAt);
   for (const { key, base64 } of snapshot.files)
     await server.standIns.fileStore.writeObject(key, Readable.from(Buffer.from(base64, 'base64')));

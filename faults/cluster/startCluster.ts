@@ -39,6 +39,7 @@ export async function startCluster(dataDirectory: string, filesDirectory: string
     SECRET_KEY: settings.secretKey,
     FILES_DIR: filesDirectory,
     TMPDIR: dataDirectory,
+    MAX_REQUESTS_PER_MINUTE: '100000',
   };
   const servers = await Promise.all([startServer(3001, environment), startServer(3002, environment)]);
 
