@@ -47,7 +47,7 @@ export default function CreateWorkspaceScreen() {
           onPick={async (file) => setLogo({ file, uri: await fileStorage.getFileUri(file.key) })}
           onRemove={logo ? () => setLogo(null) : undefined}
         >
-          <WorkspaceAvatar name={name} logoPath={logo?.uri} size="large" />
+          <WorkspaceAvatar name={name.trim() || t('common.appName')} logoPath={logo?.uri} size="large" />
         </PictureInput>
       </FormBody>
     </Screen>

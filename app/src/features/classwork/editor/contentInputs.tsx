@@ -4,7 +4,17 @@ import CirclePlay from 'lucide-react-native/icons/circle-play';
 import { useApiQuery } from '../../../api';
 import { TextField, useFieldBinding, type ZodForm } from '../../../forms';
 import { useTranslate } from '../../../i18n';
-import { Button, Chips, FieldFrame, MultiChips, Row, Stack } from '../../../ui';
+import {
+  Button,
+  Chips,
+  FieldFrame,
+  MIN_SEARCHABLE_ROW_COUNT,
+  MultiChips,
+  Row,
+  Stack,
+  Text,
+  useListSearch,
+} from '../../../ui';
 import type { ContentFormValues } from './formValues';
 
 interface InputProps {
@@ -72,11 +82,18 @@ export function OtherBatchesField({ form, params: { workspaceId, batchId } }: In
   const options = batches
     .filter(({ id }) => id !== batchId)
     .map(({ id, title }) => ({ value: id, label: title }));
+  const { matchingItems = [], searchInput, noMatchState } = useListSearch(options, (option) => option.label);
   if (options.length === 0) return null;
+  const firstMatches = matchingItems.slice(0, MIN_SEARCHABLE_ROW_COUNT);
+  const visibleOptions = options.filter(
+    (option) => firstMatches.includes(option) || value.includes(option.value),
+  );
   const label = t('content.otherBatches');
   return (
     <FieldFrame label={label} hint={t('content.otherBatchesHint')} error={error} isOptional>
-      <MultiChips label={label} options={options} values={value} onChange={onChange} />
+      {searchInput}
+      <MultiChips label={label} options={visibleOptions} values={value} onChange={onChange} />
+      {noMatchState && <Text color="muted">{noMatchState.title}</Text>}
     </FieldFrame>
   );
 }
