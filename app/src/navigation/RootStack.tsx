@@ -5,6 +5,8 @@ import { StartScreen } from './StartScreen';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<ScreenParamList>();
+// From iOS 26 a swipe anywhere goes back by default, which would end a pen stroke on a student's page.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 export function getWorkspaceIdParam(params: object | undefined): string | undefined {
   return params && 'workspaceId' in params ? String(params.workspaceId) : undefined;
@@ -38,7 +40,7 @@ function FeatureScreen({
 
 export function RootStack({ screens, area }: { screens: ScreenDefinition[]; area: string | null }) {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Start">{() => <StartScreen area={area} />}</Stack.Screen>
       <Stack.Screen name="StaffTabs">
         {({ route: { params } }) => (
