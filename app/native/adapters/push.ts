@@ -17,7 +17,10 @@ import type { Push, PushPermission } from '../../src/ports/Push';
 
 const PERMISSION_REQUESTED_KEY = 'push:permissionRequested';
 const FIRST_ANDROID_API_WITH_PROMPT = 33;
-const hasAndroidPrompt = Platform.OS === 'android' && Platform.Version >= FIRST_ANDROID_API_WITH_PROMPT;
+
+function hasAndroidPrompt(): boolean {
+  return Platform.OS === 'android' && Platform.Version >= FIRST_ANDROID_API_WITH_PROMPT;
+}
 
 /** False in a build that has no Firebase configuration file. */
 function isFirebaseConfigured(): boolean {
@@ -30,7 +33,7 @@ export function createPush(storage: KeyValueStore): Push {
     if (status === AuthorizationStatus.NOT_DETERMINED) return 'undetermined';
     if (status !== AuthorizationStatus.DENIED) return 'granted';
     // Android also reports DENIED before it has ever asked.
-    const isUnasked = hasAndroidPrompt && (await storage.getItem(PERMISSION_REQUESTED_KEY)) === null;
+    const isUnasked = hasAndroidPrompt() && (await storage.getItem(PERMISSION_REQUESTED_KEY)) === null;
     return isUnasked ? 'undetermined' : 'denied';
   }
 
@@ -40,7 +43,7 @@ export function createPush(storage: KeyValueStore): Push {
     getPermission,
 
     async requestPermission() {
-      if (hasAndroidPrompt) await PermissionsAndroid.request('android.permission.POST_NOTIFICATIONS');
+      if (hasAndroidPrompt()) await PermissionsAndroid.request('android.permission.POST_NOTIFICATIONS');
       else await requestPermission(getMessaging());
       await storage.setItem(PERMISSION_REQUESTED_KEY, 'true');
       return getPermission();

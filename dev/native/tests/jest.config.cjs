@@ -9,6 +9,7 @@ const TRANSFORMED_PACKAGES = [
   '@shopify',
   'lucide-react-native',
   'nanoid',
+  'react-freeze',
   'd3-[^/]+',
   'internmap',
   'standard-navigation',

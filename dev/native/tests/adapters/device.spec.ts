@@ -3,6 +3,7 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { Share } from 'react-native';
 import { setGenericPassword } from 'react-native-keychain';
+import { deviceLanguage } from '../../../../app/native/adapters/deviceLanguage';
 import { network } from '../../../../app/native/adapters/network';
 import { sessionStore } from '../../../../app/native/adapters/sessionStore';
 import { sharing } from '../../../../app/native/adapters/sharing';
@@ -64,6 +65,12 @@ test.each([
   network.subscribe(listener);
   jest.mocked(NetInfo).addEventListener.mock.lastCall?.[0]({ isConnected } as NetInfoState);
   expect(listener).toHaveBeenCalledWith(expected);
+});
+
+test("deviceLanguage gives the engine's default locale", () => {
+  const options = new Intl.DateTimeFormat('hi-IN').resolvedOptions();
+  jest.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions').mockReturnValueOnce(options);
+  expect(deviceLanguage.listPreferredTags()).toEqual(['hi-IN']);
 });
 
 describe('sharing', () => {

@@ -4,7 +4,7 @@ import { afterEach, beforeEach, expect, jest } from '@jest/globals';
 import { configure } from '@testing-library/react-native';
 import { requestLog } from './phoneEnvironmentValues';
 
-configure({ asyncUtilTimeout: Number(process.env.WAIT_MS ?? 120_000) });
+configure({ asyncUtilTimeout: 120_000 });
 
 const consoleErrors: string[] = [];
 // React reports here each error that a boundary catches, including text outside <Text>.
