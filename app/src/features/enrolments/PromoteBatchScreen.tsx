@@ -3,11 +3,12 @@ import { useApiQuery } from '../../api';
 import { useTranslate } from '../../i18n';
 import type { ScreenProps } from '../../navigation';
 import { EmptyState, QueryView, Screen } from '../../ui';
-import { PromotionForm } from './PromotionForm';
+import { PromotionForm, usePromotionChoices } from './PromotionForm';
 
 export default function PromoteBatchScreen({ params }: ScreenProps<'PromoteBatch'>) {
   const t = useTranslate();
   const query = useApiQuery('batches.get', params);
+  const choices = usePromotionChoices(params);
   return (
     <Screen width="narrow" title={t('enrolments.promotion.title')} subtitle={query.data?.title}>
       <QueryView query={query}>
@@ -15,7 +16,7 @@ export default function PromoteBatchScreen({ params }: ScreenProps<'PromoteBatch
           batch.activeCount === 0 ? (
             <EmptyState icon={Users} title={t('enrolments.promotion.nobody')} />
           ) : (
-            <PromotionForm params={params} batch={batch} />
+            <PromotionForm {...choices} params={params} batch={batch} />
           )
         }
       </QueryView>

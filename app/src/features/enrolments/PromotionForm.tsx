@@ -18,13 +18,24 @@ const promotionSchema = nextBatchFieldsSchema.extend({
   targetBatchId: z.string().min(1, toValidationMessage('enrolments.chooseBatch')),
 });
 
-export function PromotionForm({ params, batch }: { params: BatchParams; batch: StaffBatch }) {
+/** The screen calls this, so that the choices load together with the batch. */
+export function usePromotionChoices(params: BatchParams) {
+  return {
+    otherBatches: useBatchOptions().filter((option) => option.value !== params.batchId),
+    enrolmentsQuery: usePagedQuery('enrolments.list', { ...params, status: 'active', limit: 100 }),
+  };
+}
+
+interface PromotionFormProps extends ReturnType<typeof usePromotionChoices> {
+  params: BatchParams;
+  batch: StaffBatch;
+}
+
+export function PromotionForm({ params, batch, otherBatches, enrolmentsQuery }: PromotionFormProps) {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const { showToast } = useFeedback();
   const canCreateBatch = useWorkspace().hasPermission('batches.manage');
-  const otherBatches = useBatchOptions().filter((option) => option.value !== batch.id);
-  const enrolmentsQuery = usePagedQuery('enrolments.list', { ...params, status: 'active', limit: 100 });
   const promoteBatch = useApiWrite('enrolments.promote');
   const [excludedEnrolmentIds, setExcludedEnrolmentIds] = useState<string[]>([]);
   const form = useZodForm({

@@ -98,6 +98,6 @@ const useStyles = createStyles((colors) => ({
   labelCell: { flex: 1.3, justifyContent: 'center', paddingLeft: spacing.md, paddingVertical: spacing.xs },
   stackedRow: { flexWrap: 'wrap' },
   stackedLabelCell: { minWidth: '100%' },
-  valueCell: { minHeight: 44, flex: 1, alignItems: 'center', justifyContent: 'center' },
+  valueCell: { flex: 1, minWidth: '20%', minHeight: 44, alignItems: 'center', justifyContent: 'center' },
   currentCell: { backgroundColor: colors.brandTint },
 }));

@@ -1,5 +1,6 @@
 import { isOpenStatus } from '@tuition/core/enrolments';
 import type { RollEntry } from '@tuition/core/students';
+import { memo } from 'react';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { useWorkspace } from '../../session';
@@ -23,7 +24,8 @@ export function RollEntryBadge({ student }: { student: RollEntry }) {
   return status && status !== 'active' ? <EnrolmentStatusBadge status={status} /> : null;
 }
 
-export function RollEntryRow({ student }: { student: RollEntry }) {
+/** Memoised, because the list renders again as each page loads, which would stall the scrolling. */
+export const RollEntryRow = memo(function RollEntryRow({ student }: { student: RollEntry }) {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const formatBatches = useFormatBatches();
@@ -38,4 +40,4 @@ export function RollEntryRow({ student }: { student: RollEntry }) {
       onPress={() => navigation.navigate('Student', { workspaceId, studentId })}
     />
   );
-}
+});
