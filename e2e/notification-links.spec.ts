@@ -10,7 +10,7 @@ import {
   startLiveClass,
   submitConsent,
 } from '@tuition/dev/testing';
-import { buildLocalReceipt } from '../dev/standIns/localReceipt';
+import { runSetPlanCommand } from '../server/src/features/plans/runSetPlanCommand';
 import { expect, findText, pressButton, test } from './support';
 import { openDeviceAtServerTime } from './support/openDeviceAtServerTime';
 
@@ -34,7 +34,7 @@ const OWNER_LINKS = [
   [/^A guardian withdrew/, /Nita Mehta/],
   [/^Your storage is full/, /20 GB/],
   [/^A manager accepted/, 'Manoj Kulkarni'],
-  [/Growth/, 'Enterprise'],
+  [/Growth/, 'Upgrade to Enterprise'],
 ];
 
 async function followLinks(page, links) {
@@ -84,8 +84,7 @@ test('each notification to an owner opens its screen', async ({ server, openDevi
   const parentLink = await api.parents.createLink(student.params);
   for (const decision of ['give', 'withdraw']) await submitConsent(parentLink.url, decision, 'Nita Mehta');
 
-  const receipt = buildLocalReceipt(workspaceId, 'growth');
-  await api.plans.verifyPurchase({ workspaceId, store: 'play', receipt });
+  await runSetPlanCommand(server.runtime, [workspaceId, 'growth']);
   const manager = await signInUser(server, 'Manoj Kulkarni');
   await api.team.invite({ workspaceId, email: manager.email, role: 'manager', batchIds: [] });
   const [invitation] = (await manager.api.account.get()).invitations;
