@@ -22,14 +22,22 @@ function createUpload(idempotencyKey = randomUUID()) {
   return owner.api.files.createUpload(input, { context: { idempotencyKey } });
 }
 
-/** For the rest of the test reads succeed, and no update is confirmed by a majority. */
-async function simulateLostMajority() {
+async function failCommands(data: object) {
   const admin = server.runtime.database.admin();
-  const writeConcernError = { code: 189, errmsg: 'Primary stepped down while waiting for replication' };
-  const data = { failCommands: ['update'], writeConcernError };
   await admin.command({ configureFailPoint: 'failCommand', mode: 'alwaysOn', data });
   onTestFinished(() => admin.command({ configureFailPoint: 'failCommand', mode: 'off' }));
 }
+
+/** For the rest of the test reads succeed, and no update is confirmed by a majority. */
+function simulateLostMajority() {
+  const writeConcernError = { code: 189, errmsg: 'Primary stepped down while waiting for replication' };
+  return failCommands({ failCommands: ['update'], writeConcernError });
+}
+
+test('a write whose duplicate record has been rolled back answers 503', async () => {
+  await failCommands({ failCommands: ['insert'], namespace: 'tuition.idempotencyKeys', errorCode: 11000 });
+  await expect(createUpload()).rejects.toMatchObject({ status: 503 });
+});
 
 test('a repeated write is not acknowledged without a majority', async () => {
   const idempotencyKey = randomUUID();

@@ -42,13 +42,18 @@ async function runTransactionalWrite<CurrentScope extends Scope>(
   try {
     return await runTransaction(scope, async (transactionScope) => {
       const output = await handler(transactionScope);
-      await getUnscopedCollection(transactionScope, idempotencyCollection).insertOne({
-        _id: request.recordId,
-        requestHash: request.requestHash,
-        state: 'completed',
-        response: JSON.stringify({ output }),
-        createdAt: scope.now,
-      });
+      await getUnscopedCollection(transactionScope, idempotencyCollection)
+        .insertOne({
+          _id: request.recordId,
+          requestHash: request.requestHash,
+          state: 'completed',
+          response: JSON.stringify({ output }),
+          createdAt: scope.now,
+        })
+        .catch((error: unknown) => {
+          // The record is replayed below. If a failover has rolled it back by then, the client must retry.
+          throw isDuplicateKeyError(error) ? createUnavailableError() : error;
+        });
       return output;
     });
   } catch (error) {
