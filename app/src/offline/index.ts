@@ -2,7 +2,7 @@ export type { OutboxItem } from './Outbox';
 export * from './OutboxItemStatus';
 export { useAllOutboxItems, useOutbox, useOutboxItems } from './OutboxProvider';
 export { getDownloadsDirectory, getUnsentDirectory } from './storageKeys';
-export { completeTransfer, uploadLocalFile, type LocalFile } from './transferFiles';
+export { uploadLocalFile, type LocalFile } from './transferFiles';
 export { useReleaseFiles } from './unsentFiles';
 export * from './useDraft';
 export * from './useLeaveDevice';

@@ -1,3 +1,4 @@
+import { DARK_COLORS, LIGHT_COLORS, type Colors } from '@tuition/core/colors';
 import { createContext, useContext } from 'react';
 import {
   useColorScheme,
@@ -27,59 +28,7 @@ export const typography = {
   micro: { ...semiboldFont, fontSize: 12, lineHeight: 18 },
 } as const;
 
-const lightColors = {
-  bar: '#6E1428',
-  barSelected: '#8F2B41',
-  onBar: '#FFFFFF',
-  onBarMuted: '#F0CFD6',
-  ground: '#F5F3F3',
-  surface: '#FFFFFF',
-  rule: '#E3DDDE',
-  outline: '#8D8184',
-  text: '#221A1C',
-  muted: '#655A5D',
-  mutedTint: '#EEEAEB',
-  brand: '#861B33',
-  brandTint: '#F9E9ED',
-  onBrand: '#FFFFFF',
-  success: '#17633A',
-  successTint: '#E0F3E7',
-  warning: '#7A4E00',
-  warningTint: '#FDF0CF',
-  danger: '#B0300B',
-  dangerTint: '#FDE9E1',
-  info: '#1B5594',
-  infoTint: '#E3EEFA',
-  scrim: 'rgba(20, 10, 12, 0.55)',
-};
-
-export type Colors = typeof lightColors;
-
-const darkColors: Colors = {
-  bar: '#3D0F1A',
-  barSelected: '#641E2F',
-  onBar: '#FFFFFF',
-  onBarMuted: '#E3BFC7',
-  ground: '#141112',
-  surface: '#201B1D',
-  rule: '#393133',
-  outline: '#857A7D',
-  text: '#F3EDEE',
-  muted: '#B5A9AC',
-  mutedTint: '#322B2D',
-  brand: '#F2A3B3',
-  brandTint: '#41202A',
-  onBrand: '#3D0F1A',
-  success: '#86D9A6',
-  successTint: '#173523',
-  warning: '#F2C66B',
-  warningTint: '#3B2E10',
-  danger: '#FFA586',
-  dangerTint: '#452015',
-  info: '#9CC6F5',
-  infoTint: '#182F49',
-  scrim: 'rgba(0, 0, 0, 0.7)',
-};
+export type { Colors };
 
 /** Each has a contrast of at least 4.5 with white text. */
 const BATCH_COLORS = [
@@ -101,7 +50,7 @@ export function getBatchColor(colorIndex: number): string {
 export type Tone = 'muted' | 'brand' | 'success' | 'warning' | 'danger' | 'info';
 
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? darkColors : lightColors;
+  return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
 }
 
 /** The browser's font size setting as a multiple of its default. It is 1 on a phone, which scales text itself. */
@@ -129,8 +78,8 @@ export function useIsStackedLayout(): boolean {
 export function createStyles<const Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
   buildStyles: (colors: Colors) => Styles,
 ): () => Styles {
-  const lightStyles = buildStyles(lightColors);
-  const darkStyles = buildStyles(darkColors);
+  const lightStyles = buildStyles(LIGHT_COLORS);
+  const darkStyles = buildStyles(DARK_COLORS);
   return function useStyles() {
     return useColorScheme() === 'dark' ? darkStyles : lightStyles;
   };

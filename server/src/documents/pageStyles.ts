@@ -1,4 +1,4 @@
-import { DARK_COLORS, LIGHT_COLORS } from './colors';
+import { DARK_COLORS, LIGHT_COLORS } from '@tuition/core/colors';
 
 function declareVariables(colors: Record<string, string>): string {
   return Object.entries(colors)

@@ -1,8 +1,8 @@
 import { buffer as readBuffer } from 'node:stream/consumers';
+import { LIGHT_COLORS as colors } from '@tuition/core/colors';
 import { sumBy } from 'es-toolkit';
 import PDFDocument from 'pdfkit';
 import sharp from 'sharp';
-import { LIGHT_COLORS as colors } from './colors';
 import { layOutText, type TextStyle } from './pdfText';
 
 interface PdfColumn {

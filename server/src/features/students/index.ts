@@ -1,7 +1,7 @@
 export { normalizeName } from '@tuition/core/students';
 export * from './buildStudent';
 export * from './findRollMatches';
-export * from './getStudentNames';
+export * from './addStudentNames';
 export { buildSearchFilter, splitWords } from './searchTerms';
 export * from './store';
 export { nameNewUser, setStudentLogin } from './studentLogin';

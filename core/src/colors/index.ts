@@ -1,6 +1,9 @@
-/** The app's colours (see LOOK.md), for pages and PDFs that the server renders. */
+/** The palette of the app, and of the pages and PDFs that the server renders. See LOOK.md. */
 export const LIGHT_COLORS = {
   bar: '#6E1428',
+  barSelected: '#8F2B41',
+  onBar: '#FFFFFF',
+  onBarMuted: '#F0CFD6',
   ground: '#F5F3F3',
   surface: '#FFFFFF',
   rule: '#E3DDDE',
@@ -17,10 +20,18 @@ export const LIGHT_COLORS = {
   warningTint: '#FDF0CF',
   danger: '#B0300B',
   dangerTint: '#FDE9E1',
+  info: '#1B5594',
+  infoTint: '#E3EEFA',
+  scrim: 'rgba(20, 10, 12, 0.55)',
 };
 
-export const DARK_COLORS: typeof LIGHT_COLORS = {
+export type Colors = typeof LIGHT_COLORS;
+
+export const DARK_COLORS: Colors = {
   bar: '#3D0F1A',
+  barSelected: '#641E2F',
+  onBar: '#FFFFFF',
+  onBarMuted: '#E3BFC7',
   ground: '#141112',
   surface: '#201B1D',
   rule: '#393133',
@@ -37,4 +48,7 @@ export const DARK_COLORS: typeof LIGHT_COLORS = {
   warningTint: '#3B2E10',
   danger: '#FFA586',
   dangerTint: '#452015',
+  info: '#9CC6F5',
+  infoTint: '#182F49',
+  scrim: 'rgba(0, 0, 0, 0.7)',
 };

@@ -15,9 +15,3 @@ export async function addStudentNames<Row extends { studentId: string }>(
   const namesById = new Map(students.map((student) => [student._id, student.name]));
   return rows.map((row) => ({ ...row, studentName: namesById.get(row.studentId) ?? '' }));
 }
-
-export async function getStudentName(scope: WorkspaceScope, studentId: string): Promise<string> {
-  return (
-    await getCollection(scope, studentCollection).findOneOrThrow({ _id: studentId }, { fields: ['name'] })
-  ).name;
-}
