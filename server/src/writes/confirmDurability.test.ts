@@ -3,7 +3,8 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInstitute, createWorksheetPdf, startTestServer } from '@tuition/dev/testing';
-import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { Collection } from 'mongodb';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { buildDatabaseUrl, startMongod } from '../../../dev/support/startMongod';
 
 const dataDirectory = await mkdtemp(path.join(tmpdir(), 'tuition-mongod-'));
@@ -35,8 +36,13 @@ function simulateLostMajority() {
 }
 
 test('a write whose duplicate record has been rolled back answers 503', async () => {
-  await failCommands({ failCommands: ['insert'], namespace: 'tuition.idempotencyKeys', errorCode: 11000 });
-  await expect(createUpload()).rejects.toMatchObject({ status: 503 });
+  const idempotencyKey = randomUUID();
+  await createUpload(idempotencyKey);
+  const spy = vi.spyOn(Collection.prototype, 'findOne').mockImplementation(async function (filter, options) {
+    return this.collectionName === 'idempotencyKeys' ? null : this.find(filter, options).limit(1).next();
+  });
+  onTestFinished(() => spy.mockRestore());
+  await expect(createUpload(idempotencyKey)).rejects.toMatchObject({ status: 503 });
 });
 
 test('a repeated write is not acknowledged without a majority', async () => {
