@@ -3,9 +3,9 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInstitute, createWorksheetPdf, startTestServer } from '@tuition/dev/testing';
-import { Collection } from 'mongodb';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { buildDatabaseUrl, startMongod } from '../../../dev/support/startMongod';
+import { ScopedCollection } from '../db/ScopedCollection';
 
 const dataDirectory = await mkdtemp(path.join(tmpdir(), 'tuition-mongod-'));
 const mongod = await startMongod(dataDirectory, ['--setParameter=enableTestCommands=1']);
@@ -38,9 +38,12 @@ function simulateLostMajority() {
 test('a write whose duplicate record has been rolled back answers 503', async () => {
   const idempotencyKey = randomUUID();
   await createUpload(idempotencyKey);
-  const spy = vi.spyOn(Collection.prototype, 'findOne').mockImplementation(async function (filter, options) {
-    return this.collectionName === 'idempotencyKeys' ? null : this.find(filter, options).limit(1).next();
-  });
+  const spy = vi
+    .spyOn(ScopedCollection.prototype, 'findOne')
+    .mockImplementation(async function (filter, options) {
+      const [document = null] = await this.find(filter, { ...options, limit: 1 });
+      return document?._id.endsWith(idempotencyKey) ? null : document;
+    });
   onTestFinished(() => spy.mockRestore());
   await expect(createUpload(idempotencyKey)).rejects.toMatchObject({ status: 503 });
 });
