@@ -98,6 +98,7 @@ export interface DomainEvents {
   };
   /** Emitted after a member is removed, or their role or batches change. */
   memberAccessChanged: { userId: string };
+  studentLoginRemoved: { studentId: string; userId: string };
   questionContentRemoved: { contentId: string };
   enrolmentsActivated: { enrolments: EnrolmentDocument[] };
   /** `enrolments` are the documents as they were while active. */

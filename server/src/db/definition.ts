@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { ObjectId, type IndexDescription } from 'mongodb';
 
 export interface BaseDocument {
@@ -38,6 +39,11 @@ export function defineTenantCollection<Stored extends TenantDocument>(
 /** Returns a 24-digit hexadecimal id. Ids sort by creation time, to the second. They are not secret. */
 export function createId(): string {
   return new ObjectId().toHexString();
+}
+
+/** Returns a random id of the same form, which cannot be derived from a neighbouring one. */
+export function createRandomId(): string {
+  return randomBytes(12).toString('hex');
 }
 
 /** Adds the `id` that responses use. The response schema drops every field that it does not name. */

@@ -166,6 +166,18 @@ describe('the paper', () => {
     await expect(student.api.files.download({ workspaceId, fileId })).resolves.toBeDefined();
   });
 
+  test('has a file id that a classmate who has not started neither receives nor can derive', async () => {
+    const { owner, workspaceId } = classroom;
+    const classmate = await addActiveStudent(classroom, 'Zoya Khan');
+    const fileId = await uploadFile(owner, workspaceId, await createWorksheetPdf());
+    const sections = [{ name: 'Physics', ...MARKING_PRESETS.jeeMain, answerKey: 'BCD' }];
+    const params = await publishExam({ source: 'pdf', paperFileIds: [fileId], sections });
+    await student.api.exams.start(params);
+    const exam = await classmate.api.exams.getForStudent({ ...params, ...classmate.params });
+    // Characters 8 to 17 are the same in all sequential ids of one process.
+    expect(JSON.stringify([exam, params])).not.toContain(fileId.slice(8, 18));
+  });
+
   test('is shuffled differently for each student, and stably for one', async () => {
     const classmate = await addActiveStudent(classroom, 'Zoya Khan');
     const { sections } = await buildExamFields(classroom, '1. Find x\nAns: 2\n'.repeat(20));

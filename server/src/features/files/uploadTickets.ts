@@ -2,7 +2,7 @@ import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
 import { sumBy } from 'es-toolkit';
 import { getCollection } from '../../access';
-import { createId } from '../../db';
+import { createRandomId } from '../../db';
 import { createError } from '../../errors';
 import type { CallerScope, Scope } from '../../scope';
 import { reserveStorage } from './reserveStorage';
@@ -53,7 +53,9 @@ export async function createUploadTicket(
 ) {
   if (!scope.member) await enforceUnattachedLimit(scope, sizeBytes);
   await reserveStorage(scope, sizeBytes, { isStudent: !scope.member });
-  const fileId = createId();
+  // A test's paper and solution pictures are granted to a whole batch, and each student learns their ids
+  // only on starting or answering.
+  const fileId = createRandomId();
   await getCollection(scope, fileCollection).insertOne({
     _id: fileId,
     name,

@@ -20,6 +20,11 @@ export const notificationsFeature: ServerFeature = {
     pushDeliveryCollection,
   ],
   jobs: [fanOutNotificationsJob, sendPushesJob],
+  listeners: {
+    async studentLoginRemoved(scope, { studentId, userId }) {
+      await getCollection(scope, notificationCollection).deleteMany({ userId, studentId });
+    },
+  },
 
   async exportPerson(scope, { userId }) {
     const notifications = await getCollection(scope, notificationCollection).find({ userId });

@@ -4,6 +4,7 @@ import {
   addActiveStudent,
   createApiClient,
   createClassroom,
+  listNotifications,
   signInUser,
   startTestServer,
 } from '@tuition/dev/testing';
@@ -114,6 +115,14 @@ test('revoking one student leaves a shared login with the sibling', async () => 
   await sibling.api.students.claimLink({ token });
   await classroom.owner.api.students.revokeAccess(student);
   expect((await sibling.api.home.getStudentHome()).profiles).toMatchObject([{ studentName: 'Tara Rao' }]);
+});
+
+test('a revoked login loses its notifications about that student', async () => {
+  const classroom = await createClassroom(server);
+  const student = await addActiveStudent(classroom);
+  expect(await listNotifications(server, student)).not.toEqual([]);
+  await classroom.owner.api.students.revokeAccess(student.params);
+  expect(await listNotifications(server, student)).toEqual([]);
 });
 
 test('a student who has an account gets no link', async () => {

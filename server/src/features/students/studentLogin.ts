@@ -1,5 +1,6 @@
 import { enrolmentCollection, getCollection, sessionCollection, userCollection } from '../../access';
 import { getUnscopedCollection } from '../../access/crossWorkspace';
+import { emitEvent } from '../../events';
 import { listUserChannels, publishChange, resetSubscriptions } from '../../realtime';
 import type { Scope, WorkspaceScope } from '../../scope';
 import { studentCollection, type StudentDocument } from './store';
@@ -29,6 +30,8 @@ export async function setStudentLogin(
   );
   if (student.hasLinkLogin && student.userId)
     await getUnscopedCollection(scope, sessionCollection).deleteMany({ userId: student.userId });
+  if (student.userId && student.userId !== userId)
+    await emitEvent(scope, 'studentLoginRemoved', { studentId: student._id, userId: student.userId });
   resetSubscriptions(scope, listUserChannels([student, { userId }]));
   publishChange(scope, [`staff:${scope.workspace._id}`], ['students', 'enrolments', 'batches', 'home']);
 }
