@@ -83,6 +83,7 @@ export async function getExamForStudent(scope: StudentScope, params: StudentExam
     ...exam,
     maxMarks: getMaxMarks(exam.questions),
     questions: orderQuestions(exam, params.studentId),
+    paperFiles: attempt || exam.releasedAt ? exam.paperFiles : [],
     attempt: attempt && {
       ...attempt,
       isFinished: isAttemptFinished(attempt, scope.now),
