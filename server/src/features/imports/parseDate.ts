@@ -16,13 +16,14 @@ function splitDate(text: string): string[] {
   return dateText.replace(/(?<=\d)(st|nd|rd|th)\b/, '').match(/\d+|[^\d\s,./'-]+/g) ?? [];
 }
 
-function hasAmbiguousOrder(parts: string[]): boolean {
-  return /^\d\d? \d\d? \d+$/.test(parts.join(' '));
+/** A month-first spreadsheet leaves a dotted date as it was typed, which is day first. */
+function hasAmbiguousOrder(text: string): boolean {
+  return !/^\d\d?\.\d\d?\./.test(text) && /^\d\d? \d\d? \d+$/.test(splitDate(text).join(' '));
 }
 
 /** Returns month first only when a date requires it and none rules it out, and null when no date depends on it. */
 export function inferDateOrder(texts: string[]): DateOrder | null {
-  const dates = texts.map(splitDate).filter(hasAmbiguousOrder);
+  const dates = texts.filter(hasAmbiguousOrder).map(splitDate);
   if (dates.length === 0) return null;
   const hasDayAt = (index: number) => dates.some((parts) => Number(parts[index]) > 12);
   return hasDayAt(1) && !hasDayAt(0) ? 'monthFirst' : 'dayFirst';
@@ -42,7 +43,7 @@ function arrangeDate(text: string, order: DateOrder): string | null {
   if (parts.length !== 3) return null;
   const [first = '', second = '', third = ''] = parts;
   if (/^\d{4}$/.test(first)) return buildDate(first, second, third);
-  const isMonthFirst = /^\D/.test(first) || (order === 'monthFirst' && hasAmbiguousOrder(parts));
+  const isMonthFirst = /^\D/.test(first) || (order === 'monthFirst' && hasAmbiguousOrder(text));
   return isMonthFirst ? buildDate(third, first, second) : buildDate(third, second, first);
 }
 

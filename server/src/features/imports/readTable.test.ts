@@ -119,3 +119,10 @@ test.each([
 test('a row with only a serial number is skipped', async () => {
   expect((await readFile('S.No,Name\n1,Kabir Rao\n2,\n3,')).rows).toHaveLength(1);
 });
+
+test('a dotted date stays day first in a month-first column', () => {
+  expect(['04/05/26', '5.4.26'].map((text) => parseDate(text, 'monthFirst'))).toEqual([
+    '2026-04-05',
+    '2026-04-05',
+  ]);
+});
