@@ -175,8 +175,14 @@ test('with notifications denied, news arrives as an in-app banner that opens it'
   const page = await openDevice(student, '/healthz');
   await page.context().clearPermissions();
   await page.context().grantPermissions([]);
-  await page.goto('/');
-  await expect(page.getByText('Notifications are blocked')).toBeVisible();
+  const blockedNotice = page.getByText('Notifications are blocked');
+  // On a weak signal the banner's code can arrive after the unread count has been fetched.
+  await page.route('**/NotificationListener-*.js', async (route) => {
+    await blockedNotice.waitFor();
+    await route.continue();
+  });
+  await page.goto('/', { waitUntil: 'networkidle' });
+  await expect(blockedNotice).toBeVisible();
 
   await classroom.owner.api.announcements.send({ ...classroom.params, ...announcement });
 

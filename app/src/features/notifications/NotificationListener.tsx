@@ -28,12 +28,14 @@ function ArrivalBanner({ latestUnread }: { latestUnread: UserNotification | null
 export default function NotificationListener() {
   const { push } = useAdapters();
   const { permission } = usePushPermission();
-  const { data: summary, isFetchedAfterMount } = useNotificationSummary();
+  const { data: summary, isFetchedAfterMount, isStale } = useNotificationSummary();
+  // A summary that was fetched just before this component loaded is not fetched again on mounting.
+  const [wasFreshAtMount] = useState(!isStale);
   const openPush = useEffectEvent(useOpenNotification());
   usePushRegistration();
   useEffect(() => push.addOpenListener((opened) => openPush(opened)), [push]);
 
   const isShownBySystem = permission === 'granted' && push.showsInForeground;
-  if (isShownBySystem || !summary || !isFetchedAfterMount) return null;
+  if (isShownBySystem || !summary || !(wasFreshAtMount || isFetchedAfterMount)) return null;
   return <ArrivalBanner latestUnread={summary.latestUnread} />;
 }
