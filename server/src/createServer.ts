@@ -9,6 +9,7 @@ import {
   userCollection,
   workspaceCollection,
 } from './access';
+import { createAccessLoader } from './access/AccessLoader';
 import { createTokenSigner } from './access/TokenSigner';
 import { connectDatabase } from './db/connect';
 import { KeyedQueue } from './db/KeyedQueue';
@@ -23,6 +24,7 @@ import { drainConnections } from './lifecycle';
 import { migrations } from './migrations/registry';
 import { runMigrations } from './migrations/runMigrations';
 import type { Services } from './ports/Services';
+import { ChangeRelay } from './realtime/ChangeRelay';
 import { createSocketServer, socketEventCollection } from './realtime/createSocketServer';
 import type { Runtime } from './scope';
 import type { ServerSettings } from './settings';
@@ -70,6 +72,7 @@ export async function createServer({
   await runMigrations(database, migrations);
   await syncIndexes(database, collections);
 
+  const sockets = createSocketServer(database);
   const runtime: Runtime = {
     settings,
     services,
@@ -78,7 +81,9 @@ export async function createServer({
     collections,
     features,
     tokens: createTokenSigner(settings.secretKey),
-    sockets: createSocketServer(database),
+    sockets,
+    changeRelay: new ChangeRelay(sockets),
+    accessLoader: createAccessLoader(() => runtime),
     languages: await loadLanguages(),
     writeQueue: new KeyedQueue(),
     requestLimiter: new RateLimiterMemory({
@@ -107,6 +112,7 @@ export async function createServer({
       // The apps reconnect to another process. The adapter stays open for the events of running requests.
       runtime.sockets.engine.close();
       await Promise.all([drained, stopScheduler?.()]);
+      runtime.changeRelay.flushEvents();
       await runtime.sockets.close();
       await client.close();
     },

@@ -3,13 +3,15 @@ import type { Language, Translate } from '@tuition/core/i18n';
 import type { ClientSession, Db } from 'mongodb';
 import type { Logger } from 'pino';
 import type { RateLimiterMemory } from 'rate-limiter-flexible';
-import type { EnrolmentDocument, MemberDocument, WorkspaceDocument } from './access/store';
+import type { AccessLoader } from './access/AccessLoader';
+import type { EnrolmentDocument, LinkedEnrolment, MemberDocument, WorkspaceDocument } from './access/store';
 import type { TokenSigner } from './access/TokenSigner';
 import type { CollectionDefinition, TenantDocument } from './db';
 import type { KeyedQueue } from './db/KeyedQueue';
 import type { ReadBatcher } from './db/ReadBatcher';
 import type { ServerFeature } from './feature';
 import type { Services } from './ports/Services';
+import type { ChangeRelay } from './realtime/ChangeRelay';
 import type { SocketServer } from './realtime/types';
 import type { ServerSettings } from './settings';
 
@@ -23,6 +25,8 @@ export interface Runtime {
   features: ServerFeature[];
   tokens: TokenSigner;
   sockets: SocketServer;
+  changeRelay: ChangeRelay;
+  accessLoader: AccessLoader;
   writeQueue: KeyedQueue;
   /** Counts each session's requests in this process. A shared counter would cost every read a write. */
   requestLimiter: RateLimiterMemory;
@@ -51,10 +55,15 @@ export interface AccountScope extends Scope {
   sessionId: string;
 }
 
+export interface EnrolledAccountScope extends AccountScope {
+  /** The login's enrolments of every status, in every workspace. */
+  linkedEnrolments: LinkedEnrolment[];
+}
+
 export interface WorkspaceScope extends Scope {
   /** Read before any transaction began: never enforce a limit on its counters. */
   workspace: WorkspaceDocument;
-  /** The batch that the request names, as the guard read it. Use it through `getBatch`. */
+  /** The batch that the request names, as the guard read it. Use it through `getRequestedBatch`. */
   requestedBatch?: TenantDocument;
   /** The date of `now` in the workspace's time zone. */
   today: string;

@@ -94,10 +94,11 @@ function listWeeklyPlans(
     );
     return (pastSchedule ?? batch).schedule;
   }
+  const creationDate = getDateInZone(batch.createdAt, timeZone);
   return [...newestLast, batch].flatMap(({ schedule }) =>
     schedule
       .flatMap(({ day, start, end }) => (datesByWeekday[day] ?? []).map((date) => ({ date, start, end })))
-      .filter((time) => time.date >= getDateInZone(batch.createdAt, timeZone))
+      .filter((time) => time.date >= creationDate)
       .filter((time) => getScheduleInForce(time) === schedule)
       .map((time) => buildWeeklyPlan(batch._id, time)),
   );

@@ -6,23 +6,12 @@ import {
 } from '@tuition/core/access';
 import { idSchema } from '@tuition/core/common';
 import { getEffectiveStatus, type EnrolmentStatus } from '@tuition/core/enrolments';
-import { compact } from 'es-toolkit';
 import * as z from 'zod';
-import type { TenantDocument } from '../db';
 import { createError, createForbiddenError, createNotFoundError } from '../errors';
 import type { AccountScope, CallerScope } from '../scope';
-import { createWorkspaceScope, getUnscopedCollection } from './crossWorkspace';
+import { createWorkspaceScope } from './crossWorkspace';
 import { createSignedOutError } from './sessions';
-import {
-  BATCH_COLLECTION_NAME,
-  enrolmentCollection,
-  memberCollection,
-  sessionCollection,
-  workspaceCollection,
-  type EnrolmentDocument,
-  type MemberDocument,
-  type WorkspaceDocument,
-} from './store';
+import type { LinkedEnrolment } from './store';
 
 const targetSchema = z.object({
   workspaceId: idSchema,
@@ -38,51 +27,36 @@ const STATUSES_BY_ACCESS_LEVEL: Record<StudentAccessLevel, EnrolmentStatus[]> = 
 
 const ANY_TIE_RULE: WorkspaceAccessRule = { staff: 'workspace.view', student: 'linked' };
 
-interface AccessRecords {
-  isRestricted: boolean;
-  workspaces: WorkspaceDocument[];
-  members?: MemberDocument[];
-  enrolments?: EnrolmentDocument[];
-  /** Undefined when the request names no batch. */
-  batches?: TenantDocument[];
+/** Throws unless the session satisfies `rule`. Returns the login's enrolments when they were asked for. */
+export async function authorizeAccount(
+  { runtime, sessionId, userId }: AccountScope,
+  rule: 'account' | 'anySession',
+  { includesLinkedEnrolments = false } = {},
+): Promise<LinkedEnrolment[]> {
+  const records = await runtime.accessLoader.load({ sessionId, userId, includesLinkedEnrolments });
+  if (!records.session) throw createSignedOutError();
+  if (rule === 'account' && records.session.isRestricted) throw createForbiddenError();
+  return records.linkedEnrolments;
 }
 
-export async function authorizeAccount(scope: AccountScope, rule: 'account' | 'anySession'): Promise<void> {
-  const session = await getUnscopedCollection(scope, sessionCollection).findOne({ _id: scope.sessionId });
-  if (!session) throw createSignedOutError();
-  if (rule === 'account' && session.isRestricted) throw createForbiddenError();
-}
-
-function buildLookup(from: string, as: keyof AccessRecords, filter: object) {
-  return { $lookup: { from, as, pipeline: [{ $match: filter }] } };
-}
-
-/** Reads the session, the workspace and those of the caller's ties that `rule` can admit, in one round trip. */
+/** Reads the session, the workspace and those of the caller's ties that `rule` can admit. */
 async function loadAccessRecords(
-  scope: AccountScope,
+  { runtime, sessionId, userId }: AccountScope,
   { workspaceId, batchId }: z.infer<typeof targetSchema>,
   rule: WorkspaceAccessRule,
 ) {
-  const callerFilter = { workspaceId, userId: scope.userId };
-  const [records] = await getUnscopedCollection(scope, sessionCollection).aggregate<AccessRecords>(
-    compact([
-      { $match: { _id: scope.sessionId } },
-      buildLookup(workspaceCollection.name, 'workspaces', { _id: workspaceId }),
-      rule.staff && buildLookup(memberCollection.name, 'members', callerFilter),
-      rule.student && buildLookup(enrolmentCollection.name, 'enrolments', callerFilter),
-      batchId && buildLookup(BATCH_COLLECTION_NAME, 'batches', { _id: batchId }),
-    ]),
-  );
-  if (!records) throw createSignedOutError();
-  const member = records.isRestricted ? undefined : records.members?.[0];
-  const enrolments = records.enrolments ?? [];
-  return {
-    workspace: records.workspaces[0],
-    batch: records.batches?.[0],
-    member,
-    enrolments,
-    hasTie: member !== undefined || enrolments.length > 0,
-  };
+  const records = await runtime.accessLoader.load({
+    sessionId,
+    userId,
+    workspaceId,
+    batchId,
+    includesMember: rule.staff !== undefined,
+    includesEnrolments: rule.student !== undefined,
+  });
+  const { session, workspace, batch, enrolments } = records;
+  if (!session) throw createSignedOutError();
+  const member = session.isRestricted ? undefined : records.member;
+  return { workspace, batch, member, enrolments, hasTie: member !== undefined || enrolments.length > 0 };
 }
 
 /**

@@ -1,25 +1,12 @@
+import { getDateInZone } from '@tuition/core/common';
 import { getEffectiveStatus } from '@tuition/core/enrolments';
-import type { AccountScope } from '../scope';
-import { createWorkspaceScope, getUnscopedCollection } from './crossWorkspace';
-import {
-  enrolmentCollection,
-  WORKSPACE_STAGES,
-  type EnrolmentDocument,
-  type WorkspaceDocument,
-} from './store';
-
-interface ActiveEnrolment extends EnrolmentDocument {
-  workspace: WorkspaceDocument;
-}
+import type { EnrolledAccountScope } from '../scope';
+import type { LinkedEnrolment } from './store';
 
 /** Lists the login's enrolments that are active today, across workspaces. */
-export async function listActiveEnrolments(scope: AccountScope): Promise<ActiveEnrolment[]> {
-  const enrolments = await getUnscopedCollection(scope, enrolmentCollection).aggregate<ActiveEnrolment>([
-    { $match: { userId: scope.userId, status: 'active' } },
-    ...WORKSPACE_STAGES,
-  ]);
-  return enrolments.filter(
+export function listActiveEnrolments({ linkedEnrolments, now }: EnrolledAccountScope): LinkedEnrolment[] {
+  return linkedEnrolments.filter(
     (enrolment) =>
-      getEffectiveStatus(enrolment, createWorkspaceScope(scope, enrolment.workspace).today) === 'active',
+      getEffectiveStatus(enrolment, getDateInZone(now, enrolment.workspace.timeZone)) === 'active',
   );
 }

@@ -62,6 +62,8 @@ export interface WorkspaceDocument extends TenantDocument {
   planExpiresAt: Date | null;
   /** The counters that plan limits are enforced on. */
   usage: { batches: number; students: number; storageBytes: number; teamMembers: number };
+  /** Changes with every batch's definition. It is absent until the first change. */
+  batchRevision?: string;
   createdAt: Date;
 }
 
@@ -109,6 +111,10 @@ export interface EnrolmentDocument extends TenantDocument {
   status: EnrolmentStatus;
   validUntil: string | null;
   joinedAt: Date;
+}
+
+export interface LinkedEnrolment extends EnrolmentDocument {
+  workspace: WorkspaceDocument;
 }
 
 export const enrolmentCollection = defineTenantCollection<EnrolmentDocument>('enrolments', {

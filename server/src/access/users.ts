@@ -21,6 +21,11 @@ export async function getUserNames(scope: Scope, userIds: (string | null)[]): Pr
   return new Map(users.map((user) => [user._id, user.name]));
 }
 
+/** Builds the `findJoined` join that reads the names of the users in `localField`. */
+export function joinUserNames(localField: string) {
+  return { from: userCollection, localField, fields: ['name'] } as const;
+}
+
 /** The path of `account.downloadPhoto`, or null when the user has no photo. */
 export function buildPhotoPath({ _id, photoId }: Pick<UserDocument, '_id' | 'photoId'>): string | null {
   return photoId ? `/api/users/${_id}/photos/${photoId}` : null;

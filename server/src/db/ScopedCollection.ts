@@ -29,6 +29,11 @@ interface Execution {
   transaction?: { session: ClientSession };
 }
 
+/** True when a field of `filter` must be in an empty list, so that no document can match. */
+function hasEmptyInList(filter: Document): boolean {
+  return Object.values(filter).some((condition?: { $in?: unknown[] } | null) => condition?.$in?.length === 0);
+}
+
 /**
  * A collection whose every operation carries the scope's filter, transaction and deadline.
  * `ScopeKey` names the fields that the scope supplies on insert.
@@ -89,6 +94,7 @@ export class ScopedCollection<Stored extends BaseDocument, ScopeKey extends stri
     filter: Filter<Stored>,
     options: ReadOptions<Field> = {},
   ): Promise<Pick<Stored, NoInfer<Field> | '_id'>[]> {
+    if (hasEmptyInList(filter)) return [];
     // A batch size above the limit returns the whole result in one round trip.
     const batchSize = (options.limit ?? 10_000) + 1;
     return this.runRead(this.buildReadPipeline(filter, options), () =>

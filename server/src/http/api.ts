@@ -11,6 +11,7 @@ import { applyLanguage } from '../language';
 import type {
   AccountScope,
   CallerScope,
+  EnrolledAccountScope,
   Runtime,
   Scope,
   StaffScope,
@@ -44,12 +45,24 @@ async function admitAnyone(scope: Scope, { route }: Call): Promise<Scope> {
   return scope;
 }
 
-async function admitAccount(scope: Scope, { route, token }: Call): Promise<AccountScope> {
+function getAccountRule(route: RouteDescription) {
   const rule = route.meta.access;
   if (rule !== 'account' && rule !== 'anySession') throw createRuleMismatchError(route);
+  return rule;
+}
+
+async function admitAccount(scope: Scope, { route, token }: Call): Promise<AccountScope> {
   const accountScope = await verifySessionToken(scope, token);
-  await authorizeAccount(accountScope, rule);
+  await authorizeAccount(accountScope, getAccountRule(route));
   return accountScope;
+}
+
+async function admitEnrolledAccount(scope: Scope, { route, token }: Call): Promise<EnrolledAccountScope> {
+  const accountScope = await verifySessionToken(scope, token);
+  const linkedEnrolments = await authorizeAccount(accountScope, getAccountRule(route), {
+    includesLinkedEnrolments: true,
+  });
+  return { ...accountScope, linkedEnrolments };
 }
 
 async function admitCaller(scope: Scope, { route, token, input }: Call): Promise<CallerScope> {
@@ -116,6 +129,8 @@ function createGuardMiddleware<AdmittedScope extends Scope & Partial<WorkspaceSc
 export const publicApi = implementer.use(createGuardMiddleware(admitAnyone));
 /** For the access rules `account` and `anySession`. */
 export const accountApi = implementer.use(createGuardMiddleware(admitAccount));
+/** As `accountApi`, for a handler that needs the login's enrolments. The guard's command reads them too. */
+export const enrolledAccountApi = implementer.use(createGuardMiddleware(admitEnrolledAccount));
 /** For an access rule with only `staff`. */
 export const staffApi = implementer.use(createGuardMiddleware(admitStaff));
 /** For an access rule with only `student`. */

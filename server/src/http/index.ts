@@ -1,3 +1,3 @@
-export { accountApi, callerApi, publicApi, staffApi, studentApi } from './api';
+export { accountApi, callerApi, enrolledAccountApi, publicApi, staffApi, studentApi } from './api';
 export { createDownloadResponse } from './download';
 export * from './rateLimit';

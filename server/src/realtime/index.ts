@@ -1,7 +1,6 @@
 import type { ResourceName } from '@tuition/core/realtime';
 import type { Scope } from '../scope';
 import { runAfterCommit } from '../writes';
-import { emitChange } from './emitChange';
 import type { Channel } from './types';
 
 export type { Channel };
@@ -13,9 +12,9 @@ export function listUserChannels(people: { userId: string | null }[]): Channel[]
 
 /** After the commit, tells the apps on `channels` to refetch `resources`. The event carries no data. */
 export function publishChange(scope: Scope, channels: Channel[], resources: ResourceName[]): void {
-  // socket.io treats an empty list of rooms as "everyone".
-  if (channels.length === 0) return;
-  runAfterCommit(scope, () => emitChange(scope.runtime.sockets, channels, resources));
+  runAfterCommit(scope, () =>
+    scope.runtime.changeRelay.publishEvent({ type: 'change', channels, resources }),
+  );
 }
 
 /**
@@ -23,6 +22,5 @@ export function publishChange(scope: Scope, channels: Channel[], resources: Reso
  * then reconnects, is subscribed to the channels that it may now hear, and refetches what it shows.
  */
 export function resetSubscriptions(scope: Scope, channels: Channel[]): void {
-  if (channels.length === 0) return;
-  runAfterCommit(scope, () => scope.runtime.sockets.in(channels).disconnectSockets());
+  runAfterCommit(scope, () => scope.runtime.changeRelay.publishEvent({ type: 'reset', channels }));
 }

@@ -1,5 +1,5 @@
-import type { ServerEvents } from '@tuition/core/realtime';
-import type { DefaultEventsMap, Server } from 'socket.io';
+import type { ResourceName, ServerEvents } from '@tuition/core/realtime';
+import type { Server } from 'socket.io';
 
 /**
  * The server subscribes a socket to every channel that its login may hear. A client cannot ask for one.
@@ -13,9 +13,13 @@ import type { DefaultEventsMap, Server } from 'socket.io';
 export type Channel =
   `${'user' | 'session' | 'student' | 'students' | 'staff' | 'batch' | 'doubt'}:${string}`;
 
+export type ChannelEvent =
+  | { type: 'change'; channels: Channel[]; resources: ResourceName[] }
+  | { type: 'reset'; channels: Channel[] };
+
 export type SocketServer = Server<
   Record<string, never>,
   ServerEvents,
-  DefaultEventsMap,
+  { channelEvents: (events: ChannelEvent[]) => void },
   { channels: Channel[] }
 >;

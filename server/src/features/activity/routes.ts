@@ -1,35 +1,33 @@
-import { getCollection, getUserNames } from '../../access';
-import { addId, findPage, mapPage } from '../../db';
+import { getCollection, joinUserNames } from '../../access';
+import { findJoinedPage, mapPage } from '../../db';
 import { staffApi } from '../../http';
-import { addStudentNames } from '../students';
+import { joinStudentNames } from '../students';
 import { activityCollection } from './store';
 
 export const activityRoutes = {
   list: staffApi.activity.list.handler(async ({ context, input }) => {
-    const page = await findPage(
+    const { page, joined } = await findJoinedPage(
       getCollection(context, activityCollection),
-      { filter: input.category ? { category: input.category } : {}, sortField: 'at', direction: -1 },
+      {
+        filter: input.category ? { category: input.category } : {},
+        sortField: 'at',
+        direction: -1,
+        fields: ['category', 'message', 'studentId', 'memberUserId', 'actorId', 'at'],
+        joins: {
+          students: joinStudentNames('studentId'),
+          members: joinUserNames('memberUserId'),
+          actors: joinUserNames('actorId'),
+        },
+      },
       input,
     );
-    const [userNames, students] = await Promise.all([
-      getUserNames(
-        context,
-        page.items.flatMap((entry) => [entry.actorId, entry.memberUserId ?? null]),
-      ),
-      addStudentNames(
-        context,
-        page.items.flatMap(({ studentId }) => (studentId ? [{ studentId }] : [])),
-      ),
-    ]);
-    const studentNames = new Map(students.map((student) => [student.studentId, student.studentName]));
     const deletedName = context.translate('account.deletedUser');
-
-    return mapPage(page, ({ message, studentId, memberUserId, actorId, ...entry }) => {
+    return mapPage(page, ({ _id, category, message, studentId, memberUserId, actorId, at }) => {
       const params = { ...message.params };
-      if (studentId) params.student = studentNames.get(studentId) || deletedName;
-      if (memberUserId) params.member = userNames.get(memberUserId) ?? deletedName;
-      const actor = actorId ? { name: userNames.get(actorId) ?? null } : null;
-      return { ...addId(entry), message: { key: message.key, params }, actor };
+      if (studentId) params.student = joined.students.get(studentId)?.name || deletedName;
+      if (memberUserId) params.member = joined.members.get(memberUserId)?.name ?? deletedName;
+      const actor = actorId ? { name: joined.actors.get(actorId)?.name ?? null } : null;
+      return { id: _id, category, at, message: { key: message.key, params }, actor };
     });
   }),
 };

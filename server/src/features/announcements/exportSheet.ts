@@ -3,7 +3,7 @@ import type { MessageKey } from '@tuition/core/i18n';
 import { getCollection } from '../../access';
 import type { Cell, Sheet } from '../../documents/spreadsheet';
 import type { WorkspaceScope } from '../../scope';
-import { batchCollection } from '../batches';
+import { getBatchDefinitions } from '../batches';
 import { announcementCollection } from './store';
 import { toAnnouncement } from './views';
 
@@ -16,7 +16,7 @@ const COLUMN_KEYS: MessageKey[] = [
 ];
 
 async function* generateRows(scope: WorkspaceScope): AsyncGenerator<Cell[]> {
-  const batches = await getCollection(scope, batchCollection).find({});
+  const batches = await getBatchDefinitions(scope);
   for await (const stored of getCollection(scope, announcementCollection).iterate(
     {},
     { sort: { sentAt: 1 } },

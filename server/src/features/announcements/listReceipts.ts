@@ -1,9 +1,9 @@
 import type { PageRequest } from '@tuition/core/common';
 import type { ApiInputs } from '@tuition/core/contract';
 import { enrolmentCollection, getCollection } from '../../access';
-import { findPage, mapPage, toPage } from '../../db';
+import { findJoinedPage, mapPage, toPage } from '../../db';
 import type { StaffScope } from '../../scope';
-import { addStudentNames, studentCollection, type StudentDocument } from '../students';
+import { joinStudentNames, studentCollection, type StudentDocument } from '../students';
 import { loadAnnouncement } from './staffAnnouncements';
 import { receiptCollection, type AnnouncementDocument } from './store';
 
@@ -30,13 +30,22 @@ async function listAudienceIds(
 
 async function listReaders(scope: StaffScope, { announcementId, studentIds, ...request }: ReceiptQuery) {
   const filter = { announcementId, ...(studentIds && { studentId: { $in: studentIds } }) };
-  const { items, nextCursor } = await findPage(
+  const { page, joined } = await findJoinedPage(
     getCollection(scope, receiptCollection),
-    { filter, sortField: 'readAt', direction: -1 },
+    {
+      filter,
+      sortField: 'readAt',
+      direction: -1,
+      fields: ['studentId', 'readAt'],
+      joins: { students: joinStudentNames('studentId') },
+    },
     request,
   );
-  const receipts = await addStudentNames(scope, items);
-  return { items: receipts.map((receipt) => ({ ...receipt, id: receipt.studentId })), nextCursor };
+  return mapPage(page, ({ studentId, readAt }) => ({
+    id: studentId,
+    studentName: joined.students.get(studentId)?.name ?? '',
+    readAt,
+  }));
 }
 
 /** Walks the audience in growing chunks until a page is full, so the cost follows the page and not the audience. */
@@ -45,19 +54,22 @@ async function listNonReaders(
   { announcementId, studentIds, cursor, limit }: ReceiptQuery,
 ) {
   const filter = { ...(studentIds && { _id: { $in: studentIds } }), activeEnrolmentCount: { $gt: 0 } };
+  const receipts = {
+    from: receiptCollection,
+    localField: '_id',
+    foreignField: 'studentId',
+    filter: { workspaceId: scope.workspace._id, announcementId },
+    fields: ['studentId'],
+  } as const;
   const nonReaders: Pick<StudentDocument, '_id' | 'name' | 'sortName'>[] = [];
   let chunkRequest: PageRequest = { cursor, limit: limit * CHUNK_GROWTH_FACTOR };
   while (nonReaders.length <= limit) {
-    const chunk = await findPage(
+    const { page: chunk, joined } = await findJoinedPage(
       getCollection(scope, studentCollection),
-      { filter, sortField: 'sortName', direction: 1, fields: ['name', 'sortName'] },
+      { filter, sortField: 'sortName', direction: 1, fields: ['name', 'sortName'], joins: { receipts } },
       chunkRequest,
     );
-    const receipts = await getCollection(scope, receiptCollection).find(
-      { announcementId, studentId: { $in: chunk.items.map(({ _id }) => _id) } },
-      { fields: ['studentId'] },
-    );
-    const readerIds = new Set(receipts.map(({ studentId }) => studentId));
+    const readerIds = new Set(Array.from(joined.receipts.values(), ({ studentId }) => studentId));
     nonReaders.push(...chunk.items.filter(({ _id }) => !readerIds.has(_id)));
     if (!chunk.nextCursor) break;
     chunkRequest = { cursor: chunk.nextCursor, limit: chunkRequest.limit * CHUNK_GROWTH_FACTOR };

@@ -1,4 +1,4 @@
-import { accountApi, staffApi, studentApi } from '../../http';
+import { enrolledAccountApi, staffApi, studentApi } from '../../http';
 import { listReceipts } from './listReceipts';
 import {
   deleteAnnouncement,
@@ -26,7 +26,7 @@ export const announcementsRoutes = {
   delete: staffApi.announcements.delete.handler(({ context, input }) =>
     deleteAnnouncement(context, input.announcementId),
   ),
-  listForStudent: accountApi.announcements.listForStudent.handler(({ context, input }) =>
+  listForStudent: enrolledAccountApi.announcements.listForStudent.handler(({ context, input }) =>
     listStudentAnnouncements(context, input),
   ),
   getForStudent: studentApi.announcements.getForStudent.handler(({ context, input }) =>

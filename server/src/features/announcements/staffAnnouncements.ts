@@ -6,7 +6,7 @@ import { createId, findPage } from '../../db';
 import { createForbiddenError } from '../../errors';
 import { publishChange, type Channel } from '../../realtime';
 import type { StaffScope, WorkspaceScope } from '../../scope';
-import { findBatches, getBatch, type BatchDocument } from '../batches';
+import { getBatchDefinitions, getRequestedBatch, type BatchDefinitions } from '../batches';
 import { queueNotification } from '../notifications';
 import { announcementCollection, receiptCollection, type AnnouncementDocument } from './store';
 import { toAnnouncement } from './views';
@@ -25,7 +25,7 @@ function canDeleteAnnouncement(scope: StaffScope, announcement: AnnouncementDocu
 function toStaffAnnouncement(
   scope: StaffScope,
   announcement: AnnouncementDocument,
-  batches: BatchDocument[],
+  batches: BatchDefinitions,
 ) {
   return {
     ...toAnnouncement(announcement, batches),
@@ -56,10 +56,7 @@ export async function listAnnouncements(scope: StaffScope, request: PageRequest)
     { filter: buildVisibilityFilter(scope), sortField: 'sentAt', direction: -1 },
     request,
   );
-  const batches = await findBatches(
-    scope,
-    items.flatMap(({ batchId }) => batchId ?? []),
-  );
+  const batches = await getBatchDefinitions(scope);
   return {
     items: items.map((announcement) => toStaffAnnouncement(scope, announcement, batches)),
     nextCursor,
@@ -68,8 +65,7 @@ export async function listAnnouncements(scope: StaffScope, request: PageRequest)
 
 export async function getAnnouncement(scope: StaffScope, announcementId: string) {
   const announcement = await loadAnnouncement(scope, announcementId);
-  const batches = announcement.batchId ? [await getBatch(scope, announcement.batchId)] : [];
-  return toStaffAnnouncement(scope, announcement, batches);
+  return toStaffAnnouncement(scope, announcement, await getBatchDefinitions(scope));
 }
 
 export async function sendAnnouncement(
@@ -85,7 +81,7 @@ export async function sendAnnouncement(
     body,
     authorId: scope.userId,
     sentAt: scope.now,
-    recipientCount: batchId ? (await getBatch(scope, batchId)).activeCount : scope.workspace.usage.students,
+    recipientCount: batchId ? getRequestedBatch(scope).activeCount : scope.workspace.usage.students,
     readCount: 0,
   });
   await queueNotification(scope, {

@@ -1,10 +1,9 @@
-import { formatBatchTitle } from '@tuition/core/batches';
-import { addId } from '../../db';
-import type { BatchDocument } from '../batches';
+import { findBatchTitle, type BatchDefinitions } from '../batches';
 import type { AnnouncementDocument } from './store';
 
-/** `batches` must include the announcement's batch, if it has one. */
-export function toAnnouncement(announcement: AnnouncementDocument, batches: BatchDocument[]) {
-  const batch = batches.find(({ _id }) => _id === announcement.batchId);
-  return { ...addId(announcement), batchTitle: batch ? formatBatchTitle(batch) : null };
+export function toAnnouncement<Stored extends Pick<AnnouncementDocument, '_id' | 'batchId'>>(
+  announcement: Stored,
+  batches: BatchDefinitions,
+) {
+  return { ...announcement, id: announcement._id, batchTitle: findBatchTitle(batches, announcement.batchId) };
 }

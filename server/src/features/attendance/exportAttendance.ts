@@ -44,8 +44,7 @@ export function buildAttendanceSheet(scope: WorkspaceScope): Sheet {
 export async function exportPersonAttendance(scope: WorkspaceScope, { studentIds }: Person) {
   const lists = await Promise.all(
     studentIds.map(async (studentId) => {
-      const enrolments = await getCollection(scope, enrolmentCollection).find({ studentId });
-      const batches = await getStudentAttendance(scope, studentId, enrolments);
+      const batches = await getStudentAttendance(scope, studentId);
       return batches.flatMap(({ batchTitle, classes }) =>
         classes.map(({ startsAt, isPresent }) => ({ studentId, batchTitle, startsAt, isPresent })),
       );

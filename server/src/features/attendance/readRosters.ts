@@ -3,13 +3,15 @@ import { addDaysToDate, getInstantInZone } from '@tuition/core/common';
 import { buildClassId, type ClassParams } from '@tuition/core/timetable';
 import { groupBy } from 'es-toolkit';
 import { enrolmentCollection, getCollection, type EnrolmentDocument } from '../../access';
-import { indexById } from '../../db';
+import { findJoined, indexById } from '../../db';
 import type { StaffScope, WorkspaceScope } from '../../scope';
+import { countSeats } from '../batches';
 import { studentCollection } from '../students';
-import { describeClass, getClass, listStaffClasses, type ClassDetails } from '../timetable';
-import { attendanceCollection, liveAttendanceCollection, type AttendanceDocument } from './store';
+import { addStudentCounts, describeClass, getClass, listStaffClasses, type ClassDetails } from '../timetable';
+import { attendanceCollection, liveAttendanceCollection } from './store';
 
 const ENROLMENT_FIELDS = ['batchId', 'studentId', 'studentName', 'status', 'validUntil', 'joinedAt'] as const;
+type CountedClass = ClassDetails & { studentCount: number };
 type RosterEnrolment = Pick<EnrolmentDocument, (typeof ENROLMENT_FIELDS)[number]>;
 
 function isValidOn({ status, validUntil }: RosterEnrolment, date: string): boolean {
@@ -17,23 +19,53 @@ function isValidOn({ status, validUntil }: RosterEnrolment, date: string): boole
   return (status === 'active' || status === 'expired') && validUntil >= date;
 }
 
-function buildRoster(
-  scope: WorkspaceScope,
-  details: ClassDetails,
-  enrolments: RosterEnrolment[],
-  { record, liveIds }: { record: AttendanceDocument | undefined; liveIds: string[] | undefined },
-) {
+async function loadRosterRecords(scope: StaffScope, classes: Pick<ClassParams, 'batchId' | 'classKey'>[]) {
+  const classFilter = { _id: { $in: classes.map(buildClassId) } };
+  const [{ rows: enrolments, joined }, records, liveRecords] = await Promise.all([
+    findJoined(getCollection(scope, enrolmentCollection), {
+      filter: { batchId: { $in: classes.map(({ batchId }) => batchId) } },
+      sort: { studentSortName: 1 },
+      fields: ENROLMENT_FIELDS,
+      joins: {
+        contacts: {
+          from: studentCollection,
+          localField: 'studentId',
+          filter: { guardianPhone: { $ne: null } },
+          fields: ['guardianPhone'],
+        },
+      },
+    }),
+    getCollection(scope, attendanceCollection).find(classFilter),
+    getCollection(scope, liveAttendanceCollection).find(classFilter),
+  ]);
+  return {
+    enrolmentsByBatchId: groupBy(enrolments, (enrolment) => enrolment.batchId),
+    recordsById: indexById(records),
+    liveRecordsById: indexById(liveRecords),
+    contactsById: hasPermission(scope.member.role, 'students.manage') ? joined.contacts : null,
+  };
+}
+
+type RosterRecords = Awaited<ReturnType<typeof loadRosterRecords>>;
+
+function buildRoster(scope: WorkspaceScope, details: CountedClass, records: RosterRecords) {
   const { date } = details.time;
+  const enrolments = records.enrolmentsByBatchId[details.batchId] ?? [];
+  const record = records.recordsById.get(buildClassId(details));
   const endOfDay = getInstantInZone(addDaysToDate(date, 1), '00:00', scope.workspace.timeZone);
   const isExpected = (enrolment: RosterEnrolment) =>
     enrolment.joinedAt < endOfDay && isValidOn(enrolment, date);
 
+  function toRosterStudent({ studentId, studentName }: RosterEnrolment, isPresent: boolean) {
+    const guardianPhone = records.contactsById?.get(studentId)?.guardianPhone;
+    return { id: studentId, name: studentName, isPresent, guardianPhone };
+  }
+
   if (!record) {
-    const students = enrolments.filter(isExpected).map(({ studentId, studentName }) => ({
-      id: studentId,
-      name: studentName,
-      isPresent: liveIds?.includes(studentId) ?? true,
-    }));
+    const liveIds = records.liveRecordsById.get(buildClassId(details))?.studentIds;
+    const students = enrolments
+      .filter(isExpected)
+      .map((enrolment) => toRosterStudent(enrolment, liveIds?.includes(enrolment.studentId) ?? true));
     return { ...details, students, version: 0, source: liveIds ? ('live' as const) : ('default' as const) };
   }
 
@@ -44,68 +76,26 @@ function buildRoster(
     .filter(
       (enrolment) => recordedIds.has(enrolment.studentId) || (date === scope.today && isExpected(enrolment)),
     )
-    .map(({ studentId, studentName }) => ({
-      id: studentId,
-      name: studentName,
-      isPresent: !absentIds.has(studentId),
-    }));
+    .map((enrolment) => toRosterStudent(enrolment, !absentIds.has(enrolment.studentId)));
   const source = students.length > recordedIds.size ? ('incomplete' as const) : ('saved' as const);
   return { ...details, students, version: details.attendance?.version ?? 0, source };
 }
 
-async function loadRosters(scope: WorkspaceScope, classes: ClassDetails[]) {
-  if (classes.length === 0) return [];
-  const savedIds = classes.filter((details) => details.attendance).map(buildClassId);
-  const unsavedIds = classes.filter((details) => !details.attendance).map(buildClassId);
-  const [enrolments, records, liveRecords] = await Promise.all([
-    getCollection(scope, enrolmentCollection).find(
-      { batchId: { $in: classes.map((details) => details.batchId) } },
-      { fields: ENROLMENT_FIELDS, sort: { studentSortName: 1 } },
-    ),
-    savedIds.length > 0 ? getCollection(scope, attendanceCollection).find({ _id: { $in: savedIds } }) : [],
-    unsavedIds.length > 0
-      ? getCollection(scope, liveAttendanceCollection).find({ _id: { $in: unsavedIds } })
-      : [],
-  ]);
-  const enrolmentsByBatchId = groupBy(enrolments, (enrolment) => enrolment.batchId);
-  const recordsById = indexById(records);
-  const liveRecordsById = indexById(liveRecords);
-  return classes.map((details) =>
-    buildRoster(scope, details, enrolmentsByBatchId[details.batchId] ?? [], {
-      record: recordsById.get(buildClassId(details)),
-      liveIds: liveRecordsById.get(buildClassId(details))?.studentIds,
-    }),
-  );
-}
-
-async function loadRostersWithPhones(scope: StaffScope, classes: ClassDetails[]) {
-  const rosters = await loadRosters(scope, classes);
-  if (!hasPermission(scope.member.role, 'students.manage')) return rosters;
-
-  const studentIds = rosters.flatMap(({ students }) => students.map(({ id }) => id));
-  const contactsById = indexById(
-    await getCollection(scope, studentCollection).find(
-      { _id: { $in: studentIds }, guardianPhone: { $ne: null } },
-      { fields: ['guardianPhone'] },
-    ),
-  );
-  return rosters.map((roster) => ({
-    ...roster,
-    students: roster.students.map((student) => ({
-      ...student,
-      guardianPhone: contactsById.get(student.id)?.guardianPhone,
-    })),
-  }));
-}
-
 export async function listTodaysRosters(scope: StaffScope) {
-  return loadRostersWithPhones(scope, await listStaffClasses(scope, scope.today));
+  const [classes, seatCounts] = await Promise.all([listStaffClasses(scope, scope.today), countSeats(scope)]);
+  if (classes.length === 0) return [];
+  const records = await loadRosterRecords(scope, classes);
+  return addStudentCounts(classes, seatCounts).map((details) => buildRoster(scope, details, records));
 }
 
 export async function getRoster(scope: StaffScope, params: ClassParams) {
-  const { batch, plan } = await getClass(scope, params);
-  const details = describeClass(scope, batch, plan);
-  const [roster] = await loadRostersWithPhones(scope, [details]);
-  if (!roster) throw new Error(`No roster was built for class ${buildClassId(details)}`);
-  return roster;
+  const [{ batch, plan }, records] = await Promise.all([
+    getClass(scope, params),
+    loadRosterRecords(scope, [params]),
+  ]);
+  return buildRoster(
+    scope,
+    { ...describeClass(scope, batch, plan), studentCount: batch.activeCount },
+    records,
+  );
 }

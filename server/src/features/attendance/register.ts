@@ -1,18 +1,17 @@
 import { countAttendance, getAttendancePercentage } from '@tuition/core/attendance';
-import { formatBatchTitle } from '@tuition/core/batches';
 import { getMonthRange } from '@tuition/core/timetable';
 import { enrolmentCollection, getCollection } from '../../access';
 import type { Sheet } from '../../documents/spreadsheet';
 import type { WorkspaceScope } from '../../scope';
-import { getBatch } from '../batches';
+import { findBatchTitle, getBatchDefinitions } from '../batches';
 import { formatClassStart } from '../timetable';
 import { attendanceCollection } from './store';
 
 /** Lists everyone who was on a saved roster in `month`, including students who have since left. */
 export async function getRegister(scope: WorkspaceScope, batchId: string, month: string) {
   const { firstDate, lastDate } = getMonthRange(month);
-  const [batch, records, enrolments] = await Promise.all([
-    getBatch(scope, batchId),
+  const [definitions, records, enrolments] = await Promise.all([
+    getBatchDefinitions(scope),
     getCollection(scope, attendanceCollection).find(
       { batchId, date: { $gte: firstDate, $lte: lastDate } },
       { sort: { date: 1, start: 1 } },
@@ -34,7 +33,7 @@ export async function getRegister(scope: WorkspaceScope, batchId: string, month:
     return { id: studentId, name: studentName, marks, ...countAttendance(marks) };
   });
   return {
-    batchTitle: formatBatchTitle(batch),
+    batchTitle: findBatchTitle(definitions, batchId) ?? '',
     classes: records.map((record) => ({
       ...record,
       presentCount: record.presentIds.length,

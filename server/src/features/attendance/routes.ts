@@ -1,5 +1,6 @@
+import { canAccessBatch } from '@tuition/core/access';
 import { getMonthRange } from '@tuition/core/timetable';
-import { buildBatchAccessFilter, enrolmentCollection, getCollection } from '../../access';
+import { getCollection } from '../../access';
 import { createSheetResponse } from '../../documents/spreadsheet';
 import { createNotFoundError } from '../../errors';
 import { callerApi, staffApi } from '../../http';
@@ -11,16 +12,16 @@ import { buildRegisterSheet, getRegister } from './register';
 import { deleteAttendance, saveAttendance } from './saveAttendance';
 
 /** A login sees every batch of its own Student. A teacher sees a student in the assigned batches only. */
-async function findVisibleEnrolments(scope: CallerScope, studentId: string) {
-  if (!scope.member || scope.enrolments.length > 0) return scope.enrolments;
-  const enrolments = await getCollection(scope, enrolmentCollection).find(
-    { studentId, ...buildBatchAccessFilter(scope.member) },
-    { fields: ['batchId'] },
+async function getVisibleAttendance(scope: CallerScope, studentId: string, month: string) {
+  const member = scope.enrolments.length > 0 ? null : scope.member;
+  const batches = (await getStudentAttendance(scope, studentId, getMonthRange(month))).filter(
+    ({ batchId }) => !member || canAccessBatch(member, batchId),
   );
-  if (enrolments.length > 0) return enrolments;
-  if (scope.member.role === 'teacher') throw createNotFoundError();
-  await getCollection(scope, studentCollection).findOneOrThrow({ _id: studentId }, { fields: ['_id'] });
-  return [];
+  if (batches.length === 0) {
+    if (member?.role === 'teacher') throw createNotFoundError();
+    await getCollection(scope, studentCollection).findOneOrThrow({ _id: studentId }, { fields: ['_id'] });
+  }
+  return batches.filter(({ classes }) => classes.length > 0);
 }
 
 export const attendanceRoutes = {
@@ -38,8 +39,7 @@ export const attendanceRoutes = {
     createSheetResponse(await buildRegisterSheet(context, input.batchId, input.month), input.format),
   ),
 
-  getForStudent: callerApi.attendance.getForStudent.handler(async ({ context, input }) => {
-    const enrolments = await findVisibleEnrolments(context, input.studentId);
-    return getStudentAttendance(context, input.studentId, enrolments, getMonthRange(input.month));
-  }),
+  getForStudent: callerApi.attendance.getForStudent.handler(({ context, input }) =>
+    getVisibleAttendance(context, input.studentId, input.month),
+  ),
 };

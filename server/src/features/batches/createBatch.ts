@@ -6,6 +6,7 @@ import { createId } from '../../db';
 import { resetSubscriptions } from '../../realtime';
 import type { WorkspaceScope } from '../../scope';
 import { reserveUsage } from '../workspaces';
+import { renewBatchRevision } from './batchDefinitions';
 import { batchCollection, type BatchDocument } from './store';
 
 /** There are 2^40 codes. The unique index rejects the rare collision. */
@@ -31,6 +32,7 @@ export async function createBatch(scope: WorkspaceScope, fields: BatchFields): P
     createdAt: scope.now,
   };
   await batches.insertOne(batch);
+  await renewBatchRevision(scope);
   resetSubscriptions(scope, [`staff:${scope.workspace._id}`]);
   return batch;
 }

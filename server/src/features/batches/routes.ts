@@ -2,7 +2,7 @@ import { buildBatchAccessFilter, getCollection } from '../../access';
 import { createNotFoundError } from '../../errors';
 import { staffApi, studentApi } from '../../http';
 import { createBatch, generateJoinCode } from './createBatch';
-import { getBatch } from './readBatches';
+import { getRequestedBatch } from './readBatches';
 import { batchCollection } from './store';
 import { setBatchArchived, updateBatch } from './updateBatch';
 import { toStaffBatch, toStudentBatch } from './views';
@@ -20,9 +20,7 @@ export const batchesRoutes = {
       .sort((first, second) => titleCollator.compare(first.title, second.title));
   }),
 
-  get: staffApi.batches.get.handler(async ({ context, input }) =>
-    toStaffBatch(context, await getBatch(context, input.batchId)),
-  ),
+  get: staffApi.batches.get.handler(({ context }) => toStaffBatch(context, getRequestedBatch(context))),
 
   create: staffApi.batches.create.handler(async ({ context, input }) => {
     const batch = await createBatch(context, input);
@@ -46,7 +44,7 @@ export const batchesRoutes = {
     if (matchedCount === 0) throw createNotFoundError();
   }),
 
-  getForStudent: studentApi.batches.getForStudent.handler(async ({ context, input }) =>
-    toStudentBatch(context, await getBatch(context, input.batchId), context.enrolment),
+  getForStudent: studentApi.batches.getForStudent.handler(({ context }) =>
+    toStudentBatch(context, getRequestedBatch(context), context.enrolment),
   ),
 };

@@ -6,6 +6,7 @@ import { emitEvent } from '../../events';
 import { publishChange, resetSubscriptions } from '../../realtime';
 import type { WorkspaceScope } from '../../scope';
 import { releaseUsage, reserveUsage } from '../workspaces';
+import { renewBatchRevision } from './batchDefinitions';
 import { getBatch } from './readBatches';
 import { batchCollection } from './store';
 
@@ -26,6 +27,7 @@ export async function updateBatch(
     });
   }
   await getCollection(scope, batchCollection).updateOne({ _id: batchId }, { $set: fields });
+  await renewBatchRevision(scope);
   if (xorWith(batch.schedule, fields.schedule, isEqual).length > 0) {
     await emitEvent(scope, 'batchScheduleChanged', {
       batchId,
@@ -50,5 +52,6 @@ export async function setBatchArchived(
     await reserveUsage(scope, 'batches', 1);
   }
   await getCollection(scope, batchCollection).updateOne({ _id: batchId }, { $set: { archived } });
+  await renewBatchRevision(scope);
   resetSubscriptions(scope, [`staff:${scope.workspace._id}`]);
 }

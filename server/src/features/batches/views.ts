@@ -9,9 +9,10 @@ import { getEffectiveStatus } from '@tuition/core/enrolments';
 import { buildInviteUrl } from '@tuition/core/joining';
 import type { EnrolmentDocument } from '../../access';
 import type { StaffScope, WorkspaceScope } from '../../scope';
+import type { BatchDefinition } from './batchDefinitions';
 import type { BatchDocument } from './store';
 
-export function toBatchSummary({ utcOffsetMinutes }: WorkspaceScope, batch: BatchDocument): BatchSummary {
+export function toBatchSummary({ utcOffsetMinutes }: WorkspaceScope, batch: BatchDefinition): BatchSummary {
   const { subject, colorIndex, schedule } = batch;
   return { id: batch._id, title: formatBatchTitle(batch), subject, colorIndex, schedule, utcOffsetMinutes };
 }
@@ -27,7 +28,7 @@ export function toStaffBatch(scope: StaffScope, batch: BatchDocument): StaffBatc
 
 export function toStudentBatch(
   scope: WorkspaceScope,
-  batch: BatchDocument,
+  batch: BatchDefinition,
   enrolment: EnrolmentDocument,
 ): StudentBatch {
   return {

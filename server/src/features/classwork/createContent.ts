@@ -4,7 +4,7 @@ import { getCollection } from '../../access';
 import { createId } from '../../db';
 import { createFieldError } from '../../errors';
 import type { StaffScope } from '../../scope';
-import { findBatches, getBatch, type BatchDocument } from '../batches';
+import { findBatches, getRequestedBatch, type BatchDocument } from '../batches';
 import { attachFiles } from '../files';
 import { announceContent } from './publishContent';
 import { resolveContentFields, type ResolvedContentFields } from './resolveContentFields';
@@ -62,5 +62,5 @@ export async function copyToOtherBatches(
 export async function createContent(scope: StaffScope, request: CreateRequest): Promise<string> {
   const fields = await resolveContentFields(scope, request);
   await copyToOtherBatches(scope, request, fields);
-  return insertContent(scope, await getBatch(scope, request.batchId), fields, request.attachmentIds);
+  return insertContent(scope, getRequestedBatch(scope), fields, request.attachmentIds);
 }

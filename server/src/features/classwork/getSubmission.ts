@@ -3,7 +3,7 @@ import { hasPlanFeature } from '@tuition/core/workspaces';
 import { getCollection } from '../../access';
 import { createNotFoundError } from '../../errors';
 import type { StaffScope } from '../../scope';
-import { STUDENT_NAME_STAGES } from './pendingSubmissions';
+import { studentCollection } from '../students';
 import { submissionCollection, type SubmissionDocument } from './store';
 import { toSubmissionView } from './views';
 
@@ -17,7 +17,18 @@ export function buildSubmissionFilter({ batchId, contentId, submissionId }: Subm
 export async function getNamedSubmission(scope: StaffScope, params: SubmissionParams) {
   const [submission] = await getCollection(scope, submissionCollection).aggregate<
     SubmissionDocument & { studentName: string }
-  >([{ $match: buildSubmissionFilter(params) }, ...STUDENT_NAME_STAGES]);
+  >([
+    { $match: buildSubmissionFilter(params) },
+    {
+      $lookup: {
+        from: studentCollection.name,
+        localField: 'studentId',
+        foreignField: '_id',
+        as: 'studentName',
+      },
+    },
+    { $set: { studentName: { $ifNull: [{ $first: '$studentName.name' }, ''] } } },
+  ]);
   if (!submission) throw createNotFoundError();
   return submission;
 }

@@ -2,7 +2,7 @@ import type { ApiInputs } from '@tuition/core/contract';
 import { escapeRegExp } from 'es-toolkit';
 import type { Filter } from 'mongodb';
 import { getCollection } from '../../access';
-import { addId, buildPageRead, findPage, mapPage, toPage } from '../../db';
+import { addId, buildPageRead, findJoined, findPage, mapPage, toPage } from '../../db';
 import type { CallerScope, StudentScope, WorkspaceScope } from '../../scope';
 import {
   CONTENT_SUMMARY_FIELDS,
@@ -10,10 +10,8 @@ import {
   SUBMISSION_SUMMARY_FIELDS,
   submissionCollection,
   type ContentDocument,
-  type ContentSummaryDocument,
-  type SubmissionSummaryDocument,
 } from './store';
-import { buildProjectStage, toSubmissionView } from './views';
+import { toSubmissionView } from './views';
 
 type ListRequest = ApiInputs['content']['list'];
 
@@ -41,36 +39,28 @@ export async function listContent(scope: WorkspaceScope, request: ListRequest) {
 export async function findContentWithSubmissions(
   scope: WorkspaceScope,
   studentId: string,
-  { filter, sort, limit }: { filter: Filter<ContentDocument>; sort: Record<string, 1 | -1>; limit: number },
+  read: { filter: Filter<ContentDocument>; sort: Record<string, 1 | -1>; limit: number },
 ) {
-  const [result] = await getCollection(scope, contentCollection).aggregate<{
-    items: ContentSummaryDocument[];
-    submissions: SubmissionSummaryDocument[];
-  }>([
-    { $match: filter },
-    { $sort: sort },
-    { $limit: limit },
-    buildProjectStage(CONTENT_SUMMARY_FIELDS),
-    // Grouping first makes the lookup one index scan instead of one subquery per item.
-    { $group: { _id: null, items: { $push: '$$ROOT' } } },
-    {
-      $lookup: {
-        from: submissionCollection.name,
-        localField: 'items._id',
+  const { rows, joined } = await findJoined(getCollection(scope, contentCollection), {
+    ...read,
+    fields: CONTENT_SUMMARY_FIELDS,
+    joins: {
+      submissions: {
+        from: submissionCollection,
+        localField: '_id',
         foreignField: 'contentId',
-        pipeline: [
-          { $match: { workspaceId: scope.workspace._id, studentId } },
-          buildProjectStage(SUBMISSION_SUMMARY_FIELDS),
-        ],
-        as: 'submissions',
+        filter: { workspaceId: scope.workspace._id, studentId },
+        fields: SUBMISSION_SUMMARY_FIELDS,
       },
     },
-  ]);
-  if (!result) return [];
+  });
   const submissionsByContentId = new Map(
-    result.submissions.map((submission) => [submission.contentId, toSubmissionView(submission)]),
+    Array.from(joined.submissions.values(), (submission) => [
+      submission.contentId,
+      toSubmissionView(submission),
+    ]),
   );
-  return result.items.map((content) => ({
+  return rows.map((content) => ({
     ...addId(content),
     submission: submissionsByContentId.get(content._id) ?? null,
   }));

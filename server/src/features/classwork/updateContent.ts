@@ -3,7 +3,7 @@ import { isEqual } from 'es-toolkit';
 import { getCollection } from '../../access';
 import { createError, createFieldError } from '../../errors';
 import type { StaffScope } from '../../scope';
-import { getBatch } from '../batches';
+import { getRequestedBatch } from '../batches';
 import { attachFiles, detachFiles, updateFileUse } from '../files';
 import { queueNotification } from '../notifications';
 import { buildContentSnapshot } from './buildSubmission';
@@ -63,7 +63,7 @@ export async function updateContent(
     await copyToOtherBatches(scope, request, await resolveContentFields(scope, request));
 
   if (content.state !== 'published') return;
-  if (previous.state !== 'published') return announceContent(scope, await getBatch(scope, batchId), content);
+  if (previous.state !== 'published') return announceContent(scope, getRequestedBatch(scope), content);
   if (!isEqual(content.dueAt, previous.dueAt)) {
     await queueNotification(scope, {
       kind: 'content',

@@ -22,7 +22,3 @@ export function isWorkOutstanding(submission: Pick<SubmissionSummaryDocument, 's
 export function buildContentPath(batchId: string, contentId: string): string {
   return `/batches/${batchId}/content/${contentId}`;
 }
-
-export function buildProjectStage(fields: readonly string[]) {
-  return { $project: Object.fromEntries(fields.map((field) => [field, 1])) };
-}

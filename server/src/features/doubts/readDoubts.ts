@@ -1,12 +1,14 @@
 import { formatBatchTitle } from '@tuition/core/batches';
+import type { PageRequest } from '@tuition/core/common';
 import type { ApiInputs } from '@tuition/core/contract';
 import { INBOX_RANK_SPAN, type DoubtParams } from '@tuition/core/doubts';
+import type { Filter } from 'mongodb';
 import { buildBatchAccessFilter, getCollection } from '../../access';
-import { addId, findPage } from '../../db';
+import { addId, findJoinedPage, mapPage } from '../../db';
 import { createNotFoundError } from '../../errors';
-import type { CallerScope, StaffScope, StudentScope } from '../../scope';
-import { addBatchTitles, getBatch } from '../batches';
-import { addStudentNames } from '../students';
+import type { CallerScope, StaffScope, StudentScope, WorkspaceScope } from '../../scope';
+import { findBatchTitle, getBatchDefinitions, getRequestedBatch } from '../batches';
+import { joinStudentNames } from '../students';
 import { addAuthorNames } from './addAuthorNames';
 import { loadDoubt } from './loadDoubt';
 import { doubtCollection, replyCollection, type DoubtDocument, type PostDocument } from './store';
@@ -24,31 +26,47 @@ const SUMMARY_FIELDS = [
   'lastPostedAt',
 ] as const;
 
-function toSummary<Doubt extends Pick<DoubtDocument, '_id' | 'text' | 'files'>>(doubt: Doubt) {
-  return { ...addId(doubt), excerpt: doubt.text.slice(0, EXCERPT_LENGTH), hasPhoto: doubt.files.length > 0 };
+async function findSummaryPage(
+  scope: WorkspaceScope,
+  query: { filter: Filter<DoubtDocument>; sortField: 'inboxRank' | 'lastPostedAt'; direction: 1 | -1 },
+  request: PageRequest,
+) {
+  const [{ page, joined }, batches] = await Promise.all([
+    findJoinedPage(
+      getCollection(scope, doubtCollection),
+      {
+        ...query,
+        fields: [...SUMMARY_FIELDS, query.sortField],
+        joins: { students: joinStudentNames('studentId') },
+      },
+      request,
+    ),
+    getBatchDefinitions(scope),
+  ]);
+  return mapPage(page, (doubt) => ({
+    ...doubt,
+    id: doubt._id,
+    excerpt: doubt.text.slice(0, EXCERPT_LENGTH),
+    hasPhoto: doubt.files.length > 0,
+    studentName: joined.students.get(doubt.studentId)?.name ?? '',
+    batchTitle: findBatchTitle(batches, doubt.batchId) ?? '',
+  }));
 }
 
 export async function listInbox(scope: StaffScope, input: ApiInputs['doubts']['listInbox']) {
-  const doubts = getCollection(scope, doubtCollection);
   const filter = input.batchId ? { batchId: input.batchId } : buildBatchAccessFilter(scope.member);
   const [page, unansweredCount] = await Promise.all([
-    findPage(doubts, { filter, sortField: 'inboxRank', direction: 1, fields: SUMMARY_FIELDS }, input),
-    doubts.countDocuments({ ...filter, inboxRank: { $lt: INBOX_RANK_SPAN } }),
+    findSummaryPage(scope, { filter, sortField: 'inboxRank', direction: 1 }, input),
+    getCollection(scope, doubtCollection).countDocuments({ ...filter, inboxRank: { $lt: INBOX_RANK_SPAN } }),
   ]);
-  const items = await addBatchTitles(scope, await addStudentNames(scope, page.items.map(toSummary)));
-  return { items, nextCursor: page.nextCursor, unansweredCount };
+  return { ...page, unansweredCount };
 }
 
-export async function listStudentDoubts(scope: StudentScope, input: ApiInputs['doubts']['listForStudent']) {
+export function listStudentDoubts(scope: StudentScope, input: ApiInputs['doubts']['listForStudent']) {
   const { batchId, studentId } = input;
   const filter =
     input.askedBy === 'me' ? { batchId, studentId } : { batchId, $or: [{ isPrivate: false }, { studentId }] };
-  const page = await findPage(
-    getCollection(scope, doubtCollection),
-    { filter, sortField: 'lastPostedAt', direction: -1, fields: SUMMARY_FIELDS },
-    input,
-  );
-  return { items: await addStudentNames(scope, page.items.map(toSummary)), nextCursor: page.nextCursor };
+  return findSummaryPage(scope, { filter, sortField: 'lastPostedAt', direction: -1 }, input);
 }
 
 function isOwnPost(scope: CallerScope, { studentId }: DoubtParams, post: PostDocument): boolean {
@@ -56,13 +74,12 @@ function isOwnPost(scope: CallerScope, { studentId }: DoubtParams, post: PostDoc
 }
 
 export async function getThread(scope: CallerScope, params: DoubtParams) {
-  const [{ doubt }, storedReplies, batch] = await Promise.all([
+  const [{ doubt }, storedReplies] = await Promise.all([
     loadDoubt(scope, params),
     getCollection(scope, replyCollection).find(
       { doubtId: params.doubtId },
       { sort: { createdAt: 1, _id: 1 } },
     ),
-    getBatch(scope, params.batchId),
   ]);
   const posts = await addAuthorNames<PostDocument>(scope, [doubt, ...storedReplies]);
   const [question, ...replies] = posts.map((post) => ({
@@ -72,7 +89,7 @@ export async function getThread(scope: CallerScope, params: DoubtParams) {
   }));
   if (!question) throw createNotFoundError();
   return {
-    batchTitle: formatBatchTitle(batch),
+    batchTitle: formatBatchTitle(getRequestedBatch(scope)),
     isPrivate: doubt.isPrivate,
     status: doubt.status,
     question,

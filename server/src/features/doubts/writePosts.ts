@@ -11,7 +11,7 @@ import { getCollection } from '../../access';
 import { createId } from '../../db';
 import { createError, createForbiddenError } from '../../errors';
 import type { CallerScope, StudentScope } from '../../scope';
-import { getBatch } from '../batches';
+import { getRequestedBatch } from '../batches';
 import { attachFiles } from '../files';
 import { queueNotification, type NotificationRequest } from '../notifications';
 import { loadDoubt } from './loadDoubt';
@@ -59,7 +59,7 @@ async function buildPost(
 
 export async function askDoubt(scope: StudentScope, input: ApiInputs['doubts']['ask']): Promise<string> {
   const { batchId, studentId, isPrivate } = input;
-  const batch = await getBatch(scope, batchId);
+  const batch = getRequestedBatch(scope);
   const post = await buildPost(scope, input, input);
   await getCollection(scope, doubtCollection).insertOne({
     ...post,

@@ -1,11 +1,10 @@
 import type { PageRequest } from '@tuition/core/common';
 import type { PaymentMode } from '@tuition/core/fees';
 import { sortBy, sumBy } from 'es-toolkit';
-import { getCollection, userCollection } from '../../access';
-import { addId } from '../../db';
+import { getCollection, joinUserNames, userCollection } from '../../access';
+import { addId, findJoinedPage } from '../../db';
 import type { WorkspaceScope } from '../../scope';
-import { studentCollection } from '../students';
-import { findJoinedPage } from './findJoinedPage';
+import { joinStudentNames } from '../students';
 import { ledgerEntryCollection, LISTED_ENTRY_FIELDS } from './store';
 
 interface StaffTotals {
@@ -41,13 +40,10 @@ export async function getDayCollection(scope: WorkspaceScope, request: PageReque
     sortField: 'recordedAt',
     direction: -1,
     fields: LISTED_ENTRY_FIELDS,
-    joins: {
-      studentsById: { from: studentCollection, idField: 'studentId', fields: ['name'] },
-      usersById: { from: userCollection, idField: 'recordedBy', fields: ['name'] },
-    },
+    joins: { students: joinStudentNames('studentId'), users: joinUserNames('recordedBy') },
   } as const;
-  const [{ page, studentsById, usersById }, staffTotals] = await Promise.all([
-    findJoinedPage(scope, ledgerEntryCollection, query, request),
+  const [{ page, joined }, staffTotals] = await Promise.all([
+    findJoinedPage(getCollection(scope, ledgerEntryCollection), query, request),
     readStaffTotals(scope, request.date),
   ]);
   const reversedIds = new Set(staffTotals.flatMap((totals) => totals.reversedIds));
@@ -61,8 +57,8 @@ export async function getDayCollection(scope: WorkspaceScope, request: PageReque
     nextCursor: page.nextCursor,
     items: page.items.map((entry) => ({
       ...addId(entry),
-      studentName: studentsById.get(entry.studentId)?.name ?? '',
-      recordedByName: entry.recordedBy && (usersById.get(entry.recordedBy)?.name ?? ''),
+      studentName: joined.students.get(entry.studentId)?.name ?? '',
+      recordedByName: entry.recordedBy && (joined.users.get(entry.recordedBy)?.name ?? ''),
       isReversed: reversedIds.has(entry._id),
     })),
     cashInr: sumBy(staffTotals, (totals) => totals.cashInr),

@@ -1,12 +1,10 @@
-import { formatBatchTitle } from '@tuition/core/batches';
-import type { BatchDocument } from '../batches';
+import { findBatchTitle, type BatchDefinitions } from '../batches';
 import type { FeeRecordDocument } from './store';
 
 /** A monthly fee stores no title, so that it follows its batch's name. */
 export function getRecordTitle(
   { kind, title, batchId }: Pick<FeeRecordDocument, 'kind' | 'title' | 'batchId'>,
-  batchesById: Map<string, Pick<BatchDocument, 'subject' | 'grade' | 'name'>>,
+  batches: BatchDefinitions,
 ): string {
-  const batch = batchesById.get(batchId ?? '');
-  return kind === 'monthly' && batch ? formatBatchTitle(batch) : title;
+  return kind === 'monthly' ? (findBatchTitle(batches, batchId) ?? title) : title;
 }

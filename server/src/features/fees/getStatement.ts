@@ -8,6 +8,7 @@ import { listOwedRecords, sumAmounts } from './ledger/allocations';
 import { getById, getNetFeeInr, type Ledger } from './ledger/Ledger';
 import { readLedger } from './ledger/readLedgers';
 import {
+  feeAccountCollection,
   ledgerEntryCollection,
   LISTED_ENTRY_FIELDS,
   type FeeRecordDocument,
@@ -87,6 +88,14 @@ export async function getStaffStatement(scope: WorkspaceScope, studentId: string
     })),
     entries: statement.entries.map((entry) => ({ ...entry, recordedByName: getName(entry.recordedBy) })),
   };
+}
+
+export async function getBalanceInr(scope: WorkspaceScope, studentId: string): Promise<number> {
+  const account = await getCollection(scope, feeAccountCollection).findOne(
+    { _id: studentId },
+    { fields: ['balanceInr'] },
+  );
+  return account?.balanceInr ?? 0;
 }
 
 /** Returns what to ask a payer for now: the balance, or with nothing owed, the renewal of an ending validity. */

@@ -1,11 +1,10 @@
 import { getMonthOfDate, type PageRequest } from '@tuition/core/common';
 import { orderBy, sortBy } from 'es-toolkit';
 import { getCollection } from '../../access';
-import { addId } from '../../db';
+import { addId, findJoinedPage } from '../../db';
 import type { WorkspaceScope } from '../../scope';
-import { batchCollection } from '../batches';
+import { getBatchDefinitions } from '../batches';
 import { buildSearchFilter, studentCollection, type StudentDocument } from '../students';
-import { findJoinedPage } from './findJoinedPage';
 import { getRecordTitle } from './getRecordTitle';
 import { getTotalDuesInr } from './getRevenue';
 import {
@@ -47,15 +46,15 @@ export async function listDues(scope: WorkspaceScope, request: SearchRequest) {
     sortField: 'owingSince',
     direction: 1,
     fields: ['balanceInr', 'owingSince'],
-    joins: { studentsById: { from: studentCollection, idField: '_id', fields: PAYER_FIELDS } },
+    joins: { students: { from: studentCollection, localField: '_id', fields: PAYER_FIELDS } },
   } as const;
-  const [{ page, studentsById }, totalInr] = await Promise.all([
-    findJoinedPage(scope, feeAccountCollection, query, request),
+  const [{ page, joined }, totalInr] = await Promise.all([
+    findJoinedPage(getCollection(scope, feeAccountCollection), query, request),
     getTotalDuesInr(scope),
   ]);
   const items = page.items.map((account) => ({
     ...addId(account),
-    ...toPayer(account._id, studentsById),
+    ...toPayer(account._id, joined.students),
     owingSince: account.owingSince ?? scope.today,
   }));
   return { ...page, totalInr, items: sortBy(items, ['owingSince', 'sortName']) };
@@ -74,12 +73,12 @@ export async function listRecords(
     direction: -1,
     fields: LISTED_RECORD_FIELDS,
     joins: {
-      studentsById: { from: studentCollection, idField: 'studentId', fields: PAYER_FIELDS },
-      batchesById: { from: batchCollection, idField: 'batchId', fields: ['subject', 'grade', 'name'] },
+      students: { from: studentCollection, localField: 'studentId', fields: PAYER_FIELDS },
     },
   } as const;
-  const [{ page, studentsById, batchesById }, totals] = await Promise.all([
-    findJoinedPage(scope, feeRecordCollection, query, request),
+  const [{ page, joined }, batchesById, totals] = await Promise.all([
+    findJoinedPage(getCollection(scope, feeRecordCollection), query, request),
+    getBatchDefinitions(scope),
     getCollection(scope, feeTotalsCollection).findOne(
       { month, batchId: batchId ?? null },
       { fields: ['dueInr', 'paidInr'] },
@@ -87,7 +86,7 @@ export async function listRecords(
   ]);
   const items = page.items.map((record) => ({
     ...addId(record),
-    ...toPayer(record.studentId, studentsById),
+    ...toPayer(record.studentId, joined.students),
     title: getRecordTitle(record, batchesById),
   }));
   return {

@@ -6,7 +6,7 @@ import { getCollection, getUserNames } from '../../access';
 import { indexById } from '../../db';
 import type { Cell, Sheet } from '../../documents/spreadsheet';
 import type { WorkspaceScope } from '../../scope';
-import { batchCollection } from '../batches';
+import { getBatchDefinitions } from '../batches';
 import { studentCollection } from '../students';
 import { getRecordTitle } from './getRecordTitle';
 import { describeRecord } from './getStatement';
@@ -53,7 +53,7 @@ async function* generateDueRows(
   { fromDate, toDate }: DateRange,
 ): AsyncIterable<Cell[]> {
   const getStudentCells = await loadStudentCells(scope);
-  const batchesById = indexById(await getCollection(scope, batchCollection).find({}));
+  const batchesById = await getBatchDefinitions(scope);
   const records = getCollection(scope, feeRecordCollection).iterate(
     {
       month: { $gte: getMonthOfDate(fromDate), $lte: getMonthOfDate(toDate) },

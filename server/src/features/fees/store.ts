@@ -89,18 +89,6 @@ export const feeAccountCollection = defineTenantCollection<FeeAccountDocument>('
   crossWorkspaceIndexes: [{ key: { nextPostingOn: 1, workspaceId: 1 } }],
 });
 
-/** Returns the stage that adds `feeAccounts`, with at most one account, to documents that have a `studentId`. */
-export function buildFeeAccountLookup() {
-  return {
-    $lookup: {
-      from: feeAccountCollection.name,
-      localField: 'studentId',
-      foreignField: '_id',
-      as: 'feeAccounts',
-    },
-  };
-}
-
 /** A payment, a refund or a reversal. Its amounts are never edited, and their sum is the money held. */
 export interface LedgerEntryDocument
   extends TenantDocument, TransferFields, Pick<LedgerEntry, 'kind' | 'receiptNumber'> {

@@ -1,13 +1,11 @@
-import { formatBatchTitle } from '@tuition/core/batches';
 import type { PageRequest } from '@tuition/core/common';
 import type { FileListView } from '@tuition/core/files';
 import { PLAN_LIMITS } from '@tuition/core/workspaces';
-import { uniq } from 'es-toolkit';
 import type { Filter } from 'mongodb';
 import { buildBatchAccessFilter, getCollection } from '../../access';
 import { findPage } from '../../db';
 import type { StaffScope } from '../../scope';
-import { batchCollection } from '../batches';
+import { findBatchTitle, getBatchDefinitions } from '../batches';
 import { canDeleteFile, canReadAsStaff, canReadFile } from './fileAccess';
 import { fileCollection, toFileReference, type FileDocument } from './store';
 
@@ -18,15 +16,6 @@ function buildListFilter({ member, userId }: StaffScope, view: FileListView): Fi
     ...buildBatchAccessFilter(member, 'uses.batchId'),
     ...(view !== 'newest' && view !== 'largest' && { 'uses.kind': view }),
   };
-}
-
-async function getBatchTitles(scope: StaffScope, files: FileDocument[]): Promise<Map<string | null, string>> {
-  const batchIds = uniq(files.flatMap((file) => file.uses.flatMap((use) => use.batchId ?? [])));
-  const batches = await getCollection(scope, batchCollection).find(
-    { _id: { $in: batchIds } },
-    { fields: ['subject', 'grade', 'name'] },
-  );
-  return new Map(batches.map((batch) => [batch._id, formatBatchTitle(batch)]));
 }
 
 export async function listFiles(scope: StaffScope, request: PageRequest & { view: FileListView }) {
@@ -40,7 +29,7 @@ export async function listFiles(scope: StaffScope, request: PageRequest & { view
     request,
   );
   const files = page.items.filter((file) => canReadFile(scope, file));
-  const titlesByBatchId = await getBatchTitles(scope, files);
+  const batches = await getBatchDefinitions(scope);
   return {
     items: files.map((file) => ({
       ...toFileReference(file),
@@ -50,7 +39,7 @@ export async function listFiles(scope: StaffScope, request: PageRequest & { view
         .map(({ kind, label, batchId }) => ({
           kind,
           label,
-          batchTitle: titlesByBatchId.get(batchId) ?? null,
+          batchTitle: findBatchTitle(batches, batchId),
         })),
       canDelete: canDeleteFile(scope, file),
     })),

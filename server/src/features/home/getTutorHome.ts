@@ -1,10 +1,10 @@
 import { hasPermission } from '@tuition/core/access';
 import { buildBatchAccessFilter, enrolmentCollection, getCollection } from '../../access';
 import type { StaffScope } from '../../scope';
-import { batchCollection } from '../batches';
+import { countSeats, listRunningBatches } from '../batches';
 import { getPendingSubmissions } from '../classwork';
 import { getFeeOverview } from '../fees';
-import { buildRunningBatchFilter, listStaffClasses } from '../timetable';
+import { addStudentCounts, listStaffClasses } from '../timetable';
 
 async function countActiveStudents(scope: StaffScope): Promise<number> {
   if (scope.member.role !== 'teacher') return scope.workspace.usage.students;
@@ -15,40 +15,23 @@ async function countActiveStudents(scope: StaffScope): Promise<number> {
   return new Set(enrolments.map(({ studentId }) => studentId)).size;
 }
 
-async function summarizeBatches(scope: StaffScope) {
-  const [totals] = await getCollection(scope, batchCollection).aggregate<{
-    batchCount: number;
-    pendingCount: number;
-    firstBatchId: string;
-  }>([
-    { $match: buildRunningBatchFilter(scope.member) },
-    {
-      $group: {
-        _id: null,
-        batchCount: { $sum: 1 },
-        pendingCount: { $sum: '$pendingCount' },
-        firstBatchId: { $min: '$_id' },
-      },
-    },
-  ]);
-  return totals ?? { batchCount: 0, pendingCount: 0, firstBatchId: null };
-}
-
 export async function getTutorHome(scope: StaffScope) {
   const { role } = scope.member;
-  const [{ pendingCount, ...batchTotals }, todaysClasses, activeStudentCount, fees, pendingSubmissions] =
+  const [batches, seatCounts, todaysClasses, activeStudentCount, fees, pendingSubmissions] =
     await Promise.all([
-      summarizeBatches(scope),
+      listRunningBatches(scope, scope.member),
+      countSeats(scope),
       listStaffClasses(scope, scope.today),
       countActiveStudents(scope),
       hasPermission(role, 'fees.manage') ? getFeeOverview(scope) : null,
       hasPermission(role, 'classwork.manage') ? getPendingSubmissions(scope) : null,
     ]);
   return {
-    ...batchTotals,
+    batchCount: batches.length,
+    firstBatchId: batches[0]?._id ?? null,
     activeStudentCount,
-    todaysClasses,
-    joinRequestCount: hasPermission(role, 'students.manage') ? pendingCount : null,
+    todaysClasses: addStudentCounts(todaysClasses, seatCounts),
+    joinRequestCount: hasPermission(role, 'students.manage') ? seatCounts.pendingCount : null,
     feeDuesInr: fees?.feeDuesInr ?? null,
     revenueByMonth: fees?.revenueByMonth ?? null,
     pendingSubmissions,

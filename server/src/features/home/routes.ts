@@ -1,8 +1,8 @@
-import { accountApi, staffApi } from '../../http';
+import { enrolledAccountApi, staffApi } from '../../http';
 import { getStudentHome } from './getStudentHome';
 import { getTutorHome } from './getTutorHome';
 
 export const homeRoutes = {
   getTutorHome: staffApi.home.getTutorHome.handler(({ context }) => getTutorHome(context)),
-  getStudentHome: accountApi.home.getStudentHome.handler(({ context }) => getStudentHome(context)),
+  getStudentHome: enrolledAccountApi.home.getStudentHome.handler(({ context }) => getStudentHome(context)),
 };

@@ -1,8 +1,7 @@
 import { canAccessBatch, hasPermission } from '@tuition/core/access';
 import { getEffectiveStatus } from '@tuition/core/enrolments';
 import type { JoinableSession, LiveRole } from '@tuition/core/live';
-import type { Document } from 'mongodb';
-import type { EnrolmentDocument, MemberDocument } from '../../access';
+import { getCollection, type EnrolmentDocument, type MemberDocument } from '../../access';
 import type { CallerScope, WorkspaceScope } from '../../scope';
 import { liveSessionCollection, type LiveSessionDocument } from './store';
 
@@ -26,17 +25,16 @@ export function selectJoinableSessions(
     .map(({ _id, batchId, title }) => ({ id: _id, batchId, title }));
 }
 
-/** An aggregation stage that adds the workspace's running sessions, as `runningSessions: SessionAudience[]`. */
-export function buildRunningSessionsLookup(): Document {
-  return {
-    $lookup: {
-      from: liveSessionCollection.name,
-      localField: 'workspaceId',
-      foreignField: 'workspaceId',
-      pipeline: [{ $match: { state: 'live' } }, { $project: { batchId: 1, title: 1, studentIds: 1 } }],
-      as: 'runningSessions',
-    },
-  };
+/** Lists the running sessions that one Student, who has `enrolments`, may join. */
+export async function listJoinableSessions(
+  scope: WorkspaceScope,
+  enrolments: EnrolmentDocument[],
+): Promise<JoinableSession[]> {
+  const sessions = await getCollection(scope, liveSessionCollection).find(
+    { state: 'live' },
+    { fields: ['batchId', 'title', 'studentIds'] },
+  );
+  return selectJoinableSessions(scope, sessions, enrolments);
 }
 
 export function getStaffRole(member: MemberDocument, session: LiveSessionDocument): LiveRole | null {

@@ -1,2 +1,2 @@
-export { buildRunningSessionsLookup, selectJoinableSessions, type SessionAudience } from './admission';
+export { listJoinableSessions } from './admission';
 export { getVideoMinutesUsed } from './videoMinutes';

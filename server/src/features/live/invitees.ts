@@ -3,9 +3,10 @@ import {
   buildBatchAccessFilter,
   enrolmentCollection,
   getCollection,
-  getUserNames,
+  joinUserNames,
   memberCollection,
 } from '../../access';
+import { addId, findJoined } from '../../db';
 import { createFieldError } from '../../errors';
 import type { StaffScope } from '../../scope';
 import { addBatchTitles } from '../batches';
@@ -24,15 +25,12 @@ function buildInvitableFilter(scope: StaffScope) {
 }
 
 async function listInvitableStaff(scope: StaffScope) {
-  const members = await getCollection(scope, memberCollection).find(
-    { userId: { $ne: scope.userId } },
-    { fields: ['userId'] },
-  );
-  const names = await getUserNames(
-    scope,
-    members.map(({ userId }) => userId),
-  );
-  return [...names].map(([id, name]) => ({ id, name }));
+  const { joined } = await findJoined(getCollection(scope, memberCollection), {
+    filter: { userId: { $ne: scope.userId } },
+    fields: ['userId'],
+    joins: { users: joinUserNames('userId') },
+  });
+  return Array.from(joined.users.values(), addId);
 }
 
 async function buildMatchFilter(scope: StaffScope, search: string) {

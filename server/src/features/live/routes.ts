@@ -1,11 +1,11 @@
 import type { PageRequest } from '@tuition/core/common';
 import type { Filter } from 'mongodb';
 import { getCollection } from '../../access';
-import { findPage, mapPage } from '../../db';
+import { findJoinedPage, findPage, mapPage } from '../../db';
 import { createForbiddenError } from '../../errors';
 import { callerApi, staffApi, studentApi } from '../../http';
-import type { WorkspaceScope } from '../../scope';
-import { getStaffRole, selectJoinableSessions } from './admission';
+import type { StudentScope, WorkspaceScope } from '../../scope';
+import { getStaffRole, listJoinableSessions } from './admission';
 import { endSession } from './endSession';
 import { listInvitees } from './invitees';
 import { createRoleToken } from './roleTokens';
@@ -27,6 +27,38 @@ async function listSessions(
     ...mapPage(page, (session) => toSessionSummary(scope, session)),
     isEnabled: scope.runtime.services.liveRoom !== undefined,
   };
+}
+
+async function listAttendedSessions(scope: StudentScope, request: PageRequest) {
+  const { workspaceId, batchId, studentId } = scope.enrolment;
+  const attendances = {
+    from: participantCollection,
+    localField: '_id',
+    foreignField: 'liveSessionId',
+    filter: { workspaceId, participantId: studentId },
+    fields: ['liveSessionId', 'attendedMs'],
+  } as const;
+  const { page, joined } = await findJoinedPage(
+    getCollection(scope, liveSessionCollection),
+    {
+      filter: { batchId },
+      sortField: 'startedAt',
+      direction: -1,
+      fields: SUMMARY_FIELDS,
+      joins: { attendances },
+    },
+    request,
+  );
+  const secondsBySessionId = new Map(
+    Array.from(joined.attendances.values(), ({ liveSessionId, attendedMs }) => [
+      liveSessionId,
+      toSeconds(attendedMs),
+    ]),
+  );
+  return mapPage(page, (session) => ({
+    ...toSessionSummary(scope, session),
+    attendedSeconds: secondsBySessionId.get(session._id) ?? null,
+  }));
 }
 
 function getSession(scope: WorkspaceScope, liveSessionId: string): Promise<LiveSessionDocument> {
@@ -84,26 +116,11 @@ export const liveRoutes = {
     token: await createRoleToken(context, input.liveSessionId, input.studentId),
   })),
 
-  listForStudent: studentApi.live.listForStudent.handler(async ({ context, input }) => {
-    const page = await listSessions(context, { batchId: input.batchId }, input);
-    const attendances = await getCollection(context, participantCollection).find(
-      { liveSessionId: { $in: page.items.map(({ id }) => id) }, participantId: input.studentId },
-      { fields: ['liveSessionId', 'attendedMs'] },
-    );
-    const secondsBySessionId = new Map(
-      attendances.map(({ liveSessionId, attendedMs }) => [liveSessionId, toSeconds(attendedMs)]),
-    );
-    return mapPage(page, (session) => ({
-      ...session,
-      attendedSeconds: secondsBySessionId.get(session.id) ?? null,
-    }));
-  }),
+  listForStudent: studentApi.live.listForStudent.handler(({ context, input }) =>
+    listAttendedSessions(context, input),
+  ),
 
-  listJoinable: studentApi.live.listJoinable.handler(async ({ context }) => {
-    const sessions = await getCollection(context, liveSessionCollection).find(
-      { state: 'live' },
-      { fields: ['batchId', 'title', 'studentIds'] },
-    );
-    return selectJoinableSessions(context, sessions, context.enrolments);
-  }),
+  listJoinable: studentApi.live.listJoinable.handler(({ context }) =>
+    listJoinableSessions(context, context.enrolments),
+  ),
 };

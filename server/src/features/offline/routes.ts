@@ -1,8 +1,8 @@
 import { listActiveEnrolments } from '../../access/listActiveEnrolments';
-import { accountApi } from '../../http';
+import { enrolledAccountApi } from '../../http';
 
 export const offlineRoutes = {
-  listActiveEnrolments: accountApi.offline.listActiveEnrolments.handler(({ context }) =>
+  listActiveEnrolments: enrolledAccountApi.offline.listActiveEnrolments.handler(({ context }) =>
     listActiveEnrolments(context),
   ),
 };

@@ -3,7 +3,6 @@ import { getDateInZone } from '@tuition/core/common';
 import { getAveragePercent } from '@tuition/core/marks';
 import { getMonthRange } from '@tuition/core/timetable';
 import { sortBy } from 'es-toolkit';
-import { enrolmentCollection, getCollection } from '../../access';
 import type { WorkspaceScope } from '../../scope';
 import { getStudentAttendance } from '../attendance';
 import { listStudentMarks } from '../marks';
@@ -12,11 +11,11 @@ export type MonthlyReport = Awaited<ReturnType<typeof getMonthlyReport>>;
 
 /** What the parents' page, the report card and the WhatsApp message say about one month. */
 export async function getMonthlyReport(scope: WorkspaceScope, studentId: string, month: string) {
-  const [enrolments, marks] = await Promise.all([
-    getCollection(scope, enrolmentCollection).find({ studentId }, { fields: ['batchId'] }),
+  const [attendance, marks] = await Promise.all([
+    getStudentAttendance(scope, studentId, getMonthRange(month)),
     listStudentMarks(scope, studentId, { month }),
   ]);
-  const batches = await getStudentAttendance(scope, studentId, enrolments, getMonthRange(month));
+  const batches = attendance.filter(({ classes }) => classes.length > 0);
   const absences = batches.flatMap(({ batchTitle, classes }) =>
     classes.filter(({ isPresent }) => !isPresent).map((missedClass) => ({ ...missedClass, batchTitle })),
   );

@@ -19,11 +19,27 @@ export async function listQuestions(scope: StaffScope, request: ApiInputs['quest
   return mapPage(await findPage(getCollection(scope, questionCollection), query, request), addId);
 }
 
+/** MongoDB skips through an index only when it groups by one field, so chapters are grouped per subject. */
 export function listTags(scope: StaffScope) {
+  const chapterPipeline = [
+    { $match: { workspaceId: scope.workspace._id } },
+    { $sort: { chapter: 1 } },
+    { $group: { _id: '$chapter' } },
+  ];
   return getCollection(scope, questionCollection).aggregate<{ subject: string; chapter: string }>([
+    { $sort: { subject: 1 } },
+    { $group: { _id: '$subject' } },
+    {
+      $lookup: {
+        as: 'chapters',
+        from: questionCollection.name,
+        localField: '_id',
+        foreignField: 'subject',
+        pipeline: chapterPipeline,
+      },
+    },
+    { $unwind: '$chapters' },
+    { $project: { _id: 0, subject: '$_id', chapter: '$chapters._id' } },
     { $sort: { subject: 1, chapter: 1 } },
-    { $group: { _id: { subject: '$subject', chapter: '$chapter' } } },
-    { $sort: { _id: 1 } },
-    { $replaceWith: '$_id' },
   ]);
 }

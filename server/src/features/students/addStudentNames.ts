@@ -15,3 +15,8 @@ export async function addStudentNames<Row extends { studentId: string }>(
   const namesById = new Map(students.map((student) => [student._id, student.name]));
   return rows.map((row) => ({ ...row, studentName: namesById.get(row.studentId) ?? '' }));
 }
+
+/** Builds the `findJoined` join that reads the names of the students in `localField`. */
+export function joinStudentNames(localField: string) {
+  return { from: studentCollection, localField, fields: ['name'] } as const;
+}

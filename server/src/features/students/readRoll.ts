@@ -4,13 +4,14 @@ import { getEffectiveStatus } from '@tuition/core/enrolments';
 import { groupBy } from 'es-toolkit';
 import {
   buildBatchAccessFilter,
+  buildPhotoPath,
   enrolmentCollection,
   getCollection,
-  buildPhotoPath,
   userCollection,
+  type EnrolmentDocument,
   type UserDocument,
 } from '../../access';
-import { addId, findPage, mapPage } from '../../db';
+import { addId, findJoinedPage, mapPage } from '../../db';
 import { createNotFoundError } from '../../errors';
 import type { StaffScope } from '../../scope';
 import { addBatchTitles } from '../batches';
@@ -23,15 +24,14 @@ function canManageStudents(scope: StaffScope): boolean {
   return hasPermission(scope.member.role, 'students.manage');
 }
 
-async function listVisibleEnrolments(scope: StaffScope, studentIds: string[]) {
-  const enrolments = await getCollection(scope, enrolmentCollection).find({
-    studentId: { $in: studentIds },
-    ...buildBatchAccessFilter(scope.member),
-  });
+function describeEnrolments<
+  Stored extends Pick<EnrolmentDocument, '_id' | 'batchId' | 'status' | 'validUntil'>,
+>(scope: StaffScope, enrolments: Stored[]) {
   return addBatchTitles(
     scope,
     enrolments.map((enrolment) => ({
-      ...addId(enrolment),
+      ...enrolment,
+      id: enrolment._id,
       status: getEffectiveStatus(enrolment, scope.today),
     })),
   );
@@ -55,15 +55,21 @@ export async function listRoll(scope: StaffScope, request: PageRequest & { searc
     ...(await buildVisibilityFilter(scope)),
     ...(request.search ? buildSearchFilter(request.search, { includesPhones: showsContacts }) : {}),
   };
-  const page = await findPage(
+  const joins = {
+    enrolments: {
+      from: enrolmentCollection,
+      localField: '_id',
+      foreignField: 'studentId',
+      filter: { workspaceId: scope.workspace._id, ...buildBatchAccessFilter(scope.member) },
+      fields: ['studentId', 'studentName', 'batchId', 'status', 'validUntil'],
+    },
+  } as const;
+  const { page, joined } = await findJoinedPage(
     getCollection(scope, studentCollection),
-    { filter, sortField: 'sortName', direction: 1, fields: LISTED_FIELDS },
+    { filter, sortField: 'sortName', direction: 1, fields: [...LISTED_FIELDS, 'sortName'], joins },
     request,
   );
-  const enrolments = await listVisibleEnrolments(
-    scope,
-    page.items.map((student) => student._id),
-  );
+  const enrolments = await describeEnrolments(scope, [...joined.enrolments.values()]);
   const enrolmentsByStudentId = groupBy(enrolments, (enrolment) => enrolment.studentId);
   return mapPage(page, (student) => ({
     ...addId(student),
@@ -83,14 +89,14 @@ export async function getStudentDetails(scope: StaffScope, studentId: string) {
       { $match: { _id: studentId } },
       { $lookup: { from: userCollection.name, localField: 'userId', foreignField: '_id', as: 'users' } },
     ]),
-    listVisibleEnrolments(scope, [studentId]),
+    getCollection(scope, enrolmentCollection).find({ studentId, ...buildBatchAccessFilter(scope.member) }),
   ]);
   if (!student || (!canManageStudents(scope) && enrolments.length === 0)) throw createNotFoundError();
   const link = student.personalLink;
   return {
     ...addId(student),
     contact: canManageStudents(scope) ? student : null,
-    enrolments: enrolments.map((enrolment) => ({
+    enrolments: (await describeEnrolments(scope, enrolments)).map((enrolment) => ({
       ...enrolment,
       joinedOn: getDateInZone(enrolment.joinedAt, scope.workspace.timeZone),
     })),

@@ -7,7 +7,7 @@ import {
 } from '@tuition/dev/testing';
 import { range } from 'es-toolkit';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
-import { MAX_SIMULTANEOUS_REFETCHES } from '../../realtime/emitChange';
+import { MAX_SIMULTANEOUS_REFETCHES } from '../../realtime/ChangeRelay';
 
 const server = await startTestServer();
 const peer = await server.startPeer();

@@ -8,10 +8,9 @@ import { createScope } from '../../access/crossWorkspace';
 import { buildLinkToken, openLink } from '../../access/linkTokens';
 import { createNotFoundError } from '../../errors';
 import type { Runtime, Scope, WorkspaceScope } from '../../scope';
-import { findBatches } from '../batches';
-import { findRunningBatches, loadTimetable } from './readTimetable';
+import { findBatchDefinitions, listRunningBatches, type BatchDefinition } from '../batches';
+import { loadTimetable } from './readTimetable';
 import { calendarFeedCollection, type CalendarFeedDocument } from './store';
-import type { TimetableBatch } from './views';
 
 const PAST_DAY_COUNT = 14;
 const FUTURE_DAY_COUNT = 60;
@@ -25,16 +24,16 @@ export function findActiveBatches(scope: WorkspaceScope, enrolments: EnrolmentDo
   const batchIds = enrolments
     .filter((enrolment) => getEffectiveStatus(enrolment, scope.today) === 'active')
     .map((enrolment) => enrolment.batchId);
-  return findBatches(scope, batchIds);
+  return findBatchDefinitions(scope, batchIds);
 }
 
 /** Checks access on every fetch, so that a feed ends with its owner's membership or link to the Student. */
 async function findFeedBatches(
   scope: WorkspaceScope,
   { userId, studentId }: CalendarFeedDocument,
-): Promise<TimetableBatch[]> {
+): Promise<BatchDefinition[]> {
   if (studentId === null) {
-    return findRunningBatches(scope, await getCollection(scope, memberCollection).findOneOrThrow({ userId }));
+    return listRunningBatches(scope, await getCollection(scope, memberCollection).findOneOrThrow({ userId }));
   }
   const enrolments = await getCollection(scope, enrolmentCollection).find({ studentId, userId });
   if (enrolments.length === 0) throw createNotFoundError();

@@ -9,7 +9,9 @@ import {
 import { groupBy } from 'es-toolkit';
 import { getCollection, memberCollection } from '../../access';
 import type { StaffScope } from '../../scope';
-import { findRunningBatches, listStaffClasses, loadTimetable } from './readTimetable';
+import { countSeats, listRunningBatches } from '../batches';
+import { listStaffClasses, loadStaffTimetable } from './readTimetable';
+import { addStudentCounts } from './views';
 
 type Teachers = { batchIds: string[] }[];
 type BatchTime = Pick<ClassPlan, 'batchId' | 'time'>;
@@ -17,10 +19,6 @@ type BatchTime = Pick<ClassPlan, 'batchId' | 'time'>;
 async function findTeachers(scope: StaffScope): Promise<Teachers> {
   if (scope.workspace.usage.teamMembers === 0) return [];
   return getCollection(scope, memberCollection).find({ role: 'teacher' }, { fields: ['batchIds'] });
-}
-
-function loadBatchesAndTeachers(scope: StaffScope) {
-  return Promise.all([findRunningBatches(scope, scope.member), findTeachers(scope)]);
 }
 
 function areClashing(teachers: Teachers, first: BatchTime, second: BatchTime): boolean {
@@ -32,12 +30,15 @@ function areClashing(teachers: Teachers, first: BatchTime, second: BatchTime): b
 }
 
 export async function getWeekWithClashes(scope: StaffScope, date: string) {
-  const [batches, teachers] = await loadBatchesAndTeachers(scope);
-  const { classes, runningClasses, holidays } = await loadTimetable(scope, batches, getWeekRange(date));
+  const [{ classes, runningClasses, holidays }, teachers, seatCounts] = await Promise.all([
+    loadStaffTimetable(scope, getWeekRange(date)),
+    findTeachers(scope),
+    countSeats(scope),
+  ]);
   const classesByDate = groupBy(runningClasses, ({ time }) => time.date);
   return {
     holidays,
-    classes: classes.map((details) => {
+    classes: addStudentCounts(classes, seatCounts).map((details) => {
       const candidates = details.isCancelled ? [] : (classesByDate[details.time.date] ?? []);
       const clash = candidates.find((other) => areClashing(teachers, details, other));
       return { ...details, clashingBatchTitle: clash?.batchTitle ?? null };
@@ -52,7 +53,10 @@ export async function listClashes(scope: StaffScope, batchId: string, time: Clas
 
 /** A new batch has no id and no teacher, so the owner teaches it. */
 export async function listTeacherSchedules(scope: StaffScope, batchId = '') {
-  const [batches, teachers] = await loadBatchesAndTeachers(scope);
+  const [batches, teachers] = await Promise.all([
+    listRunningBatches(scope, scope.member),
+    findTeachers(scope),
+  ]);
   return batches
     .filter(({ _id }) => _id !== batchId && haveSameTeacher(teachers, batchId, _id))
     .map((batch) => ({ id: batch._id, title: formatBatchTitle(batch), schedule: batch.schedule }));

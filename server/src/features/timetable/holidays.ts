@@ -8,10 +8,9 @@ import { createId } from '../../db';
 import { createNotFoundError } from '../../errors';
 import { publishChange, type Channel } from '../../realtime';
 import type { StaffScope, WorkspaceScope } from '../../scope';
-import { findBatches } from '../batches';
+import { findBatchDefinitions, findBatches, listRunningBatches } from '../batches';
 import { queueNotification } from '../notifications';
 import { assertDateIsNear, MAX_DAYS_FROM_TODAY } from './changeClass';
-import { findRunningBatches } from './readTimetable';
 import { timetableEntryCollection } from './store';
 import { describeHoliday } from './views';
 
@@ -26,7 +25,7 @@ export async function listHolidays(scope: StaffScope) {
     .filter((entry) => entry.kind === 'holiday')
     .filter(({ batchId }) => batchId === null || canAccessBatch(scope.member, batchId));
   const batchIds = entries.flatMap(({ batchId }) => batchId ?? []);
-  const batches = batchIds.length > 0 ? await findBatches(scope, batchIds) : [];
+  const batches = await findBatchDefinitions(scope, batchIds);
   const holidays = entries.map((holiday) => describeHoliday(holiday, batches));
   const [upcoming, past] = partition(
     sortBy(holidays, ['firstDate']),
@@ -41,7 +40,7 @@ async function announceHoliday(
   event: 'holidayAdded' | 'batchHolidayAdded' | 'holidayRemoved',
 ): Promise<void> {
   const { batchId, name, firstDate, lastDate } = holiday;
-  const batches = await (batchId ? findBatches(scope, [batchId]) : findRunningBatches(scope));
+  const batches = await (batchId ? findBatches(scope, [batchId]) : listRunningBatches(scope));
   const channels = batches.map(({ _id }): Channel => `batch:${_id}`);
   publishChange(scope, channels, ['timetable', 'home']);
   if (lastDate < scope.today) return;

@@ -1,10 +1,3 @@
-export {
-  buildRunningBatchFilter,
-  getClass,
-  listClasses,
-  listStaffClasses,
-  loadTimetable,
-  type ClassDetails,
-} from './readTimetable';
+export { getClass, listClasses, listStaffClasses, loadTimetable, type ClassDetails } from './readTimetable';
 export { buildExtraPlan, storeClassPlan } from './storeClassPlan';
-export { describeClass, formatClassStart } from './views';
+export { addStudentCounts, describeClass, formatClassStart } from './views';

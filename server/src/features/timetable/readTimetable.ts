@@ -1,4 +1,3 @@
-import { getWeekday } from '@tuition/core/common';
 import {
   buildDateRange,
   getClassKeyDate,
@@ -10,31 +9,15 @@ import {
   type DateRange,
   type TimetableEntry,
 } from '@tuition/core/timetable';
-import { difference } from 'es-toolkit';
-import type { Filter } from 'mongodb';
-import { buildBatchAccessFilter, getCollection, type MemberDocument } from '../../access';
+import { getCollection } from '../../access';
 import { indexById } from '../../db';
 import { createNotFoundError } from '../../errors';
 import type { StaffScope, WorkspaceScope } from '../../scope';
-import { batchCollection, type BatchDocument } from '../batches';
-import { timetableEntryCollection, type TimetableEntryDocument } from './store';
-import { describeClass, describeHoliday, TIMETABLE_BATCH_FIELDS, type TimetableBatch } from './views';
+import { getRequestedBatch, listRunningBatches, type BatchDefinition, type BatchDocument } from '../batches';
+import { timetableEntryCollection } from './store';
+import { describeClass, describeHoliday } from './views';
 
 export type ClassDetails = ReturnType<typeof describeClass>;
-
-/** Matches the batches that are not archived: all of them, or those that `member` reaches. */
-export function buildRunningBatchFilter(member?: MemberDocument) {
-  return { archived: false, ...(member && buildBatchAccessFilter(member, '_id')) };
-}
-
-export function findRunningBatches(
-  scope: WorkspaceScope,
-  member?: MemberDocument,
-): Promise<TimetableBatch[]> {
-  return getCollection(scope, batchCollection).find(buildRunningBatchFilter(member), {
-    fields: TIMETABLE_BATCH_FIELDS,
-  });
-}
 
 /** A null `batchIds` stands for every batch. */
 function buildEntryFilter(batchIds: string[] | null, range: DateRange) {
@@ -59,7 +42,7 @@ async function findEntries(
 
 function buildTimetable(
   scope: WorkspaceScope,
-  batches: TimetableBatch[],
+  batches: BatchDefinition[],
   entries: TimetableEntry[],
   range: DateRange,
 ) {
@@ -83,7 +66,7 @@ function buildTimetable(
 }
 
 /** Reads `range` with one query. `classes` is in order of start, and includes the cancelled and moved-out ones. */
-export async function loadTimetable(scope: WorkspaceScope, batches: TimetableBatch[], range: DateRange) {
+export async function loadTimetable(scope: WorkspaceScope, batches: BatchDefinition[], range: DateRange) {
   const batchIds = batches.map((batch) => batch._id);
   return buildTimetable(
     scope,
@@ -93,62 +76,39 @@ export async function loadTimetable(scope: WorkspaceScope, batches: TimetableBat
   );
 }
 
-/** Reads the caller's running batches that match `filter`, each with only the weekly slots of `date`. */
-function findBatchesForDate(scope: StaffScope, date: string, filter: Filter<TimetableBatch>) {
-  const slotsOfDate = { $filter: { input: '$schedule', cond: { $eq: ['$$this.day', getWeekday(date)] } } };
-  return getCollection(scope, batchCollection).aggregate<TimetableBatch>([
-    { $match: { $and: [buildRunningBatchFilter(scope.member), filter] } },
-    { $sort: { _id: 1 } },
-    {
-      $project: {
-        ...Object.fromEntries(TIMETABLE_BATCH_FIELDS.map((field) => [field, 1])),
-        schedule: slotsOfDate,
-      },
-    },
+/** Reads `range` for the running batches that the caller reaches. */
+export async function loadStaffTimetable(scope: StaffScope, range: DateRange) {
+  const [batches, entries] = await Promise.all([
+    listRunningBatches(scope, scope.member),
+    findEntries(scope, null, range),
   ]);
+  const batchIds = new Set(batches.map(({ _id }) => _id));
+  const visibleEntries = entries.filter(({ batchId }) => batchId === null || batchIds.has(batchId));
+  return buildTimetable(scope, batches, visibleEntries, range);
 }
 
 /** Lists the classes that take place on `date` in the batches that the caller reaches, in order of start. */
 export async function listStaffClasses(scope: StaffScope, date: string): Promise<ClassDetails[]> {
-  const range = buildDateRange(date, 1);
-  const [scheduledBatches, entries] = await Promise.all([
-    findBatchesForDate(scope, date, { 'schedule.day': getWeekday(date) }),
-    findEntries(scope, null, range),
-  ]);
-  // An extra class, a move or an earlier schedule can put a class on a weekday that has no slot.
-  const otherIds = difference(
-    entries.flatMap(({ batchId }) => batchId ?? []),
-    scheduledBatches.map(({ _id }) => _id),
-  );
-  const otherBatches =
-    otherIds.length > 0 ? await findBatchesForDate(scope, date, { _id: { $in: otherIds } }) : [];
-  return buildTimetable(scope, [...scheduledBatches, ...otherBatches], entries, range).runningClasses;
+  return (await loadStaffTimetable(scope, buildDateRange(date, 1))).runningClasses;
 }
 
 /** Lists the classes of `batches` that take place on `dayCount` days from today, in order of start. */
 export async function listClasses(
   scope: WorkspaceScope,
-  batches: TimetableBatch[],
+  batches: BatchDefinition[],
   dayCount: number,
 ): Promise<ClassDetails[]> {
   return (await loadTimetable(scope, batches, buildDateRange(scope.today, dayCount))).runningClasses;
 }
 
-/** Reads a class and its batch in one round trip, even when it is cancelled or on a holiday, or throws 404. */
+/** Reads a class of the request's batch, even when it is cancelled or on a holiday, or throws a 404 error. */
 export async function getClass(
   scope: WorkspaceScope,
   { batchId, classKey }: ClassParams,
 ): Promise<{ batch: BatchDocument; plan: ClassPlan }> {
   const range = buildDateRange(getClassKeyDate(classKey), 1);
-  const pipeline = [{ $match: { workspaceId: scope.workspace._id, ...buildEntryFilter([batchId], range) } }];
-  const [batch] = await getCollection(scope, batchCollection).aggregate<
-    BatchDocument & { entryDocuments: TimetableEntryDocument[] }
-  >([
-    { $match: { _id: batchId } },
-    { $lookup: { from: timetableEntryCollection.name, as: 'entryDocuments', pipeline } },
-  ]);
-  if (!batch) throw createNotFoundError();
-  const entries = batch.entryDocuments.map(({ entry }) => entry);
+  const batch = getRequestedBatch(scope);
+  const entries = await findEntries(scope, [batchId], range);
   const plan = listClassPlans([batch], entries, range, scope.workspace.timeZone).find(
     (candidate) => candidate.classKey === classKey,
   );

@@ -11,9 +11,9 @@ import { getUnscopedCollection, runInEachWorkspace } from '../../access/crossWor
 import type { Job } from '../../jobs/job';
 import type { Scope, WorkspaceScope } from '../../scope';
 import { runTransaction } from '../../writes';
-import { batchCollection } from '../batches';
+import { batchCollection, listRunningBatches } from '../batches';
 import { queueNotifications } from '../notifications';
-import { findRunningBatches, listClasses, type ClassDetails } from './readTimetable';
+import { listClasses, type ClassDetails } from './readTimetable';
 import { classReminderCollection, timetableEntryCollection } from './store';
 
 const REMINDER_LEAD_MINUTES = 30;
@@ -61,7 +61,7 @@ async function listCandidateWorkspaceIds(scope: Scope): Promise<string[]> {
 
 async function queueDueReminders(scope: WorkspaceScope): Promise<void> {
   // Two days, because the window can cross midnight.
-  const upcomingClasses = (await listClasses(scope, await findRunningBatches(scope), 2)).filter(
+  const upcomingClasses = (await listClasses(scope, await listRunningBatches(scope), 2)).filter(
     ({ startsAt }) => startsAt > scope.now && startsAt <= getWindowEnd(scope),
   );
   const reminders = getCollection(scope, classReminderCollection);

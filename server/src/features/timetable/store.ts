@@ -16,6 +16,7 @@ export interface TimetableEntryDocument extends TenantDocument {
 export const timetableEntryCollection = defineTenantCollection<TimetableEntryDocument>('timetableEntries', {
   indexes: [
     { key: { lastDate: 1, firstDate: 1, batchId: 1 } },
+    { key: { batchId: 1, lastDate: 1, firstDate: 1 } },
     { key: { lastDate: 1 }, partialFilterExpression: { 'entry.kind': 'holiday' } },
   ],
   crossWorkspaceIndexes: [{ key: { startsAt: 1 }, sparse: true }],

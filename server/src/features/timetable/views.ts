@@ -2,18 +2,7 @@ import { formatBatchTitle } from '@tuition/core/batches';
 import { getInstantInZone } from '@tuition/core/common';
 import { isMoved, type ClassPlan, type Holiday, type TimetableClass } from '@tuition/core/timetable';
 import type { Scope, WorkspaceScope } from '../../scope';
-import type { BatchDocument } from '../batches';
-
-export const TIMETABLE_BATCH_FIELDS = [
-  'subject',
-  'grade',
-  'name',
-  'colorIndex',
-  'activeCount',
-  'schedule',
-  'createdAt',
-] as const;
-export type TimetableBatch = Pick<BatchDocument, '_id' | (typeof TIMETABLE_BATCH_FIELDS)[number]>;
+import type { BatchDefinition, SeatCounts } from '../batches';
 
 export function getClassStatus(plan: ClassPlan): TimetableClass['status'] {
   if (plan.isCancelled) return 'cancelled';
@@ -21,14 +10,13 @@ export function getClassStatus(plan: ClassPlan): TimetableClass['status'] {
   return isMoved(plan) ? 'moved' : 'weekly';
 }
 
-export function describeClass({ workspace }: WorkspaceScope, batch: TimetableBatch, plan: ClassPlan) {
+export function describeClass({ workspace }: WorkspaceScope, batch: BatchDefinition, plan: ClassPlan) {
   const { time, weeklyTime } = plan;
   return {
     ...plan,
     batchTitle: formatBatchTitle(batch),
     subject: batch.subject,
     colorIndex: batch.colorIndex,
-    studentCount: batch.activeCount,
     startsAt: getInstantInZone(time.date, time.start, workspace.timeZone),
     endsAt: getInstantInZone(time.date, time.end, workspace.timeZone),
     status: getClassStatus(plan),
@@ -39,7 +27,14 @@ export function describeClass({ workspace }: WorkspaceScope, batch: TimetableBat
   };
 }
 
-export function describeHoliday(holiday: Holiday, batches: TimetableBatch[]) {
+export function addStudentCounts<Row extends { batchId: string }>(rows: Row[], seatCounts: SeatCounts) {
+  return rows.map((row) => ({
+    ...row,
+    studentCount: seatCounts.activeCountsByBatchId.get(row.batchId) ?? 0,
+  }));
+}
+
+export function describeHoliday(holiday: Holiday, batches: BatchDefinition[]) {
   const batch = batches.find(({ _id }) => _id === holiday.batchId);
   return { ...holiday, batchTitle: batch ? formatBatchTitle(batch) : null };
 }
