@@ -18,6 +18,8 @@ export async function startMailCatcher(onMail?: (mail: Mail) => void): Promise<M
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    // Stopping would otherwise wait for the mailer's idle connections.
+    closeTimeout: 1,
     onData(stream, session, callback) {
       simpleParser(stream).then(({ subject = '', text = '' }) => {
         const mail = { to: session.envelope.rcptTo.map(({ address }) => address).join(', '), subject, text };

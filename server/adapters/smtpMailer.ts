@@ -18,6 +18,10 @@ export const smtpSettingsSchema = z.object({
 export function createSmtpMailer(environment: Environment): Mailer {
   const settings = parseEnvironment(smtpSettingsSchema, environment);
   const transport = createTransport({
+    // A classroom signs in together. An idle connection closes after `socketTimeout`.
+    pool: true,
+    maxConnections: 15,
+    maxRequeues: 1,
     host: settings.SMTP_HOST,
     port: settings.SMTP_PORT,
     secure: settings.SMTP_PORT === IMPLICIT_TLS_PORT,

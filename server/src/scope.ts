@@ -1,4 +1,5 @@
 import type { Slot } from '@tuition/core/batches';
+import type { WriteMode } from '@tuition/core/common';
 import type { Language, Translate } from '@tuition/core/i18n';
 import type { ClientSession, Db } from 'mongodb';
 import type { Logger } from 'pino';
@@ -9,6 +10,7 @@ import type { TokenSigner } from './access/TokenSigner';
 import type { CollectionDefinition, TenantDocument } from './db';
 import type { KeyedQueue } from './db/KeyedQueue';
 import type { ReadBatcher } from './db/ReadBatcher';
+import type { DeferredInserts } from './db/ScopedCollection';
 import type { ServerFeature } from './feature';
 import type { Services } from './ports/Services';
 import type { ChangeRelay } from './realtime/ChangeRelay';
@@ -35,6 +37,16 @@ export interface Runtime {
   languages: Map<string, Language>;
 }
 
+export interface WriteRequest {
+  mode: Exclude<WriteMode, 'idempotent'>;
+  /** The client's idempotency key, prefixed with the user id. */
+  recordId: string;
+  requestHash: string;
+  /** The key under which `serial` writes are queued. */
+  queueKey: string;
+  timeoutMs: number;
+}
+
 /** One unit of work: a request, a socket event or a job step. Every operation takes a scope first. */
 export interface Scope {
   runtime: Runtime;
@@ -47,7 +59,13 @@ export interface Scope {
   language: Language;
   /** Shorthand for `language.translate`. */
   translate: Translate;
-  transaction?: { session: ClientSession; commitCallbacks: (() => void | Promise<void>)[] };
+  /** Set for a route whose write mode is `manual`. */
+  writeRequest?: WriteRequest;
+  transaction?: {
+    session: ClientSession;
+    deferredInserts: DeferredInserts;
+    commitCallbacks: (() => void | Promise<void>)[];
+  };
 }
 
 export interface AccountScope extends Scope {
@@ -91,14 +109,20 @@ export interface StudentScope extends CallerScope {
   enrolment: EnrolmentDocument;
 }
 
+export interface EnrolmentChange {
+  /** Null for a new enrolment. */
+  before: EnrolmentDocument | null;
+  after: EnrolmentDocument;
+  /** The enrolment that the student leaves for this one. */
+  movedFromId?: string;
+}
+
 /** Facts that one feature emits and others react to, in the same transaction, without an import cycle. */
 export interface DomainEvents {
   batchArchived: { batchId: string };
   /** Emitted before the batch document changes. */
   batchFeeChanging: { batchId: string; previousFeeInr: number; feeInr: number };
   batchScheduleChanged: { batchId: string; previousSchedule: Slot[]; schedule: Slot[] };
-  /** Emitted before `source` is removed and `target` is activated, when a student changes batch. */
-  enrolmentsMoving: { moves: { source: EnrolmentDocument; target: EnrolmentDocument }[] };
   liveClassEnded: {
     batchId: string;
     startedAt: Date;
@@ -109,9 +133,8 @@ export interface DomainEvents {
   memberAccessChanged: { userId: string };
   studentLoginRemoved: { studentId: string; userId: string };
   questionContentRemoved: { contentId: string };
-  enrolmentsActivated: { enrolments: EnrolmentDocument[] };
-  /** `enrolments` are the documents as they were while active. */
-  enrolmentsDeactivated: { enrolments: EnrolmentDocument[] };
+  /** Emitted after enrolments have become active or have ceased to be. */
+  enrolmentAccessChanged: { changes: EnrolmentChange[] };
 }
 
 export type EventListeners = {

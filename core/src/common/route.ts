@@ -7,10 +7,11 @@ import { idSchema } from './schemas';
  * How the write wrapper runs a non-GET endpoint.
  * - `transaction` (default): in a transaction that also stores the idempotency key.
  * - `serial`: as `transaction`, queued per workspace. For writes that update shared counters.
+ * - `manual`: the handler first does what cannot be in a transaction, and then calls `runSerialWrite`.
  * - `external`: the key is claimed first and no transaction is opened. For handlers that call a service.
  * - `idempotent`: no key is stored and no transaction is opened, because repeating the write is harmless.
  */
-export type WriteMode = 'transaction' | 'serial' | 'external' | 'idempotent';
+export type WriteMode = 'transaction' | 'serial' | 'manual' | 'external' | 'idempotent';
 
 export interface RouteMeta {
   access: AccessRule;

@@ -31,7 +31,7 @@ export const joiningContract = {
   preview: defineRoute('GET', '/join', { access: 'account' })
     .input(joinCodeFieldsSchema)
     .output(joinPreviewSchema),
-  join: defineRoute('POST', '/join', { access: 'account', write: 'external' })
+  join: defineRoute('POST', '/join', { access: 'account', write: 'manual' })
     .input(joinFieldsSchema)
     .output(studentBatchParamsSchema),
 };

@@ -22,7 +22,7 @@ export function createScope(runtime: Runtime, timeoutMs = DEFAULT_REQUEST_TIMEOU
 
 export function getUnscopedCollection<Stored extends BaseDocument>(
   scope: Scope,
-  definition: CollectionDefinition<Stored>,
+  definition: Pick<CollectionDefinition<Stored>, 'name' | 'documentType'>,
 ): ScopedCollection<Stored> {
   return new ScopedCollection<Stored>(scope.runtime.database.collection<Stored>(definition.name), {}, scope);
 }

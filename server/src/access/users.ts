@@ -1,13 +1,16 @@
+import { createNotFoundError } from '../errors';
 import type { AccountScope, Scope } from '../scope';
 import { getUnscopedCollection } from './crossWorkspace';
 import { userCollection, type UserDocument } from './store';
 
 /** Writes to the user, so that two transactions that both lock this user conflict and run in turn. */
-export async function lockUser(scope: Scope & Pick<AccountScope, 'userId'>): Promise<void> {
-  await getUnscopedCollection(scope, userCollection).updateOne(
+export async function lockUser(scope: Scope & Pick<AccountScope, 'userId'>): Promise<UserDocument> {
+  const user = await getUnscopedCollection(scope, userCollection).findOneAndUpdate(
     { _id: scope.userId },
     { $inc: { lockCount: 1 } },
   );
+  if (!user) throw createNotFoundError();
+  return user;
 }
 
 /** Documents store user ids and resolve names when read, so a rename or an erasure needs no rewrite. */

@@ -1,4 +1,4 @@
-import { LRUCache } from 'lru-cache';
+import QuickLRU from 'quick-lru';
 
 const MAX_ENTRY_COUNT = 500;
 /** Limits how long a value survives a failover that rolls back the write that it was read from. */
@@ -6,9 +6,9 @@ const ENTRY_LIFETIME_MS = 60_000;
 
 /** Keeps one value per key in this process, for as long as callers present the revision that it was read at. */
 export class RevisionCache<Value> {
-  private readonly entries = new LRUCache<string, { revision: string; value: Value }>({
-    max: MAX_ENTRY_COUNT,
-    ttl: ENTRY_LIFETIME_MS,
+  private readonly entries = new QuickLRU<string, { revision: string; value: Value }>({
+    maxSize: MAX_ENTRY_COUNT,
+    maxAge: ENTRY_LIFETIME_MS,
   });
 
   /** `revision` must have been read before `readValue` runs, so that the value is never older than it. */

@@ -23,10 +23,19 @@ export interface ReadOptions<Field> {
 
 type Update<Stored> = UpdateFilter<Stored> | Document[];
 
+/** The documents that a transaction inserts just before it commits, keyed by collection name. */
+export type DeferredInserts = Map<string, BaseDocument[]>;
+
+interface WriteOptions {
+  upsert?: boolean;
+  /** Outside a transaction, false skips the wait for a majority. A failover may then undo the write. */
+  isDurable?: boolean;
+}
+
 interface Execution {
   deadline: number;
   readBatcher: ReadBatcher;
-  transaction?: { session: ClientSession };
+  transaction?: { session: ClientSession; deferredInserts: DeferredInserts };
 }
 
 /** True when a field of `filter` must be in an empty list, so that no document can match. */
@@ -49,6 +58,10 @@ export class ScopedCollection<Stored extends BaseDocument, ScopeKey extends stri
     const remainingMs = Math.ceil(this.execution.deadline - performance.now());
     if (remainingMs <= 0) throw createUnavailableError();
     return { session: this.execution.transaction?.session, maxTimeMS: remainingMs };
+  }
+
+  private getWriteOptions({ upsert, isDurable = true }: WriteOptions) {
+    return { ...this.getOptions(), upsert, ...(!isDurable && { writeConcern: { w: 1 } }) };
   }
 
   private getReadOptions({ fields, sort, limit }: ReadOptions<keyof Stored>) {
@@ -151,19 +164,31 @@ export class ScopedCollection<Stored extends BaseDocument, ScopeKey extends stri
   }
 
   async insertMany(documents: Omit<Stored, ScopeKey>[]): Promise<void> {
-    if (documents.length === 0) return;
+    const [firstDocument] = documents;
+    if (!firstDocument) return;
+    // The driver's bulk machinery costs more than a small write.
+    if (documents.length === 1) return this.insertOne(firstDocument);
     await this.collection.insertMany(
       documents.map((document) => this.scopeDocument(document)),
       this.getOptions(),
     );
   }
 
+  /** As `insertMany`. A transaction sends all of these as one command before it commits, and cannot read them. */
+  async insertDeferred(documents: Omit<Stored, ScopeKey>[]): Promise<void> {
+    const deferredInserts = this.execution.transaction?.deferredInserts;
+    if (!deferredInserts) return this.insertMany(documents);
+    const name = this.collection.collectionName;
+    const scopedDocuments = documents.map((document) => this.scopeDocument(document) as Stored);
+    deferredInserts.set(name, [...(deferredInserts.get(name) ?? []), ...scopedDocuments]);
+  }
+
   async updateOne(
     filter: Filter<Stored>,
     update: Update<Stored>,
-    options: { upsert?: boolean } = {},
+    options: WriteOptions = {},
   ): Promise<UpdateResult<Stored>> {
-    return this.collection.updateOne(this.scopeFilter(filter), update, { ...this.getOptions(), ...options });
+    return this.collection.updateOne(this.scopeFilter(filter), update, this.getWriteOptions(options));
   }
 
   async updateMany(filter: Filter<Stored>, update: Update<Stored>): Promise<UpdateResult<Stored>> {
@@ -174,7 +199,12 @@ export class ScopedCollection<Stored extends BaseDocument, ScopeKey extends stri
   async bulkUpdate(
     updates: { filter: Filter<Stored>; update: Update<Stored>; upsert?: boolean }[],
   ): Promise<void> {
-    if (updates.length === 0) return;
+    const [first] = updates;
+    if (!first) return;
+    if (updates.length === 1) {
+      await this.updateOne(first.filter, first.update, { upsert: first.upsert });
+      return;
+    }
     const operations = updates.map((update) => ({
       updateOne: { ...update, filter: this.scopeFilter(update.filter) },
     }));
@@ -185,14 +215,28 @@ export class ScopedCollection<Stored extends BaseDocument, ScopeKey extends stri
   async findOneAndUpdate(
     filter: Filter<Stored>,
     update: Update<Stored>,
-    options: { upsert?: boolean; sort?: SortOrder } = {},
+    options: WriteOptions & { sort?: SortOrder } = {},
   ): Promise<Stored | null> {
-    const updateOptions = { ...this.getOptions(), ...options, returnDocument: 'after' } as const;
+    const updateOptions = {
+      ...this.getWriteOptions(options),
+      sort: options.sort,
+      returnDocument: 'after',
+    } as const;
     return (await this.collection.findOneAndUpdate(
       this.scopeFilter(filter),
       update,
       updateOptions,
     )) as Stored | null;
+  }
+
+  /** Updates documents by id and returns them as they are afterwards, in one round trip when there is only one. */
+  async updateAndRead(updates: { id: string; update: Update<Stored> }[]): Promise<Stored[]> {
+    const operations = updates.map(({ id, update }) => ({ filter: { _id: id } as Filter<Stored>, update }));
+    const [first] = operations;
+    if (first && operations.length === 1)
+      return compact([await this.findOneAndUpdate(first.filter, first.update)]);
+    await this.bulkUpdate(operations);
+    return (await this.find({ _id: { $in: updates.map(({ id }) => id) } } as Filter<Stored>)) as Stored[];
   }
 
   /** Returns the number of deleted documents. */
@@ -202,6 +246,7 @@ export class ScopedCollection<Stored extends BaseDocument, ScopeKey extends stri
 
   /** Returns the number of deleted documents. */
   async deleteMany(filter: Filter<Stored>): Promise<number> {
+    if (hasEmptyInList(filter)) return 0;
     return (await this.collection.deleteMany(this.scopeFilter(filter), this.getOptions())).deletedCount;
   }
 }

@@ -33,15 +33,24 @@ export function getRateCounter({ runtime }: Scope, limit: RateLimit, subject: st
     duration: limit.windowSeconds,
   });
   const key = runtime.tokens.hashSecret('rate-limit', subject);
+
+  function createRefusal({ msBeforeNext }: RateLimiterRes) {
+    const count = Math.max(1, Math.ceil(msBeforeNext / MINUTE_MS));
+    return createError('TOO_MANY_REQUESTS', limit.messageKey ?? 'errors.tooManyRequests', { count });
+  }
+
   return {
+    /** Throws a 429 error when no attempt is left. */
+    async requireRemainingAttempt(): Promise<void> {
+      const state = await limiter.get(key);
+      if (state?.remainingPoints === 0) throw createRefusal(state);
+    },
     /** Returns the number of attempts left, or throws a 429 error. */
     async consumeAttempt(): Promise<number> {
       try {
         return (await limiter.consume(key)).remainingPoints;
       } catch (error) {
-        if (!(error instanceof RateLimiterRes)) throw error;
-        const count = Math.max(1, Math.ceil(error.msBeforeNext / MINUTE_MS));
-        throw createError('TOO_MANY_REQUESTS', limit.messageKey ?? 'errors.tooManyRequests', { count });
+        throw error instanceof RateLimiterRes ? createRefusal(error) : error;
       }
     },
     async refundAttempt(): Promise<void> {

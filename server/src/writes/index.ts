@@ -1,2 +1,4 @@
 export * from './transaction';
 export { confirmDurability } from './confirmDurability';
+
+export { runSerialWrite } from './runWrite';

@@ -1,21 +1,10 @@
-import type { WriteMode } from '@tuition/core/common';
 import { getUnscopedCollection } from '../access/crossWorkspace';
 import { isDuplicateKeyError } from '../db';
 import { createError, createUnavailableError } from '../errors';
-import type { Scope } from '../scope';
+import type { Scope, WorkspaceScope, WriteRequest } from '../scope';
 import { confirmDurability } from './confirmDurability';
 import { idempotencyCollection, type IdempotencyDocument } from './store';
 import { runTransaction } from './transaction';
-
-export interface WriteRequest {
-  mode: Exclude<WriteMode, 'idempotent'>;
-  /** The client's idempotency key, prefixed with the user id. */
-  recordId: string;
-  requestHash: string;
-  /** The key under which `serial` writes are queued. */
-  queueKey: string;
-  timeoutMs: number;
-}
 
 type Handler<CurrentScope> = (scope: CurrentScope) => Promise<unknown>;
 
@@ -67,6 +56,10 @@ async function runTransactionalWrite<CurrentScope extends Scope>(
   }
 }
 
+/**
+ * Neither write to the record waits for a majority. The handler's first durable write makes the claim durable
+ * too, and a lost completion has the same effect as a crash just before it.
+ */
 async function runExternalWrite<CurrentScope extends Scope>(
   scope: CurrentScope,
   request: WriteRequest,
@@ -79,7 +72,7 @@ async function runExternalWrite<CurrentScope extends Scope>(
     await records.updateOne(
       { _id, state: 'claimed', createdAt: { $lt: new Date(scope.now.getTime() - request.timeoutMs) } },
       { $set: { requestHash, response: '{}', createdAt: scope.now } },
-      { upsert: true },
+      { upsert: true, isDurable: false },
     );
   } catch (error) {
     if (!isDuplicateKeyError(error)) throw error;
@@ -91,8 +84,22 @@ async function runExternalWrite<CurrentScope extends Scope>(
     await records.deleteOne({ _id, state: 'claimed' });
     throw error;
   });
-  await records.updateOne({ _id }, { $set: { state: 'completed', response: JSON.stringify({ output }) } });
+  await records.updateOne(
+    { _id },
+    { $set: { state: 'completed', response: JSON.stringify({ output }) } },
+    { isDurable: false },
+  );
   return output;
+}
+
+function runQueuedWrite<CurrentScope extends Scope>(
+  scope: CurrentScope,
+  request: WriteRequest,
+  handler: Handler<CurrentScope>,
+): Promise<unknown> {
+  return scope.runtime.writeQueue.runTask(request.queueKey, () =>
+    runTransactionalWrite(scope, request, handler),
+  );
 }
 
 /** Runs a write so that it takes effect once, however often the client repeats it. */
@@ -101,9 +108,18 @@ export function runWrite<CurrentScope extends Scope>(
   request: WriteRequest,
   handler: Handler<CurrentScope>,
 ): Promise<unknown> {
+  if (request.mode === 'manual') return handler({ ...scope, writeRequest: request });
   if (request.mode === 'external') return runExternalWrite(scope, request, handler);
   if (request.mode === 'transaction') return runTransactionalWrite(scope, request, handler);
-  return scope.runtime.writeQueue.runTask(request.queueKey, () =>
-    runTransactionalWrite(scope, request, handler),
-  );
+  return runQueuedWrite(scope, request, handler);
+}
+
+/** Runs the write of a `manual` route as a `serial` one. A repeat returns the first result, which must be JSON. */
+export function runSerialWrite<CurrentScope extends WorkspaceScope, Result>(
+  scope: CurrentScope,
+  operation: (scope: CurrentScope) => Promise<Result>,
+): Promise<Result> {
+  if (!scope.writeRequest) throw new Error('runSerialWrite requires a route whose write mode is "manual"');
+  const request = { ...scope.writeRequest, queueKey: scope.workspace._id };
+  return runQueuedWrite(scope, request, operation) as Promise<Result>;
 }

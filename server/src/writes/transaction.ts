@@ -1,3 +1,5 @@
+import { getUnscopedCollection } from '../access/crossWorkspace';
+import type { DeferredInserts } from '../db/ScopedCollection';
 import { createUnavailableError } from '../errors';
 import type { Scope, WorkspaceScope } from '../scope';
 
@@ -25,7 +27,11 @@ export async function runTransaction<CurrentScope extends Scope, Result>(
       // Without this check the driver retries for 120 s.
       if (performance.now() >= scope.deadline) throw createUnavailableError();
       const commitCallbacks: CommitCallback[] = [];
-      const result = await operation({ ...scope, transaction: { session, commitCallbacks } });
+      const deferredInserts: DeferredInserts = new Map();
+      const transactionScope = { ...scope, transaction: { session, deferredInserts, commitCallbacks } };
+      const result = await operation(transactionScope);
+      for (const [name, documents] of deferredInserts)
+        await getUnscopedCollection(transactionScope, { name }).insertMany(documents);
       return { result, commitCallbacks };
     }),
   );

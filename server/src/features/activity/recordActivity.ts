@@ -7,7 +7,7 @@ export type ActivityEntry = Pick<ActivityDocument, 'category' | 'message' | 'stu
 
 /** Adds entries to the owner's log of changes to money, marks, students and roles. */
 export async function recordActivity(scope: WorkspaceScope, entries: ActivityEntry[]): Promise<void> {
-  await getCollection(scope, activityCollection).insertMany(
+  await getCollection(scope, activityCollection).insertDeferred(
     entries.map((entry) => ({ ...entry, _id: createId(), actorId: scope.userId, at: scope.now })),
   );
 }

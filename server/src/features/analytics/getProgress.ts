@@ -1,90 +1,101 @@
 import { hasPermission } from '@tuition/core/access';
-import { ANALYTICS_PERIOD_DAYS, countConcerns, findConcerns } from '@tuition/core/analytics';
 import { getAttendancePercentage, sumAttendance } from '@tuition/core/attendance';
-import { formatBatchTitle } from '@tuition/core/batches';
-import { addDaysToDate } from '@tuition/core/common';
-import { subDays } from 'date-fns/subDays';
-import { groupBy, keyBy, sortBy, sumBy } from 'es-toolkit';
-import { buildBatchAccessFilter, enrolmentCollection, getCollection } from '../../access';
+import { sortBy, sumBy } from 'es-toolkit';
+import { buildBatchAccessFilter, getCollection } from '../../access';
+import { findJoined } from '../../db';
 import type { StaffScope } from '../../scope';
-import { listAttendanceTotals } from '../attendance';
-import { batchCollection } from '../batches';
-import { findPastDueWork, listStudentWorkStats, listSubmissionRates } from '../marks';
+import { batchCollection, findBatchTitle, getBatchDefinitions, type BatchProgress } from '../batches';
+import { addStudentNames, joinStudentNames } from '../students';
+import { listExpiredBatchIds, refreshProgress } from './refreshProgress';
+import { studentProgressCollection } from './store';
+import { getConcerns, sumStudentProgress } from './studentProgress';
 
 const MAX_LISTED_STUDENTS = 50;
 
-async function loadRecords(scope: StaffScope, batchId: string | undefined) {
-  const batches = await getCollection(scope, batchCollection).find(
-    { archived: false, ...(batchId ? { _id: batchId } : buildBatchAccessFilter(scope.member, '_id')) },
-    { fields: ['subject', 'grade', 'name', 'activeCount'], sort: { _id: 1 } },
-  );
-  const batchIds = batches.map(({ _id }) => _id);
-  const since = subDays(scope.now, ANALYTICS_PERIOD_DAYS);
-  const canSeeWork = hasPermission(scope.member.role, 'classwork.manage');
-  const [enrolments, attendance, work] = await Promise.all([
-    getCollection(scope, enrolmentCollection).find(
-      { batchId: { $in: batchIds }, status: 'active' },
-      { fields: ['studentId', 'studentName', 'batchId', 'joinedAt'] },
-    ),
-    listAttendanceTotals(scope, batchIds, addDaysToDate(scope.today, -ANALYTICS_PERIOD_DAYS)),
-    canSeeWork ? findPastDueWork(scope, batchIds, since) : [],
+type RankField = 'rank' | 'attendanceRank';
+
+/** A null `batchId` stands for every batch. */
+async function findRankedStudents(scope: StaffScope, batchId: string | null, rankField: RankField) {
+  const collection = getCollection(scope, studentProgressCollection);
+  const filter = { batchId, [rankField]: { $gt: -Infinity } };
+  const [{ rows, joined }, count] = await Promise.all([
+    findJoined(collection, {
+      filter,
+      sort: { [rankField]: 1, _id: 1 },
+      limit: MAX_LISTED_STUDENTS,
+      fields: ['studentId', 'batchIds', 'figures', rankField],
+      joins: { students: joinStudentNames('studentId') },
+    }),
+    collection.countDocuments(filter),
   ]);
-  const workStats = canSeeWork ? await listStudentWorkStats(scope, enrolments, work, since) : [];
-  const submissionRates = listSubmissionRates(batches, work);
-  return { batches, enrolments, attendance, submissionRates, workStats };
-}
-
-type ProgressRecords = Awaited<ReturnType<typeof loadRecords>>;
-
-function computeRates(
-  submissionRates: ProgressRecords['submissionRates'],
-  attendance: ProgressRecords['attendance'],
-) {
-  const expectedCount = sumBy(submissionRates, (rate) => rate.expectedCount);
-  const submittedCount = sumBy(submissionRates, (rate) => rate.submittedCount);
   return {
-    submissionPercent: expectedCount > 0 ? Math.round((100 * submittedCount) / expectedCount) : null,
-    attendancePercent: getAttendancePercentage(sumAttendance(attendance)),
+    count,
+    rows: rows.map((row) => ({ ...row, studentName: joined.students.get(row.studentId)?.name ?? '' })),
   };
 }
 
-function listStrugglingStudents({ batches, enrolments, attendance, workStats }: ProgressRecords) {
-  const titlesByBatchId = new Map(batches.map((batch) => [batch._id, formatBatchTitle(batch)]));
-  const attendanceByStudentId = groupBy(attendance, ({ studentId }) => studentId);
-  const workByStudentId = keyBy(workStats, ({ studentId }) => studentId);
-  const students = Object.entries(groupBy(enrolments, ({ studentId }) => studentId)).map(
-    ([studentId, ownEnrolments]) => {
-      const batchIds = ownEnrolments.map(({ batchId }) => batchId);
-      const ownAttendance =
-        attendanceByStudentId[studentId]?.filter(({ batchId }) => batchIds.includes(batchId)) ?? [];
-      const { missedCount = 0, averagePercent = null } = workByStudentId[studentId] ?? {};
-      return {
-        studentId,
-        studentName: ownEnrolments[0]?.studentName ?? '',
-        batchTitles: batchIds.map((batchId) => titlesByBatchId.get(batchId) ?? ''),
-        ...findConcerns({ ...sumAttendance(ownAttendance), missedCount, averagePercent }),
-      };
-    },
+/** No total is stored for a teacher's own selection of batches. */
+async function rankAssignedStudents(scope: StaffScope) {
+  const batchRows = await getCollection(scope, studentProgressCollection).find(
+    buildBatchAccessFilter(scope.member),
   );
-  return sortBy(
-    students.filter((student) => countConcerns(student) > 0),
-    [(student) => -countConcerns(student), (student) => student.attendancePercent ?? 100, 'studentName'],
-  );
+  const rankedRows = sumStudentProgress(scope.workspace._id, batchRows).filter(({ rank }) => rank !== null);
+  const listedRows = sortBy(rankedRows, ['rank', '_id']).slice(0, MAX_LISTED_STUDENTS);
+  return { count: rankedRows.length, rows: await addStudentNames(scope, listedRows) };
+}
+
+function computeRates(totals: BatchProgress[], includesWork: boolean) {
+  const expectedCount = includesWork ? sumBy(totals, (total) => total.expectedCount) : 0;
+  const submittedCount = sumBy(totals, (total) => total.submittedCount);
+  return {
+    submissionPercent: expectedCount > 0 ? Math.round((100 * submittedCount) / expectedCount) : null,
+    attendancePercent: getAttendancePercentage(sumAttendance(totals)),
+  };
+}
+
+function buildBatchFilter({ member }: StaffScope, batchId: string | undefined) {
+  return batchId ? { _id: batchId } : buildBatchAccessFilter(member, '_id');
+}
+
+async function readStoredProgress(scope: StaffScope, batchId: string | undefined) {
+  const includesWork = hasPermission(scope.member.role, 'classwork.manage');
+  const rankField = includesWork ? 'rank' : 'attendanceRank';
+  const [batches, definitions, students] = await Promise.all([
+    getCollection(scope, batchCollection).find(
+      { archived: false, ...buildBatchFilter(scope, batchId) },
+      { fields: ['progress'], sort: { _id: 1 } },
+    ),
+    getBatchDefinitions(scope),
+    !batchId && scope.member.role === 'teacher'
+      ? rankAssignedStudents(scope)
+      : findRankedStudents(scope, batchId ?? null, rankField),
+  ]);
+  return {
+    ...computeRates(
+      batches.flatMap(({ progress }) => progress ?? []),
+      includesWork,
+    ),
+    batches: batches.map(({ _id, progress }) => ({
+      id: _id,
+      title: findBatchTitle(definitions, _id) ?? '',
+      ...computeRates(progress ? [progress] : [], includesWork),
+    })),
+    strugglingCount: students.count,
+    strugglingStudents: sortBy(students.rows, [rankField, 'studentName']).map((row) => ({
+      studentId: row.studentId,
+      studentName: row.studentName,
+      batchTitles: row.batchIds.map((id) => findBatchTitle(definitions, id) ?? ''),
+      ...getConcerns(row.figures, { includesWork }),
+    })),
+  };
 }
 
 export async function getProgress(scope: StaffScope, batchId: string | undefined) {
-  const records = await loadRecords(scope, batchId);
-  const ratesByBatchId = groupBy(records.submissionRates, (rate) => rate.batchId);
-  const attendanceByBatchId = groupBy(records.attendance, (totals) => totals.batchId);
-  const strugglingStudents = listStrugglingStudents(records);
-  return {
-    ...computeRates(records.submissionRates, records.attendance),
-    batches: records.batches.map((batch) => ({
-      id: batch._id,
-      title: formatBatchTitle(batch),
-      ...computeRates(ratesByBatchId[batch._id] ?? [], attendanceByBatchId[batch._id] ?? []),
-    })),
-    strugglingCount: strugglingStudents.length,
-    strugglingStudents: strugglingStudents.slice(0, MAX_LISTED_STUDENTS),
-  };
+  const [storedProgress, expiredBatchIds] = await Promise.all([
+    readStoredProgress(scope, batchId),
+    listExpiredBatchIds(scope, buildBatchFilter(scope, batchId)),
+  ]);
+  if (expiredBatchIds.length === 0) return storedProgress;
+  await refreshProgress(scope, expiredBatchIds);
+  return readStoredProgress(scope, batchId);
 }

@@ -198,8 +198,7 @@ describe('a saved record', () => {
 
   test("adds to each student's totals", async () => {
     await saveAttendance(EVENING, []);
-    expect(await listAttendanceTotals(await loadScope(), [params.batchId], TODAY)).toContainEqual({
-      batchId: params.batchId,
+    expect(await listAttendanceTotals(await loadScope(), params.batchId, TODAY)).toContainEqual({
       studentId: aarav.studentId,
       presentCount: 1,
       absentCount: 1,

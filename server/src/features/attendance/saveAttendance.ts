@@ -3,6 +3,7 @@ import { buildClassId, type ClassParams, type ClassPlan } from '@tuition/core/ti
 import { enrolmentCollection, getCollection } from '../../access';
 import { createError } from '../../errors';
 import type { StaffScope } from '../../scope';
+import { expireProgress } from '../batches';
 import { describeClass, getClass, storeClassPlan } from '../timetable';
 import { attendanceCollection } from './store';
 
@@ -48,6 +49,7 @@ export async function saveAttendance(
       takenBy: scope.userId,
     },
   });
+  await expireProgress(scope, batchId);
 }
 
 export async function deleteAttendance(scope: StaffScope, params: ClassParams): Promise<void> {
@@ -55,4 +57,5 @@ export async function deleteAttendance(scope: StaffScope, params: ClassParams): 
   if (!plan.attendance) return;
   await getCollection(scope, attendanceCollection).deleteOne({ _id: buildClassId(plan) });
   await storeClassPlan(scope, { ...plan, attendance: null });
+  await expireProgress(scope, plan.batchId);
 }

@@ -24,6 +24,7 @@ export async function redeemSignInCode(
   const attemptedCode = await getUnscopedCollection(scope, signInCodeCollection).findOneAndUpdate(
     { _id: emailHash, expiresAt: { $gt: scope.now }, attemptCount: { $lt: MAX_ATTEMPTS } },
     { $inc: { attemptCount: 1 } },
+    { isDurable: false },
   );
   if (!attemptedCode) throw createFieldError('code', 'auth.expiredCode');
   if (attemptedCode.codeHash !== codeHash) throw createFieldError('code', 'auth.wrongCode');

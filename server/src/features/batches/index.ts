@@ -10,3 +10,5 @@ export { createBatch } from './createBatch';
 export * from './readBatches';
 export * from './store';
 export { toBatchSummary, toStudentBatch } from './views';
+
+export * from './expireProgress';

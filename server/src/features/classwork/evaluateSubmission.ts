@@ -5,6 +5,7 @@ import { createError, createFieldError, createNotFoundError } from '../../errors
 import { publishChange, type Channel } from '../../realtime';
 import type { StaffScope, WorkspaceScope } from '../../scope';
 import { recordActivity } from '../activity';
+import { expireProgress } from '../batches';
 import { queueNotification } from '../notifications';
 import { buildSubmissionFilter } from './getSubmission';
 import { submissionCollection } from './store';
@@ -56,6 +57,7 @@ export async function evaluateSubmission(
     { _id },
     { $set: { state: outcome, marks, feedback, annotations, originalSubmittedAt, reviewedAt: scope.now } },
   );
+  await expireProgress(scope, batchId);
   await recordActivity(scope, [
     {
       category: 'marks',

@@ -1,5 +1,6 @@
 import { getCollection } from '../../access';
 import type { ServerFeature } from '../../feature';
+import { expireProgress } from '../batches';
 import { listExportSheets } from './exportSheets';
 import { publishScheduledContentJob } from './publishContent';
 import { remindDueWorkJob } from './reminders';
@@ -34,7 +35,11 @@ export const classworkFeature: ServerFeature = {
   async erasePerson(scope, { userId, studentIds }) {
     const submissions = getCollection(scope, submissionCollection);
     const filter = { studentId: { $in: studentIds } };
-    await submissions.deleteMany({ ...filter, state: { $ne: 'evaluated' } });
+    const unevaluatedFilter = { ...filter, state: { $ne: 'evaluated' as const } };
+    const unevaluated = await submissions.find(unevaluatedFilter, { fields: ['batchId'] });
+    await submissions.deleteMany(unevaluatedFilter);
+    for (const batchId of new Set(unevaluated.map((submission) => submission.batchId)))
+      await expireProgress(scope, batchId);
     await submissions.updateMany(filter, { $set: { text: '', files: [], annotations: [], feedback: '' } });
     await getCollection(scope, savedCommentsCollection).deleteOne({ userId });
   },

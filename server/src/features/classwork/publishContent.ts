@@ -2,7 +2,7 @@ import { formatBatchTitle } from '@tuition/core/batches';
 import { getCollection } from '../../access';
 import { publishChange } from '../../realtime';
 import type { WorkspaceScope } from '../../scope';
-import { getBatch, type BatchDocument } from '../batches';
+import { expireProgress, getBatch, type BatchDocument } from '../batches';
 import { updateFileUse } from '../files';
 import { queueNotification } from '../notifications';
 import { createContentJob } from './createContentJob';
@@ -17,7 +17,7 @@ export function publishContentChange(scope: WorkspaceScope, batchId: string): vo
 export async function announceContent(
   scope: WorkspaceScope,
   batch: BatchDocument,
-  { _id, title }: ContentSummaryDocument,
+  { _id, title, dueAt }: ContentSummaryDocument,
 ): Promise<void> {
   await queueNotification(scope, {
     kind: 'content',
@@ -25,6 +25,7 @@ export async function announceContent(
     message: { key: 'content.publishedNotification', params: { batch: formatBatchTitle(batch), title } },
     path: buildContentPath(batch._id, _id),
   });
+  if (dueAt) await expireProgress(scope, batch._id);
   publishContentChange(scope, batch._id);
 }
 

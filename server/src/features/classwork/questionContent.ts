@@ -1,14 +1,15 @@
-/** The item of a test or practice set that has questions. The exams feature owns its fields. */
 import { getReminderTime } from '@tuition/core/classwork';
 import { max as getLatestDate } from 'date-fns/max';
 import { isEqual } from 'es-toolkit';
 import { getCollection } from '../../access';
 import type { StaffScope, WorkspaceScope } from '../../scope';
-import { getBatch } from '../batches';
+import { expireProgress, getBatch } from '../batches';
 import { buildContentSnapshot, buildSubmission } from './buildSubmission';
 import { insertContent } from './createContent';
 import { publishContentChange } from './publishContent';
 import { contentCollection, submissionCollection, type ContentSummaryDocument } from './store';
+/** The item of a test or practice set that has questions. The exams feature owns its fields. */
+import { isPastDue } from './views';
 
 type QuestionContentFields = Pick<ContentSummaryDocument, 'type' | 'title' | 'dueAt' | 'maxMarks'> & {
   opensAt: Date;
@@ -54,6 +55,7 @@ export async function updateQuestionContent(
     { contentId: previous._id },
     { $set: buildContentSnapshot({ ...previous, ...fields }) },
   );
+  await expireProgress(scope, previous.batchId);
   publishContentChange(scope, previous.batchId);
 }
 
@@ -70,4 +72,5 @@ export async function recordAwaitedResults(
       upsert: true,
     })),
   );
+  if (isPastDue(content, scope.now)) await expireProgress(scope, content.batchId);
 }

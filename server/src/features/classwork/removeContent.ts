@@ -3,6 +3,7 @@ import { getCollection } from '../../access';
 import { emitEvent } from '../../events';
 import type { StaffScope } from '../../scope';
 import { recordActivity } from '../activity';
+import { expireProgress } from '../batches';
 import { detachFiles } from '../files';
 import { getContent } from './getContent';
 import { publishContentChange } from './publishContent';
@@ -28,6 +29,7 @@ export async function removeContent(
       },
     ]);
   }
+  if (answerMode !== 'none') await expireProgress(scope, batchId);
   syncSubmissionsAfterCommit(scope, contentId);
   publishContentChange(scope, batchId);
 }

@@ -5,11 +5,13 @@ import { getCollection } from '../../access';
 import { createError } from '../../errors';
 import { publishChange } from '../../realtime';
 import type { StudentScope } from '../../scope';
+import { expireProgress } from '../batches';
 import { attachFiles, detachFiles } from '../files';
 import { buildContentSnapshot, buildSubmission } from './buildSubmission';
 import { getPublishedContentSummary } from './getContent';
 import { submissionCollection } from './store';
 import { syncSubmissionsAfterCommit } from './syncSubmissions';
+import { isPastDue } from './views';
 
 /** Returns the device's time only when it shows that the work waited there for over a minute. */
 function getOfflineSaveTime(deviceTime: string | null, now: Date): Date | null {
@@ -55,6 +57,7 @@ export async function submitWork(
     await submissions.updateOne({ _id: previous._id }, { $set: work });
   } else {
     await submissions.insertOne({ ...submission, ...work });
+    if (isPastDue(content, scope.now)) await expireProgress(scope, batchId);
     syncSubmissionsAfterCommit(scope, contentId, buildContentSnapshot(content));
   }
   publishChange(scope, [`staff:${scope.workspace._id}`], ['submissions', 'home']);

@@ -3,7 +3,7 @@ import { isEqual } from 'es-toolkit';
 import { getCollection } from '../../access';
 import { createError, createFieldError } from '../../errors';
 import type { StaffScope } from '../../scope';
-import { getRequestedBatch } from '../batches';
+import { expireProgress, getRequestedBatch } from '../batches';
 import { attachFiles, detachFiles, updateFileUse } from '../files';
 import { queueNotification } from '../notifications';
 import { buildContentSnapshot } from './buildSubmission';
@@ -31,6 +31,7 @@ async function updateSubmissions(scope: StaffScope, previous: ContentDocument, c
   const snapshot = buildContentSnapshot(content);
   if (isEqual(snapshot, buildContentSnapshot(previous))) return;
   await submissions.updateMany(filter, { $set: snapshot });
+  await expireProgress(scope, content.batchId);
   syncSubmissionsAfterCommit(scope, content._id);
 }
 

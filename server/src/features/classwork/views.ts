@@ -18,6 +18,10 @@ export function isWorkOutstanding(submission: Pick<SubmissionSummaryDocument, 's
   return submission === null || submission.state === 'returned';
 }
 
+export function isPastDue({ dueAt }: { dueAt: Date | null }, now: Date): boolean {
+  return dueAt !== null && dueAt <= now;
+}
+
 /** Returns the path that a notification about the item opens. */
 export function buildContentPath(batchId: string, contentId: string): string {
   return `/batches/${batchId}/content/${contentId}`;

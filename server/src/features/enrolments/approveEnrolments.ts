@@ -3,7 +3,7 @@ import type { WorkspaceScope } from '../../scope';
 import { findBatches } from '../batches';
 import { findRollMatches, studentCollection } from '../students';
 import { getRemainingUsage } from '../workspaces';
-import { setEnrolmentStatus } from './setEnrolmentStatus';
+import { saveEnrolments, setEnrolmentStatus } from './saveEnrolments';
 
 /** Activates enrolments. An expiry date in the past is cleared, since it would end the access again. */
 export async function approveEnrolments(
@@ -11,19 +11,19 @@ export async function approveEnrolments(
   enrolments: EnrolmentDocument[],
 ): Promise<void> {
   const hasLapsed = ({ validUntil }: EnrolmentDocument) => validUntil !== null && validUntil < scope.today;
-  const lapsed = enrolments.filter(hasLapsed);
-  if (lapsed.length > 0) {
-    // The expiry job may not have run yet. Expiring first ends the old period where it really ended.
-    await setEnrolmentStatus(scope, lapsed, 'expired');
-    await getCollection(scope, enrolmentCollection).updateMany(
-      { _id: { $in: lapsed.map((enrolment) => enrolment._id) } },
-      { $set: { validUntil: null } },
-    );
-  }
-  const current = enrolments.map((enrolment): EnrolmentDocument =>
-    hasLapsed(enrolment) ? { ...enrolment, status: 'expired', validUntil: null } : enrolment,
+  // The expiry job may not have run yet. Expiring first ends the old period where it really ended.
+  await setEnrolmentStatus(scope, enrolments.filter(hasLapsed), 'expired');
+  await saveEnrolments(
+    scope,
+    enrolments.map((enrolment) =>
+      hasLapsed(enrolment)
+        ? {
+            before: { ...enrolment, status: 'expired' },
+            after: { ...enrolment, status: 'active', validUntil: null },
+          }
+        : { before: enrolment, after: { ...enrolment, status: 'active' } },
+    ),
   );
-  await setEnrolmentStatus(scope, current, 'active');
 }
 
 /** Returns those of `pending`, in order, that batch capacity and the plan have room for. */

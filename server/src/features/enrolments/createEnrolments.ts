@@ -1,18 +1,22 @@
-import { isOpenStatus } from '@tuition/core/enrolments';
-import { countBy } from 'es-toolkit';
-import { enrolmentCollection, getCollection, type EnrolmentDocument } from '../../access';
+import { isOpenStatus, type EnrolmentStatus } from '@tuition/core/enrolments';
+import type { EnrolmentDocument } from '../../access';
 import { createId } from '../../db';
 import type { WorkspaceScope } from '../../scope';
-import { batchCollection } from '../batches';
 import type { StudentDocument } from '../students';
-import { setEnrolmentStatus } from './setEnrolmentStatus';
+import { saveEnrolments } from './saveEnrolments';
 
-/** Inserts a pending enrolment for each request. No enrolment of that student in that batch may exist. */
-export async function createPendingEnrolments(
+interface EnrolmentRequest {
+  student: Pick<StudentDocument, '_id' | 'userId' | 'name' | 'sortName'>;
+  batchId: string;
+  joinedAt?: Date;
+}
+
+export function buildEnrolment(
   scope: WorkspaceScope,
-  requests: { student: StudentDocument; batchId: string; joinedAt?: Date }[],
-): Promise<EnrolmentDocument[]> {
-  const enrolments = requests.map(({ student, batchId, joinedAt = scope.now }): EnrolmentDocument => ({
+  { student, batchId, joinedAt = scope.now }: EnrolmentRequest,
+  status: EnrolmentStatus,
+): EnrolmentDocument {
+  return {
     _id: createId(),
     workspaceId: scope.workspace._id,
     batchId,
@@ -20,17 +24,22 @@ export async function createPendingEnrolments(
     userId: student.userId,
     studentName: student.name,
     studentSortName: student.sortName,
-    status: 'pending',
+    status,
     validUntil: null,
     joinedAt,
-  }));
-  await getCollection(scope, enrolmentCollection).insertMany(enrolments);
-  const countsByBatchId = countBy(requests, (request) => request.batchId);
-  await getCollection(scope, batchCollection).bulkUpdate(
-    Object.entries(countsByBatchId).map(([_id, pendingCount]) => ({
-      filter: { _id },
-      update: { $inc: { pendingCount } },
-    })),
+  };
+}
+
+/** Stores an enrolment for each request. No enrolment of that student in that batch may exist. */
+export async function createEnrolments(
+  scope: WorkspaceScope,
+  requests: EnrolmentRequest[],
+  status: 'pending' | 'active',
+): Promise<EnrolmentDocument[]> {
+  const enrolments = requests.map((request) => buildEnrolment(scope, request, status));
+  await saveEnrolments(
+    scope,
+    enrolments.map((after) => ({ before: null, after })),
   );
   return enrolments;
 }
@@ -45,12 +54,10 @@ export async function requestEnrolment(
   }: { student: StudentDocument; batchId: string; enrolment: EnrolmentDocument | null },
 ): Promise<void> {
   if (!enrolment) {
-    await createPendingEnrolments(scope, [{ student, batchId }]);
+    await createEnrolments(scope, [{ student, batchId }], 'pending');
   } else if (!isOpenStatus(enrolment.status)) {
-    await getCollection(scope, enrolmentCollection).updateOne(
-      { _id: enrolment._id },
-      { $set: { validUntil: null } },
-    );
-    await setEnrolmentStatus(scope, [enrolment], 'pending');
+    await saveEnrolments(scope, [
+      { before: enrolment, after: { ...enrolment, status: 'pending', validUntil: null } },
+    ]);
   }
 }

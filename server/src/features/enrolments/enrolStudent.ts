@@ -5,14 +5,14 @@ import type { WorkspaceScope } from '../../scope';
 import { recordActivity } from '../activity';
 import { buildStudent, studentCollection } from '../students';
 import { approveEnrolments } from './approveEnrolments';
-import { createPendingEnrolments } from './createEnrolments';
+import { createEnrolments } from './createEnrolments';
 
 /** Makes a student of the roll active in a batch, whether or not they were in it before. */
 export async function enrolStudent(scope: WorkspaceScope, studentId: string, batchId: string): Promise<void> {
   const enrolment = await getCollection(scope, enrolmentCollection).findOne({ studentId, batchId });
   if (enrolment) return approveEnrolments(scope, [enrolment]);
   const student = await getCollection(scope, studentCollection).findOneOrThrow({ _id: studentId });
-  await approveEnrolments(scope, await createPendingEnrolments(scope, [{ student, batchId }]));
+  await createEnrolments(scope, [{ student, batchId }], 'active');
 }
 
 /** Adds a student who has no login to the roll, and to a batch when `batchId` is given. Returns the id. */
@@ -24,7 +24,7 @@ export async function addStudent(
   const student = buildStudent(scope, fields);
   await getCollection(scope, studentCollection).insertOne(student);
   if (batchId) {
-    await approveEnrolments(scope, await createPendingEnrolments(scope, [{ student, batchId }]));
+    await createEnrolments(scope, [{ student, batchId }], 'active');
   } else {
     await recordActivity(scope, [
       { category: 'students', studentId: student._id, message: { key: 'students.activity.added' } },

@@ -6,7 +6,7 @@ import type { Job } from '../../jobs/job';
 import type { WorkspaceScope } from '../../scope';
 import { runSerialTransaction } from '../../writes';
 import { recordActivity } from '../activity';
-import { setEnrolmentStatus } from './setEnrolmentStatus';
+import { setEnrolmentStatus } from './saveEnrolments';
 
 /** Sets `validUntil` on an active or expired enrolment, and moves it to the status that the date implies. */
 export async function setExpiryDate(

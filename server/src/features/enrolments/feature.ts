@@ -2,15 +2,23 @@ import { enrolmentCollection, getCollection } from '../../access';
 import type { ServerFeature } from '../../feature';
 import { addBatchTitles } from '../batches';
 import { expireEnrolmentsJob } from './expiry';
-import { setEnrolmentStatus } from './setEnrolmentStatus';
+import { saveEnrolments } from './saveEnrolments';
 
 export const enrolmentsFeature: ServerFeature = {
   jobs: [expireEnrolmentsJob],
   listeners: {
     async batchArchived(scope, { batchId }) {
-      const enrolments = getCollection(scope, enrolmentCollection);
-      await setEnrolmentStatus(scope, await enrolments.find({ batchId, status: 'active' }), 'expired');
-      await setEnrolmentStatus(scope, await enrolments.find({ batchId, status: 'pending' }), 'rejected');
+      const enrolments = await getCollection(scope, enrolmentCollection).find({
+        batchId,
+        status: { $in: ['active', 'pending'] },
+      });
+      await saveEnrolments(
+        scope,
+        enrolments.map((before) => ({
+          before,
+          after: { ...before, status: before.status === 'active' ? 'expired' : 'rejected' },
+        })),
+      );
     },
   },
 

@@ -1,4 +1,4 @@
 export { selectAdmissible } from './approveEnrolments';
-export { createPendingEnrolments, requestEnrolment } from './createEnrolments';
-export { setEnrolmentStatus } from './setEnrolmentStatus';
+export { createEnrolments, requestEnrolment } from './createEnrolments';
+export { setEnrolmentStatus } from './saveEnrolments';
 export { setExpiryDate } from './expiry';

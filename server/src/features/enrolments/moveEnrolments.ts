@@ -2,35 +2,25 @@ import { hasPermission } from '@tuition/core/access';
 import type { ApiInputs } from '@tuition/core/contract';
 import { getEffectiveStatus } from '@tuition/core/enrolments';
 import { enrolmentCollection, getCollection, type EnrolmentDocument } from '../../access';
+import { createId } from '../../db';
 import { createError, createFieldError, createForbiddenError } from '../../errors';
-import { emitEvent } from '../../events';
-import type { StaffScope, WorkspaceScope } from '../../scope';
+import type { EnrolmentChange, StaffScope, WorkspaceScope } from '../../scope';
 import { createBatch, getBatch } from '../batches';
-import { studentCollection } from '../students';
-import { createPendingEnrolments } from './createEnrolments';
-import { setEnrolmentStatus } from './setEnrolmentStatus';
+import { saveEnrolments } from './saveEnrolments';
 
-/** Returns each student's enrolment in the batch, created if need be, except those that are already active. */
-async function prepareTargets(
-  scope: WorkspaceScope,
-  studentIds: string[],
-  batchId: string,
-): Promise<EnrolmentDocument[]> {
-  const enrolments = getCollection(scope, enrolmentCollection);
-  const filter = { studentId: { $in: studentIds }, batchId };
-  // The expiry job may not have run yet.
-  const lapsed = await enrolments.find({ ...filter, status: 'active', validUntil: { $lt: scope.today } });
-  await setEnrolmentStatus(scope, lapsed, 'expired');
-
-  const existing = await enrolments.find(filter);
-  const newcomers = await getCollection(scope, studentCollection).find({
-    _id: { $in: studentIds, $nin: existing.map((enrolment) => enrolment.studentId) },
+/** Reads the students' existing enrolments in the batch, keyed by student id. */
+async function loadTargets(scope: WorkspaceScope, studentIds: string[], batchId: string) {
+  const stored = await getCollection(scope, enrolmentCollection).find({
+    studentId: { $in: studentIds },
+    batchId,
   });
-  const created = await createPendingEnrolments(
-    scope,
-    newcomers.map((student) => ({ student, batchId })),
-  );
-  return [...existing.filter((enrolment) => enrolment.status !== 'active'), ...created];
+  // The expiry job may not have run yet.
+  const expiries = stored.map((before) => ({
+    before,
+    after: { ...before, status: getEffectiveStatus(before, scope.today) },
+  }));
+  await saveEnrolments(scope, expiries);
+  return new Map(expiries.map(({ after }) => [after.studentId, after]));
 }
 
 /** Moves active enrolments to another batch. Each keeps its expiry date, and its history stays with the source. */
@@ -39,31 +29,27 @@ export async function moveEnrolments(
   sources: EnrolmentDocument[],
   targetBatchId: string,
 ): Promise<void> {
-  await getBatch(scope, targetBatchId);
   if (sources.some((source) => source.batchId === targetBatchId))
     throw createFieldError('targetBatchId', 'enrolments.sameBatch');
 
-  const targets = await prepareTargets(
+  const targetsByStudentId = await loadTargets(
     scope,
     sources.map((source) => source.studentId),
     targetBatchId,
   );
-  const targetsByStudentId = new Map(targets.map((target) => [target.studentId, target]));
-  const moves = sources.flatMap((source) => {
-    const target = targetsByStudentId.get(source.studentId);
-    return target ? [{ source, target: { ...target, validUntil: source.validUntil } }] : [];
+  const changes = sources.flatMap((source): EnrolmentChange[] => {
+    const before = targetsByStudentId.get(source.studentId) ?? null;
+    const target = before ?? { ...source, _id: createId(), batchId: targetBatchId, joinedAt: scope.now };
+    return [
+      {
+        before,
+        after: { ...target, status: 'active', validUntil: source.validUntil },
+        movedFromId: source._id,
+      },
+      { before: source, after: { ...source, status: 'removed' } },
+    ];
   });
-  await getCollection(scope, enrolmentCollection).bulkUpdate(
-    moves.map(({ target: { _id, validUntil } }) => ({ filter: { _id }, update: { $set: { validUntil } } })),
-  );
-  await emitEvent(scope, 'enrolmentsMoving', { moves });
-  // Activating first keeps each student counted, so a workspace above its plan's limit can still move them.
-  await setEnrolmentStatus(
-    scope,
-    moves.map((move) => move.target),
-    'active',
-  );
-  await setEnrolmentStatus(scope, sources, 'removed');
+  await saveEnrolments(scope, changes);
 }
 
 type Promotion = ApiInputs['enrolments']['promote'];

@@ -9,7 +9,7 @@ import { setExpiryDate } from './expiry';
 import { listEnrolments } from './listEnrolments';
 import { approveAsRollEntry } from './mergeApplicant';
 import { moveEnrolments, promoteBatch } from './moveEnrolments';
-import { setEnrolmentStatus } from './setEnrolmentStatus';
+import { setEnrolmentStatus } from './saveEnrolments';
 
 async function getEnrolment(scope: WorkspaceScope, enrolmentId: string, expectedStatuses: EnrolmentStatus[]) {
   const enrolment = await getCollection(scope, enrolmentCollection).findOneOrThrow({ _id: enrolmentId });

@@ -1,82 +1,75 @@
 import type { EnrolmentStatus } from '@tuition/core/enrolments';
-import { groupBy } from 'es-toolkit';
-import { getCollection, type EnrolmentDocument } from '../../access';
-import { createError } from '../../errors';
-import type { WorkspaceScope } from '../../scope';
-import { batchCollection } from '../batches';
+import { groupBy, sumBy } from 'es-toolkit';
+import { getCollection } from '../../access';
+import { indexById } from '../../db';
+import { createError, createNotFoundError } from '../../errors';
+import type { EnrolmentChange, WorkspaceScope } from '../../scope';
+import { batchCollection, buildExpiredProgress, type BatchDocument } from '../batches';
 import { studentCollection } from '../students';
 import { releaseUsage, reserveUsage } from '../workspaces';
 
-/** Returns by how much the number of enrolments with `countedStatus` changes when all move to `newStatus`. */
-function getCountChange(
-  enrolments: EnrolmentDocument[],
-  newStatus: EnrolmentStatus,
-  countedStatus: EnrolmentStatus,
-): number {
-  const previousCount = enrolments.filter((enrolment) => enrolment.status === countedStatus).length;
-  return (newStatus === countedStatus ? enrolments.length : 0) - previousCount;
+/** Returns by how much `changes` raise the number of enrolments with `status`. */
+function getCountChange(changes: EnrolmentChange[], status: EnrolmentStatus): number {
+  return sumBy(
+    changes,
+    ({ before, after }) => Number(after.status === status) - Number(before?.status === status),
+  );
 }
 
 async function updateBatchCounters(
   scope: WorkspaceScope,
-  enrolments: EnrolmentDocument[],
-  status: EnrolmentStatus,
-) {
-  for (const [batchId, batchEnrolments] of Object.entries(
-    groupBy(enrolments, (enrolment) => enrolment.batchId),
-  )) {
-    const activeCount = getCountChange(batchEnrolments, status, 'active');
-    const pendingCount = getCountChange(batchEnrolments, status, 'pending');
-    const batch = await getCollection(scope, batchCollection).findOneAndUpdate(
-      { _id: batchId },
-      { $inc: { activeCount, pendingCount } },
-    );
-    // Throwing rolls the increment back. Concurrent increments conflict, so the check sees the true count.
-    if (batch && activeCount > 0) {
-      if (batch.archived) throw createError('CONFLICT', 'batches.archivedNotice');
-      if (batch.activeCount > batch.capacity) throw createError('CONFLICT', 'joining.batchFull');
-    }
+  changes: EnrolmentChange[],
+): Promise<BatchDocument[]> {
+  const changesByBatchId = groupBy(changes, ({ after }) => after.batchId);
+  const batches = await getCollection(scope, batchCollection).updateAndRead(
+    Object.entries(changesByBatchId).map(([id, batchChanges]) => ({
+      id,
+      update: {
+        $inc: {
+          activeCount: getCountChange(batchChanges, 'active'),
+          pendingCount: getCountChange(batchChanges, 'pending'),
+        },
+        $set: buildExpiredProgress(),
+      },
+    })),
+  );
+  if (batches.length < Object.keys(changesByBatchId).length) throw createNotFoundError();
+  // Throwing rolls the increment back. Concurrent increments conflict, so the check sees the true count.
+  for (const batch of batches) {
+    if (getCountChange(changesByBatchId[batch._id] ?? [], 'active') <= 0) continue;
+    if (batch.archived) throw createError('CONFLICT', 'batches.archivedNotice');
+    if (batch.activeCount > batch.capacity) throw createError('CONFLICT', 'joining.batchFull');
   }
+  return batches;
 }
 
-async function updateStudentCounters(
-  scope: WorkspaceScope,
-  enrolments: EnrolmentDocument[],
-  status: EnrolmentStatus,
-) {
-  const changing = enrolments.filter(
-    (enrolment) => (enrolment.status === 'active') !== (status === 'active'),
+async function updateStudentCounters(scope: WorkspaceScope, changes: EnrolmentChange[]): Promise<void> {
+  const incrementsByStudentId = new Map(
+    Object.entries(groupBy(changes, ({ after }) => after.studentId))
+      .map(([studentId, studentChanges]) => [studentId, getCountChange(studentChanges, 'active')] as const)
+      .filter(([, increment]) => increment !== 0),
   );
-  if (changing.length === 0) return;
-  const enrolmentsByStudentId = groupBy(changing, (enrolment) => enrolment.studentId);
-  const collection = getCollection(scope, studentCollection);
-  const students = await collection.find(
-    { _id: { $in: Object.keys(enrolmentsByStudentId) } },
-    { fields: ['activeEnrolmentCount'] },
+  const students = await getCollection(scope, studentCollection).updateAndRead(
+    Array.from(incrementsByStudentId, ([id, activeEnrolmentCount]) => ({
+      id,
+      update: { $inc: { activeEnrolmentCount }, $set: { isApplicant: false } },
+    })),
   );
-  const counts = students.map(({ _id, activeEnrolmentCount }) => ({
-    _id,
-    before: activeEnrolmentCount,
-    after: activeEnrolmentCount + getCountChange(enrolmentsByStudentId[_id] ?? [], status, 'active'),
-  }));
-
-  await reserveUsage(scope, 'students', counts.filter(({ before }) => before === 0).length);
-  await releaseUsage(scope, 'students', counts.filter(({ after }) => after === 0).length);
-  for (const [count, group] of Object.entries(groupBy(counts, ({ after }) => after))) {
-    await collection.updateMany(
-      { _id: { $in: group.map((student) => student._id) } },
-      { $set: { activeEnrolmentCount: Number(count), isApplicant: false } },
-    );
-  }
+  const newlyCounted = students.filter(
+    ({ _id, activeEnrolmentCount }) => activeEnrolmentCount === incrementsByStudentId.get(_id),
+  );
+  const noLongerCounted = students.filter(({ activeEnrolmentCount }) => activeEnrolmentCount === 0);
+  await reserveUsage(scope, 'students', newlyCounted.length);
+  await releaseUsage(scope, 'students', noLongerCounted.length);
 }
 
-/** Updates the batch and plan counters for moving `enrolments` to `status`. Throws when a limit is exceeded. */
+/** Updates the batch and plan counters for `changes`, and returns their batches. Throws when a limit is exceeded. */
 export async function updateSeatCounters(
   scope: WorkspaceScope,
-  enrolments: EnrolmentDocument[],
-  status: EnrolmentStatus,
-): Promise<void> {
+  changes: EnrolmentChange[],
+): Promise<Map<string, BatchDocument>> {
   if (!scope.transaction) throw new Error('updateSeatCounters requires a scope with a transaction');
-  await updateBatchCounters(scope, enrolments, status);
-  await updateStudentCounters(scope, enrolments, status);
+  const batches = await updateBatchCounters(scope, changes);
+  await updateStudentCounters(scope, changes);
+  return indexById(batches);
 }

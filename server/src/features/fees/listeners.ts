@@ -4,35 +4,30 @@ import { getById } from './ledger/Ledger';
 import { updateLedgers } from './ledger/saveLedgers';
 import { billMonth } from './ledger/settleLedger';
 import { listUnpostedStudentIds, postDues } from './postDues';
+import type { BillingTerms } from './store';
+
+/** Carries the concession and the paid validity over to the enrolment that a student moves to. */
+function moveTerms(source: BillingTerms, target: BillingTerms): void {
+  target.concessionInr = source.concessionInr;
+  target.lastChange = source.lastChange;
+  target.previousEnrolmentId = source.enrolmentId;
+  target.validity = source.validity;
+  source.validity = null;
+  if (source.nextMonth > target.nextMonth) target.nextMonth = source.nextMonth;
+}
 
 export const feeListeners: EventListeners = {
-  enrolmentsActivated: (scope, { enrolments }) =>
-    updateLedgers(scope, enrolments, (ledger, { _id }) => {
-      const enrolment = getById(ledger.enrolments, _id);
-      enrolment.terms.isActive = true;
-      const isMonthBilled = enrolment.terms.nextMonth > getMonthOfDate(scope.today);
-      if (!isMonthBilled) billMonth(scope, ledger, enrolment, scope.today);
-    }),
-
-  enrolmentsDeactivated: (scope, { enrolments }) =>
-    updateLedgers(scope, enrolments, (ledger, { _id }) => {
-      getById(ledger.enrolments, _id).terms.isActive = false;
-    }),
-
-  enrolmentsMoving: (scope, { moves }) =>
+  enrolmentAccessChanged: (scope, { changes }) =>
     updateLedgers(
       scope,
-      moves.map((move) => ({ ...move, studentId: move.source.studentId })),
-      (ledger, move) => {
-        const source = getById(ledger.enrolments, move.source._id).terms;
-        const target = getById(ledger.enrolments, move.target._id).terms;
-        if (target.isActive) return;
-        target.concessionInr = source.concessionInr;
-        target.lastChange = source.lastChange;
-        target.previousEnrolmentId = source.enrolmentId;
-        target.validity = source.validity;
-        source.validity = null;
-        if (source.nextMonth > target.nextMonth) target.nextMonth = source.nextMonth;
+      changes.map(({ after, movedFromId }) => ({ ...after, movedFromId })),
+      (ledger, { _id, status, movedFromId }) => {
+        const enrolment = getById(ledger.enrolments, _id);
+        const { terms } = enrolment;
+        if (movedFromId) moveTerms(getById(ledger.enrolments, movedFromId).terms, terms);
+        terms.isActive = status === 'active';
+        const isMonthBilled = terms.nextMonth > getMonthOfDate(scope.today);
+        if (terms.isActive && !isMonthBilled) billMonth(scope, ledger, enrolment, scope.today);
       },
     ),
 

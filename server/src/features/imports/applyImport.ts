@@ -5,7 +5,7 @@ import { publishChange } from '../../realtime';
 import type { WorkspaceScope } from '../../scope';
 import { recordActivity } from '../activity';
 import { createBatch } from '../batches';
-import { createPendingEnrolments, setEnrolmentStatus } from '../enrolments';
+import { createEnrolments, setEnrolmentStatus } from '../enrolments';
 import { addOpeningBalances, setOwnMonthlyFees } from '../fees';
 import { buildStoredFields, buildStudent, studentCollection, type StudentDocument } from '../students';
 import type { ImportPlan, PlannedBatch } from './planImport';
@@ -79,7 +79,7 @@ export async function applyImport(scope: WorkspaceScope, plan: ImportPlan): Prom
     }
   }
 
-  const enrolments = await createPendingEnrolments(scope, requests);
+  const enrolments = await createEnrolments(scope, requests, 'pending');
   await setOwnMonthlyFees(
     scope,
     zip(enrolments, requests).flatMap(([enrolment, { ownFeeInr }]) =>

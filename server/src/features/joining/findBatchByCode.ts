@@ -20,17 +20,21 @@ function findBatchWithWorkspace(scope: AccountScope, joinCode: string) {
   >([{ $match: { joinCode, archived: false } }, ...WORKSPACE_STAGES]);
 }
 
-export async function findBatchByCode(scope: AccountScope, joinCode: string) {
-  // The attempt is counted before the lookup's result is used and refunded on success, so parallel guesses cannot pass the limit.
+async function attemptJoinCode(scope: AccountScope, joinCode: string) {
   const counter = getRateCounter(scope, WRONG_CODE_LIMIT, scope.userId);
-  const [remainingAttempts, [batch]] = await Promise.all([
-    counter.consumeAttempt(),
+  const [[batch]] = await Promise.all([
     findBatchWithWorkspace(scope, joinCode),
+    counter.requireRemainingAttempt(),
   ]);
-  if (!batch) {
-    if (remainingAttempts === 0) await counter.blockAttempts(LOCKOUT_SECONDS);
-    throw createError('NOT_FOUND', 'joining.codeNotFound');
-  }
-  await counter.refundAttempt();
+  if (batch) return batch;
+  if ((await counter.consumeAttempt()) === 0) await counter.blockAttempts(LOCKOUT_SECONDS);
+  throw createError('NOT_FOUND', 'joining.codeNotFound');
+}
+
+export async function findBatchByCode(scope: AccountScope, joinCode: string) {
+  // An account's attempts run in turn, so that each one sees the count of those before it.
+  const batch = await scope.runtime.writeQueue.runTask(`join-code:${scope.userId}`, () =>
+    attemptJoinCode(scope, joinCode),
+  );
   return { batch, workspaceScope: { ...createWorkspaceScope(scope, batch.workspace), userId: scope.userId } };
 }

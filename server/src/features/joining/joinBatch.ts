@@ -1,9 +1,7 @@
 import { formatBatchTitle } from '@tuition/core/batches';
 import { isOpenStatus } from '@tuition/core/enrolments';
-import { enrolmentCollection, getCollection, lockUser, userCollection } from '../../access';
-import { getUnscopedCollection } from '../../access/crossWorkspace';
+import { enrolmentCollection, getCollection, lockUser, type UserDocument } from '../../access';
 import { createError } from '../../errors';
-import { publishChange } from '../../realtime';
 import type { WorkspaceScope } from '../../scope';
 import { getBatch } from '../batches';
 import { requestEnrolment } from '../enrolments';
@@ -18,34 +16,31 @@ import {
 
 type JoinScope = WorkspaceScope & { userId: string };
 
-async function findOrCreateStudent(scope: JoinScope, name: string): Promise<StudentDocument> {
-  const students = getCollection(scope, studentCollection);
-  const existingStudent = await students.findOne({ userId: scope.userId, sortName: normalizeName(name) });
-  if (existingStudent) return existingStudent;
-
+async function createApplicant(scope: JoinScope, user: UserDocument, name: string): Promise<StudentDocument> {
   // Staff see the email, so that they can tell who is asking.
-  const { email } = await getUnscopedCollection(scope, userCollection).findOneOrThrow(
-    { _id: scope.userId },
-    { fields: ['email'] },
-  );
-  const student = buildStudent(scope, { name, email, userId: scope.userId, isApplicant: true });
-  await students.insertOne(student);
-  await nameNewUser(scope, name);
+  const student = buildStudent(scope, { name, email: user.email, userId: scope.userId, isApplicant: true });
+  await getCollection(scope, studentCollection).insertOne(student);
+  if (user.name === '') await nameNewUser(scope, name);
   return student;
 }
 
 /** Creates a pending enrolment, unless the student is already in the batch. Returns the student's id. */
 export async function joinBatch(scope: JoinScope, batchId: string, studentName: string): Promise<string> {
-  await lockUser(scope);
-  const student = await findOrCreateStudent(scope, studentName);
-  const enrolments = getCollection(scope, enrolmentCollection);
-  const enrolment = await enrolments.findOne({ studentId: student._id, batchId });
-  if (enrolment && isOpenStatus(enrolment.status)) return student._id;
+  const user = await lockUser(scope);
+  const existingStudent = await getCollection(scope, studentCollection).findOne({
+    userId: scope.userId,
+    sortName: normalizeName(studentName),
+  });
+  const enrolment =
+    existingStudent &&
+    (await getCollection(scope, enrolmentCollection).findOne({ studentId: existingStudent._id, batchId }));
+  if (enrolment && isOpenStatus(enrolment.status)) return enrolment.studentId;
 
   const batch = await getBatch(scope, batchId);
   if (batch.archived) throw createError('NOT_FOUND', 'joining.codeNotFound');
   if (batch.activeCount >= batch.capacity) throw createError('CONFLICT', 'joining.batchFull');
 
+  const student = existingStudent ?? (await createApplicant(scope, user, studentName));
   await requestEnrolment(scope, { student, batchId, enrolment });
   await queueNotification(scope, {
     kind: 'enrolment',
@@ -53,6 +48,5 @@ export async function joinBatch(scope: JoinScope, batchId: string, studentName: 
     message: { key: 'joining.requestNotification', params: { batch: formatBatchTitle(batch) } },
     path: `/batches/${batchId}?section=students`,
   });
-  publishChange(scope, [`staff:${scope.workspace._id}`], ['batches', 'enrolments', 'home']);
   return student._id;
 }

@@ -1,21 +1,18 @@
 import { isOpenStatus } from '@tuition/core/enrolments';
 import { uniqBy } from 'es-toolkit';
-import { enrolmentCollection } from '../../access';
-import { getUnscopedCollection } from '../../access/crossWorkspace';
-import { accountApi } from '../../http';
-import { runSerialTransaction } from '../../writes';
+import { accountApi, enrolledAccountApi } from '../../http';
+import { runSerialWrite } from '../../writes';
 import { toBatchSummary } from '../batches';
 import { buildLogoPath } from '../workspaces';
 import { findBatchByCode } from './findBatchByCode';
 import { joinBatch } from './joinBatch';
 
 export const joiningRoutes = {
-  preview: accountApi.joining.preview.handler(async ({ context, input }) => {
-    const [{ batch, workspaceScope }, ownEnrolments] = await Promise.all([
-      findBatchByCode(context, input.code),
-      getUnscopedCollection(context, enrolmentCollection).find({ userId: context.userId }),
-    ]);
-    const enrolments = ownEnrolments.filter(({ workspaceId }) => workspaceId === batch.workspaceId);
+  preview: enrolledAccountApi.joining.preview.handler(async ({ context, input }) => {
+    const { batch, workspaceScope } = await findBatchByCode(context, input.code);
+    const enrolments = context.linkedEnrolments.filter(
+      ({ workspaceId }) => workspaceId === batch.workspaceId,
+    );
     const enrolledStudentIds = new Set(
       enrolments
         .filter(({ batchId, status }) => batchId === batch._id && isOpenStatus(status))
@@ -39,7 +36,7 @@ export const joiningRoutes = {
 
   join: accountApi.joining.join.handler(async ({ context, input }) => {
     const { batch, workspaceScope } = await findBatchByCode(context, input.code);
-    const studentId = await runSerialTransaction(workspaceScope, (scope) =>
+    const studentId = await runSerialWrite(workspaceScope, (scope) =>
       joinBatch(scope, batch._id, input.studentName),
     );
     return { workspaceId: batch.workspaceId, studentId, batchId: batch._id };

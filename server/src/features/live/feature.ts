@@ -15,11 +15,12 @@ export const liveFeature: ServerFeature = {
       const session = await getCollection(scope, liveSessionCollection).findOne({ batchId, state: 'live' });
       if (session) await endSession(scope, session, 'endedByHost');
     },
-    enrolmentsDeactivated: (scope, { enrolments }) =>
-      signalAccessChange(
-        scope,
-        enrolments.map(({ studentId }) => studentId),
-      ),
+    enrolmentAccessChanged(scope, { changes }) {
+      const studentIds = changes
+        .filter(({ after }) => after.status !== 'active')
+        .map(({ after }) => after.studentId);
+      if (studentIds.length > 0) signalAccessChange(scope, studentIds);
+    },
     memberAccessChanged: (scope, { userId }) => signalAccessChange(scope, [userId]),
   },
   registerSocketHandlers,

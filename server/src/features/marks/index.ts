@@ -1,3 +1,4 @@
 export { recordMarks } from './recordMarks';
 export { listStudentMarks } from './studentMarks';
-export { findPastDueWork, listStudentWorkStats, listSubmissionRates } from './workStats';
+export { getMarkTotalsByStudentId } from './averages';
+export { findDueWork } from './findDueWork';

@@ -2,6 +2,7 @@ import { omit, partition } from 'es-toolkit';
 import { getCollection } from '../../access';
 import type { WorkspaceScope } from '../../scope';
 import { recordActivity, type ActivityEntry } from '../activity';
+import { expireProgress } from '../batches';
 import {
   buildContentPath,
   buildSubmission,
@@ -82,6 +83,7 @@ export async function recordMarks(
       studentId: { $in: cleared.map(({ studentId }) => studentId) },
     });
 
+  await expireProgress(scope, content.batchId);
   if (!isSilent) await reportChanges(scope, content, changes);
   publishSubmissionChange(
     scope,

@@ -13,7 +13,7 @@ export async function queueNotifications(
   scope: WorkspaceScope,
   requests: NotificationRequest[],
 ): Promise<void> {
-  await getCollection(scope, notificationDispatchCollection).insertMany(
+  await getCollection(scope, notificationDispatchCollection).insertDeferred(
     requests.map((request) => ({ ...request, _id: createId(), actorId: scope.userId, createdAt: scope.now })),
   );
 }
