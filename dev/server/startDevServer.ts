@@ -52,7 +52,7 @@ export async function startDevServer(realServices: Partial<Services> = {}): Prom
   const url = `http://127.0.0.1:${environment.PORT}`;
   const { mongod, mongodbUrl } = await prepareDatabase(environment.MONGODB_URL, dataDirectory);
   const mailCatcher = await startMailCatcher((mail) => console.log(`Mail to ${mail.to}: ${mail.subject}`));
-  const standIns = createDevServices(path.join(dataDirectory, 'files'), mailCatcher);
+  const standIns = createDevServices(path.join(dataDirectory, 'files'), mailCatcher.environment);
   standIns.pushSender.onPush = ({ title, body }) => console.log(`Push from ${title}: ${body}`);
 
   const webApp = express.Router().get('/dev/mail', (_request, response) => {

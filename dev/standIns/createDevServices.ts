@@ -2,7 +2,7 @@ import { createDiskFileStore } from '../../server/adapters/diskFileStore';
 import { createSmtpMailer } from '../../server/adapters/smtpMailer';
 import { upiPaymentLinks } from '../../server/adapters/upiPaymentLinks';
 import type { Services } from '../../server/src/ports/Services';
-import type { MailCatcher } from '../support/mailCatcher';
+import type { Environment } from '../../server/src/settings';
 import { AdjustableClock } from './AdjustableClock';
 import { localGoogleIdentity } from './localGoogleIdentity';
 import { createLocalPlanBilling } from './localPlanBilling';
@@ -12,7 +12,7 @@ import { StubLiveRoom } from './StubLiveRoom';
 import { testPaymentLinks } from './testPaymentLinks';
 
 /** The services of the dev server and of tests: real adapters where they run locally, stand-ins otherwise. */
-export function createDevServices(filesDirectory: string, mailCatcher: MailCatcher) {
+export function createDevServices(filesDirectory: string, smtpEnvironment: Environment) {
   const clock = new AdjustableClock();
   return {
     clock,
@@ -20,7 +20,7 @@ export function createDevServices(filesDirectory: string, mailCatcher: MailCatch
     fileStore: createDiskFileStore(filesDirectory),
     liveRoom: new StubLiveRoom(),
     googleIdentity: localGoogleIdentity,
-    mailer: createSmtpMailer(mailCatcher.environment),
+    mailer: createSmtpMailer(smtpEnvironment),
     paymentLinks: [upiPaymentLinks, testPaymentLinks],
     pushSender: new LoggingPushSender(),
     planBilling: { play: createLocalPlanBilling(clock) },

@@ -56,7 +56,7 @@ export async function startTestServer({
 }: TestServerOptions = {}) {
   const filesDirectory = await mkdtemp(path.join(tmpdir(), 'tuition-files-'));
   const mailCatcher = await startMailCatcher();
-  const standIns = createDevServices(filesDirectory, mailCatcher);
+  const standIns = createDevServices(filesDirectory, mailCatcher.environment);
   const settings = {
     publicUrl: '',
     mongodbUrl,

@@ -46,7 +46,7 @@ export async function startCluster(dataDirectory: string, filesDirectory: string
   // This instance serves no request and runs no job. It creates logins and reads the stored data.
   const { runtime } = await createServer({
     settings,
-    services: createDevServices(filesDirectory, mailCatcher),
+    services: createDevServices(filesDirectory, mailCatcher.environment),
     logger: createLogger('error'),
   });
   return { replicaSet, servers, runtime, filesDirectory };

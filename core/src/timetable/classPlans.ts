@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy, once } from 'es-toolkit';
 import type { Slot } from '../batches';
 import { getDateInZone, getInstantInZone, getWeekday } from '../common';
 import { isDateInRange, listDates, type DateRange } from './dateRanges';
@@ -94,11 +94,11 @@ function listWeeklyPlans(
     );
     return (pastSchedule ?? batch).schedule;
   }
-  const creationDate = getDateInZone(batch.createdAt, timeZone);
+  const getCreationDate = once(() => getDateInZone(batch.createdAt, timeZone));
   return [...newestLast, batch].flatMap(({ schedule }) =>
     schedule
       .flatMap(({ day, start, end }) => (datesByWeekday[day] ?? []).map((date) => ({ date, start, end })))
-      .filter((time) => time.date >= creationDate)
+      .filter((time) => time.date >= getCreationDate())
       .filter((time) => getScheduleInForce(time) === schedule)
       .map((time) => buildWeeklyPlan(batch._id, time)),
   );

@@ -2,7 +2,6 @@ import { buffer as readBuffer } from 'node:stream/consumers';
 import { LIGHT_COLORS as colors } from '@tuition/core/colors';
 import { sumBy } from 'es-toolkit';
 import PDFDocument from 'pdfkit';
-import sharp from 'sharp';
 import { layOutText, type TextStyle } from './pdfText';
 
 interface PdfColumn {
@@ -20,7 +19,7 @@ export type PdfBlock =
 
 export interface PdfContent {
   title: string;
-  /** `logo` is an image in any format that sharp reads. */
+  /** `logo` is a JPEG. */
   letterhead: { name: string; subtitle: string; logo?: Buffer | null };
   blocks: PdfBlock[];
   /** Defaults to A4. */
@@ -36,7 +35,6 @@ interface Cell {
 const MARGIN = 36;
 const CELL_PADDING = 5;
 const LOGO_SIZE = 48;
-const LOGO_PIXEL_SIZE = 192;
 /** The height that must remain below a heading, so that a page never ends with one. */
 const MIN_SECTION_HEIGHT = 100;
 const BODY_STYLE: TextStyle = { size: 10, color: colors.text };
@@ -136,14 +134,8 @@ function drawBlock(pdf: PDFKit.PDFDocument, block: PdfBlock): void {
   pdf.y += block.type === 'heading' ? 6 : 12;
 }
 
-async function drawLetterhead(pdf: PDFKit.PDFDocument, { name, subtitle, logo }: PdfContent['letterhead']) {
-  if (logo) {
-    const image = await sharp(logo)
-      .resize(LOGO_PIXEL_SIZE, LOGO_PIXEL_SIZE, { fit: 'inside' })
-      .png()
-      .toBuffer();
-    pdf.image(image, MARGIN, MARGIN, { fit: [LOGO_SIZE, LOGO_SIZE], valign: 'center' });
-  }
+function drawLetterhead(pdf: PDFKit.PDFDocument, { name, subtitle, logo }: PdfContent['letterhead']): void {
+  if (logo) pdf.image(logo, MARGIN, MARGIN, { fit: [LOGO_SIZE, LOGO_SIZE], valign: 'center' });
   const indent = logo ? LOGO_SIZE + 12 : 0;
   const width = getContentWidth(pdf) - indent;
   const nameLayout = layOutText(pdf, name, width, { size: 18, color: colors.bar, isBold: true });
@@ -156,9 +148,10 @@ async function drawLetterhead(pdf: PDFKit.PDFDocument, { name, subtitle, logo }:
 }
 
 /** Renders a letterhead, the title and `blocks`, over as many pages as they need. */
-export async function renderPdf({ title, letterhead, blocks, pageSize = 'A4' }: PdfContent): Promise<Buffer> {
-  const pdf = new PDFDocument({ size: pageSize, margin: MARGIN, info: { Title: title } });
-  await drawLetterhead(pdf, letterhead);
+export function renderPdf({ title, letterhead, blocks, pageSize = 'A4' }: PdfContent): Promise<Buffer> {
+  // An empty `font` skips loading Helvetica, which is not used.
+  const pdf = new PDFDocument({ size: pageSize, margin: MARGIN, font: '', info: { Title: title } });
+  drawLetterhead(pdf, letterhead);
   drawBlock(pdf, { type: 'heading', text: title });
   for (const block of blocks) drawBlock(pdf, block);
   pdf.end();

@@ -1,7 +1,17 @@
-/** Text in mixed scripts. pdfkit has no font fallback, so each line is split into runs of one font. */
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { memoize, sumBy } from 'es-toolkit';
+/** Text in mixed scripts. pdfkit has no font fallback, so each line is split into runs of one font. */
+import { create as parseFont } from 'fontkit';
+
+declare global {
+  namespace PDFKit.Mixins {
+    /** pdfkit accepts a parsed font, which its type declarations omit. */
+    interface PDFFont {
+      font(source: ReturnType<typeof parseFont>): this;
+    }
+  }
+}
 
 export interface TextStyle {
   size: number;
@@ -30,6 +40,7 @@ function getIndicFontName(script: string): string {
 }
 
 const LATIN_FONT_NAME = 'noto-sans/files/noto-sans-latin';
+const LATIN_TEXT_PATTERN = /^[ -ÿ]+$/;
 const FONT_RULES = [
   ...INDIC_SCRIPTS.map((script) => ({
     pattern: new RegExp(`\\p{Script=${script}}`, 'u'),
@@ -40,8 +51,9 @@ const FONT_RULES = [
 ];
 
 const graphemeSegmenter = new Intl.Segmenter('en', { granularity: 'grapheme' });
-const readFontFile = memoize((fontId: string) =>
-  readFileSync(createRequire(import.meta.url).resolve(`@fontsource/${fontId}-normal.woff`)),
+/** Parsing a font costs several times as much as a whole receipt, so documents share the parsed fonts. */
+const loadFont = memoize((fontId: string) =>
+  parseFont(readFileSync(createRequire(import.meta.url).resolve(`@fontsource/${fontId}-normal.woff`))),
 );
 
 function splitGraphemes(text: string): string[] {
@@ -49,6 +61,7 @@ function splitGraphemes(text: string): string[] {
 }
 
 function splitFontRuns(text: string): { fontName: string; text: string }[] {
+  if (LATIN_TEXT_PATTERN.test(text)) return [{ fontName: LATIN_FONT_NAME, text }];
   const runs: { fontName: string; text: string }[] = [];
   for (const grapheme of splitGraphemes(text)) {
     const fontName = FONT_RULES.find(({ pattern }) => pattern.test(grapheme))?.fontName ?? LATIN_FONT_NAME;
@@ -61,7 +74,7 @@ function splitFontRuns(text: string): { fontName: string; text: string }[] {
 
 function selectFont(pdf: PDFKit.PDFDocument, fontName: string, style: TextStyle): PDFKit.PDFDocument {
   const fontId = `${fontName}-${style.isBold ? 600 : 400}`;
-  return pdf.registerFont(fontId, readFontFile(fontId)).font(fontId).fontSize(style.size);
+  return pdf.font(loadFont(fontId)).fontSize(style.size);
 }
 
 function measureWidth(pdf: PDFKit.PDFDocument, text: string, style: TextStyle): number {

@@ -18,8 +18,24 @@ function reportError(runtime: Runtime, error: unknown): ApiError {
   return apiError;
 }
 
+/** oRPC copies every plain object of a response before it stringifies it. It passes this class on as it is. */
+class JsonBody {
+  constructor(private readonly value: unknown) {}
+
+  toJSON(): unknown {
+    return this.value;
+  }
+}
+
 export function createApiHandler(runtime: Runtime, router: ApiRouter): RequestHandler {
   const handler = new OpenAPIHandler(router, {
+    clientInterceptors: [
+      async (call) => {
+        const output: unknown = await call.next();
+        const isJson = output !== undefined && call.procedure['~orpc'].route.outputStructure !== 'detailed';
+        return isJson ? new JsonBody(output) : output;
+      },
+    ],
     interceptors: [
       (call) => call.next().catch((error: unknown) => Promise.reject(reportError(runtime, error))),
     ],

@@ -1,12 +1,16 @@
-import { DAY_MS } from '@tuition/core/common';
+import { DAY_MS, MINUTE_MS } from '@tuition/core/common';
 import {
   addActiveStudent,
   addBatch,
   addMember,
+  createAssignment,
   createClassroom,
+  createInstitute,
+  recordPaperTest,
+  signInUser,
   startTestServer,
 } from '@tuition/dev/testing';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { playStrugglingStudent } from '../../../../dev/support/strugglingStudent';
 
 const server = await startTestServer();
@@ -55,6 +59,60 @@ test('a teacher receives only the assigned batches', async () => {
   expect(await teacher.api.analytics.getProgress({ workspaceId })).toMatchObject({
     batches: [{ id: batchId }],
     strugglingStudents: [],
+  });
+});
+
+test('work that is not yet due is not expected', async () => {
+  const classroom = await createPlayedClassroom();
+  await createAssignment(classroom, {
+    dueAt: new Date(server.clock.now().getTime() + 10 * MINUTE_MS).toISOString(),
+  });
+  expect(await classroom.owner.api.analytics.getProgress(classroom.params)).toMatchObject({
+    submissionPercent: 50,
+  });
+});
+
+test('a student has not missed the work that fell due before they joined', async () => {
+  const classroom = await createPlayedClassroom();
+  await addActiveStudent(classroom, 'Zoya Khan');
+  expect(await classroom.owner.api.analytics.getProgress(classroom.params)).toMatchObject({
+    strugglingCount: 1,
+  });
+});
+
+describe('a student with 2, 6 and 13 marks out of 20 in three batches', () => {
+  let classrooms;
+  beforeAll(async () => {
+    const institute = await createInstitute(server, { plan: 'growth' });
+    const user = await signInUser(server, 'Kabir Rao');
+    classrooms = [];
+    for (const marks of [2, 6, 13]) {
+      const classroom = await addBatch(institute);
+      const { studentId } = await addActiveStudent(classroom, user);
+      await recordPaperTest(classroom, {}, [{ studentId, marks }]);
+      classrooms.push(classroom);
+    }
+  });
+
+  async function listAverages(user, batchId?) {
+    const progress = await user.api.analytics.getProgress({
+      workspaceId: classrooms[0].workspaceId,
+      batchId,
+    });
+    return progress.strugglingStudents.map(({ averagePercent }) => averagePercent);
+  }
+
+  test('averages 35% over every batch', async () => {
+    expect(await listAverages(classrooms[0].owner)).toEqual([35]);
+  });
+
+  test('averages 30% in the second batch', async () => {
+    expect(await listAverages(classrooms[0].owner, classrooms[1].batchId)).toEqual([30]);
+  });
+
+  test('averages 20% for the teacher of the first two', async () => {
+    const teacher = await addMember(classrooms[0], 'teacher', [classrooms[0].batchId, classrooms[1].batchId]);
+    expect(await listAverages(teacher)).toEqual([20]);
   });
 });
 

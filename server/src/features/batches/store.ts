@@ -26,7 +26,8 @@ export interface BatchDocument extends TenantDocument, BatchFields {
 }
 
 export const batchCollection = defineTenantCollection<BatchDocument>(BATCH_COLLECTION_NAME, {
-  indexes: [{ key: { archived: 1, _id: 1 } }],
+  // The trailing fields let `countSeats` read the index alone.
+  indexes: [{ key: { archived: 1, _id: 1, activeCount: 1, pendingCount: 1 } }],
   crossWorkspaceIndexes: [
     { key: { joinCode: 1 }, unique: true },
     { key: { 'schedule.day': 1, 'schedule.start': 1 }, partialFilterExpression: { archived: false } },

@@ -3,7 +3,7 @@ import { max as getLatestDate } from 'date-fns/max';
 import { isEqual } from 'es-toolkit';
 import { getCollection } from '../../access';
 import type { StaffScope, WorkspaceScope } from '../../scope';
-import { expireProgress, getBatch } from '../batches';
+import { expireProgress, getRequestedBatch } from '../batches';
 import { buildContentSnapshot, buildSubmission } from './buildSubmission';
 import { insertContent } from './createContent';
 import { publishContentChange } from './publishContent';
@@ -19,10 +19,9 @@ function getRemindAt({ now }: WorkspaceScope, opensAt: Date, dueAt: Date | null)
   return dueAt && getReminderTime(getLatestDate([opensAt, now]), dueAt);
 }
 
-/** Publishes the item and returns its id. */
+/** Publishes the item to the request's batch and returns its id. */
 export async function createQuestionContent(
   scope: StaffScope,
-  batchId: string,
   { opensAt, ...fields }: QuestionContentFields,
 ): Promise<string> {
   const content = {
@@ -36,7 +35,7 @@ export async function createQuestionContent(
     publishedAt: scope.now,
     remindAt: getRemindAt(scope, opensAt, fields.dueAt),
   };
-  return insertContent(scope, await getBatch(scope, batchId), content, []);
+  return insertContent(scope, getRequestedBatch(scope), content, []);
 }
 
 export async function updateQuestionContent(

@@ -102,8 +102,8 @@ export type SubmissionSummaryDocument = Pick<
 export const submissionCollection = defineTenantCollection<SubmissionDocument>('submissions', {
   indexes: [
     { key: { contentId: 1, studentId: 1 }, unique: true },
-    // The trailing fields let averages be computed from the index alone.
-    { key: { studentId: 1, publishedAt: -1, _id: -1, batchId: 1, marks: 1, maxMarks: 1 } },
+    // The trailing fields let averages and the gradebook be read from the index alone.
+    { key: { studentId: 1, publishedAt: -1, _id: -1, batchId: 1, marks: 1, maxMarks: 1, contentId: 1 } },
     { key: { state: 1, submittedAt: 1, _id: 1, batchId: 1 }, partialFilterExpression: { state: 'pending' } },
     { key: { batchId: 1, state: 1, contentId: 1 }, partialFilterExpression: { state: 'pending' } },
   ],

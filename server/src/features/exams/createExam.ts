@@ -107,7 +107,7 @@ export async function createExam(scope: StaffScope, request: CreateRequest): Pro
   checkQuestionCount(questions.length);
 
   const fields = { ...schedule, batchId, type, source, questions };
-  const exam = { ...fields, _id: await createQuestionContent(scope, batchId, toContentFields(fields)) };
+  const exam = { ...fields, _id: await createQuestionContent(scope, toContentFields(fields)) };
   const paperFiles = isPdf ? await attachExamFiles(scope, exam, 'paper', request.paperFileIds) : [];
   if (isPdf && paperFiles[0]?.mime !== PDF_MIME_TYPE) throw createError('BAD_REQUEST', 'exams.paperRequired');
   await copyBankQuestions(scope, exam, bankSections.flat());

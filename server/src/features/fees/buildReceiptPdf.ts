@@ -4,7 +4,7 @@ import { getUserNames } from '../../access';
 import { renderPdf, type PdfBlock } from '../../documents/pdf';
 import { createNotFoundError } from '../../errors';
 import type { WorkspaceScope } from '../../scope';
-import { readFileBytes } from '../files';
+import { readLetterhead } from '../files';
 import { getEntryWithReversal } from './entries';
 import { describeRecord, toFeeRecord } from './getStatement';
 import { sumAmounts } from './ledger/allocations';
@@ -73,12 +73,13 @@ export async function getReceiptContent(scope: WorkspaceScope, { studentId, paym
 
 /** Builds the file for `createDownloadResponse`. Throws a 404 error unless it is that student's payment. */
 export async function buildReceiptPdf(scope: WorkspaceScope, params: ReceiptParams) {
-  const { receiptNumber, blocks } = await getReceiptContent(scope, params);
-  const { name, city, logoFileId } = scope.workspace;
-  const logo = logoFileId ? await readFileBytes(scope, logoFileId) : null;
+  const [{ receiptNumber, blocks }, letterhead] = await Promise.all([
+    getReceiptContent(scope, params),
+    readLetterhead(scope),
+  ]);
   const body = await renderPdf({
     title: scope.translate('fees.receipt.title'),
-    letterhead: { name, subtitle: city, logo },
+    letterhead,
     pageSize: 'A5',
     blocks,
   });

@@ -12,15 +12,24 @@ import { feeTotalsCollection, type FeeTotalsDocument } from './store';
 const HOME_MONTH_COUNT = 6;
 const REVENUE_MONTH_COUNT = 12;
 
-function readWorkspaceTotals(scope: WorkspaceScope) {
-  return getCollection(scope, feeTotalsCollection).find(
-    { batchId: null },
-    { fields: ['month', 'dueInr', 'paidInr', 'collectedInr'] },
-  );
-}
-
-function sumBalances(totals: { dueInr: number; paidInr: number }[]): number {
-  return sumBy(totals, ({ dueInr, paidInr }) => dueInr - paidInr);
+/** Reads the sum of all dues, and the totals of the months that Tutor Home shows. */
+async function readOverviewTotals(scope: WorkspaceScope) {
+  const firstMonth = addMonthsToMonth(getMonthOfDate(scope.today), 1 - HOME_MONTH_COUNT);
+  const monthTotals = { month: '$month', dueInr: '$dueInr', collectedInr: '$collectedInr' };
+  const [totals] = await getCollection(scope, feeTotalsCollection).aggregate<{
+    balanceInr: number;
+    months: MonthlyRevenue[];
+  }>([
+    { $match: { batchId: null } },
+    {
+      $group: {
+        _id: null,
+        balanceInr: { $sum: { $subtract: ['$dueInr', '$paidInr'] } },
+        months: { $push: { $cond: [{ $gte: ['$month', firstMonth] }, monthTotals, '$$REMOVE'] } },
+      },
+    },
+  ]);
+  return totals ?? { balanceInr: 0, months: [] };
 }
 
 /** Returns up to `monthCount` months that end with the current one, from the first with any money in it. */
@@ -37,16 +46,16 @@ function listRecentMonths(
 }
 
 export async function getTotalDuesInr(scope: WorkspaceScope): Promise<number> {
-  return sumBalances(await readWorkspaceTotals(scope));
+  return (await readOverviewTotals(scope)).balanceInr;
 }
 
 /** The fee figures of Tutor Home. `revenueByMonth` is null on a plan without analytics. */
 export async function getFeeOverview(scope: WorkspaceScope) {
-  const totals = await readWorkspaceTotals(scope);
+  const { balanceInr, months } = await readOverviewTotals(scope);
   const hasAnalytics = hasPlanFeature(scope.workspace.plan, 'analytics');
   return {
-    feeDuesInr: sumBalances(totals),
-    revenueByMonth: hasAnalytics ? listRecentMonths(scope, totals, HOME_MONTH_COUNT) : null,
+    feeDuesInr: balanceInr,
+    revenueByMonth: hasAnalytics ? listRecentMonths(scope, months, HOME_MONTH_COUNT) : null,
   };
 }
 

@@ -7,6 +7,8 @@ import {
   startTestServer,
 } from '@tuition/dev/testing';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
+import { createScope } from '../../access/crossWorkspace';
+import { findBatchByCode } from './findBatchByCode';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -90,4 +92,24 @@ test('an owner who joins their own batch keeps the owner controls', async () => 
   expect((await classroom.owner.api.batches.get(classroom.params)).admission.joinCode).toBe(
     classroom.joinCode,
   );
+});
+
+test('a retry after the rejection does not ask again', async () => {
+  const classroom = await createClassroom(server);
+  const { owner, params, joinCode } = classroom;
+  const user = await signInUser(server, 'Aarav');
+  const options = { context: { idempotencyKey: crypto.randomUUID() } };
+  const sendRequest = () => user.api.joining.join({ code: joinCode, studentName: 'Aarav' }, options);
+  await sendRequest();
+  const [request] = (await owner.api.enrolments.list({ ...params, status: 'pending' })).items;
+  await owner.api.enrolments.reject({ workspaceId: params.workspaceId, enrolmentId: request.id });
+  expect((await user.api.batches.getForStudent(await sendRequest())).status).toBe('rejected');
+});
+
+test('a right code is refused when it is sent together with ten wrong ones before it', async () => {
+  const { joinCode } = await createClassroom(server);
+  const scope = { ...createScope(server.runtime), userId: crypto.randomUUID(), sessionId: '' };
+  const codes = [...Array(10).fill('AAAAAAAA'), joinCode];
+  const results = await Promise.allSettled(codes.map((code) => findBatchByCode(scope, code)));
+  expect(results.at(-1)).toMatchObject({ reason: { status: 429 } });
 });

@@ -1,5 +1,7 @@
 import { formatNumericDate, getDateInZone } from '@tuition/core/common';
 import type { ApiInputs } from '@tuition/core/contract';
+import { max as getLatestDate } from 'date-fns/max';
+import { min as getEarliestDate } from 'date-fns/min';
 import { enrolmentCollection, getCollection, type EnrolmentDocument } from '../../access';
 import { addId, findPage } from '../../db';
 import type { Sheet } from '../../documents/spreadsheet';
@@ -25,9 +27,14 @@ async function buildRows(
   scope: WorkspaceScope,
   batchId: string,
   enrolments: Pick<EnrolmentDocument, (typeof ROW_FIELDS)[number]>[],
-  columns: { _id: string }[],
+  columns: { _id: string; publishedAt: Date }[],
 ) {
   const studentFilter = { studentId: { $in: enrolments.map(({ studentId }) => studentId) } };
+  const publicationTimes = columns.map(({ publishedAt }) => publishedAt);
+  const columnRange =
+    columns.length > 0
+      ? { $gte: getEarliestDate(publicationTimes), $lte: getLatestDate(publicationTimes) }
+      : { $in: [] };
   const [markedColumns, averages] = await Promise.all([
     // One document per column is much cheaper to decode than one per cell.
     getCollection(scope, submissionCollection).aggregate<{
@@ -35,7 +42,7 @@ async function buildRows(
       studentIds: string[];
       marks: (number | null)[];
     }>([
-      { $match: { ...studentFilter, contentId: { $in: columns.map(({ _id }) => _id) } } },
+      { $match: { ...studentFilter, batchId, publishedAt: columnRange } },
       { $group: { _id: '$contentId', studentIds: { $push: '$studentId' }, marks: { $push: '$marks' } } },
     ]),
     getAveragesByStudentId(scope, { ...studentFilter, batchId }),

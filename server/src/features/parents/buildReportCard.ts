@@ -4,7 +4,7 @@ import { getPercent } from '@tuition/core/marks';
 import { renderPdf, type PdfBlock } from '../../documents/pdf';
 import type { WorkspaceScope } from '../../scope';
 import { addBatchTitles } from '../batches';
-import { readFileBytes } from '../files';
+import { readLetterhead } from '../files';
 import type { StudentDocument } from '../students';
 import { formatClassStart } from '../timetable';
 import { getMonthlyReport, type MonthlyReport } from './getMonthlyReport';
@@ -98,11 +98,14 @@ export async function buildReportCardBlocks(
 }
 
 export async function buildReportCard(scope: WorkspaceScope, student: StudentDocument, month: string) {
-  const { name, city, logoFileId } = scope.workspace;
+  const [blocks, letterhead] = await Promise.all([
+    buildReportCardBlocks(scope, student, month),
+    readLetterhead(scope),
+  ]);
   const body = await renderPdf({
     title: scope.translate('parents.report.cardTitle', { month }),
-    letterhead: { name, subtitle: city, logo: logoFileId ? await readFileBytes(scope, logoFileId) : null },
-    blocks: await buildReportCardBlocks(scope, student, month),
+    letterhead,
+    blocks,
   });
   return { name: scope.translate('parents.report.fileName', { month }), mime: 'application/pdf', body };
 }

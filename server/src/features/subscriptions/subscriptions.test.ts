@@ -15,6 +15,7 @@ afterAll(() => server.stop());
 
 /** Resolves once the peer has handled every event that the server has sent, such as the reset after an approval. */
 async function waitForPeer() {
+  server.runtime.changeRelay.flushEvents();
   const marker = crypto.randomUUID();
   const markerReceived = new Promise((resolve) => peer.runtime.sockets.once(marker, resolve));
   // A marker that is sent before the peer's change stream has opened is lost.

@@ -11,7 +11,6 @@ import { getCollection, memberCollection } from '../../access';
 import type { StaffScope } from '../../scope';
 import { countSeats, listRunningBatches } from '../batches';
 import { listStaffClasses, loadStaffTimetable } from './readTimetable';
-import { addStudentCounts } from './views';
 
 type Teachers = { batchIds: string[] }[];
 type BatchTime = Pick<ClassPlan, 'batchId' | 'time'>;
@@ -38,10 +37,11 @@ export async function getWeekWithClashes(scope: StaffScope, date: string) {
   const classesByDate = groupBy(runningClasses, ({ time }) => time.date);
   return {
     holidays,
-    classes: addStudentCounts(classes, seatCounts).map((details) => {
+    classes: classes.map((details) => {
       const candidates = details.isCancelled ? [] : (classesByDate[details.time.date] ?? []);
       const clash = candidates.find((other) => areClashing(teachers, details, other));
-      return { ...details, clashingBatchTitle: clash?.batchTitle ?? null };
+      const studentCount = seatCounts.activeCountsByBatchId.get(details.batchId) ?? 0;
+      return { ...details, studentCount, clashingBatchTitle: clash?.batchTitle ?? null };
     }),
   };
 }

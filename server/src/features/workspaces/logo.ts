@@ -1,10 +1,11 @@
+import type { Readable } from 'node:stream';
 import { JPEG_MIME_TYPE } from '@tuition/core/files';
 import { getCollection, workspaceCollection } from '../../access';
 import { loadWorkspaceScope } from '../../access/crossWorkspace';
 import { createError, createNotFoundError } from '../../errors';
 import { publishChange } from '../../realtime';
 import type { Scope, StaffScope } from '../../scope';
-import { attachFiles, detachFiles, readFileBytes } from '../files';
+import { attachFiles, detachFiles, findObjectKey } from '../files';
 
 export async function setLogo(scope: StaffScope, logoFileId: string | null): Promise<void> {
   const ownerId = scope.workspace._id;
@@ -25,9 +26,16 @@ export async function setLogo(scope: StaffScope, logoFileId: string | null): Pro
 }
 
 /** Throws a 404 error for any file but the workspace's current logo. */
-export async function readLogo(publicScope: Scope, workspaceId: string, fileId: string): Promise<Buffer> {
-  const scope = await loadWorkspaceScope(publicScope, workspaceId);
-  const bytes = scope.workspace.logoFileId === fileId && (await readFileBytes(scope, fileId, 'thumbnail'));
-  if (!bytes) throw createNotFoundError();
-  return bytes;
+export async function openLogo(
+  scope: Scope,
+  params: { workspaceId: string; fileId: string },
+): Promise<Readable> {
+  const [{ workspace }, key] = await Promise.all([
+    loadWorkspaceScope(scope, params.workspaceId),
+    findObjectKey(scope, params, 'thumbnail'),
+  ]);
+  const body =
+    key && workspace.logoFileId === params.fileId && (await scope.runtime.services.fileStore.readObject(key));
+  if (!body) throw createNotFoundError();
+  return body;
 }

@@ -6,7 +6,7 @@ import { createImageResponse } from '../../http/createImageResponse';
 import { publishChange } from '../../realtime';
 import { createWorkspace } from './createWorkspace';
 import { deleteWorkspace } from './deletion';
-import { readLogo, setLogo } from './logo';
+import { openLogo, setLogo } from './logo';
 
 function isKnownTimeZone(timeZone: string): boolean {
   const [error] = attempt(() => new Intl.DateTimeFormat('en', { timeZone }));
@@ -31,7 +31,7 @@ export const workspacesRoutes = {
   setLogo: staffApi.workspaces.setLogo.handler(({ context, input }) => setLogo(context, input.fileId)),
 
   downloadLogo: publicApi.workspaces.downloadLogo.handler(async ({ context, input }) =>
-    createImageResponse('logo.jpg', await readLogo(context, input.workspaceId, input.fileId)),
+    createImageResponse('logo.jpg', await openLogo(context, input)),
   ),
 
   delete: staffApi.workspaces.delete.handler(({ context, input }) =>
