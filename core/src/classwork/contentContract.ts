@@ -34,7 +34,7 @@ const contentStateSchema = z.enum(['draft', 'scheduled', 'published']);
 export type ContentState = z.infer<typeof contentStateSchema>;
 
 /** How students answer: not at all (material), by uploading work, on paper in class, or in an exam's questions. */
-const answerModeSchema = z.enum(['none', 'upload', 'paper', 'questions']);
+export const answerModeSchema = z.enum(['none', 'upload', 'paper', 'questions']);
 export type AnswerMode = z.infer<typeof answerModeSchema>;
 
 const videoUrlSchema = createTextSchema(0, 500).regex(

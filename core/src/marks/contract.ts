@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { CONTENT_PATH, contentParamsSchema, contentTypeSchema } from '../classwork';
+import { answerModeSchema, CONTENT_PATH, contentParamsSchema, contentTypeSchema } from '../classwork';
 import {
   BATCH_PATH,
   batchParamsSchema,
@@ -22,6 +22,7 @@ const studentMarkSchema = z.object({
   contentId: z.string(),
   title: z.string(),
   type: contentTypeSchema,
+  answerMode: answerModeSchema.optional(),
   marks: z.number(),
   maxMarks: z.number(),
   feedback: z.string(),
@@ -40,6 +41,7 @@ const gradebookRowSchema = z.object({
 const gradebookColumnSchema = z.object({
   id: z.string(),
   title: z.string(),
+  answerMode: answerModeSchema,
   maxMarks: z.number().nullable(),
 });
 

@@ -2,8 +2,8 @@ import { createId } from '../../db';
 import type { ContentSnapshot, ContentSummaryDocument, SubmissionDocument } from './store';
 
 export function buildContentSnapshot(content: ContentSummaryDocument): ContentSnapshot {
-  const { title, type, dueAt, maxMarks, publishedAt } = content;
-  return { contentTitle: title, contentType: type, dueAt, maxMarks, publishedAt };
+  const { title, type, answerMode, dueAt, maxMarks, publishedAt } = content;
+  return { contentTitle: title, contentType: type, answerMode, dueAt, maxMarks, publishedAt };
 }
 
 /** Builds a submission that has no work and no marks yet. */

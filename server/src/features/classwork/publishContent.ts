@@ -17,13 +17,13 @@ export function publishContentChange(scope: WorkspaceScope, batchId: string): vo
 export async function announceContent(
   scope: WorkspaceScope,
   batch: BatchDocument,
-  { _id, title, dueAt }: ContentSummaryDocument,
+  { _id, title, answerMode, dueAt }: ContentSummaryDocument,
 ): Promise<void> {
   await queueNotification(scope, {
     kind: 'content',
     audience: { type: 'batch', batchId: batch._id },
     message: { key: 'content.publishedNotification', params: { batch: formatBatchTitle(batch), title } },
-    path: buildContentPath(batch._id, _id),
+    path: buildContentPath(batch._id, _id, answerMode),
   });
   if (dueAt) await expireProgress(scope, batch._id);
   publishContentChange(scope, batch._id);

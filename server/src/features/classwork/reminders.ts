@@ -36,7 +36,7 @@ async function remindOutstandingStudents(
       kind: 'workReminders',
       audience: { type: 'students', studentIds },
       message: { key, params: { title } },
-      path: buildContentPath(batchId, contentId),
+      path: buildContentPath(batchId, contentId, content.answerMode),
     });
   }
   return { remindedCount: studentIds.length, withoutLoginCount: outstanding.length - studentIds.length };

@@ -55,6 +55,8 @@ export const contentCollection = defineTenantCollection<ContentDocument>('conten
 export interface ContentSnapshot {
   contentTitle: string;
   contentType: ContentType;
+  /** Absent from a submission that an earlier release stored. */
+  answerMode?: AnswerMode;
   dueAt: Date | null;
   maxMarks: number | null;
   publishedAt: Date;

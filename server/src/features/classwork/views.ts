@@ -1,4 +1,4 @@
-import type { SubmissionSummary } from '@tuition/core/classwork';
+import type { AnswerMode, SubmissionSummary } from '@tuition/core/classwork';
 import type { SubmissionSummaryDocument } from './store';
 
 /** Adds `id`, `isLate` and `status`. Lateness is derived, so it follows a moved due date. */
@@ -23,6 +23,6 @@ export function isPastDue({ dueAt }: { dueAt: Date | null }, now: Date): boolean
 }
 
 /** Returns the path that a notification about the item opens. */
-export function buildContentPath(batchId: string, contentId: string): string {
-  return `/batches/${batchId}/content/${contentId}`;
+export function buildContentPath(batchId: string, contentId: string, answerMode?: AnswerMode): string {
+  return `/batches/${batchId}/${answerMode === 'questions' ? 'tests' : 'content'}/${contentId}`;
 }

@@ -19,7 +19,7 @@ function buildEnrolmentFilter(batchId: string) {
 function findColumns(scope: WorkspaceScope, batchId: string, limit?: number) {
   return getCollection(scope, contentCollection).find(
     { batchId, state: 'published', maxMarks: { $gt: 0 } },
-    { fields: ['title', 'maxMarks', 'publishedAt'], sort: { publishedAt: -1, _id: -1 }, limit },
+    { fields: ['title', 'answerMode', 'maxMarks', 'publishedAt'], sort: { publishedAt: -1, _id: -1 }, limit },
   );
 }
 

@@ -37,7 +37,7 @@ async function reportChanges(scope: WorkspaceScope, content: ContentSummaryDocum
     kind: 'marks',
     audience: { type: 'students', studentIds },
     message: { key: 'marks.recordedNotification', params: { title } },
-    path: buildContentPath(content.batchId, content._id),
+    path: buildContentPath(content.batchId, content._id, content.answerMode),
   });
 }
 

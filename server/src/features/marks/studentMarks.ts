@@ -11,6 +11,7 @@ const MARK_FIELDS = [
   'contentId',
   'contentTitle',
   'contentType',
+  'answerMode',
   'marks',
   'maxMarks',
   'feedback',
