@@ -33,3 +33,20 @@ export function listCachedAssets(page) {
     return requests.flat().map((request) => new URL(request.url).pathname);
   });
 }
+
+/** Stores the JSON of `value` in the key-value store, which the app must have opened. */
+export function writeStoredValue(page, key, value) {
+  return page.evaluate(
+    (entry) =>
+      new Promise((resolve) => {
+        const request = indexedDB.open('tuition-values');
+        request.addEventListener('success', () => {
+          const transaction = request.result.transaction('values', 'readwrite');
+          transaction.objectStore('values').put(JSON.stringify(entry.value), entry.key);
+          transaction.addEventListener('complete', () => resolve(undefined));
+          request.result.close();
+        });
+      }),
+    { key, value },
+  );
+}

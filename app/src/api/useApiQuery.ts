@@ -51,6 +51,15 @@ export function useApiQuery<Name extends RouteName>(
   }) as UseQueryResult<RouteOutput<Name>>;
 }
 
+/** Sends, together with a screen's own requests, a read of a child that mounts only after they have answered. */
+export function usePreloadQuery<Name extends RouteName>(
+  name: Name,
+  input: RouteInput<Name>,
+  options?: Pick<QueryOptions, 'isEnabled'>,
+): void {
+  useApiQuery(name, input, options);
+}
+
 export type PageItem<Name extends RouteName> = RouteOutput<Name> extends Page<infer Item> ? Item : never;
 
 function flattenPages({ pages }: { pages: Page<unknown>[] }) {

@@ -85,6 +85,20 @@ const studentExamSchema = examSummarySchema.extend({
 });
 export type StudentExam = z.infer<typeof studentExamSchema>;
 
+const paperPageSchema = z.array(questionBodySchema);
+const markedSolutionSchema = solutionBodySchema.extend({
+  key: z.array(z.string()),
+  outcome: outcomeSchema,
+  marks: z.number(),
+});
+
+/** What `getPaperPage` and `getSolution` answer for question `index`. `solution` is null while it is withheld. */
+const questionAtPositionSchema = z.object({
+  index: z.number(),
+  page: paperPageSchema,
+  solution: markedSolutionSchema.nullable(),
+});
+
 const attemptRowSchema = z.object({
   id: z.string(),
   studentName: z.string(),
@@ -137,17 +151,16 @@ export const examsContract = {
     .input(contentParamsSchema.extend({ attemptId: idSchema, isAccepted: z.boolean() }))
     .output(emptyResponseSchema),
 
+  /** With `position`, an index into `questions`, it adds that question if the student may read the paper. */
   getForStudent: defineRoute('GET', STUDENT_EXAM_PATH, studentMeta)
-    .input(studentContentParamsSchema)
-    .output(studentExamSchema),
+    .input(studentContentParamsSchema.extend({ position: indexSchema.optional() }))
+    .output(studentExamSchema.extend({ questionAtPosition: questionAtPositionSchema.optional() })),
   getPaperPage: defineRoute('GET', `${STUDENT_EXAM_PATH}/pages/{pageIndex}`, studentMeta)
     .input(studentContentParamsSchema.extend({ pageIndex: indexSchema }))
-    .output(z.array(questionBodySchema)),
+    .output(paperPageSchema),
   getSolution: defineRoute('GET', `${STUDENT_EXAM_PATH}/solutions/{index}`, studentMeta)
     .input(studentContentParamsSchema.extend({ index: indexSchema }))
-    .output(
-      solutionBodySchema.extend({ key: z.array(z.string()), outcome: outcomeSchema, marks: z.number() }),
-    ),
+    .output(markedSolutionSchema),
   start: defineRoute('POST', `${STUDENT_EXAM_PATH}/attempt`, sittingMeta)
     .input(studentContentParamsSchema)
     .output(emptyResponseSchema),

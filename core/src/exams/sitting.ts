@@ -1,5 +1,9 @@
 import type { QuestionKind } from '../questions';
-import type { Answers } from './schemas';
+import { PAPER_PAGE_SIZE, type Answers } from './schemas';
+
+export function getPaperPageIndex(questionIndex: number): number {
+  return Math.floor(questionIndex / PAPER_PAGE_SIZE);
+}
 
 /** Keeps the highest revision of each question's answer. */
 export function mergeAnswers(...answerSets: Answers[]): Answers {

@@ -1,5 +1,5 @@
 import type { BatchFields } from '@tuition/core/batches';
-import { useApiQuery, useApiWrite } from '../../api';
+import { useApiQuery, useApiWrite, usePreloadQuery } from '../../api';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
 import { QueryView, Screen } from '../../ui';
@@ -9,6 +9,7 @@ export default function EditBatchScreen({ params }: ScreenProps<'EditBatch'>) {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const query = useApiQuery('batches.get', params);
+  usePreloadQuery('timetable.listTeacherSchedules', params);
   const updateBatch = useApiWrite('batches.update');
 
   async function saveBatch(fields: BatchFields) {

@@ -25,7 +25,7 @@ export default function ContentScreen({ params: { section, ...params } }: Screen
   const title = content?.title ?? t('content.title');
   const removeAction = useRemoveContentAction(params, title);
 
-  // Notifications and the gradebook link here without knowing how an item is answered.
+  // A link to an item may not know how it is answered.
   const hasQuestions = content?.answerMode === 'questions';
   const { workspaceId, batchId, contentId } = params;
   useEffect(() => {

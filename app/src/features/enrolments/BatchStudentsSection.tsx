@@ -5,9 +5,10 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Plus from 'lucide-react-native/icons/plus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
-import { useApiQuery } from '../../api';
+import { useApiQuery, usePagedQuery } from '../../api';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
+import { useWorkspace } from '../../session';
 import { Button, Chips, Row, Stack, TabPanel } from '../../ui';
 import { EnrolmentList } from './EnrolmentList';
 import { useStatusOptions } from './options';
@@ -19,6 +20,9 @@ export default function BatchStudentsSection({ params }: { params: BatchParams }
   const { data: batch } = useApiQuery('batches.get', params);
   const [chosenStatus, setChosenStatus] = useState<EnrolmentStatus | null>(null);
   const status = chosenStatus ?? (batch?.admission?.pendingCount ? 'pending' : 'active');
+  // The batch decides which list opens, so both load with it.
+  const mayOpenPending = useWorkspace().hasPermission('students.manage') && !batch;
+  usePagedQuery('enrolments.list', { ...params, status: 'pending' }, { isEnabled: mayOpenPending });
   const canAdmit = Boolean(batch?.admission) && !batch?.archived;
 
   const filter = (

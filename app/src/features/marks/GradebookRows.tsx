@@ -13,7 +13,7 @@ export function GradebookHeader({
   onOpenColumn,
 }: {
   columns: Columns;
-  onOpenColumn: (contentId: string) => void;
+  onOpenColumn: (column: Columns[number]) => void;
 }) {
   const t = useTranslate();
   const styles = useStyles();
@@ -25,13 +25,17 @@ export function GradebookHeader({
           {t('submissions.student')}
         </Text>
       )}
-      {columns.map(({ id, title, maxMarks }) => (
-        <Touchable key={id} onPress={() => onOpenColumn(id)} style={[styles.cell, styles.columnButton]}>
+      {columns.map((column) => (
+        <Touchable
+          key={column.id}
+          onPress={() => onOpenColumn(column)}
+          style={[styles.cell, styles.columnButton]}
+        >
           <Text variant="micro" color="brand" align="right" numberOfLines={2}>
-            {title}
+            {column.title}
           </Text>
           <Text variant="micro" color="muted" align="right">
-            {t('submissions.outOf', { maximum: maxMarks ?? 0 })}
+            {t('submissions.outOf', { maximum: column.maxMarks ?? 0 })}
           </Text>
         </Touchable>
       ))}

@@ -59,7 +59,9 @@ export default function GradebookScreen({ params }: ScreenProps<'Gradebook'>) {
       )}
       <GradebookHeader
         columns={gradebook.columns}
-        onOpenColumn={(contentId) => navigation.navigate('Content', { ...params, contentId })}
+        onOpenColumn={({ id, answerMode }) =>
+          navigation.navigate(answerMode === 'questions' ? 'Exam' : 'Content', { ...params, contentId: id })
+        }
       />
     </View>
   );

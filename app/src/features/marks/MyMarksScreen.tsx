@@ -34,8 +34,12 @@ export default function MyMarksScreen() {
         params={params}
         filter={instituteChips}
         canOpenMark={({ batchId }) => activeBatchIds.includes(batchId)}
-        onOpenMark={({ batchId, contentId }) =>
-          navigation.navigate('StudentContent', { ...params, batchId, contentId })
+        onOpenMark={({ batchId, contentId, answerMode }) =>
+          navigation.navigate(answerMode === 'questions' ? 'StudentExam' : 'StudentContent', {
+            ...params,
+            batchId,
+            contentId,
+          })
         }
       />
     </Screen>

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useApiQuery, useApiWrite } from '../../api';
+import { useApiQuery, useApiWrite, usePreloadQuery } from '../../api';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
 import { QueryView, Screen, useConfirm } from '../../ui';
@@ -13,6 +13,7 @@ export default function EditQuestionScreen({ params }: ScreenProps<'EditQuestion
   const updateQuestion = useApiWrite('questions.update');
   const removeQuestion = useApiWrite('questions.remove');
   const { workspaceId } = params;
+  usePreloadQuery('questions.listTags', { workspaceId });
 
   async function confirmRemoval() {
     const request = {

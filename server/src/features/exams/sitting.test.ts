@@ -149,7 +149,7 @@ describe('the paper', () => {
   test('has no key and no solution', async () => {
     const params = await startExam();
     const responses = JSON.stringify([
-      await student.api.exams.getForStudent(params),
+      await student.api.exams.getForStudent({ ...params, position: 0 }),
       await student.api.exams.getPaperPage({ ...params, pageIndex: 0 }),
     ]);
     expect(responses).toContain('SI unit of force');
@@ -188,6 +188,47 @@ describe('the paper', () => {
     expect(new Set(order)).toEqual(new Set(range(20)));
     expect(await getOrder(student)).toEqual(order);
     expect(await getOrder(classmate)).not.toEqual(order);
+  });
+});
+
+describe('the question at a position', () => {
+  const getQuestionAt = async (params, position) =>
+    (await student.api.exams.getForStudent({ ...params, position })).questionAtPosition;
+
+  test('is omitted before the student starts', async () => {
+    expect(await getQuestionAt(await publishExam(), 0)).toBeUndefined();
+  });
+
+  test.each([undefined, 3])('is omitted for position %s of three questions', async (position) => {
+    expect(await getQuestionAt(await startExam(), position)).toBeUndefined();
+  });
+
+  test("follows the student's order, and has that question's page", async () => {
+    const text = range(20).map((number) => `1. Find ${number} + x\nAns: 2`);
+    const { sections } = await buildExamFields(classroom, text.join('\n'));
+    const params = await startExam({ sections, shuffles: true });
+    const { questions } = await student.api.exams.getForStudent(params);
+    const position = questions.findIndex(({ index }) => index === 17);
+    expect(await getQuestionAt(params, position)).toEqual({
+      index: 17,
+      page: await student.api.exams.getPaperPage({ ...params, pageIndex: 1 }),
+      solution: null,
+    });
+  });
+
+  test('has its solution after the release, also for an absent student', async () => {
+    const params = await publishExam();
+    await classroom.owner.api.exams.release(params);
+    expect((await getQuestionAt(params, 0)).solution).toEqual(
+      await student.api.exams.getSolution({ ...params, index: 0 }),
+    );
+  });
+
+  test('of a practice set has its solution only when it is answered', async () => {
+    const params = await startExam({ type: 'dpp' });
+    await saveAnswers(params, ['A']);
+    expect((await getQuestionAt(params, 0)).solution).toMatchObject({ key: ['B'], outcome: 'wrong' });
+    expect((await getQuestionAt(params, 1)).solution).toBeNull();
   });
 });
 

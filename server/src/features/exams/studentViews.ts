@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import type { ApiInputs } from '@tuition/core/contract';
 import {
   getMaxMarks,
+  getPaperPageIndex,
   getStanding,
   getTotalMarks,
   listWeakChapters,
@@ -9,10 +10,12 @@ import {
   markQuestions,
   PAPER_PAGE_SIZE,
   summarizeSections,
+  type ExamQuestion,
   type ExamResult,
   type MarksFrequencies,
   type StudentExamParams,
 } from '@tuition/core/exams';
+import type { SolutionBody } from '@tuition/core/questions';
 import { sortBy } from 'es-toolkit';
 import { getCollection } from '../../access';
 import { createForbiddenError, createNotFoundError } from '../../errors';
@@ -76,37 +79,86 @@ function findAttempt(scope: StudentScope, params: StudentExamParams) {
   return getCollection(scope, attemptCollection).findOne(buildAttemptFilter(params));
 }
 
+/** Needs a started attempt. After the release, an absent student may read the paper too. */
+function canReadPaper(exam: ExamDocument, attempt: AttemptDocument | null): boolean {
+  return attempt !== null || exam.releasedAt !== null;
+}
+
+function canReadSolution(exam: ExamDocument, attempt: AttemptDocument | null, index: number, now: Date) {
+  if (exam.type === 'test') return exam.releasedAt !== null;
+  return attempt !== null && (attempt.answers[index] !== undefined || isAttemptFinished(attempt, now));
+}
+
+function findPaperPage(scope: StudentScope, { batchId, contentId }: StudentExamParams, pageIndex: number) {
+  const index = { $gte: pageIndex * PAPER_PAGE_SIZE, $lt: (pageIndex + 1) * PAPER_PAGE_SIZE };
+  return getCollection(scope, examQuestionCollection).find(
+    { batchId, contentId, index },
+    { fields: ['textBlocks', 'optionBlocks', 'pictures'], sort: { index: 1 } },
+  );
+}
+
+function findSolutionBody(scope: StudentScope, contentId: string, index: number) {
+  return getCollection(scope, examQuestionCollection).findOne(
+    { contentId, index },
+    { fields: ['solutionBlocks', 'solutionPictures'] },
+  );
+}
+
+/** `body` is null for a question on a PDF paper. */
+function buildSolution(question: ExamQuestion, attempt: AttemptDocument | null, body: SolutionBody | null) {
+  return {
+    solutionBlocks: [],
+    solutionPictures: [],
+    ...body,
+    key: question.key,
+    ...markAnswer(question, attempt?.answers[question.index]?.value ?? ''),
+  };
+}
+
 /** The response schema drops the key, the status and the chapter of each question. */
-export async function getExamForStudent(scope: StudentScope, params: StudentExamParams) {
-  const [exam, attempt] = await Promise.all([getExam(scope, params), findAttempt(scope, params)]);
+export async function getExamForStudent(scope: StudentScope, request: ApiInputs['exams']['getForStudent']) {
+  const [exam, attempt] = await Promise.all([getExam(scope, request), findAttempt(scope, request)]);
+  const questions = orderQuestions(exam, request.studentId);
+
+  async function readQuestionAtPosition() {
+    const question = request.position === undefined ? undefined : questions[request.position];
+    if (!question || !canReadPaper(exam, attempt)) return undefined;
+    const { index } = question;
+    const hasSolution = canReadSolution(exam, attempt, index, scope.now);
+    const [page, solutionBody] = await Promise.all([
+      findPaperPage(scope, request, getPaperPageIndex(index)),
+      hasSolution ? findSolutionBody(scope, exam._id, index) : null,
+    ]);
+    return { index, page, solution: hasSolution ? buildSolution(question, attempt, solutionBody) : null };
+  }
+
+  const [result, questionAtPosition] = await Promise.all([
+    attempt?.isMarked && areResultsVisible(exam) ? buildResult(scope, exam, attempt) : null,
+    readQuestionAtPosition(),
+  ]);
   return {
     ...exam,
     maxMarks: getMaxMarks(exam.questions),
-    questions: orderQuestions(exam, params.studentId),
-    paperFiles: attempt || exam.releasedAt ? exam.paperFiles : [],
+    questions,
+    paperFiles: canReadPaper(exam, attempt) ? exam.paperFiles : [],
     attempt: attempt && {
       ...attempt,
       isFinished: isAttemptFinished(attempt, scope.now),
       hasLateAnswers: attempt.lateReceivedAt !== null,
     },
-    result: attempt?.isMarked && areResultsVisible(exam) ? await buildResult(scope, exam, attempt) : null,
+    result,
+    questionAtPosition,
     serverTime: scope.now,
   };
 }
 
-/** Needs a started attempt. After the release, an absent student may read the paper too. */
 export async function getPaperPage(scope: StudentScope, request: ApiInputs['exams']['getPaperPage']) {
-  const { batchId, contentId, pageIndex } = request;
-  const index = { $gte: pageIndex * PAPER_PAGE_SIZE, $lt: (pageIndex + 1) * PAPER_PAGE_SIZE };
-  const [attempt, questions] = await Promise.all([
+  const [attempt, page] = await Promise.all([
     getCollection(scope, attemptCollection).findOne(buildAttemptFilter(request), { fields: ['_id'] }),
-    getCollection(scope, examQuestionCollection).find(
-      { batchId, contentId, index },
-      { fields: ['textBlocks', 'optionBlocks', 'pictures'], sort: { index: 1 } },
-    ),
+    findPaperPage(scope, request, request.pageIndex),
   ]);
-  if (!attempt && (await getExam(scope, request)).releasedAt === null) throw createForbiddenError();
-  return questions;
+  if (!attempt && !canReadPaper(await getExam(scope, request), attempt)) throw createForbiddenError();
+  return page;
 }
 
 export async function getSolution(scope: StudentScope, request: ApiInputs['exams']['getSolution']) {
@@ -114,22 +166,10 @@ export async function getSolution(scope: StudentScope, request: ApiInputs['exams
   const [exam, attempt, body] = await Promise.all([
     getExam(scope, request),
     findAttempt(scope, request),
-    getCollection(scope, examQuestionCollection).findOne(
-      { contentId, index },
-      { fields: ['solutionBlocks', 'solutionPictures'] },
-    ),
+    findSolutionBody(scope, contentId, index),
   ]);
   const question = exam.questions[index];
   if (!question) throw createNotFoundError();
-  const answer = attempt?.answers[index];
-  const isAnswerFinal = answer !== undefined || (attempt !== null && isAttemptFinished(attempt, scope.now));
-  const isUnlocked = exam.type === 'dpp' ? isAnswerFinal : exam.releasedAt !== null;
-  if (!isUnlocked) throw createForbiddenError();
-  return {
-    solutionBlocks: [],
-    solutionPictures: [],
-    ...body,
-    key: question.key,
-    ...markAnswer(question, answer?.value ?? ''),
-  };
+  if (!canReadSolution(exam, attempt, index, scope.now)) throw createForbiddenError();
+  return buildSolution(question, attempt, body);
 }

@@ -1,4 +1,4 @@
-import { useApiQuery, useApiWrite } from '../../../api';
+import { useApiQuery, useApiWrite, usePreloadQuery } from '../../../api';
 import { useTranslate } from '../../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../../navigation';
 import { QueryView, Screen, useFeedback } from '../../../ui';
@@ -12,6 +12,8 @@ export default function EditContentScreen({ params }: ScreenProps<'EditContent'>
   const query = useApiQuery('content.get', params);
   const updateContent = useApiWrite('content.update');
   const { workspaceId, batchId } = params;
+  usePreloadQuery('content.listTopics', { workspaceId, batchId });
+  usePreloadQuery('batches.list', { workspaceId, state: 'running' });
 
   async function saveContent(fields: SavedContentFields) {
     await updateContent({ ...params, ...fields });

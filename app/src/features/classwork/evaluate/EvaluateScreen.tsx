@@ -1,6 +1,6 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
-import { useApiQuery } from '../../../api';
+import { useApiQuery, usePreloadQuery } from '../../../api';
 import { useTranslate } from '../../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../../navigation';
 import { joinDetails, QueryView, Screen } from '../../../ui';
@@ -19,6 +19,7 @@ export default function EvaluateScreen({ params }: ScreenProps<'Evaluate'>) {
   const navigation = useAppNavigation();
   const query = useApiQuery('submissions.get', params);
   const { workspaceId, batchId, contentId } = params;
+  usePreloadQuery('submissions.getComments', { workspaceId });
   const { studentName, contentTitle, nextSubmissionId, otherPendingCount = 0 } = query.data ?? {};
   const nextParams = nextSubmissionId ? { ...params, submissionId: nextSubmissionId } : null;
   return (

@@ -56,7 +56,7 @@ export default function StudentContentScreen({ params }: ScreenProps<'StudentCon
   const sibling = useSiblings().findSibling(studentId);
   useMarkPathRead(buildRecipientPath(workspaceId, studentId, `/batches/${batchId}/content/${contentId}`));
 
-  // Notifications and the list of marks link here without knowing how an item is answered.
+  // A notification or a mark that an earlier release stored links here for a test too.
   const hasQuestions = query.data?.answerMode === 'questions';
   useEffect(() => {
     if (hasQuestions) navigation.replace('StudentExam', params);

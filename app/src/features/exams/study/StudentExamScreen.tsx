@@ -1,6 +1,5 @@
 import type { StudentExam } from '@tuition/core/exams';
 import { buildRecipientPath } from '@tuition/core/notifications';
-import { useApiQuery } from '../../../api';
 import { useTranslate } from '../../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../../navigation';
 import { OutboxItemStatus } from '../../../offline';
@@ -12,17 +11,20 @@ import { ResultView } from './ResultView';
 import { useClockJumpListener, useHasPassed } from './serverClock';
 import { Sitting } from './Sitting';
 import { useAttempt } from './useAttempt';
+import { usePositionDraft, type PositionDraft } from './usePositionDraft';
+import { useStudentExam } from './useStudentExam';
 
 interface ExamStageProps extends ScreenProps<'StudentExam'> {
   exam: StudentExam;
   /** The server's time minus the device's. */
   clockOffsetMs: number;
+  positionDraft: PositionDraft;
 }
 
 function ExamStage(props: ExamStageProps) {
   const t = useTranslate();
-  const { params, exam, clockOffsetMs } = props;
-  const attempt = useAttempt(params, exam, clockOffsetMs);
+  const { params, exam, clockOffsetMs, positionDraft } = props;
+  const attempt = useAttempt(params, exam, clockOffsetMs, positionDraft);
   // The device submits nothing at the deadline: the server ends the attempt by its own clock.
   const isTimeUp = useHasPassed(exam.attempt?.endsAt ?? null, clockOffsetMs);
   const { unsentSubmission } = attempt;
@@ -48,10 +50,11 @@ function ExamStage(props: ExamStageProps) {
 export default function StudentExamScreen({ params }: ScreenProps<'StudentExam'>) {
   const t = useTranslate();
   const navigation = useAppNavigation();
-  const query = useApiQuery('exams.getForStudent', params);
+  const positionDraft = usePositionDraft(params);
+  const query = useStudentExam(params, positionDraft.isLoaded ? positionDraft.draft.position : undefined);
   const { workspaceId, studentId, batchId, contentId } = params;
   const sibling = useSiblings().findSibling(studentId);
-  useMarkPathRead(buildRecipientPath(workspaceId, studentId, `/batches/${batchId}/content/${contentId}`));
+  useMarkPathRead(buildRecipientPath(workspaceId, studentId, `/batches/${batchId}/tests/${contentId}`));
   useClockJumpListener(() => void query.refetch());
   const hasSolutions = Boolean(query.data?.releasedAt ?? query.data?.result);
   return (
@@ -72,6 +75,7 @@ export default function StudentExamScreen({ params }: ScreenProps<'StudentExam'>
             params={params}
             exam={exam}
             clockOffsetMs={Date.parse(exam.serverTime) - query.dataUpdatedAt}
+            positionDraft={positionDraft}
           />
         )}
       </QueryView>

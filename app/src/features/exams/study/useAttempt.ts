@@ -8,18 +8,23 @@ import {
 import { useEffect, useEffectEvent } from 'react';
 import { useDraft, useOutbox, useOutboxItems } from '../../../offline';
 import { useFeedback } from '../../../ui';
+import type { PositionDraft } from './usePositionDraft';
 
 const BLANK_ANSWER: Answer = { revision: 0, value: '', isMarkedForReview: false };
 
 export type Attempt = ReturnType<typeof useAttempt>;
 
 /** A student's answers. Each change is written to the device and queued in the outbox. */
-export function useAttempt(params: StudentExamParams, exam: StudentExam, clockOffsetMs: number) {
+export function useAttempt(
+  params: StudentExamParams,
+  exam: StudentExam,
+  clockOffsetMs: number,
+  positionDraft: PositionDraft,
+) {
   const { contentId, studentId } = params;
   const outbox = useOutbox();
   const { showError } = useFeedback();
   const answersDraft = useDraft<Answers>(`examAnswers:${studentId}:${contentId}`, {});
-  const positionDraft = useDraft(`examPosition:${studentId}:${contentId}`, { position: 0 });
   const isOwnItem = ({ input }: { input: StudentExamParams }) =>
     input.contentId === contentId && input.studentId === studentId;
   const unsentItems = useOutboxItems('exams.saveAnswers').filter(isOwnItem);
@@ -62,7 +67,6 @@ export function useAttempt(params: StudentExamParams, exam: StudentExam, clockOf
 
   return {
     isLoaded: answersDraft.isLoaded && positionDraft.isLoaded,
-    /** The shown question's position in this student's order. */
     position: positionDraft.draft.position,
     setPosition: (position: number) => void positionDraft.updateDraft({ position }),
     unsentAnswerCount: Object.keys(unsentAnswers).length,

@@ -1,5 +1,10 @@
 import { useQueries, useQuery, queryOptions } from '@tanstack/react-query';
-import { PAPER_PAGE_SIZE, type StudentExam, type StudentExamParams } from '@tuition/core/exams';
+import {
+  getPaperPageIndex,
+  PAPER_PAGE_SIZE,
+  type StudentExam,
+  type StudentExamParams,
+} from '@tuition/core/exams';
 import type { QuestionBody } from '@tuition/core/questions';
 import { range } from 'es-toolkit';
 import { buildQueryKey, useApiClient } from '../../../api';
@@ -34,7 +39,7 @@ export function useQuestionBody(
     error,
     fetchStatus,
     refetch,
-  } = useQuery(buildPageQuery(Math.floor(index / PAPER_PAGE_SIZE), hasPages));
+  } = useQuery(buildPageQuery(getPaperPageIndex(index), hasPages));
   const pageIndexes = range(Math.ceil(exam.questions.length / PAPER_PAGE_SIZE));
   const pageQueries = useQueries({
     queries: pageIndexes.map((pageIndex) => buildPageQuery(pageIndex, page !== undefined)),
