@@ -178,6 +178,41 @@ test('a week of daily practice sets is scheduled in one sitting', async ({ serve
   expect(new Set(items.map(({ publishedAt }) => publishedAt.slice(0, 10))).size).toBe(7);
 });
 
+test('editing a body keeps its table, superscript and subscript', async ({ server, openDevice }) => {
+  const classroom = await createClassroom(server);
+  const paragraph = '<p>Solve x<sup>2</sup> = 9 for x<sub>1</sub>.</p>';
+  const buildTable = (lastCell) =>
+    `<table><tr><td>Side</td><td>Area</td></tr><tr><td>3 m</td><td>${lastCell}</td></tr></table>`;
+  const assignment = await createAssignment(classroom, { body: paragraph + buildTable('9') });
+  const page = await openDevice(classroom.owner, buildContentPath(assignment));
+  await pressButton(page, /^Edit/);
+  await findField(page, 'Notes or instructions').click();
+  await page.keyboard.press('Control+End');
+  await page.keyboard.type(' sq m');
+  await captureScreen(page, 'content-editor-table');
+  await pressButton(page, 'Save');
+  await expect(findText(page, 'Saved')).toBeVisible();
+  expect((await classroom.owner.api.content.get(assignment)).body).toBe(paragraph + buildTable('9 sq m'));
+});
+
+test('the editor warns about a nested list, which a new title leaves whole', async ({
+  server,
+  openDevice,
+}) => {
+  const classroom = await createClassroom(server);
+  const body = '<ol><li>Define<ul><li>speed</li></ul></li></ol>';
+  const assignment = await createAssignment(classroom, { body });
+  const page = await openDevice(classroom.owner, buildContentPath(assignment));
+  await pressButton(page, /^Edit/);
+  await findField(page, 'Notes or instructions').click();
+  await expect(findText(page, /has a list or table inside another/)).toBeVisible();
+  await captureScreen(page, 'content-editor-nested');
+  await fillField(page, 'Title', 'Definitions');
+  await pressButton(page, 'Save');
+  await expect(findText(page, 'Saved')).toBeVisible();
+  expect(await classroom.owner.api.content.get(assignment)).toMatchObject({ title: 'Definitions', body });
+});
+
 test('a tutor marks a pile of notebooks on the page', async ({ server, openDevice }) => {
   const classroom = await createClassroom(server, { plan: 'growth' });
   const [aarav, kabir, zoya] = await Promise.all(

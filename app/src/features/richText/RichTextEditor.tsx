@@ -23,6 +23,7 @@ import {
   typography,
   useColors,
 } from '../../ui';
+import { decodeEditorHtml, encodeEditorHtml } from './editorNotation';
 
 const FORMATS = [
   { name: 'bold', command: 'toggleBold', icon: Bold, labelKey: 'richText.bold' },
@@ -52,7 +53,9 @@ function EditorWithToolbar({ label, initialHtml, onChange }: RichTextEditorProps
   const hasBeenFocused = useRef(false);
   const [formatState, setFormatState] = useState<OnChangeStateEvent | null>(null);
   // The editor takes a value as HTML only inside an <html> element.
-  const [defaultValue] = useState(initialHtml === '' ? undefined : `<html>${initialHtml}</html>`);
+  const [defaultValue] = useState(
+    initialHtml === '' ? undefined : `<html>${encodeEditorHtml(initialHtml)}</html>`,
+  );
   const htmlStyle = useMemo(
     () => ({
       h2: { fontSize: typography.heading.fontSize * browserFontScale, bold: true },
@@ -101,7 +104,7 @@ function EditorWithToolbar({ label, initialHtml, onChange }: RichTextEditorProps
         }}
         onChangeState={(event) => setFormatState(event.nativeEvent)}
         onChangeHtml={(event) => {
-          if (hasBeenFocused.current) onChange(event.nativeEvent.value);
+          if (hasBeenFocused.current) onChange(decodeEditorHtml(event.nativeEvent.value));
         }}
       />
     </View>

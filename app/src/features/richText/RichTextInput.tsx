@@ -9,13 +9,16 @@ import {
   Button,
   createStyles,
   FieldFrame,
+  Notice,
   RADIUS,
   Row,
   Sheet,
   Spinner,
+  Stack,
   Text,
   type FieldFrameProps,
 } from '../../ui';
+import { hasNestedBlocks, hasScripts, hasTable } from './editorNotation';
 import { RichText } from './RichText';
 
 const RichTextEditor = lazy(() => import('./RichTextEditor'));
@@ -26,13 +29,14 @@ interface RichTextInputProps extends Omit<FieldFrameProps, 'hint'> {
   onChange: (html: string) => void;
 }
 
-/** A staff form's rich-text field, with a preview of its maths. The editor's code loads on first use. */
+/** A staff form's rich-text field, with a preview. The editor's code loads on first use. */
 export function RichTextInput({ value = '', onChange, ...frameProps }: RichTextInputProps) {
   const t = useTranslate();
   const styles = useStyles();
   const client = useApiClient();
   const { workspaceId } = useWorkspace();
   const [previewBlocks, setPreviewBlocks] = useState<RichTextBlock[] | null>(null);
+  const [hadNestedBlocks] = useState(() => hasNestedBlocks(value));
 
   async function showPreview() {
     setPreviewBlocks(await client.callRoute('richText.preview', { workspaceId, html: value }));
@@ -50,11 +54,16 @@ export function RichTextInput({ value = '', onChange, ...frameProps }: RichTextI
         </Suspense>
       </View>
       <Row justify="space-between">
-        <Text variant="caption">{t('richText.mathsHint')}</Text>
-        {value.includes('$') && (
+        <Stack fills gap="xs">
+          {hasScripts(value) && <Text variant="caption">{t('richText.scriptsHint')}</Text>}
+          {hasTable(value) && <Text variant="caption">{t('richText.tableHint')}</Text>}
+          <Text variant="caption">{t('richText.mathsHint')}</Text>
+        </Stack>
+        {(value.includes('$') || hasScripts(value) || hasTable(value)) && (
           <Button variant="text" icon={Eye} label={t('richText.preview')} onPress={showPreview} />
         )}
       </Row>
+      {hadNestedBlocks && <Notice tone="warning" text={t('richText.nestingWarning')} />}
       {previewBlocks && (
         <Sheet title={t('richText.preview')} onClose={() => setPreviewBlocks(null)}>
           <RichText blocks={previewBlocks} />

@@ -1,0 +1,80 @@
+/**
+ * The editor has no superscripts, subscripts or tables, so it holds them as text: `x^‹2›`, `H_‹2›O`, and a
+ * paragraph for each table row, with `¦` before each cell. Neither prose nor TeX uses these marks.
+ */
+const CELL_MARK = '¦';
+const SCRIPT_PATTERN = /([\^_])‹((?:(?!<\/(?:p|li|h\d)>)[^‹›])*)›/g;
+const ROW_PATTERN = /<(p|li)\b[^>]*>((?:<[bisu]>)*¦.*?)<\/\1>/gs;
+const NESTING_TAG_PATTERN = /<(\/?)(?:ul|ol|table)\b/g;
+
+export function hasScripts(html: string): boolean {
+  return /<su[bp]>/.test(html);
+}
+
+export function hasTable(html: string): boolean {
+  return html.includes('<tr>');
+}
+
+/** Whether a list or a table lies inside another, which the editor moves to the outer level. */
+export function hasNestedBlocks(html: string): boolean {
+  let depth = 0;
+  for (const [, closingSlash] of html.matchAll(NESTING_TAG_PATTERN)) {
+    depth += closingSlash ? -1 : 1;
+    if (depth > 1) return true;
+  }
+  return false;
+}
+
+/** A header cell becomes bold text and a cell's blocks become one line, which is also how they are drawn. */
+function encodeRow(cellsHtml: string): string {
+  const line = cellsHtml
+    .replace(/<th>(.*?)<\/th>/gs, '<td><b>$1</b></td>')
+    .replaceAll('<td>', `${CELL_MARK} `)
+    .replace(/<\/?(?:td|p|br|h\d|blockquote|pre|ul|ol|li|tr)\b[^>]*>/g, ' ');
+  return `<p>${line.replace(/[ \t\r\n]+/g, ' ').trim()}</p>`;
+}
+
+/** A style that spans a `CELL_MARK` is closed at the end of one cell and opened again in the next. */
+function decodeRow(lineHtml: string): string {
+  const openTagNames: string[] = [];
+  const cells = lineHtml.split(CELL_MARK).map((cellHtml) => {
+    const openingTags = openTagNames.map((name) => `<${name}>`);
+    for (const [, closingSlash, name = ''] of cellHtml.matchAll(/<(\/?)([bisu])>/g)) {
+      if (closingSlash) openTagNames.pop();
+      else openTagNames.push(name);
+    }
+    const closingTags = openTagNames.map((name) => `</${name}>`).reverse();
+    return ['<td>', ...openingTags, cellHtml.trim(), ...closingTags, '</td>'].join('');
+  });
+  return `<table><tr>${cells.slice(1).join('')}</tr></table>`;
+}
+
+/** Each pass decodes the innermost scripts. */
+function decodeScripts(html: string): string {
+  const decodedHtml = html.replace(SCRIPT_PATTERN, (_match, sign: string, content: string) =>
+    sign === '^' ? `<sup>${content}</sup>` : `<sub>${content}</sub>`,
+  );
+  return decodedHtml === html ? html : decodeScripts(decodedHtml);
+}
+
+/** `sanitizedHtml` comes from the server, so its tags are in lower case and only links have attributes. */
+export function encodeEditorHtml(sanitizedHtml: string): string {
+  return sanitizedHtml
+    .replaceAll('<sup>', '^‹')
+    .replaceAll('<sub>', '_‹')
+    .replace(/<\/su[bp]>/g, '›')
+    .replace(/<\/?table>/g, '')
+    .replace(/<tr>(.*?)<\/tr>/gs, (_match, cellsHtml: string) => encodeRow(cellsHtml));
+}
+
+export function decodeEditorHtml(editorHtml: string): string {
+  // On Android the editor writes every character outside ASCII as a numeric reference.
+  const html = editorHtml.replace(/&#(166|8249|8250);/g, (_match, code: string) =>
+    String.fromCharCode(Number(code)),
+  );
+  return decodeScripts(html)
+    .replace(ROW_PATTERN, (_match, tagName: string, lineHtml: string) =>
+      tagName === 'li' ? `<li>${decodeRow(lineHtml)}</li>` : decodeRow(lineHtml),
+    )
+    .replace(/<\/table>\s*<table>/g, '');
+}
