@@ -13,8 +13,10 @@ import {
 import { STALL_TIMEOUT_MS } from '../app/src/offline/runWithStallTimeout';
 import { serveWebBuild } from '../server/src/http/serveWebBuild';
 import {
+  buildStudentBatchPath,
   captureScreen,
   expect,
+  fillField,
   findButton,
   findField,
   findText,
@@ -26,7 +28,12 @@ import {
 } from './support';
 import { addAssignment, createAssignment } from './support/assignment';
 import { submitPhoto } from './support/classwork';
-import { listCachedAssets, listDeviceFiles, readPersistedCache } from './support/deviceStorage';
+import {
+  listCachedAssets,
+  listDeviceFiles,
+  readPersistedCache,
+  writeStoredValue,
+} from './support/deviceStorage';
 
 const UPLOAD_URL_PATTERN = /\/api\/uploads\//;
 const SUBMISSION_URL_PATTERN = /\/submission$/;
@@ -356,6 +363,58 @@ test('a refused item does not block the next, and its pages can still be saved',
   await pressButton(page, 'Discard');
   await pressButton(page.getByRole('dialog'), 'Discard');
   await expect.poll(() => listDeviceFiles(page, 'unsent')).toEqual([]);
+});
+
+test('the draft answer to a deleted item can be read, copied and discarded', async ({
+  server,
+  openDevice,
+}) => {
+  const { classroom, student, path, contentId } = await createAssignment(server);
+  const answer = 'The roots are 2 and 3, because (x − 2)(x − 3) = 0.';
+  const page = await openDevice(student, path, { permissions: ['clipboard-read', 'clipboard-write'] });
+  await fillField(page, /^Typed answer/, answer);
+  await pickFiles(page, 'Take photo', await createNotebookPhoto());
+  await findButton(page, /^Remove/).waitFor();
+
+  await classroom.owner.api.content.remove({ ...classroom.params, contentId });
+  await expect(findText(page, 'This is no longer here.')).toBeVisible();
+  await expect(findText(page, answer)).toBeVisible();
+  await captureScreen(page, 'offline-draft-of-deleted-item');
+
+  await page.goto('/unsent');
+  await expect(findText(page, 'Work on Quadratics')).toBeVisible();
+  await expect(findButton(page, 'Open page.jpg')).toBeVisible();
+  await captureScreen(page, 'offline-drafts');
+  await pressButton(page, 'Copy');
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(answer);
+  await pressButton(page, 'Discard');
+  await pressButton(page.getByRole('dialog'), 'Discard');
+  await expect(findText(page, 'Everything is sent')).toBeVisible();
+});
+
+test('the draft reply to a deleted doubt stays readable', async ({ server, openDevice }) => {
+  const { classroom, student } = await createAssignment(server);
+  const { id: doubtId } = await student.api.doubts.ask({ ...student.params, text: 'Why two roots?' });
+  const page = await openDevice(student, `${buildStudentBatchPath(student)}/doubts/${doubtId}`);
+  await page.getByRole('textbox').fill('And when are they equal?');
+  await classroom.owner.api.doubts.delete({ ...classroom.params, doubtId });
+  await expect(findText(page, 'This is no longer here.')).toBeVisible();
+  await expect(findText(page, 'And when are they equal?')).toBeVisible();
+});
+
+test('Unsent work lists a stored draft that has no label, and no other account’s draft', async ({
+  server,
+  openDevice,
+}) => {
+  const { student, contentId } = await createAssignment(server);
+  const page = await openDevice(student, '/unsent');
+  await findText(page, 'Everything is sent').waitFor();
+  const name = `submission:${student.studentId}:${contentId}`;
+  await writeStoredValue(page, `draft:v1:${student.userId}:${name}`, { text: 'x = 2', attachments: [] });
+  await writeStoredValue(page, `draft:v1:otherUser:${name}`, { text: 'x = 5', attachments: [] });
+  await page.reload();
+  await expect(findText(page, 'x = 2')).toBeVisible();
+  await expect(findText(page, 'x = 5')).toBeHidden();
 });
 
 test('work that the server refused can be edited and sent again', async ({ server, openDevice }) => {

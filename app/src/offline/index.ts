@@ -1,7 +1,7 @@
 export type { OutboxItem } from './Outbox';
 export * from './OutboxItemStatus';
 export { useAllOutboxItems, useOutbox, useOutboxItems } from './OutboxProvider';
-export { getDownloadsDirectory, getUnsentDirectory } from './storageKeys';
+export { getDownloadsDirectory, getDraftKeyPrefix, getUnsentDirectory } from './storageKeys';
 export { uploadLocalFile, type LocalFile } from './transferFiles';
 export { useReleaseFiles } from './unsentFiles';
 export * from './useDraft';

@@ -5,21 +5,13 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useApiQuery, useApiWrite } from '../../api';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
-import {
-  Badge,
-  Button,
-  createStyles,
-  QueryView,
-  Row,
-  Screen,
-  spacing,
-  TOUCH_TARGET_SIZE,
-  useConfirm,
-} from '../../ui';
+import { Badge, Button, createStyles, Row, Screen, spacing, TOUCH_TARGET_SIZE, useConfirm } from '../../ui';
 import { useMarkPathRead } from '../notifications';
+import { DraftQueryView } from '../offline';
 import { buildThreadPath } from './buildThreadPath';
 import { DoubtStatusBadge } from './DoubtStatusBadge';
 import { ThreadView } from './ThreadView';
+import { buildReplyDraftName } from './usePostDraft';
 
 function canManageDoubt({ studentId }: DoubtParams, thread: DoubtThread): boolean {
   return studentId === undefined || thread.question.isMine;
@@ -84,7 +76,9 @@ export default function DoubtScreen({ params }: { params: DoubtParams }) {
       ]}
       tabs={query.data && <StatusBar params={params} thread={query.data} />}
     >
-      <QueryView query={query}>{(thread) => <ThreadView params={params} thread={thread} />}</QueryView>
+      <DraftQueryView query={query} draftName={buildReplyDraftName(params)}>
+        {(thread) => <ThreadView params={params} thread={thread} />}
+      </DraftQueryView>
     </Screen>
   );
 }

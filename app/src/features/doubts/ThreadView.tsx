@@ -9,7 +9,7 @@ import { ActionMenu, Stack, useConfirm } from '../../ui';
 import { Bubble, PostBubble } from './PostBubble';
 import { ReplyComposer } from './ReplyComposer';
 import { UnsentPostContent } from './UnsentPostContent';
-import { usePostDraft } from './usePostDraft';
+import { buildReplyDraftName, usePostDraft } from './usePostDraft';
 
 function ReplyMenu({ params, reply }: { params: DoubtParams; reply: Post }) {
   const t = useTranslate();
@@ -36,7 +36,7 @@ function ReplyMenu({ params, reply }: { params: DoubtParams; reply: Post }) {
 
 export function ThreadView({ params, thread }: { params: DoubtParams; thread: DoubtThread }) {
   const { workspaceId, doubtId, studentId } = params;
-  const postDraft = usePostDraft(`reply:${studentId ?? 'staff'}:${doubtId}`);
+  const postDraft = usePostDraft(buildReplyDraftName(params));
   const unsentReplies = useOutboxItems('doubts.reply').filter(
     ({ input }) => input.doubtId === doubtId && input.studentId === studentId,
   );

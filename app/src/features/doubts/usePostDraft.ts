@@ -1,4 +1,5 @@
 import type { StudentBatchParams } from '@tuition/core/common';
+import type { DoubtParams } from '@tuition/core/doubts';
 import { UserFacingError } from '../../api';
 import { useDraft, useOutbox, type OutboxItem } from '../../offline';
 import { isLocalFile, type Attachment } from '../files';
@@ -37,4 +38,8 @@ export type PostDraft = ReturnType<typeof usePostDraft>;
 
 export function useDoubtDraft({ studentId, batchId }: StudentBatchParams): PostDraft {
   return usePostDraft(`doubt:${studentId}:${batchId}`);
+}
+
+export function buildReplyDraftName({ studentId, doubtId }: DoubtParams): string {
+  return `reply:${studentId ?? 'staff'}:${doubtId}`;
 }

@@ -11,8 +11,10 @@ import {
   useOutbox,
   type OutboxItem,
 } from '../../offline';
-import { ActionMenu, EmptyState, Panel, Row, Screen, ScrollBody, Stack, Text } from '../../ui';
+import { ActionMenu, EmptyState, Panel, Row, Screen, ScrollBody, Section, Stack, Text } from '../../ui';
 import { AttachmentList } from '../files';
+import { DraftPanel } from './DraftPanel';
+import { useWrittenDrafts } from './useWrittenDrafts';
 
 function UnsentItemPanel({ item }: { item: OutboxItem }) {
   const t = useTranslate();
@@ -60,6 +62,7 @@ export default function UnsentWorkScreen() {
   const t = useTranslate();
   const outbox = useOutbox();
   const items = useAllOutboxItems();
+  const drafts = useWrittenDrafts();
   const canSend = useIsOnline() && items.some((item) => item.state === 'waiting');
   return (
     <Screen
@@ -68,14 +71,21 @@ export default function UnsentWorkScreen() {
       mainAction={canSend && { label: t('offline.sendNow'), onPress: () => outbox.sendWaitingItems() }}
     >
       <ScrollBody gap="md">
-        {items.length === 0 ? (
+        {items.length === 0 && drafts?.length === 0 && (
           <EmptyState icon={CloudCheck} title={t('offline.emptyTitle')} message={t('offline.emptyMessage')} />
-        ) : (
-          <Text color="muted">{t('offline.intro')}</Text>
         )}
+        {items.length > 0 && <Text color="muted">{t('offline.intro')}</Text>}
         {items.map((item) => (
           <UnsentItemPanel key={item.id} item={item} />
         ))}
+        {drafts !== undefined && drafts.length > 0 && (
+          <Section title={t('offline.drafts')}>
+            <Text color="muted">{t('offline.draftsIntro')}</Text>
+            {drafts.map((draft) => (
+              <DraftPanel key={draft.name} draft={draft} />
+            ))}
+          </Section>
+        )}
       </ScrollBody>
     </Screen>
   );

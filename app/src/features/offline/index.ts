@@ -1,1 +1,2 @@
+export * from './DraftQueryView';
 export * from './UnsentWorkBanner';

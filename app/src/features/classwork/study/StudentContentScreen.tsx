@@ -3,12 +3,13 @@ import { useEffect } from 'react';
 import { useApiQuery, type RouteOutput } from '../../../api';
 import { useTranslate } from '../../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../../navigation';
-import { Button, Footer, Notice, QueryView, Screen, ScrollBody, Section } from '../../../ui';
+import { Button, Footer, Notice, Screen, ScrollBody, Section } from '../../../ui';
 import { useMarkPathRead } from '../../notifications';
+import { DraftQueryView } from '../../offline';
 import { useSiblings } from '../../students';
 import { ContentDetails } from '../ContentDetails';
 import { StudentWork } from './StudentWork';
-import { useStudentWork } from './useStudentWork';
+import { buildWorkDraftName, useStudentWork } from './useStudentWork';
 
 function StudentContent({
   params,
@@ -68,7 +69,9 @@ export default function StudentContentScreen({ params }: ScreenProps<'StudentCon
       title={t(query.data ? `content.types.${query.data.type}` : 'content.title')}
       subtitle={sibling?.name}
     >
-      <QueryView query={query}>{(content) => <StudentContent params={params} content={content} />}</QueryView>
+      <DraftQueryView query={query} draftName={buildWorkDraftName(params)}>
+        {(content) => <StudentContent params={params} content={content} />}
+      </DraftQueryView>
     </Screen>
   );
 }

@@ -4,9 +4,9 @@ import { OutboxItemStatus } from '../../../offline';
 import { Button, Notice, Stack, Text, TextInput, useConfirm } from '../../../ui';
 import { AttachmentInput, AttachmentList } from '../../files';
 import { SubmittedWork } from './SubmittedWork';
-import type { StudentWorkState } from './useStudentWork';
+import type { StudentWorkState, WorkContent } from './useStudentWork';
 
-function UnsentWork({ workspaceId, work }: { workspaceId: string; work: StudentWorkState['draft'] }) {
+function UnsentWork({ workspaceId, work }: { workspaceId: string; work: WorkContent }) {
   return (
     <>
       {work.text !== '' && <Text selectable>{work.text}</Text>}

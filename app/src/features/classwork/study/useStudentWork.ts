@@ -4,9 +4,18 @@ import { UserFacingError, type RouteInput, type RouteOutput } from '../../../api
 import { useDraft, useOutbox, useOutboxItems } from '../../../offline';
 import { isLocalFile, type Attachment } from '../../files';
 
-const EMPTY_DRAFT = { text: '', attachments: [] as Attachment[] };
+export interface WorkContent {
+  text: string;
+  attachments: Attachment[];
+}
+
+const EMPTY_WORK: WorkContent = { text: '', attachments: [] };
 
 export type StudentWorkState = ReturnType<typeof useStudentWork>;
+
+export function buildWorkDraftName({ studentId, contentId }: RouteInput<'content.getForStudent'>): string {
+  return `submission:${studentId}:${contentId}`;
+}
 
 /** A student's work on one item: a draft, then an outbox item, then a submission. */
 export function useStudentWork(
@@ -15,13 +24,15 @@ export function useStudentWork(
 ) {
   const { workspaceId, studentId, batchId, contentId } = params;
   const outbox = useOutbox();
-  const draftState = useDraft(`submission:${studentId}:${contentId}`, EMPTY_DRAFT);
+  const label = { key: 'submissions.outboxLabel', params: { title: content.title } } as const;
+  // The stored label names the draft in Unsent work, also after the item is deleted.
+  const draftState = useDraft(buildWorkDraftName(params), { ...EMPTY_WORK, label });
   const { draft, updateDraft, clearDraft } = draftState;
   const unsentItem = useOutboxItems('submissions.submit').find(
     ({ input }) => input.contentId === contentId && input.studentId === studentId,
   );
 
-  function getUnsentWork(): typeof EMPTY_DRAFT {
+  function getUnsentWork(): WorkContent {
     const { text = '', fileIds = [], filePositions = [] } = unsentItem?.input ?? {};
     const storedFiles = fileIds.flatMap(
       (fileId) => content.submission?.files.find(({ id }) => id === fileId) ?? [],
@@ -47,7 +58,7 @@ export function useStudentWork(
         savedAt: new Date().toISOString(),
       },
       files,
-      label: { key: 'submissions.outboxLabel', params: { title: content.title } },
+      label,
       screenPath: `/s/${workspaceId}/${studentId}/batches/${batchId}/content/${contentId}`,
     });
     await clearDraft();
