@@ -27,6 +27,11 @@ body,
   outline-offset: -2px;
 }
 
+/* The rich-text editor's padding lies outside its editable element, so the ring moves out to clear the text. */
+[contenteditable]:focus-visible {
+  outline-offset: 10px;
+}
+
 /* A second, white ring shows on filled controls. Both are drawn above the control's children. */
 :is(button, div[role]):not([contenteditable]):focus-visible::after {
   content: '';

@@ -44,6 +44,7 @@ export function RichTextInput({ value = '', onChange, ...frameProps }: RichTextI
 
   return (
     <FieldFrame {...frameProps}>
+      {hadNestedBlocks && <Notice tone="warning" text={t('richText.nestingWarning')} />}
       <View
         role="group"
         aria-label={frameProps.label}
@@ -53,7 +54,7 @@ export function RichTextInput({ value = '', onChange, ...frameProps }: RichTextI
           <RichTextEditor label={frameProps.label} initialHtml={value} onChange={onChange} />
         </Suspense>
       </View>
-      <Row justify="space-between">
+      <Row align="flex-start">
         <Stack fills gap="xs">
           {hasScripts(value) && <Text variant="caption">{t('richText.scriptsHint')}</Text>}
           {hasTable(value) && <Text variant="caption">{t('richText.tableHint')}</Text>}
@@ -63,7 +64,6 @@ export function RichTextInput({ value = '', onChange, ...frameProps }: RichTextI
           <Button variant="text" icon={Eye} label={t('richText.preview')} onPress={showPreview} />
         )}
       </Row>
-      {hadNestedBlocks && <Notice tone="warning" text={t('richText.nestingWarning')} />}
       {previewBlocks && (
         <Sheet title={t('richText.preview')} onClose={() => setPreviewBlocks(null)}>
           <RichText blocks={previewBlocks} />

@@ -15,8 +15,7 @@ export const offline = {
   sendNow: 'Send now',
   open: 'Open',
   drafts: 'Drafts',
-  draftsIntro:
-    'You started these and did not send them. They stay on this device until you send or discard them.',
+  draftsIntro: 'These stay on this device until you send or discard them.',
   draftKept: 'What you wrote was not sent. It stays on this device until you discard it.',
   emptyTitle: 'Everything is sent',
   emptyMessage: 'Work and doubts that you write without a signal wait here until they are sent.',
