@@ -22,6 +22,7 @@ export function createStandInPush(storage: KeyValueStore): Push {
       return { type: 'fcmToken', token };
     },
     unsubscribe: () => storage.removeItem(TOKEN_KEY),
+    setMuted: async () => {},
     addOpenListener: () => noop,
   };
 }

@@ -6,14 +6,18 @@ import {
   getMessaging,
   getToken,
   hasPermission,
+  isDeviceRegisteredForRemoteMessages,
   onNotificationOpenedApp,
+  registerDeviceForRemoteMessages,
   requestPermission,
+  unregisterDeviceForRemoteMessages,
   type RemoteMessage,
 } from '@react-native-firebase/messaging';
 import { noop } from 'es-toolkit';
 import { PermissionsAndroid, Platform } from 'react-native';
 import type { KeyValueStore } from '../../src/ports/KeyValueStore';
 import type { Push, PushPermission } from '../../src/ports/Push';
+import androidPushMuting from '../specs/NativePushMutingAndroid';
 
 const PERMISSION_REQUESTED_KEY = 'push:permissionRequested';
 const FIRST_ANDROID_API_WITH_PROMPT = 33;
@@ -53,6 +57,14 @@ export function createPush(storage: KeyValueStore): Push {
 
     async unsubscribe() {
       if (isFirebaseConfigured()) await deleteToken(getMessaging());
+    },
+
+    async setMuted(isMuted) {
+      if (!isFirebaseConfigured()) return;
+      if (Platform.OS === 'android') await androidPushMuting?.setMuted(isMuted);
+      else if (isMuted) await unregisterDeviceForRemoteMessages(getMessaging());
+      else if (!isDeviceRegisteredForRemoteMessages(getMessaging()))
+        await registerDeviceForRemoteMessages(getMessaging());
     },
 
     addOpenListener(listener) {

@@ -15,6 +15,8 @@ export interface Push {
   subscribe(config: PushConfig): Promise<PushTarget>;
   /** Invalidates this device's target, if it has one. It may fail without a connection. */
   unsubscribe(): Promise<void>;
+  /** Stops or resumes showing the pushes that arrive. Muting needs no connection and lasts across restarts. */
+  setMuted(isMuted: boolean): Promise<void>;
   /** Reports each tapped push, including the one that started the app. Returns the function that stops it. */
   addOpenListener(listener: (push: OpenedPush) => void): () => void;
 }

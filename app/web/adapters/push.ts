@@ -1,6 +1,7 @@
 import { pushTargetSchema } from '@tuition/core/notifications';
 import type { OpenedPush, Push, PushPermission } from '../../src/ports/Push';
 import { PUSH_OPENED_MESSAGE_TYPE } from '../serviceWorker/messageTypes';
+import { setPushMuted } from '../serviceWorker/pushMuting';
 
 const PERMISSIONS: Record<NotificationPermission, PushPermission> = {
   granted: 'granted',
@@ -47,6 +48,8 @@ export function createPush(): Push {
       for (const notification of await registration.getNotifications()) notification.close();
       await (await registration.pushManager.getSubscription())?.unsubscribe();
     },
+
+    setMuted: setPushMuted,
 
     addOpenListener(listener) {
       openListener = listener;

@@ -1,5 +1,6 @@
 import type { PushMessage } from '@tuition/core/notifications';
 import { PUSH_OPENED_MESSAGE_TYPE } from './messageTypes';
+import { isPushMuted } from './pushMuting';
 
 declare const self: ServiceWorkerGlobalScope;
 
@@ -13,6 +14,12 @@ function showPush(message: PushMessage): Promise<void> {
   });
 }
 
+async function handlePush(message: PushMessage): Promise<void> {
+  if (!(await isPushMuted())) return showPush(message);
+  // The page could not unsubscribe at sign-out. A push has just arrived, so there is a connection now.
+  await (await self.registration.pushManager.getSubscription())?.unsubscribe();
+}
+
 async function openPush({ notificationId, path }: PushMessage): Promise<void> {
   const [openWindow] = await self.clients.matchAll({ type: 'window' });
   const client = openWindow ?? (await self.clients.openWindow(path));
@@ -22,7 +29,7 @@ async function openPush({ notificationId, path }: PushMessage): Promise<void> {
 
 export function registerPushHandlers(): void {
   self.addEventListener('push', (event) => {
-    if (event.data) event.waitUntil(showPush(event.data.json() as PushMessage));
+    if (event.data) event.waitUntil(handlePush(event.data.json() as PushMessage));
   });
   self.addEventListener('notificationclick', (event) => {
     event.notification.close();

@@ -18,6 +18,7 @@ export function usePushRegistration(): void {
     if (!config || permission !== 'granted' || !isOnline) return undefined;
 
     async function registerDevice(pushConfig: PushConfig) {
+      await push.setMuted(false);
       const target = await push.subscribe(pushConfig);
       if (isEqual(target, registeredTarget.current)) return;
       await client.callRoute('notifications.registerDevice', { target });

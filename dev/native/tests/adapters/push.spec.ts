@@ -8,14 +8,24 @@ import {
   getToken,
   hasPermission,
   onNotificationOpenedApp,
+  registerDeviceForRemoteMessages,
   requestPermission,
+  unregisterDeviceForRemoteMessages,
   type RemoteMessage,
 } from '@react-native-firebase/messaging';
+import { renderHook } from '@testing-library/react-native';
 import type { PushConfig } from '@tuition/core/notifications';
 import { PermissionsAndroid, Platform } from 'react-native';
+import { createNativeAdapters } from '../../../../app/native/adapters';
 import { createPush } from '../../../../app/native/adapters/push';
 import { createKeyValueStore } from '../../../../app/native/adapters/storage';
+import { useStopPushWhileSignedOut } from '../../../../app/src/session/useStopPushWhileSignedOut';
 import { fromPartial } from '../support/fromPartial';
+
+const mockSetAndroidMuted = jest.fn();
+jest.mock('../../../../app/native/specs/NativePushMutingAndroid', () => ({
+  setMuted: (isMuted: boolean) => mockSetAndroidMuted(isMuted),
+}));
 
 const PUSH_DATA = { notificationId: 'n1', path: '/notifications' };
 const CONFIG = fromPartial<PushConfig>({ isFcmEnabled: true });
@@ -57,6 +67,20 @@ test('subscribing gives the FCM token', async () => {
 test('unsubscribing deletes the token', async () => {
   await createNewPush().unsubscribe();
   expect(deleteToken).toHaveBeenCalled();
+});
+
+test('signing out mutes push, also when deleting the token fails', async () => {
+  jest.mocked(deleteToken).mockRejectedValueOnce(new Error('SERVICE_NOT_AVAILABLE'));
+  const adapters = createNativeAdapters('http://127.0.0.1');
+  await renderHook(() => useStopPushWhileSignedOut(adapters, true));
+  expect(mockSetAndroidMuted.mock.calls).toEqual(isAndroid ? [[true]] : []);
+  expect(unregisterDeviceForRemoteMessages).toHaveBeenCalledTimes(isAndroid ? 0 : 1);
+});
+
+test('unmuting enables the receivers on Android, and registers with APNs on iOS', async () => {
+  await createNewPush().setMuted(false);
+  expect(mockSetAndroidMuted.mock.calls).toEqual(isAndroid ? [[false]] : []);
+  expect(registerDeviceForRemoteMessages).toHaveBeenCalledTimes(isAndroid ? 0 : 1);
 });
 
 test('the push that started the app is reported', async () => {

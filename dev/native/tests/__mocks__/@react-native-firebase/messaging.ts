@@ -13,5 +13,8 @@ export const getInitialNotification = jest.fn(async () => null);
 export const getMessaging = jest.fn();
 export const getToken = jest.fn();
 export const hasPermission = jest.fn();
+export const isDeviceRegisteredForRemoteMessages = jest.fn();
 export const onNotificationOpenedApp = jest.fn();
+export const registerDeviceForRemoteMessages = jest.fn();
 export const requestPermission = jest.fn();
+export const unregisterDeviceForRemoteMessages = jest.fn();
