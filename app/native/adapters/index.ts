@@ -8,7 +8,7 @@ import { PdfViewer } from './PdfViewer';
 import { planBilling } from './planBilling';
 import { createPush } from './push';
 import { QrScanner } from './QrScanner';
-import { sessionStore } from './sessionStore';
+import { createSessionStore } from './sessionStore';
 import { sharing } from './sharing';
 import { createKeyValueStore } from './storage';
 import { webRtc } from './webRtc';
@@ -30,7 +30,7 @@ export function createNativeAdapters(serverUrl: string): DeviceAdapters {
     QrScanner,
     // A phone keeps no URL outside the navigator, which is unmounted on sign-out.
     resetLocation: () => {},
-    sessionStore,
+    sessionStore: createSessionStore(storage),
     sharing,
     storage,
     webRtc,

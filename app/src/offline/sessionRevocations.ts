@@ -7,7 +7,7 @@ const KEY_PREFIX = 'revocation:v1:';
 
 type Adapters = Pick<DeviceAdapters, 'serverUrl' | 'storage'>;
 
-export function queueRevocation({ storage }: Adapters, token: string): Promise<void> {
+export function queueRevocation(storage: Adapters['storage'], token: string): Promise<void> {
   return storage.setItem(KEY_PREFIX + nanoid(), token);
 }
 

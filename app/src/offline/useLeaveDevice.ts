@@ -14,7 +14,7 @@ export function useLeaveDevice(): () => Promise<void> {
   const adapters = useAdapters();
   const { token, endSession } = useSession();
   return async () => {
-    await queueRevocation(adapters, token);
+    await queueRevocation(adapters.storage, token);
     await Promise.race([sendRevocations(adapters), delay(REVOCATION_WAIT_MS)]);
     await endSession();
     adapters.resetLocation();

@@ -5,12 +5,13 @@ import { Share } from 'react-native';
 import { setGenericPassword } from 'react-native-keychain';
 import { deviceLanguage } from '../../../../app/native/adapters/deviceLanguage';
 import { network } from '../../../../app/native/adapters/network';
-import { sessionStore } from '../../../../app/native/adapters/sessionStore';
+import { createSessionStore } from '../../../../app/native/adapters/sessionStore';
 import { sharing } from '../../../../app/native/adapters/sharing';
 import { createKeyValueStore } from '../../../../app/native/adapters/storage';
 
 describe('sessionStore', () => {
   const session = { userId: 'user', token: 'token' };
+  const sessionStore = createSessionStore(createKeyValueStore());
 
   test('reads back a written session', async () => {
     await sessionStore.writeSession(session);
@@ -26,6 +27,33 @@ describe('sessionStore', () => {
   test('keeps the token from being restored to another device', async () => {
     await sessionStore.writeSession(session);
     expect(jest.mocked(setGenericPassword).mock.lastCall?.[2]?.accessible).toMatch(/ThisDeviceOnly$/);
+  });
+
+  /** Returns empty storage, while the keychain still holds `session`. */
+  async function reinstallApp() {
+    await sessionStore.writeSession(session);
+    return createKeyValueStore();
+  }
+
+  test('a reinstalled app starts signed out', async () => {
+    expect(await createSessionStore(await reinstallApp()).readSession()).toBeNull();
+  });
+
+  test('a reinstalled app queues one revocation of the old session', async () => {
+    const storage = await reinstallApp();
+    await createSessionStore(storage).readSession();
+    await createSessionStore(storage).readSession();
+    const keys = await storage.listKeys('revocation:');
+    expect(await Promise.all(keys.map((key) => storage.getItem(key)))).toEqual([session.token]);
+  });
+
+  test("an upgraded app that has only the account's cache stays signed in, also once that is dropped", async () => {
+    await sessionStore.writeSession(session);
+    const storage = createKeyValueStore();
+    await storage.setItem('cache:user', '{}');
+    expect(await createSessionStore(storage).readSession()).toEqual(session);
+    await storage.removeItem('cache:user');
+    expect(await createSessionStore(storage).readSession()).toEqual(session);
   });
 });
 
