@@ -68,6 +68,7 @@ test.each([
   ['Doubled: submission', 'submissions', { $mul: { version: 2 } }],
   ['Wrong total: batch', 'batches', { $inc: { activeCount: 1 } }],
   ['Wrong total: workspace', 'workspaces', { $inc: { 'usage.storageBytes': 1 } }],
+  ['Wrong total: studentProgress', 'studentProgress', { $inc: { 'figures.marks': 1 } }],
   ['Wrong total: feeAccount', 'feeAccounts', { $inc: { balanceInr: 1 } }],
   ['Wrong total: feeTotals', 'feeTotals', { $inc: { paidInr: 1 } }],
 ])('"%s" is reported after a change to %s', async (expectedText, collectionName, update) => {

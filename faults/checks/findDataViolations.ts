@@ -1,5 +1,7 @@
 import { union } from 'es-toolkit';
 import type { RunningServer } from '../../dev/support/users';
+import { refreshProgressJob } from '../../server/src/features/analytics/refreshProgress';
+import { runJob } from '../../server/src/jobs/job';
 import type { Journal } from '../workload/Journal';
 import { listStoredFacts } from './listStoredFacts';
 import { readStoredData } from './readStoredData';
@@ -28,6 +30,8 @@ function countFacts(facts: string[]): Term[] {
  * was acknowledged, so a stored fact that the journal lacks is a second effect of some write.
  */
 export async function findDataViolations(server: RunningServer, journal: Journal): Promise<string[]> {
+  // This refreshes only the batches that a write has expired, as a request for analytics does.
+  await runJob(server.runtime, refreshProgressJob);
   const data = await readStoredData(server);
   const storedFacts = await listStoredFacts(data, server.runtime.services.fileStore);
   return [

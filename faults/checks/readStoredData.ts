@@ -2,6 +2,7 @@ import { getStoredCollection } from '../../dev/support/classroom';
 import type { RunningServer } from '../../dev/support/users';
 import { enrolmentCollection, memberCollection, workspaceCollection } from '../../server/src/access';
 import type { BaseDocument, CollectionDefinition } from '../../server/src/db';
+import { studentProgressCollection } from '../../server/src/features/analytics/store';
 import { batchCollection } from '../../server/src/features/batches/store';
 import { submissionCollection } from '../../server/src/features/classwork/store';
 import { attemptCollection } from '../../server/src/features/exams/store';
@@ -31,6 +32,7 @@ export async function readStoredData(server: RunningServer) {
     files: await readAll(fileCollection),
     submissions: await readAll(submissionCollection),
     attempts: await readAll(attemptCollection),
+    studentProgress: await readAll(studentProgressCollection),
     payments: await readAll(ledgerEntryCollection),
     feeRecords: await readAll(feeRecordCollection),
     feeAccounts: await readAll(feeAccountCollection),

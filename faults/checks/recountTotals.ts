@@ -17,6 +17,10 @@ export function* listStoredTotals(data: StoredData): Generator<Term> {
     yield [`student ${_id} activeEnrolmentCount`, activeEnrolmentCount];
   for (const { workspaceId, financialYear, receiptCount } of data.receiptCounters)
     yield [`workspace ${workspaceId} ${financialYear} receiptCount`, receiptCount];
+  for (const { studentId, batchId, figures } of data.studentProgress) {
+    yield [`studentProgress ${studentId} ${batchId} marks`, figures.marks];
+    yield [`studentProgress ${studentId} ${batchId} maxMarks`, figures.maxMarks];
+  }
 
   for (const { _id, balanceInr, credits } of data.feeAccounts) {
     yield [`feeAccount ${_id} balanceInr`, balanceInr];
@@ -51,6 +55,14 @@ export function* recountTotals(data: StoredData): Generator<Term> {
   for (const { batchId, studentId, status } of data.enrolments) {
     if (status === 'active' || status === 'pending') yield [`batch ${batchId} ${status}Count`, 1];
     if (status === 'active') yield [`student ${studentId} activeEnrolmentCount`, 1];
+  }
+  for (const submission of data.submissions) {
+    const { studentId, marks, maxMarks } = submission;
+    if (marks === null) continue;
+    for (const batchId of [submission.batchId, null]) {
+      yield [`studentProgress ${studentId} ${batchId} marks`, marks];
+      yield [`studentProgress ${studentId} ${batchId} maxMarks`, maxMarks ?? 0];
+    }
   }
 
   for (const { _id, workspaceId, paidOn, amountInr } of data.payments) {

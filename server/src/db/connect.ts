@@ -10,6 +10,8 @@ export async function connectDatabase(mongodbUrl: string): Promise<MongoClient> 
     waitQueueTimeoutMS: DEFAULT_REQUEST_TIMEOUT_MS,
     socketTimeoutMS: 120_000,
     writeConcern: { w: 'majority' },
+    // The driver itself encoded every stored string, and validating reads each one a second time.
+    enableUtf8Validation: false,
   }).catch((error: Error) => {
     throw new SetupError(`Cannot connect to MongoDB (${error.message}). Start it, or correct MONGODB_URL.`);
   });

@@ -48,6 +48,14 @@ export function runSerialTransaction<CurrentScope extends WorkspaceScope, Result
   return scope.runtime.writeQueue.runTask(scope.workspace._id, () => runTransaction(scope, operation));
 }
 
+/**
+ * Returns a scope for a read that may run in parallel with the transaction's operations. It does not see the
+ * transaction's writes. A read inside a transaction takes no lock either.
+ */
+export function leaveTransaction<CurrentScope extends Scope>(scope: CurrentScope): CurrentScope {
+  return { ...scope, transaction: undefined };
+}
+
 /** Defers a best-effort side effect until the transaction commits. Outside a transaction it starts at once. */
 export function runAfterCommit(scope: Scope, callback: CommitCallback): void {
   if (scope.transaction) scope.transaction.commitCallbacks.push(callback);

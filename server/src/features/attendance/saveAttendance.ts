@@ -1,9 +1,11 @@
 import type { ApiInputs } from '@tuition/core/contract';
 import { buildClassId, type ClassParams, type ClassPlan } from '@tuition/core/timetable';
-import { enrolmentCollection, getCollection } from '../../access';
+import { getCollection } from '../../access';
 import { createError } from '../../errors';
 import type { StaffScope } from '../../scope';
+import { leaveTransaction } from '../../writes';
 import { expireProgress } from '../batches';
+import { areEnrolled } from '../enrolments';
 import { describeClass, getClass, storeClassPlan } from '../timetable';
 import { attendanceCollection } from './store';
 
@@ -22,16 +24,13 @@ export async function saveAttendance(
   input: ApiInputs['attendance']['save'],
 ): Promise<void> {
   const { batchId, classKey, presentIds, absentIds, version } = input;
-  const { batch, plan } = await getClass(scope, input);
+  const [{ batch, plan }, areAllEnrolled] = await Promise.all([
+    getClass(scope, input),
+    // Any status is accepted, because a student may have left while the attendance waited in an outbox.
+    areEnrolled(leaveTransaction(scope), batchId, [...presentIds, ...absentIds]),
+  ]);
   assertCanSave(scope, plan, version);
-
-  // Any status is accepted, because a student may have left while the attendance waited in an outbox.
-  const studentIds = [...presentIds, ...absentIds];
-  const enrolledCount = await getCollection(scope, enrolmentCollection).countDocuments({
-    studentId: { $in: studentIds },
-    batchId,
-  });
-  if (enrolledCount !== studentIds.length) throw createError('BAD_REQUEST', 'attendance.errors.notInBatch');
+  if (!areAllEnrolled) throw createError('BAD_REQUEST', 'attendance.errors.notInBatch');
 
   const { date, start } = plan.time;
   const { startsAt } = describeClass(scope, batch, plan);

@@ -13,7 +13,8 @@ import {
 } from '@tuition/dev/testing';
 import { addHours } from 'date-fns';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
-import { submissionCollection } from './store';
+import { buildSubmission } from './buildSubmission';
+import { contentCollection, submissionCollection } from './store';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -209,13 +210,39 @@ describe('editing and removing', () => {
       student.api.submissions.submit({ ...params, ...student.params, text: 'x = 2' }),
       api.content.remove(params),
     ]);
-    await expect
-      .poll(
-        () =>
-          getStoredCollection(server, submissionCollection).countDocuments({ contentId: params.contentId }),
-        { timeout: 10_000 },
-      )
-      .toBe(0);
+    await runJobAfterHours('sync-submissions', 1);
+    expect(
+      await getStoredCollection(server, submissionCollection).countDocuments({ contentId: params.contentId }),
+    ).toBe(0);
+  });
+});
+
+describe('a submission that commits after a change to its item, in a process that then crashes', () => {
+  async function storeOutdatedSubmission(changeItem) {
+    const params = await createAssignment(classroom);
+    const submissions = getStoredCollection(server, submissionCollection);
+    const filter = { contentId: params.contentId };
+    const content = await getStoredCollection(server, contentCollection).findOneOrThrow({
+      _id: params.contentId,
+    });
+    await changeItem(params);
+    await submissions.insertOne({
+      ...buildSubmission(content, student.studentId),
+      workspaceId: params.workspaceId,
+    });
+    await runJobAfterHours('sync-submissions', 1);
+    return submissions.find(filter);
+  }
+
+  test('follows the edit', async () => {
+    const submissions = await storeOutdatedSubmission((params) =>
+      api.content.update({ ...params, type: 'assignment', title: 'Roots', maxMarks: 50 }),
+    );
+    expect(submissions).toMatchObject([{ contentTitle: 'Roots', maxMarks: 50 }]);
+  });
+
+  test('follows the removal', async () => {
+    expect(await storeOutdatedSubmission((params) => api.content.remove(params))).toEqual([]);
   });
 });
 

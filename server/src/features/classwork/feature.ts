@@ -4,11 +4,17 @@ import { expireProgress } from '../batches';
 import { listExportSheets } from './exportSheets';
 import { publishScheduledContentJob } from './publishContent';
 import { remindDueWorkJob } from './reminders';
-import { contentCollection, savedCommentsCollection, submissionCollection } from './store';
+import {
+  contentCollection,
+  savedCommentsCollection,
+  submissionCollection,
+  submissionSyncCollection,
+} from './store';
+import { syncSubmissionsJob } from './syncSubmissions';
 
 export const classworkFeature: ServerFeature = {
-  collections: [contentCollection, submissionCollection, savedCommentsCollection],
-  jobs: [publishScheduledContentJob, remindDueWorkJob],
+  collections: [contentCollection, submissionCollection, submissionSyncCollection, savedCommentsCollection],
+  jobs: [publishScheduledContentJob, remindDueWorkJob, syncSubmissionsJob],
   listExportSheets,
 
   async exportPerson(scope, { userId, studentIds }) {

@@ -3,33 +3,46 @@ import type { ApiInputs } from '@tuition/core/contract';
 import { getEffectiveStatus } from '@tuition/core/enrolments';
 import type { MessageKey } from '@tuition/core/i18n';
 import { subHours } from 'date-fns/subHours';
-import { enrolmentCollection, getCollection } from '../../access';
+import { enrolmentCollection, getCollection, type EnrolmentDocument } from '../../access';
 import { createError } from '../../errors';
 import type { StaffScope, WorkspaceScope } from '../../scope';
+import { leaveTransaction } from '../../writes';
 import { queueNotification } from '../notifications';
 import { createContentJob } from './createContentJob';
 import { getPublishedContentSummary } from './getContent';
 import { contentCollection, submissionCollection, type ContentSummaryDocument } from './store';
 import { buildContentPath } from './views';
 
-/** Notifies the active students who have not submitted, or who owe a correction. */
-async function remindOutstandingStudents(
+/** Lists the active students who have not submitted, or who owe a correction. */
+async function listOutstandingEnrolments(
+  transactionScope: WorkspaceScope,
+  { batchId, contentId }: { batchId: string; contentId: string },
+) {
+  const scope = leaveTransaction(transactionScope);
+  const [submissions, enrolments] = await Promise.all([
+    getCollection(scope, submissionCollection).find(
+      { contentId, state: { $ne: 'returned' } },
+      { fields: ['studentId'] },
+    ),
+    getCollection(scope, enrolmentCollection).find(
+      { batchId, status: 'active' },
+      { fields: ['studentId', 'userId', 'status', 'validUntil'] },
+    ),
+  ]);
+  const submitterIds = new Set(submissions.map(({ studentId }) => studentId));
+  return enrolments.filter(
+    (enrolment) =>
+      !submitterIds.has(enrolment.studentId) && getEffectiveStatus(enrolment, scope.today) === 'active',
+  );
+}
+
+async function remindStudents(
   scope: WorkspaceScope,
   content: ContentSummaryDocument,
+  outstanding: Pick<EnrolmentDocument, 'studentId' | 'userId'>[],
   key: MessageKey,
 ) {
   const { _id: contentId, batchId, title } = content;
-  const submissions = await getCollection(scope, submissionCollection).find(
-    { contentId, state: { $ne: 'returned' } },
-    { fields: ['studentId'] },
-  );
-  const enrolments = await getCollection(scope, enrolmentCollection).find(
-    { batchId, status: 'active', studentId: { $nin: submissions.map(({ studentId }) => studentId) } },
-    { fields: ['studentId', 'userId', 'status', 'validUntil'] },
-  );
-  const outstanding = enrolments.filter(
-    (enrolment) => getEffectiveStatus(enrolment, scope.today) === 'active',
-  );
   const studentIds = outstanding.filter(({ userId }) => userId !== null).map(({ studentId }) => studentId);
   if (studentIds.length > 0) {
     await queueNotification(scope, {
@@ -44,7 +57,10 @@ async function remindOutstandingStudents(
 
 /** "Remind the rest", which works once an hour for each item. */
 export async function sendManualReminder(scope: StaffScope, request: ApiInputs['submissions']['remind']) {
-  const content = await getPublishedContentSummary(scope, request);
+  const [content, outstanding] = await Promise.all([
+    getPublishedContentSummary(scope, request),
+    listOutstandingEnrolments(scope, request),
+  ]);
   const isAnsweredInApp = content.answerMode === 'upload' || content.answerMode === 'questions';
   if (!isAnsweredInApp || isClosedTest(content, scope.now))
     throw createError('CONFLICT', 'submissions.notAccepted');
@@ -53,7 +69,7 @@ export async function sendManualReminder(scope: StaffScope, request: ApiInputs['
     { $set: { remindedAt: scope.now } },
   );
   if (matchedCount === 0) throw createError('CONFLICT', 'submissions.alreadyReminded');
-  return remindOutstandingStudents(scope, content, 'submissions.reminderNotification');
+  return remindStudents(scope, content, outstanding, 'submissions.reminderNotification');
 }
 
 export const remindDueWorkJob = createContentJob({
@@ -66,6 +82,11 @@ export const remindDueWorkJob = createContentJob({
       { $set: { remindAt: null } },
     );
     const isStillDue = content.dueAt !== null && content.dueAt > scope.now;
-    if (isStillDue) await remindOutstandingStudents(scope, content, 'submissions.dueSoonNotification');
+    if (!isStillDue) return;
+    const outstanding = await listOutstandingEnrolments(scope, {
+      batchId: content.batchId,
+      contentId: content._id,
+    });
+    await remindStudents(scope, content, outstanding, 'submissions.dueSoonNotification');
   },
 });

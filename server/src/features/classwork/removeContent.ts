@@ -8,14 +8,14 @@ import { detachFiles } from '../files';
 import { getContent } from './getContent';
 import { publishContentChange } from './publishContent';
 import { contentCollection } from './store';
-import { deleteSubmissions, syncSubmissionsAfterCommit } from './syncSubmissions';
+import { deleteSubmissions, scheduleSubmissionSync } from './syncSubmissions';
 
 /** Deletes an item with its submissions and marks, and ends their use of files. */
 export async function removeContent(
   scope: StaffScope,
   request: ApiInputs['content']['remove'],
 ): Promise<void> {
-  const { _id: contentId, batchId, title, answerMode } = await getContent(scope, request);
+  const { _id: contentId, batchId, title, answerMode, dueAt } = await getContent(scope, request);
   await getCollection(scope, contentCollection).deleteOne({ _id: contentId });
   await detachFiles(scope, contentId);
   if (answerMode === 'questions') await emitEvent(scope, 'questionContentRemoved', { contentId });
@@ -29,7 +29,7 @@ export async function removeContent(
       },
     ]);
   }
-  if (answerMode !== 'none') await expireProgress(scope, batchId);
-  syncSubmissionsAfterCommit(scope, contentId);
+  if (count > 0 || dueAt) await expireProgress(scope, batchId);
+  await scheduleSubmissionSync(scope, contentId);
   publishContentChange(scope, batchId);
 }

@@ -111,6 +111,17 @@ export const submissionCollection = defineTenantCollection<SubmissionDocument>('
   ],
 });
 
+/** A request to bring an item's submissions in step with it. */
+interface SubmissionSyncDocument extends TenantDocument {
+  contentId: string;
+  dueAt: Date;
+}
+
+export const submissionSyncCollection = defineTenantCollection<SubmissionSyncDocument>('submissionSyncs', {
+  indexes: [{ key: {} }],
+  crossWorkspaceIndexes: [{ key: { dueAt: 1 } }],
+});
+
 interface SavedCommentsDocument extends TenantDocument {
   userId: string;
   comments: string[];

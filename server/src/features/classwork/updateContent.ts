@@ -12,7 +12,7 @@ import { getContent } from './getContent';
 import { announceContent, publishContentChange } from './publishContent';
 import { resolveContentFields } from './resolveContentFields';
 import { contentCollection, submissionCollection, type ContentDocument } from './store';
-import { syncSubmissionsAfterCommit } from './syncSubmissions';
+import { scheduleSubmissionSync } from './syncSubmissions';
 import { buildContentPath } from './views';
 
 /** Refuses a change that existing work or marks contradict, and updates the submissions' snapshot. */
@@ -32,7 +32,7 @@ async function updateSubmissions(scope: StaffScope, previous: ContentDocument, c
   if (isEqual(snapshot, buildContentSnapshot(previous))) return;
   await submissions.updateMany(filter, { $set: snapshot });
   await expireProgress(scope, content.batchId);
-  syncSubmissionsAfterCommit(scope, content._id);
+  await scheduleSubmissionSync(scope, content._id);
 }
 
 async function replaceAttachments(scope: StaffScope, content: ContentDocument, attachmentIds: string[]) {

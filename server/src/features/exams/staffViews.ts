@@ -1,6 +1,6 @@
 import type { ApiInputs } from '@tuition/core/contract';
 import { getDistribution, getMaxMarks, getStanding, type ExamParams } from '@tuition/core/exams';
-import { maxBy, orderBy, round, sumBy } from 'es-toolkit';
+import { countBy, maxBy, orderBy, round, sumBy } from 'es-toolkit';
 import { getCollection } from '../../access';
 import { addId } from '../../db';
 import type { StaffScope } from '../../scope';
@@ -46,13 +46,18 @@ export async function listAttempts(
   scope: StaffScope,
   { batchId, contentId, cursor, limit }: ApiInputs['exams']['listAttempts'],
 ) {
-  const [attempts, frequencies] = await Promise.all([
-    getCollection(scope, attemptCollection).find(
-      { batchId, contentId },
-      { fields: ['studentId', 'endsAt', 'marks', 'lateAnswers', 'lateReceivedAt'] },
-    ),
-    getMarksFrequencies(scope, contentId),
-  ]);
+  const attempts = await getCollection(scope, attemptCollection).find(
+    { batchId, contentId },
+    { fields: ['studentId', 'endsAt', 'marks', 'lateAnswers', 'lateReceivedAt'] },
+  );
+  const countsByMarks = countBy(
+    attempts.flatMap(({ marks }) => marks ?? []),
+    (marks) => marks,
+  );
+  const frequencies = Object.entries(countsByMarks).map(([marks, count]) => ({
+    marks: Number(marks),
+    count,
+  }));
   const sorted = orderBy(
     attempts,
     [({ lateReceivedAt }) => lateReceivedAt !== null, ({ marks }) => marks ?? -Infinity, '_id'],

@@ -24,15 +24,24 @@ import { addStudentNames } from '../students';
 import {
   areResultsVisible,
   buildAttemptFilter,
+  buildExamFilter,
   getExam,
   getMarksFrequencies,
   isAttemptFinished,
 } from './readExam';
-import { attemptCollection, examQuestionCollection, type AttemptDocument, type ExamDocument } from './store';
+import {
+  attemptCollection,
+  examCollection,
+  examQuestionCollection,
+  type AttemptDocument,
+  type ExamDocument,
+} from './store';
 
 const LOWEST_PUBLISHED_RANK = 10;
 /** Bounds the list when many students tie. */
 const MAX_TOP_RANK_ROWS = 30;
+
+type AttemptAnswers = Pick<AttemptDocument, 'answers' | 'endsAt'>;
 
 /** Shuffles within each section. The order is the same on every request of one student. */
 function orderQuestions({ _id, shuffles, questions }: ExamDocument, studentId: string) {
@@ -84,7 +93,12 @@ function canReadPaper(exam: ExamDocument, attempt: AttemptDocument | null): bool
   return attempt !== null || exam.releasedAt !== null;
 }
 
-function canReadSolution(exam: ExamDocument, attempt: AttemptDocument | null, index: number, now: Date) {
+function canReadSolution(
+  exam: Pick<ExamDocument, 'type' | 'releasedAt'>,
+  attempt: AttemptAnswers | null,
+  index: number,
+  now: Date,
+) {
   if (exam.type === 'test') return exam.releasedAt !== null;
   return attempt !== null && (attempt.answers[index] !== undefined || isAttemptFinished(attempt, now));
 }
@@ -105,7 +119,7 @@ function findSolutionBody(scope: StudentScope, contentId: string, index: number)
 }
 
 /** `body` is null for a question on a PDF paper. */
-function buildSolution(question: ExamQuestion, attempt: AttemptDocument | null, body: SolutionBody | null) {
+function buildSolution(question: ExamQuestion, attempt: AttemptAnswers | null, body: SolutionBody | null) {
   return {
     solutionBlocks: [],
     solutionPictures: [],
@@ -161,15 +175,23 @@ export async function getPaperPage(scope: StudentScope, request: ApiInputs['exam
   return page;
 }
 
+/** It reads one question and one answer, because a test may have hundreds. */
 export async function getSolution(scope: StudentScope, request: ApiInputs['exams']['getSolution']) {
   const { contentId, index } = request;
-  const [exam, attempt, body] = await Promise.all([
-    getExam(scope, request),
-    findAttempt(scope, request),
+  const [[exam], [attempt = null], body] = await Promise.all([
+    getCollection(scope, examCollection).aggregate<
+      Pick<ExamDocument, 'type' | 'releasedAt'> & { question?: ExamQuestion }
+    >([
+      { $match: buildExamFilter(request) },
+      { $project: { type: 1, releasedAt: 1, question: { $arrayElemAt: ['$questions', index] } } },
+    ]),
+    getCollection(scope, attemptCollection).aggregate<AttemptAnswers>([
+      { $match: buildAttemptFilter(request) },
+      { $project: { endsAt: 1, [`answers.${index}`]: 1 } },
+    ]),
     findSolutionBody(scope, contentId, index),
   ]);
-  const question = exam.questions[index];
-  if (!question) throw createNotFoundError();
+  if (!exam?.question) throw createNotFoundError();
   if (!canReadSolution(exam, attempt, index, scope.now)) throw createForbiddenError();
-  return buildSolution(question, attempt, body);
+  return buildSolution(exam.question, attempt, body);
 }

@@ -1,8 +1,9 @@
 import type { ApiInputs } from '@tuition/core/contract';
-import { enrolmentCollection, getCollection } from '../../access';
 import { createError, createFieldError } from '../../errors';
 import type { StaffScope } from '../../scope';
+import { leaveTransaction } from '../../writes';
 import { getPublishedContentSummary } from '../classwork';
+import { areEnrolled } from '../enrolments';
 import { recordMarks } from './recordMarks';
 
 /** Saves the marks grid of a paper test, wholly or not at all. Returns how many marks changed. */
@@ -11,7 +12,11 @@ export async function recordPaperMarks(
   request: ApiInputs['marks']['record'],
 ): Promise<number> {
   const { batchId, entries } = request;
-  const content = await getPublishedContentSummary(scope, request);
+  const studentIds = [...new Set(entries.map(({ studentId }) => studentId))];
+  const [content, areAllEnrolled] = await Promise.all([
+    getPublishedContentSummary(scope, request),
+    areEnrolled(leaveTransaction(scope), batchId, studentIds),
+  ]);
   const { maxMarks } = content;
   if (content.answerMode !== 'paper' || maxMarks === null)
     throw createError('CONFLICT', 'marks.notRecordable');
@@ -20,11 +25,6 @@ export async function recordPaperMarks(
   if (invalidIndex >= 0)
     throw createFieldError(`entries.${invalidIndex}.marks`, 'submissions.marksRange', { maximum: maxMarks });
 
-  const studentIds = [...new Set(entries.map(({ studentId }) => studentId))];
-  const enrolledCount = await getCollection(scope, enrolmentCollection).countDocuments({
-    batchId,
-    studentId: { $in: studentIds },
-  });
-  if (enrolledCount < studentIds.length) throw createError('NOT_FOUND', 'marks.notEnrolled');
+  if (!areAllEnrolled) throw createError('NOT_FOUND', 'marks.notEnrolled');
   return recordMarks(scope, content, entries);
 }
