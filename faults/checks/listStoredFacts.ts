@@ -29,9 +29,10 @@ export async function listStoredFacts(data: StoredData, fileStore: FileStore): P
     ),
     ...data.files.map(({ _id }) => formatFact('uploadReservation', _id)),
     ...(await listUploadFacts(data, fileStore)),
-    ...data.submissions.flatMap(({ _id, version, files }) => [
+    ...data.submissions.flatMap(({ _id, version, files, marks }) => [
       ...range(version).map(() => formatFact('submission', _id)),
       ...files.map(({ id }) => formatFact('attachment', _id, id)),
+      ...(marks === null ? [] : [formatFact('evaluation', _id, marks)]),
     ]),
     ...data.attempts.flatMap(({ studentId, answers }) => [
       formatFact('testStart', studentId),

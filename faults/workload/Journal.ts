@@ -10,6 +10,7 @@ type FactKind =
   | 'upload'
   | 'submission'
   | 'attachment'
+  | 'evaluation'
   | 'testStart'
   | 'testAnswer'
   | 'testSubmission';

@@ -44,10 +44,12 @@ export class Workload {
     await this.approveStudent(student);
     for (const amountInr of PAYMENT_AMOUNTS_INR) await this.recordPayment(student, amountInr);
     const fileIds: string[] = [];
+    let submissionId = '';
     for (const version of range(1, SUBMISSION_VERSION_COUNT + 1)) {
       fileIds.push(await this.uploadPage(student, version));
-      await this.submitWork(student, fileIds);
+      submissionId = await this.submitWork(student, fileIds);
     }
+    await this.evaluateWork(student, submissionId);
     await this.sitExam(student);
   }
 
@@ -99,12 +101,21 @@ export class Workload {
     return fileId;
   }
 
-  private async submitWork(student: Student, fileIds: string[]): Promise<void> {
+  private async submitWork(student: Student, fileIds: string[]): Promise<string> {
     const { id } = await this.client.callApi(student, (api, options) =>
       api.submissions.submit({ ...student.assignment, studentId: student.studentId, fileIds }, options),
     );
     this.journal.recordWrite('submission', id);
     this.journal.recordEffect('attachment', id, fileIds.at(-1));
+    return id;
+  }
+
+  private async evaluateWork({ owner, params, assignment }: Student, submissionId: string): Promise<void> {
+    const input = { ...assignment, submissionId, marks: 7, version: SUBMISSION_VERSION_COUNT };
+    await this.client.callApi(owner, (api, options) => api.submissions.evaluate(input, options));
+    this.journal.recordWrite('evaluation', submissionId, input.marks);
+    // Reading analytics refreshes its rollup, while other clients are expiring it.
+    await this.client.callApi(owner, (api, options) => api.analytics.getProgress(params, options));
   }
 
   private async sitExam(student: Student): Promise<void> {
