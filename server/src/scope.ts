@@ -129,8 +129,8 @@ export interface DomainEvents {
     endedAt: Date;
     attendees: { studentId: string; durationSeconds: number }[];
   };
-  /** Emitted after a member is removed, or their role or batches change. */
-  memberAccessChanged: { userId: string };
+  /** Emitted after members are removed, or their role or batches change. */
+  memberAccessChanged: { userIds: string[] };
   studentLoginRemoved: { studentId: string; userId: string };
   questionContentRemoved: { contentId: string };
   /** Emitted after enrolments have become active or have ceased to be. */

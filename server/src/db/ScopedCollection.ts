@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact, mapValues } from 'es-toolkit';
 import type {
   ClientSession,
   Collection,
@@ -154,9 +154,20 @@ export class ScopedCollection<Stored extends BaseDocument, ScopeKey extends stri
     return result?.count ?? 0;
   }
 
-  /** Only the input is scoped. A `$lookup` or `$unionWith` stage must match `workspaceId` itself. */
-  async aggregate<Result extends Document>(pipeline: Document[]): Promise<Result[]> {
-    return this.runPipeline([{ $match: this.scopeFields }, ...pipeline]);
+  /**
+   * Only the input is scoped. A `$lookup` or `$unionWith` stage must match `workspaceId` itself.
+   * `indexKey`, as it was declared, forces that index. Such a read is a command of its own.
+   */
+  async aggregate<Result extends Document>(
+    pipeline: Document[],
+    { indexKey }: { indexKey?: SortOrder } = {},
+  ): Promise<Result[]> {
+    const scopedPipeline = [{ $match: this.scopeFields }, ...pipeline];
+    if (!indexKey) return this.runPipeline(scopedPipeline);
+    const hint = { ...mapValues(this.scopeFields, () => 1), ...indexKey };
+    return this.collection
+      .aggregate<Result>(scopedPipeline, { ...this.getOptions(), batchSize: 10_000, hint })
+      .toArray();
   }
 
   async insertOne(document: Omit<Stored, ScopeKey>): Promise<void> {

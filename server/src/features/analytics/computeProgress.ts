@@ -37,11 +37,11 @@ export async function computeProgress(
   );
   const attendance = await listAttendanceTotals(scope, batchId, firstDate);
   const work = await findDueWork(scope, batchId, startOfPeriod, endOfDay);
-  const markTotalsByStudentId = await getMarkTotalsByStudentId(scope, {
-    studentId: { $in: enrolments.map(({ studentId }) => studentId) },
-    batchId,
-    publishedAt: { $gte: startOfPeriod },
-  });
+  const markTotalsByStudentId = await getMarkTotalsByStudentId(
+    scope,
+    enrolments.map(({ studentId }) => studentId),
+    { batchId, publishedAt: { $gte: startOfPeriod } },
+  );
 
   const attendanceByStudentId = keyBy(attendance, ({ studentId }) => studentId);
   const pastDueWork = work.filter(({ dueAt }) => dueAt <= now);

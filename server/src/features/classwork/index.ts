@@ -6,6 +6,7 @@ export { getPendingSubmissions } from './pendingSubmissions';
 export * from './questionContent';
 export {
   contentCollection,
+  STUDENT_MARKS_INDEX_KEY,
   submissionCollection,
   type ContentSummaryDocument,
   type SubmissionDocument,

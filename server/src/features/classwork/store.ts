@@ -101,11 +101,21 @@ export type SubmissionSummaryDocument = Pick<
   '_id' | (typeof SUBMISSION_SUMMARY_FIELDS)[number]
 >;
 
+/** The trailing fields let averages and the gradebook be read from the index alone. */
+export const STUDENT_MARKS_INDEX_KEY = {
+  studentId: 1,
+  publishedAt: -1,
+  _id: -1,
+  batchId: 1,
+  marks: 1,
+  maxMarks: 1,
+  contentId: 1,
+} as const;
+
 export const submissionCollection = defineTenantCollection<SubmissionDocument>('submissions', {
   indexes: [
     { key: { contentId: 1, studentId: 1 }, unique: true },
-    // The trailing fields let averages and the gradebook be read from the index alone.
-    { key: { studentId: 1, publishedAt: -1, _id: -1, batchId: 1, marks: 1, maxMarks: 1, contentId: 1 } },
+    { key: STUDENT_MARKS_INDEX_KEY },
     { key: { state: 1, submittedAt: 1, _id: 1, batchId: 1 }, partialFilterExpression: { state: 'pending' } },
     { key: { batchId: 1, state: 1, contentId: 1 }, partialFilterExpression: { state: 'pending' } },
   ],

@@ -21,7 +21,7 @@ export const liveFeature: ServerFeature = {
         .map(({ after }) => after.studentId);
       if (studentIds.length > 0) signalAccessChange(scope, studentIds);
     },
-    memberAccessChanged: (scope, { userId }) => signalAccessChange(scope, [userId]),
+    memberAccessChanged: (scope, { userIds }) => signalAccessChange(scope, userIds),
   },
   registerSocketHandlers,
   listExportSheets,

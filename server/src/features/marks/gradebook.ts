@@ -1,13 +1,12 @@
 import { formatNumericDate, getDateInZone } from '@tuition/core/common';
 import type { ApiInputs } from '@tuition/core/contract';
-import { max as getLatestDate } from 'date-fns/max';
-import { min as getEarliestDate } from 'date-fns/min';
+import { getPercent } from '@tuition/core/marks';
 import { enrolmentCollection, getCollection, type EnrolmentDocument } from '../../access';
 import { addId, findPage } from '../../db';
 import type { Sheet } from '../../documents/spreadsheet';
 import type { WorkspaceScope } from '../../scope';
-import { contentCollection, submissionCollection } from '../classwork';
-import { getAveragesByStudentId } from './averages';
+import { contentCollection } from '../classwork';
+import { getMarkTotalsByStudentId } from './markTotals';
 
 const ROW_FIELDS = ['studentId', 'studentName'] as const;
 
@@ -27,37 +26,21 @@ async function buildRows(
   scope: WorkspaceScope,
   batchId: string,
   enrolments: Pick<EnrolmentDocument, (typeof ROW_FIELDS)[number]>[],
-  columns: { _id: string; publishedAt: Date }[],
+  columns: { _id: string }[],
 ) {
-  const studentFilter = { studentId: { $in: enrolments.map(({ studentId }) => studentId) } };
-  const publicationTimes = columns.map(({ publishedAt }) => publishedAt);
-  const columnRange =
-    columns.length > 0
-      ? { $gte: getEarliestDate(publicationTimes), $lte: getLatestDate(publicationTimes) }
-      : { $in: [] };
-  const [markedColumns, averages] = await Promise.all([
-    // One document per column is much cheaper to decode than one per cell.
-    getCollection(scope, submissionCollection).aggregate<{
-      _id: string;
-      studentIds: string[];
-      marks: (number | null)[];
-    }>([
-      { $match: { ...studentFilter, batchId, publishedAt: columnRange } },
-      { $group: { _id: '$contentId', studentIds: { $push: '$studentId' }, marks: { $push: '$marks' } } },
-    ]),
-    getAveragesByStudentId(scope, { ...studentFilter, batchId }),
-  ]);
-  const marksByCell = new Map(
-    markedColumns.flatMap(({ _id, studentIds, marks }) =>
-      studentIds.map((studentId, index) => [studentId + _id, marks[index]] as const),
-    ),
-  );
-  return enrolments.map(({ studentId, studentName }) => ({
-    id: studentId,
-    studentName,
-    marks: columns.map(({ _id }) => marksByCell.get(studentId + _id) ?? null),
-    averagePercent: averages.get(studentId) ?? null,
-  }));
+  const contentIds = columns.map(({ _id }) => _id);
+  const studentIds = enrolments.map(({ studentId }) => studentId);
+  const totalsByStudentId = await getMarkTotalsByStudentId(scope, studentIds, { batchId }, contentIds);
+  return enrolments.map(({ studentId, studentName }) => {
+    const totals = totalsByStudentId.get(studentId);
+    const marksByContentId = new Map(totals?.itemMarks);
+    return {
+      id: studentId,
+      studentName,
+      marks: contentIds.map((contentId) => marksByContentId.get(contentId) ?? null),
+      averagePercent: totals ? getPercent(totals) : null,
+    };
+  });
 }
 
 export async function getGradebook(scope: WorkspaceScope, request: ApiInputs['marks']['getGradebook']) {

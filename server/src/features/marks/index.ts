@@ -1,4 +1,4 @@
 export { recordMarks } from './recordMarks';
 export { listStudentMarks } from './studentMarks';
-export { getMarkTotalsByStudentId } from './averages';
+export { getMarkTotalsByStudentId } from './markTotals';
 export { findDueWork } from './findDueWork';

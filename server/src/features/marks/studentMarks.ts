@@ -1,10 +1,11 @@
 import { addMonthsToMonth, getInstantInZone } from '@tuition/core/common';
 import type { ApiInputs } from '@tuition/core/contract';
+import { getPercent } from '@tuition/core/marks';
 import { buildBatchAccessFilter, getCollection } from '../../access';
 import { findPage } from '../../db';
 import type { CallerScope, WorkspaceScope } from '../../scope';
 import { submissionCollection, type SubmissionDocument } from '../classwork';
-import { getAveragesByStudentId, HAS_MARKS_FILTER } from './averages';
+import { getMarkTotalsByStudentId, HAS_MARKS_FILTER } from './markTotals';
 
 const MARK_FIELDS = [
   'batchId',
@@ -51,7 +52,7 @@ export async function getStudentMarksPage(scope: CallerScope, request: ApiInputs
   const { studentId } = request;
   const isOwnStudent = scope.enrolments.length > 0;
   const filter = { studentId, ...(scope.member && !isOwnStudent && buildBatchAccessFilter(scope.member)) };
-  const [page, averages] = await Promise.all([
+  const [page, totalsByStudentId] = await Promise.all([
     findPage(
       getCollection(scope, submissionCollection),
       {
@@ -62,7 +63,8 @@ export async function getStudentMarksPage(scope: CallerScope, request: ApiInputs
       },
       request,
     ),
-    getAveragesByStudentId(scope, filter),
+    getMarkTotalsByStudentId(scope, [studentId], filter),
   ]);
-  return { ...page, items: toStudentMarks(page.items), averagePercent: averages.get(studentId) ?? null };
+  const totals = totalsByStudentId.get(studentId);
+  return { ...page, items: toStudentMarks(page.items), averagePercent: totals ? getPercent(totals) : null };
 }

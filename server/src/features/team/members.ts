@@ -4,7 +4,7 @@ import { getCollection, memberCollection, userCollection, workspaceCollection } 
 import { getUnscopedCollection } from '../../access/crossWorkspace';
 import { createFieldError, createForbiddenError, createNotFoundError } from '../../errors';
 import { emitEvent } from '../../events';
-import { publishChange, resetSubscriptions } from '../../realtime';
+import { publishChange, resetSubscriptions, type Channel } from '../../realtime';
 import type { StaffScope, WorkspaceScope } from '../../scope';
 import { recordActivity } from '../activity';
 import { findBatches } from '../batches';
@@ -23,9 +23,12 @@ export async function recordTeamChange(
   publishChange(scope, [`staff:${scope.workspace._id}`], ['team', 'plans', 'activity']);
 }
 
-async function applyAccessChange(scope: WorkspaceScope, userId: string): Promise<void> {
-  await emitEvent(scope, 'memberAccessChanged', { userId });
-  resetSubscriptions(scope, [`user:${userId}`]);
+async function applyAccessChange(scope: WorkspaceScope, userIds: string[]): Promise<void> {
+  await emitEvent(scope, 'memberAccessChanged', { userIds });
+  resetSubscriptions(
+    scope,
+    userIds.map((userId): Channel => `user:${userId}`),
+  );
 }
 
 /** Drops a manager's batches, and refuses a batch that is not in the workspace. */
@@ -54,7 +57,7 @@ export async function updateMember(
   await recordTeamChange(scope, `team.activity.changed.${access.role}`, userId, {
     count: access.batchIds.length,
   });
-  await applyAccessChange(scope, userId);
+  await applyAccessChange(scope, [userId]);
 }
 
 export async function removeMember(scope: WorkspaceScope, userId: string): Promise<void> {
@@ -73,7 +76,7 @@ export async function removeMember(scope: WorkspaceScope, userId: string): Promi
     userId === scope.userId ? 'team.activity.left' : 'team.activity.removed',
     userId,
   );
-  await applyAccessChange(scope, userId);
+  await applyAccessChange(scope, [userId]);
 }
 
 /** Makes a member the owner, and the caller a manager. The size of the team does not change. */
@@ -94,6 +97,5 @@ export async function transferOwnership(scope: StaffScope, newOwnerId: string): 
   await requireOwnershipCapacity(scope, newOwnerId);
   await members.updateOne({ userId: scope.userId }, { $set: { role: 'manager' } });
   await recordTeamChange(scope, 'team.activity.transferred', newOwnerId);
-  await applyAccessChange(scope, newOwnerId);
-  await applyAccessChange(scope, scope.userId);
+  await applyAccessChange(scope, [newOwnerId, scope.userId]);
 }
