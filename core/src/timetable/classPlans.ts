@@ -118,6 +118,7 @@ export function listClassPlans(
   const entriesByBatchId = groupBy(entries, (entry) => entry.batchId ?? '');
   return batches.flatMap((batch) => {
     const batchEntries = entriesByBatchId[batch._id] ?? [];
+    if (batchEntries.length === 0 && !batch.schedule.some(({ day }) => day in datesByWeekday)) return [];
     const pastSchedules = batchEntries.filter((entry) => entry.kind === 'pastSchedule');
     const storedPlans = batchEntries
       .filter((entry) => entry.kind === 'class')

@@ -1,6 +1,8 @@
 import { createHmac, createSecretKey } from 'node:crypto';
-import { SignJWT, type JWTPayload } from 'jose';
-import jwt from 'jsonwebtoken';
+import { jwtVerify, SignJWT, type JWTPayload } from 'jose';
+import QuickLRU from 'quick-lru';
+
+const MAX_VERIFIED_TOKEN_COUNT = 5_000;
 
 /** Signs and hashes with the server's secret key. `purpose` keeps a value of one use from serving another. */
 export interface TokenSigner {
@@ -12,6 +14,16 @@ export interface TokenSigner {
 
 export function createTokenSigner(secretKey: string): TokenSigner {
   const key = createSecretKey(Buffer.from(secretKey));
+  // A session sends the same token with every request, and its signature needs checking only once.
+  const verifiedClaimsByToken = new QuickLRU<string, JWTPayload>({ maxSize: MAX_VERIFIED_TOKEN_COUNT });
+
+  async function verifySignature(token: string, now: Date): Promise<JWTPayload | null> {
+    const result = await jwtVerify(token, key, { algorithms: ['HS256'], currentDate: now }).catch(() => null);
+    if (!result) return null;
+    verifiedClaimsByToken.set(token, result.payload);
+    return result.payload;
+  }
+
   return {
     signToken: (purpose, claims, expiresAt) =>
       new SignJWT(claims)
@@ -20,16 +32,10 @@ export function createTokenSigner(secretKey: string): TokenSigner {
         .setExpirationTime(expiresAt)
         .sign(key),
 
-    // Every request verifies a token. jose would send that HMAC to the thread pool, which costs more than the hash.
-    verifyToken<Claims>(purpose: string, token: string, now: Date) {
-      const options: jwt.VerifyOptions = {
-        audience: purpose,
-        algorithms: ['HS256'],
-        clockTimestamp: now.getTime() / 1000,
-      };
-      return new Promise<Claims | null>((resolve) => {
-        jwt.verify(token, key, options, (error, claims) => resolve(error ? null : (claims as Claims)));
-      });
+    async verifyToken<Claims>(purpose: string, token: string, now: Date) {
+      const claims = verifiedClaimsByToken.get(token) ?? (await verifySignature(token, now));
+      const isValid = claims?.aud === purpose && (claims.exp ?? 0) * 1000 > now.getTime();
+      return isValid ? (claims as Claims) : null;
     },
 
     hashSecret: (purpose, secret) =>

@@ -222,17 +222,14 @@ export class ScopedCollection<Stored extends BaseDocument, ScopeKey extends stri
     await this.collection.bulkWrite(operations, this.getOptions());
   }
 
-  /** Returns the document after the update, or null when none matched. */
+  /** Returns the document, by default as it is after the update, or null when none matched. */
   async findOneAndUpdate(
     filter: Filter<Stored>,
     update: Update<Stored>,
-    options: WriteOptions & { sort?: SortOrder } = {},
+    options: WriteOptions & { sort?: SortOrder; returnDocument?: 'before' | 'after' } = {},
   ): Promise<Stored | null> {
-    const updateOptions = {
-      ...this.getWriteOptions(options),
-      sort: options.sort,
-      returnDocument: 'after',
-    } as const;
+    const { sort, returnDocument = 'after' } = options;
+    const updateOptions = { ...this.getWriteOptions(options), sort, returnDocument };
     return (await this.collection.findOneAndUpdate(
       this.scopeFilter(filter),
       update,

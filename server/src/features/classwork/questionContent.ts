@@ -4,7 +4,7 @@ import { isEqual } from 'es-toolkit';
 import { getCollection } from '../../access';
 import type { StaffScope, WorkspaceScope } from '../../scope';
 import { expireProgress, getRequestedBatch } from '../batches';
-import { buildContentSnapshot, buildSubmission } from './buildSubmission';
+import { buildSubmission } from './buildSubmission';
 import { insertContent } from './createContent';
 import { publishContentChange } from './publishContent';
 import { contentCollection, submissionCollection, type ContentSummaryDocument } from './store';
@@ -40,7 +40,7 @@ export async function createQuestionContent(
 
 export async function updateQuestionContent(
   scope: WorkspaceScope,
-  previous: ContentSummaryDocument,
+  previous: Pick<ContentSummaryDocument, '_id' | 'batchId' | 'dueAt'>,
   { opensAt, ...fields }: QuestionContentFields,
 ): Promise<void> {
   const reminder = isEqual(previous.dueAt, fields.dueAt)
@@ -52,7 +52,7 @@ export async function updateQuestionContent(
   );
   await getCollection(scope, submissionCollection).updateMany(
     { contentId: previous._id },
-    { $set: buildContentSnapshot({ ...previous, ...fields }) },
+    { $set: { contentTitle: fields.title, dueAt: fields.dueAt, maxMarks: fields.maxMarks } },
   );
   await expireProgress(scope, previous.batchId);
   publishContentChange(scope, previous.batchId);

@@ -6,7 +6,7 @@ import { isEqual } from 'es-toolkit';
 import { getCollection } from '../../access';
 import { createFieldError } from '../../errors';
 import type { StaffScope, WorkspaceScope } from '../../scope';
-import { getPublishedContentSummary, updateQuestionContent } from '../classwork';
+import { updateQuestionContent } from '../classwork';
 import { getExam, publishExamChange, toContentFields } from './readExam';
 import { attemptCollection, examCollection, type ExamDocument } from './store';
 
@@ -52,8 +52,7 @@ export async function updateExam(
 ): Promise<ExamDocument> {
   const exam = { ...previous, ...changes };
   await getCollection(scope, examCollection).updateOne({ _id: exam._id }, { $set: changes });
-  const content = await getPublishedContentSummary(scope, { batchId: exam.batchId, contentId: exam._id });
-  await updateQuestionContent(scope, content, toContentFields(exam));
+  await updateQuestionContent(scope, { ...previous, dueAt: previous.closesAt }, toContentFields(exam));
   publishExamChange(scope, exam.batchId);
   return exam;
 }

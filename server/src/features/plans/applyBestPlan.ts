@@ -29,11 +29,13 @@ export async function applyBestPlan(scope: WorkspaceScope): Promise<void> {
   ).at(-1);
   const plan = best?.plan ?? 'basic';
 
-  const workspaces = getCollection(scope, workspaceCollection);
-  const previous = await workspaces.findOneOrThrow({}, { fields: ['plan'] });
-  await workspaces.updateOne({}, { $set: { plan, planExpiresAt: best?.expiresAt ?? null } });
+  const previous = await getCollection(scope, workspaceCollection).findOneAndUpdate(
+    {},
+    { $set: { plan, planExpiresAt: best?.expiresAt ?? null } },
+    { returnDocument: 'before' },
+  );
   publishChange(scope, [`staff:${scope.workspace._id}`], ['account', 'plans', 'home', 'analytics']);
-  if (plan === previous.plan) return;
+  if (plan === previous?.plan) return;
   await recordActivity(scope, [
     { category: 'money', studentId: null, message: { key: `plans.changed.${plan}` } },
   ]);

@@ -14,7 +14,7 @@ import { indexById } from '../../db';
 import { createNotFoundError } from '../../errors';
 import type { StaffScope, WorkspaceScope } from '../../scope';
 import { getRequestedBatch, listRunningBatches, type BatchDefinition, type BatchDocument } from '../batches';
-import { timetableEntryCollection } from './store';
+import { BATCH_ENTRIES_INDEX_KEY, timetableEntryCollection } from './store';
 import { describeClass, describeHoliday } from './views';
 
 export type ClassDetails = ReturnType<typeof describeClass>;
@@ -33,9 +33,11 @@ async function findEntries(
   batchIds: string[] | null,
   range: DateRange,
 ): Promise<TimetableEntry[]> {
-  const documents = await getCollection(scope, timetableEntryCollection).find(
-    buildEntryFilter(batchIds, range),
-    { fields: ['entry'] },
+  // A plan that was cached for a recent date would read the later entries of every batch.
+  const indexKey = batchIds && range.lastDate < scope.today ? BATCH_ENTRIES_INDEX_KEY : undefined;
+  const documents = await getCollection(scope, timetableEntryCollection).aggregate<{ entry: TimetableEntry }>(
+    [{ $match: buildEntryFilter(batchIds, range) }, { $project: { _id: 0, entry: 1 } }],
+    { indexKey },
   );
   return documents.map(({ entry }) => entry);
 }

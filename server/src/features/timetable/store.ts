@@ -13,10 +13,12 @@ export interface TimetableEntryDocument extends TenantDocument {
   entry: TimetableEntry;
 }
 
+export const BATCH_ENTRIES_INDEX_KEY = { batchId: 1, lastDate: 1, firstDate: 1 } as const;
+
 export const timetableEntryCollection = defineTenantCollection<TimetableEntryDocument>('timetableEntries', {
   indexes: [
     { key: { lastDate: 1, firstDate: 1, batchId: 1 } },
-    { key: { batchId: 1, lastDate: 1, firstDate: 1 } },
+    { key: BATCH_ENTRIES_INDEX_KEY },
     { key: { lastDate: 1 }, partialFilterExpression: { 'entry.kind': 'holiday' } },
   ],
   crossWorkspaceIndexes: [{ key: { startsAt: 1 }, sparse: true }],
