@@ -132,6 +132,9 @@ export interface DomainEvents {
   /** Emitted after members are removed, or their role or batches change. */
   memberAccessChanged: { userIds: string[] };
   studentLoginRemoved: { studentId: string; userId: string };
+  planChanged: Record<never, never>;
+  /** Emitted after any change to attendance, marks, due dates or late submissions in these batches. */
+  progressChanged: { batchIds: string[] };
   questionContentRemoved: { contentId: string };
   /** Emitted after enrolments have become active or have ceased to be. */
   enrolmentAccessChanged: { changes: EnrolmentChange[] };

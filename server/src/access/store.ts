@@ -69,8 +69,8 @@ export interface WorkspaceDocument extends TenantDocument {
 
 export const workspaceCollection = defineTenantCollection<WorkspaceDocument>('workspaces', {
   indexes: [{ key: {} }],
-  // Every minute, jobs read the distinct time zones and the workspaces that have analytics.
-  crossWorkspaceIndexes: [{ key: { ownerId: 1 } }, { key: { timeZone: 1 } }, { key: { plan: 1 } }],
+  // The class reminder job reads the distinct time zones every minute.
+  crossWorkspaceIndexes: [{ key: { ownerId: 1 } }, { key: { timeZone: 1 } }],
 });
 
 /** Adds `workspace` to each document of a pipeline, and drops those whose workspace is deleted. */

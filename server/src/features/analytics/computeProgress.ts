@@ -7,9 +7,8 @@ import { keyBy, sumBy } from 'es-toolkit';
 import { enrolmentCollection, getCollection } from '../../access';
 import type { WorkspaceScope } from '../../scope';
 import { listAttendanceTotals } from '../attendance';
-import type { BatchProgress } from '../batches';
 import { findDueWork, getMarkTotalsByStudentId } from '../marks';
-import type { StudentProgressDocument } from './store';
+import type { BatchTotals, StudentProgressDocument } from './store';
 import { buildStudentProgress } from './studentProgress';
 
 /**
@@ -25,7 +24,7 @@ function getExpiryTime(now: Date, dueTimes: Date[], endOfDay: Date): Date {
 export async function computeProgress(
   scope: WorkspaceScope,
   batchId: string,
-): Promise<{ progress: BatchProgress; rows: StudentProgressDocument[]; expiresAt: Date }> {
+): Promise<{ totals: BatchTotals; rows: StudentProgressDocument[]; expiresAt: Date }> {
   const { now, today, workspace } = scope;
   const firstDate = addDaysToDate(today, -ANALYTICS_PERIOD_DAYS);
   const startOfPeriod = getInstantInZone(firstDate, '00:00', workspace.timeZone);
@@ -60,12 +59,12 @@ export async function computeProgress(
       figures,
     });
   });
-  const progress = {
+  const totals = {
     ...sumAttendance(attendance),
     submittedCount: sumBy(pastDueWork, ({ submitterIds }) => submitterIds.size),
     // Students who have since left may outnumber the active ones.
     expectedCount: sumBy(pastDueWork, ({ submitterIds }) => Math.max(submitterIds.size, enrolments.length)),
   };
   const dueTimes = work.map(({ dueAt }) => dueAt);
-  return { progress, rows, expiresAt: getExpiryTime(now, dueTimes, endOfDay) };
+  return { totals, rows, expiresAt: getExpiryTime(now, dueTimes, endOfDay) };
 }

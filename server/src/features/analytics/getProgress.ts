@@ -4,10 +4,10 @@ import { sortBy, sumBy } from 'es-toolkit';
 import { buildBatchAccessFilter, getCollection } from '../../access';
 import { findJoined } from '../../db';
 import type { StaffScope } from '../../scope';
-import { batchCollection, findBatchTitle, getBatchDefinitions, type BatchProgress } from '../batches';
+import { findBatchTitle, getBatchDefinitions } from '../batches';
 import { addStudentNames, joinStudentNames } from '../students';
-import { listExpiredBatchIds, refreshProgress } from './refreshProgress';
-import { studentProgressCollection } from './store';
+import { readBatchProgress, refreshProgress } from './refreshProgress';
+import { studentProgressCollection, type BatchTotals } from './store';
 import { getConcerns, sumStudentProgress } from './studentProgress';
 
 const MAX_LISTED_STUDENTS = 50;
@@ -44,7 +44,7 @@ async function rankAssignedStudents(scope: StaffScope) {
   return { count: rankedRows.length, rows: await addStudentNames(scope, listedRows) };
 }
 
-function computeRates(totals: BatchProgress[], includesWork: boolean) {
+function computeRates(totals: BatchTotals[], includesWork: boolean) {
   const expectedCount = includesWork ? sumBy(totals, (total) => total.expectedCount) : 0;
   const submittedCount = sumBy(totals, (total) => total.submittedCount);
   return {
@@ -60,25 +60,24 @@ function buildBatchFilter({ member }: StaffScope, batchId: string | undefined) {
 async function readStoredProgress(scope: StaffScope, batchId: string | undefined) {
   const includesWork = hasPermission(scope.member.role, 'classwork.manage');
   const rankField = includesWork ? 'rank' : 'attendanceRank';
-  const [batches, definitions, students] = await Promise.all([
-    getCollection(scope, batchCollection).find(
-      { archived: false, ...buildBatchFilter(scope, batchId) },
-      { fields: ['progress'], sort: { _id: 1 } },
-    ),
+  const [storedBatches, definitions, students] = await Promise.all([
+    readBatchProgress(scope, buildBatchFilter(scope, batchId)),
     getBatchDefinitions(scope),
     !batchId && scope.member.role === 'teacher'
       ? rankAssignedStudents(scope)
       : findRankedStudents(scope, batchId ?? null, rankField),
   ]);
+  const batches = storedBatches.filter(({ archived }) => !archived);
   return {
+    isOutdated: storedBatches.some(({ isOutdated }) => isOutdated),
     ...computeRates(
-      batches.flatMap(({ progress }) => progress ?? []),
+      batches.flatMap(({ totals }) => totals ?? []),
       includesWork,
     ),
-    batches: batches.map(({ _id, progress }) => ({
+    batches: batches.map(({ _id, totals }) => ({
       id: _id,
       title: findBatchTitle(definitions, _id) ?? '',
-      ...computeRates(progress ? [progress] : [], includesWork),
+      ...computeRates(totals ? [totals] : [], includesWork),
     })),
     strugglingCount: students.count,
     strugglingStudents: sortBy(students.rows, [rankField, 'studentName']).map((row) => ({
@@ -91,11 +90,8 @@ async function readStoredProgress(scope: StaffScope, batchId: string | undefined
 }
 
 export async function getProgress(scope: StaffScope, batchId: string | undefined) {
-  const [storedProgress, expiredBatchIds] = await Promise.all([
-    readStoredProgress(scope, batchId),
-    listExpiredBatchIds(scope, buildBatchFilter(scope, batchId)),
-  ]);
-  if (expiredBatchIds.length === 0) return storedProgress;
-  await refreshProgress(scope, expiredBatchIds);
+  const storedProgress = await readStoredProgress(scope, batchId);
+  if (!storedProgress.isOutdated) return storedProgress;
+  await refreshProgress(scope, buildBatchFilter(scope, batchId));
   return readStoredProgress(scope, batchId);
 }

@@ -13,8 +13,8 @@ import {
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 import { createExam, RIGHT_ANSWERS, sitExam } from '../../../../dev/support/exams';
-import { batchCollection } from '../batches';
-import { studentProgressCollection } from './store';
+import { runSetPlanCommand } from '../plans';
+import { batchProgressCollection, studentProgressCollection } from './store';
 
 const HOUR_MS = 60 * MINUTE_MS;
 
@@ -131,9 +131,9 @@ async function readRollup({ api, workspaceId }) {
   const sort = { _id: 1 } as const;
   return {
     response,
-    batches: await getStoredCollection(server, batchCollection).find(
-      { workspaceId, archived: false },
-      { fields: ['progress'], sort },
+    batches: await getStoredCollection(server, batchProgressCollection).find(
+      { workspaceId },
+      { fields: ['totals'], sort },
     ),
     rows: await getStoredCollection(server, studentProgressCollection).find({ workspaceId }, { sort }),
   };
@@ -142,10 +142,7 @@ async function readRollup({ api, workspaceId }) {
 async function rebuildRollup(fixture) {
   const { workspaceId } = fixture;
   await getStoredCollection(server, studentProgressCollection).deleteMany({ workspaceId });
-  await getStoredCollection(server, batchCollection).updateMany(
-    { workspaceId },
-    { $unset: { progress: true, progressExpiresAt: true } },
-  );
+  await getStoredCollection(server, batchProgressCollection).deleteMany({ workspaceId });
   return readRollup(fixture);
 }
 
@@ -183,6 +180,15 @@ test('a refresh that runs during writes misses none of them', async () => {
     'a move',
   ];
   await Promise.all(changeNames.flatMap((changeName) => [readRollup(fixture), CHANGES[changeName](fixture)]));
+  expect(await readRollup(fixture)).toEqual(await rebuildRollup(fixture));
+});
+
+test('the rollup follows a change that was made while the plan had lapsed', async () => {
+  const fixture = await createFixture();
+  await readRollup(fixture);
+  await runSetPlanCommand(server.runtime, [fixture.workspaceId, 'basic']);
+  await CHANGES['an evaluation'](fixture);
+  await runSetPlanCommand(server.runtime, [fixture.workspaceId, 'growth']);
   expect(await readRollup(fixture)).toEqual(await rebuildRollup(fixture));
 });
 

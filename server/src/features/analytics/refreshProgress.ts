@@ -1,20 +1,23 @@
-import { PAID_PLANS } from '@tuition/core/plans';
 import { hasPlanFeature } from '@tuition/core/workspaces';
 import { isEqual, uniq } from 'es-toolkit';
-import { getCollection, workspaceCollection } from '../../access';
+import { getCollection } from '../../access';
 import { getUnscopedCollection, runInEachWorkspace } from '../../access/crossWorkspace';
-import { indexById } from '../../db';
+import { createId, indexById } from '../../db';
 import type { Job } from '../../jobs/job';
-import type { Scope, WorkspaceScope } from '../../scope';
-import { runSerialTransaction } from '../../writes';
-import { batchCollection } from '../batches';
+import type { WorkspaceScope } from '../../scope';
+import { runTransaction } from '../../writes';
+import { batchCollection, type BatchDocument } from '../batches';
 import { computeProgress } from './computeProgress';
-import { studentProgressCollection, type StudentProgressDocument } from './store';
+import {
+  batchProgressCollection,
+  progressChangeCollection,
+  studentProgressCollection,
+  type StudentProgressDocument,
+} from './store';
 import { sumStudentProgress } from './studentProgress';
 
-/** An archived batch has no active students, so time alone cannot change its rows. */
-function buildExpiredFilter({ now }: Scope) {
-  return { $or: [{ progressExpiresAt: null }, { archived: false, progressExpiresAt: { $lte: now } }] };
+interface BatchFilter {
+  _id?: string | { $in: string[] };
 }
 
 /** Replaces the batch's rows, and the totals of each student who had or has one. */
@@ -39,29 +42,65 @@ async function replaceBatchRows(
   await collection.insertMany(rows.filter((row) => !isEqual(row, storedRowsById.get(row._id))));
 }
 
-async function refreshBatch(scope: WorkspaceScope, batchId: string): Promise<void> {
-  const batches = getCollection(scope, batchCollection);
-  // Another request or process may have refreshed it meanwhile.
-  if (!(await batches.findOne({ _id: batchId, ...buildExpiredFilter(scope) }, { fields: ['_id'] }))) return;
-  const { progress, rows, expiresAt } = await computeProgress(scope, batchId);
-  await replaceBatchRows(scope, batchId, rows);
-  await batches.updateOne({ _id: batchId }, { $set: { progress, progressExpiresAt: expiresAt } });
+/** Reads the totals of the batches that match `batchFilter`, and which of them need a refresh. */
+export async function readBatchProgress(scope: WorkspaceScope, batchFilter: BatchFilter) {
+  const [batches, storedProgress, changes] = await Promise.all([
+    getCollection(scope, batchCollection).find(batchFilter, {
+      fields: ['archived'],
+      sort: { archived: 1, _id: 1 },
+    }),
+    getCollection(scope, batchProgressCollection).find(batchFilter, { fields: ['totals', 'expiresAt'] }),
+    getCollection(scope, progressChangeCollection).aggregate<{ _id: string }>([
+      { $group: { _id: '$batchId' } },
+    ]),
+  ]);
+  const progressByBatchId = indexById(storedProgress);
+  const changedBatchIds = new Set(changes.map(({ _id }) => _id));
+  return batches.map(({ _id, archived }) => {
+    const progress = progressByBatchId.get(_id);
+    const isExpired =
+      !progress || (progress.expiresAt === null ? !archived : progress.expiresAt <= scope.now);
+    return { _id, archived, totals: progress?.totals, isOutdated: isExpired || changedBatchIds.has(_id) };
+  });
 }
 
-export async function listExpiredBatchIds(
+/** A change that commits after the transaction began keeps its mark, because the deletion cannot see it. */
+async function refreshBatch(
   scope: WorkspaceScope,
-  batchFilter: object = {},
-): Promise<string[]> {
-  const batches = await getCollection(scope, batchCollection).find(
-    { ...batchFilter, ...buildExpiredFilter(scope) },
-    { fields: ['_id'] },
+  { _id, archived }: Pick<BatchDocument, '_id' | 'archived'>,
+): Promise<void> {
+  await getCollection(scope, progressChangeCollection).deleteMany({ batchId: _id });
+  const { totals, rows, expiresAt } = await computeProgress(scope, _id);
+  await replaceBatchRows(scope, _id, rows);
+  await getCollection(scope, batchProgressCollection).updateOne(
+    { _id },
+    { $set: { totals, expiresAt: archived ? null : expiresAt }, $inc: { version: 1 } },
+    { upsert: true },
   );
-  return batches.map(({ _id }) => _id);
 }
 
-export async function refreshProgress(scope: WorkspaceScope, batchIds: string[]): Promise<void> {
-  for (const batchId of batchIds)
-    await runSerialTransaction(scope, (transactionScope) => refreshBatch(transactionScope, batchId));
+/** Refreshes the outdated batches that match `batchFilter`. A workspace's refreshes run in turn, so none is repeated. */
+export function refreshProgress(scope: WorkspaceScope, batchFilter: BatchFilter): Promise<void> {
+  return scope.runtime.writeQueue.runTask(`progress:${scope.workspace._id}`, async () => {
+    for (const batch of await readBatchProgress(scope, batchFilter)) {
+      if (batch.isOutdated)
+        await runTransaction(scope, (transactionScope) => refreshBatch(transactionScope, batch));
+    }
+  });
+}
+
+/** A plan without analytics keeps no rollup, so it marks nothing. */
+export async function markProgressChanged(scope: WorkspaceScope, batchIds: string[]): Promise<void> {
+  if (!hasPlanFeature(scope.workspace.plan, 'analytics')) return;
+  await getCollection(scope, progressChangeCollection).insertDeferred(
+    uniq(batchIds).map((batchId) => ({ _id: createId(), batchId })),
+  );
+}
+
+/** Makes every batch outdated. The students' rows stay until their batch is refreshed. */
+export async function discardProgress(scope: WorkspaceScope): Promise<void> {
+  await getCollection(scope, batchProgressCollection).deleteMany({});
+  await getCollection(scope, progressChangeCollection).deleteMany({});
 }
 
 /** A request refreshes what it needs too. This job leaves it only the changes of the last minute. */
@@ -69,18 +108,21 @@ export const refreshProgressJob: Job = {
   name: 'refresh-progress',
   intervalSeconds: 60,
   async run(scope) {
-    const workspaces = await getUnscopedCollection(scope, workspaceCollection).find(
-      { plan: { $in: PAID_PLANS.filter((plan) => hasPlanFeature(plan, 'analytics')) } },
-      { fields: ['_id'] },
-    );
-    const expiredBatches = await getUnscopedCollection(scope, batchCollection).find(
-      { workspaceId: { $in: workspaces.map(({ _id }) => _id) }, ...buildExpiredFilter(scope) },
-      { fields: ['workspaceId'] },
-    );
+    const groupByWorkspace = { $group: { _id: '$workspaceId' } };
+    const workspaces = await Promise.all([
+      getUnscopedCollection(scope, progressChangeCollection).aggregate<{ _id: string }>([groupByWorkspace]),
+      getUnscopedCollection(scope, batchProgressCollection).aggregate<{ _id: string }>([
+        { $match: { expiresAt: { $lte: scope.now } } },
+        groupByWorkspace,
+      ]),
+    ]);
     await runInEachWorkspace(
       scope.runtime,
-      expiredBatches.map(({ workspaceId }) => workspaceId),
-      async (workspaceScope) => refreshProgress(workspaceScope, await listExpiredBatchIds(workspaceScope)),
+      workspaces.flat().map(({ _id }) => _id),
+      (workspaceScope) =>
+        hasPlanFeature(workspaceScope.workspace.plan, 'analytics')
+          ? refreshProgress(workspaceScope, {})
+          : discardProgress(workspaceScope),
     );
   },
 };

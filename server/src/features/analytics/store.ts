@@ -29,3 +29,33 @@ export const studentProgressCollection = defineTenantCollection<StudentProgressD
     { key: { studentId: 1 } },
   ],
 });
+
+export interface BatchTotals {
+  presentCount: number;
+  absentCount: number;
+  submittedCount: number;
+  expectedCount: number;
+}
+
+/** One batch's last 30 days. `_id` is the batch's id. */
+interface BatchProgressDocument extends TenantDocument {
+  totals: BatchTotals;
+  /** When time outdates the batch's rollup. Null for an archived batch. */
+  expiresAt: Date | null;
+  /** Incremented by every refresh, so that two refreshes of one batch always conflict. */
+  version: number;
+}
+
+export const batchProgressCollection = defineTenantCollection<BatchProgressDocument>('batchProgress', {
+  indexes: [{ key: {} }],
+  crossWorkspaceIndexes: [{ key: { expiresAt: 1 } }],
+});
+
+/** Marks a batch's rollup as outdated. Each write inserts its own, so writes conflict with nothing. */
+interface ProgressChangeDocument extends TenantDocument {
+  batchId: string;
+}
+
+export const progressChangeCollection = defineTenantCollection<ProgressChangeDocument>('progressChanges', {
+  indexes: [{ key: { batchId: 1 } }],
+});

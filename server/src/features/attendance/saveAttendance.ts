@@ -2,9 +2,9 @@ import type { ApiInputs } from '@tuition/core/contract';
 import { buildClassId, type ClassParams, type ClassPlan } from '@tuition/core/timetable';
 import { getCollection } from '../../access';
 import { createError } from '../../errors';
+import { emitEvent } from '../../events';
 import type { StaffScope } from '../../scope';
 import { leaveTransaction } from '../../writes';
-import { expireProgress } from '../batches';
 import { areEnrolled } from '../enrolments';
 import { describeClass, getClass, storeClassPlan } from '../timetable';
 import { attendanceCollection } from './store';
@@ -48,7 +48,7 @@ export async function saveAttendance(
       takenBy: scope.userId,
     },
   });
-  await expireProgress(scope, batchId);
+  await emitEvent(scope, 'progressChanged', { batchIds: [batchId] });
 }
 
 export async function deleteAttendance(scope: StaffScope, params: ClassParams): Promise<void> {
@@ -56,5 +56,5 @@ export async function deleteAttendance(scope: StaffScope, params: ClassParams): 
   if (!plan.attendance) return;
   await getCollection(scope, attendanceCollection).deleteOne({ _id: buildClassId(plan) });
   await storeClassPlan(scope, { ...plan, attendance: null });
-  await expireProgress(scope, plan.batchId);
+  await emitEvent(scope, 'progressChanged', { batchIds: [plan.batchId] });
 }

@@ -10,5 +10,3 @@ export { createBatch } from './createBatch';
 export * from './readBatches';
 export * from './store';
 export { toBatchSummary, toStudentBatch } from './views';
-
-export * from './expireProgress';

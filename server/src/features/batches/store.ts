@@ -2,14 +2,6 @@ import type { BatchFields } from '@tuition/core/batches';
 import { BATCH_COLLECTION_NAME } from '../../access';
 import { defineTenantCollection, type TenantDocument } from '../../db';
 
-/** The totals of a batch's last 30 days. */
-export interface BatchProgress {
-  presentCount: number;
-  absentCount: number;
-  submittedCount: number;
-  expectedCount: number;
-}
-
 export interface BatchDocument extends TenantDocument, BatchFields {
   joinCode: string;
   archived: boolean;
@@ -18,11 +10,6 @@ export interface BatchDocument extends TenantDocument, BatchFields {
   activeCount: number;
   pendingCount: number;
   createdAt: Date;
-  /** A rollup that the analytics feature refreshes. */
-  progress?: BatchProgress;
-  /** When time outdates `progress`. Null or absent when a write has outdated it. */
-  progressExpiresAt?: Date | null;
-  progressRevision?: string;
 }
 
 export const batchCollection = defineTenantCollection<BatchDocument>(BATCH_COLLECTION_NAME, {

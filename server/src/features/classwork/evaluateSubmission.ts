@@ -2,10 +2,10 @@ import { areMarksInRange } from '@tuition/core/classwork';
 import type { ApiInputs } from '@tuition/core/contract';
 import { getCollection } from '../../access';
 import { createError, createFieldError, createNotFoundError } from '../../errors';
+import { emitEvent } from '../../events';
 import { publishChange, type Channel } from '../../realtime';
 import type { StaffScope, WorkspaceScope } from '../../scope';
 import { recordActivity } from '../activity';
-import { expireProgress } from '../batches';
 import { queueNotification } from '../notifications';
 import { buildSubmissionFilter } from './getSubmission';
 import { submissionCollection } from './store';
@@ -57,7 +57,7 @@ export async function evaluateSubmission(
     { _id },
     { $set: { state: outcome, marks, feedback, annotations, originalSubmittedAt, reviewedAt: scope.now } },
   );
-  await expireProgress(scope, batchId);
+  await emitEvent(scope, 'progressChanged', { batchIds: [batchId] });
   await recordActivity(scope, [
     {
       category: 'marks',

@@ -1,6 +1,6 @@
 import { getCollection } from '../../access';
+import { emitEvent } from '../../events';
 import type { ServerFeature } from '../../feature';
-import { expireProgress } from '../batches';
 import { listExportSheets } from './exportSheets';
 import { publishScheduledContentJob } from './publishContent';
 import { remindDueWorkJob } from './reminders';
@@ -44,8 +44,7 @@ export const classworkFeature: ServerFeature = {
     const unevaluatedFilter = { ...filter, state: { $ne: 'evaluated' as const } };
     const unevaluated = await submissions.find(unevaluatedFilter, { fields: ['batchId'] });
     await submissions.deleteMany(unevaluatedFilter);
-    for (const batchId of new Set(unevaluated.map((submission) => submission.batchId)))
-      await expireProgress(scope, batchId);
+    await emitEvent(scope, 'progressChanged', { batchIds: unevaluated.map(({ batchId }) => batchId) });
     await submissions.updateMany(filter, { $set: { text: '', files: [], annotations: [], feedback: '' } });
     await getCollection(scope, savedCommentsCollection).deleteOne({ userId });
   },

@@ -1,8 +1,9 @@
 import { formatBatchTitle } from '@tuition/core/batches';
 import { getCollection } from '../../access';
+import { emitEvent } from '../../events';
 import { publishChange } from '../../realtime';
 import type { WorkspaceScope } from '../../scope';
-import { expireProgress, getBatch, type BatchDocument } from '../batches';
+import { getBatch, type BatchDocument } from '../batches';
 import { updateFileUse } from '../files';
 import { queueNotification } from '../notifications';
 import { createContentJob } from './createContentJob';
@@ -25,7 +26,7 @@ export async function announceContent(
     message: { key: 'content.publishedNotification', params: { batch: formatBatchTitle(batch), title } },
     path: buildContentPath(batch._id, _id, answerMode),
   });
-  if (dueAt) await expireProgress(scope, batch._id);
+  if (dueAt) await emitEvent(scope, 'progressChanged', { batchIds: [batch._id] });
   publishContentChange(scope, batch._id);
 }
 

@@ -2,8 +2,9 @@ import { getReminderTime } from '@tuition/core/classwork';
 import { max as getLatestDate } from 'date-fns/max';
 import { isEqual } from 'es-toolkit';
 import { getCollection } from '../../access';
+import { emitEvent } from '../../events';
 import type { StaffScope, WorkspaceScope } from '../../scope';
-import { expireProgress, getRequestedBatch } from '../batches';
+import { getRequestedBatch } from '../batches';
 import { buildSubmission } from './buildSubmission';
 import { insertContent } from './createContent';
 import { publishContentChange } from './publishContent';
@@ -54,7 +55,7 @@ export async function updateQuestionContent(
     { contentId: previous._id },
     { $set: { contentTitle: fields.title, dueAt: fields.dueAt, maxMarks: fields.maxMarks } },
   );
-  await expireProgress(scope, previous.batchId);
+  await emitEvent(scope, 'progressChanged', { batchIds: [previous.batchId] });
   publishContentChange(scope, previous.batchId);
 }
 
@@ -71,5 +72,6 @@ export async function recordAwaitedResults(
       upsert: true,
     })),
   );
-  if (isPastDue(content, scope.now)) await expireProgress(scope, content.batchId);
+  if (isPastDue(content, scope.now))
+    await emitEvent(scope, 'progressChanged', { batchIds: [content.batchId] });
 }

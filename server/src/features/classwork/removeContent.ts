@@ -3,7 +3,6 @@ import { getCollection } from '../../access';
 import { emitEvent } from '../../events';
 import type { StaffScope } from '../../scope';
 import { recordActivity } from '../activity';
-import { expireProgress } from '../batches';
 import { detachFiles } from '../files';
 import { getContent } from './getContent';
 import { publishContentChange } from './publishContent';
@@ -29,7 +28,7 @@ export async function removeContent(
       },
     ]);
   }
-  if (count > 0 || dueAt) await expireProgress(scope, batchId);
+  if (count > 0 || dueAt) await emitEvent(scope, 'progressChanged', { batchIds: [batchId] });
   await scheduleSubmissionSync(scope, contentId);
   publishContentChange(scope, batchId);
 }

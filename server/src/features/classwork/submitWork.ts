@@ -3,9 +3,9 @@ import { MINUTE_MS } from '@tuition/core/common';
 import type { ApiInputs } from '@tuition/core/contract';
 import { getCollection } from '../../access';
 import { createError } from '../../errors';
+import { emitEvent } from '../../events';
 import { publishChange } from '../../realtime';
 import type { StudentScope } from '../../scope';
-import { expireProgress } from '../batches';
 import { attachFiles, detachFiles } from '../files';
 import { buildContentSnapshot, buildSubmission } from './buildSubmission';
 import { getPublishedContentSummary } from './getContent';
@@ -57,7 +57,7 @@ export async function submitWork(
     await submissions.updateOne({ _id: previous._id }, { $set: work });
   } else {
     await submissions.insertOne({ ...submission, ...work });
-    if (isPastDue(content, scope.now)) await expireProgress(scope, batchId);
+    if (isPastDue(content, scope.now)) await emitEvent(scope, 'progressChanged', { batchIds: [batchId] });
     syncSubmissionsAfterCommit(scope, contentId, buildContentSnapshot(content));
   }
   publishChange(scope, [`staff:${scope.workspace._id}`], ['submissions', 'home']);

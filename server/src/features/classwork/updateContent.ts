@@ -2,8 +2,9 @@ import type { ApiInputs } from '@tuition/core/contract';
 import { isEqual } from 'es-toolkit';
 import { getCollection } from '../../access';
 import { createError, createFieldError } from '../../errors';
+import { emitEvent } from '../../events';
 import type { StaffScope } from '../../scope';
-import { expireProgress, getRequestedBatch } from '../batches';
+import { getRequestedBatch } from '../batches';
 import { attachFiles, detachFiles, updateFileUse } from '../files';
 import { queueNotification } from '../notifications';
 import { buildContentSnapshot } from './buildSubmission';
@@ -31,7 +32,7 @@ async function updateSubmissions(scope: StaffScope, previous: ContentDocument, c
   const snapshot = buildContentSnapshot(content);
   if (isEqual(snapshot, buildContentSnapshot(previous))) return;
   await submissions.updateMany(filter, { $set: snapshot });
-  await expireProgress(scope, content.batchId);
+  await emitEvent(scope, 'progressChanged', { batchIds: [content.batchId] });
   await scheduleSubmissionSync(scope, content._id);
 }
 

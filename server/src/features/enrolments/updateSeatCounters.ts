@@ -4,7 +4,7 @@ import { getCollection } from '../../access';
 import { indexById } from '../../db';
 import { createError, createNotFoundError } from '../../errors';
 import type { EnrolmentChange, WorkspaceScope } from '../../scope';
-import { batchCollection, buildExpiredProgress, type BatchDocument } from '../batches';
+import { batchCollection, type BatchDocument } from '../batches';
 import { studentCollection } from '../students';
 import { releaseUsage, reserveUsage } from '../workspaces';
 
@@ -29,7 +29,6 @@ async function updateBatchCounters(
           activeCount: getCountChange(batchChanges, 'active'),
           pendingCount: getCountChange(batchChanges, 'pending'),
         },
-        $set: buildExpiredProgress(),
       },
     })),
   );

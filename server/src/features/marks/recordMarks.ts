@@ -1,8 +1,8 @@
 import { omit, partition } from 'es-toolkit';
 import { getCollection } from '../../access';
+import { emitEvent } from '../../events';
 import type { WorkspaceScope } from '../../scope';
 import { recordActivity, type ActivityEntry } from '../activity';
-import { expireProgress } from '../batches';
 import {
   buildContentPath,
   buildSubmission,
@@ -83,7 +83,7 @@ export async function recordMarks(
       studentId: { $in: cleared.map(({ studentId }) => studentId) },
     });
 
-  await expireProgress(scope, content.batchId);
+  await emitEvent(scope, 'progressChanged', { batchIds: [content.batchId] });
   if (!isSilent) await reportChanges(scope, content, changes);
   publishSubmissionChange(
     scope,

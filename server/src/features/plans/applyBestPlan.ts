@@ -2,6 +2,7 @@ import type { MessageKey } from '@tuition/core/i18n';
 import { isEntitledState, PAID_PLANS } from '@tuition/core/plans';
 import { sortBy } from 'es-toolkit';
 import { getCollection, workspaceCollection } from '../../access';
+import { emitEvent } from '../../events';
 import { publishChange } from '../../realtime';
 import type { WorkspaceScope } from '../../scope';
 import { recordActivity } from '../activity';
@@ -36,6 +37,7 @@ export async function applyBestPlan(scope: WorkspaceScope): Promise<void> {
   );
   publishChange(scope, [`staff:${scope.workspace._id}`], ['account', 'plans', 'home', 'analytics']);
   if (plan === previous?.plan) return;
+  await emitEvent(scope, 'planChanged', {});
   await recordActivity(scope, [
     { category: 'money', studentId: null, message: { key: `plans.changed.${plan}` } },
   ]);
