@@ -46,6 +46,8 @@ test('the focus moves to an opened screen’s title, and returns on going back',
 
 test('the focus moves to the title of a tab that the side bar opens', async ({ server, openDevice }) => {
   const page = await openRoll(server, openDevice, []);
+  // The first screen takes the focus when it loads, which must not happen during the key press.
+  await expect(page.getByText('Your roll is empty')).toBeVisible();
   for (const name of ['Batches', 'Students']) {
     await findButton(page.getByRole('navigation'), name).press('Enter');
     await expect(page.getByRole('heading', { name, level: 1 })).toBeFocused();

@@ -1,9 +1,11 @@
 import { createTransport } from 'nodemailer';
+import PQueue from 'p-queue';
 import * as z from 'zod';
 import type { Mailer } from '../src/ports/Mailer';
 import { parseEnvironment, type Environment } from '../src/settings';
 
 const SMTP_TIMEOUT_MS = 7_000;
+const MAX_CONNECTION_COUNT = 15;
 const IMPLICIT_TLS_PORT = 465;
 const LOOPBACK_HOSTS = new Set(['127.0.0.1', '::1', 'localhost']);
 
@@ -20,7 +22,7 @@ export function createSmtpMailer(environment: Environment): Mailer {
   const transport = createTransport({
     // A classroom signs in together. An idle connection closes after `socketTimeout`.
     pool: true,
-    maxConnections: 15,
+    maxConnections: MAX_CONNECTION_COUNT,
     maxRequeues: 1,
     host: settings.SMTP_HOST,
     port: settings.SMTP_PORT,
@@ -33,10 +35,16 @@ export function createSmtpMailer(environment: Environment): Mailer {
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
   });
+  // The pool's own queue has no timeout, and would send a sign-in code minutes after its request had failed.
+  const queue = new PQueue({ concurrency: MAX_CONNECTION_COUNT });
   return {
     async sendMail(mail) {
-      await transport
-        .sendMail({ ...mail, from: settings.MAIL_FROM })
+      const waitSignal = AbortSignal.timeout(SMTP_TIMEOUT_MS);
+      await queue
+        .add(() => {
+          waitSignal.throwIfAborted();
+          return transport.sendMail({ ...mail, from: settings.MAIL_FROM });
+        })
         .catch((error: { code?: string; responseCode?: number }) => {
           // The original error quotes the recipient, which must stay out of the logs.
           throw new Error(`SMTP delivery failed: code=${error.code}, responseCode=${error.responseCode}`);

@@ -132,6 +132,7 @@ export interface DomainEvents {
   /** Emitted after members are removed, or their role or batches change. */
   memberAccessChanged: { userIds: string[] };
   studentLoginRemoved: { studentId: string; userId: string };
+  timeZoneChanged: Record<never, never>;
   planChanged: Record<never, never>;
   /** Emitted after any change to attendance, marks, due dates or late submissions in these batches. */
   progressChanged: { batchIds: string[] };

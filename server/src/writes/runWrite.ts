@@ -23,37 +23,37 @@ async function replayResponse(
   return (JSON.parse(record.response) as { output?: unknown }).output;
 }
 
-async function runTransactionalWrite<CurrentScope extends Scope>(
+/**
+ * A repeated request always fails and rolls back, in the handler or on the duplicate key. Reading the record
+ * only after a failure saves every first attempt a round trip.
+ */
+async function replayOrRethrow(scope: Scope, request: WriteRequest, error: unknown): Promise<unknown> {
+  const record = await getUnscopedCollection(scope, idempotencyCollection).findOne({ _id: request.recordId });
+  if (!record) throw error;
+  return replayResponse(scope, record, request);
+}
+
+function runTransactionalWrite<CurrentScope extends Scope, Result>(
   scope: CurrentScope,
   request: WriteRequest,
-  handler: Handler<CurrentScope>,
-): Promise<unknown> {
-  try {
-    return await runTransaction(scope, async (transactionScope) => {
-      const output = await handler(transactionScope);
-      await getUnscopedCollection(transactionScope, idempotencyCollection)
-        .insertOne({
-          _id: request.recordId,
-          requestHash: request.requestHash,
-          state: 'completed',
-          response: JSON.stringify({ output }),
-          createdAt: scope.now,
-        })
-        .catch((error: unknown) => {
-          // The record is replayed below. If a failover has rolled it back by then, the client must retry.
-          throw isDuplicateKeyError(error) ? createUnavailableError() : error;
-        });
-      return output;
-    });
-  } catch (error) {
-    // A repeated request always fails and rolls back, in the handler or on the duplicate key. Reading the
-    // record only here saves every first attempt a round trip.
-    const record = await getUnscopedCollection(scope, idempotencyCollection).findOne({
-      _id: request.recordId,
-    });
-    if (!record) throw error;
-    return replayResponse(scope, record, request);
-  }
+  handler: (scope: CurrentScope) => Promise<Result>,
+): Promise<Result> {
+  return runTransaction(scope, async (transactionScope) => {
+    const output = await handler(transactionScope);
+    await getUnscopedCollection(transactionScope, idempotencyCollection)
+      .insertOne({
+        _id: request.recordId,
+        requestHash: request.requestHash,
+        state: 'completed',
+        response: JSON.stringify({ output }),
+        createdAt: scope.now,
+      })
+      .catch((error: unknown) => {
+        // `replayOrRethrow` reads the record. If a failover has rolled it back by then, the client must retry.
+        throw isDuplicateKeyError(error) ? createUnavailableError() : error;
+      });
+    return output;
+  });
 }
 
 /**
@@ -92,11 +92,13 @@ async function runExternalWrite<CurrentScope extends Scope>(
   return output;
 }
 
-function runQueuedWrite<CurrentScope extends Scope>(
+function attemptWrite<CurrentScope extends Scope>(
   scope: CurrentScope,
   request: WriteRequest,
   handler: Handler<CurrentScope>,
 ): Promise<unknown> {
+  if (request.mode === 'manual') return handler({ ...scope, writeRequest: request });
+  if (request.mode === 'transaction') return runTransactionalWrite(scope, request, handler);
   return scope.runtime.writeQueue.runTask(request.queueKey, () =>
     runTransactionalWrite(scope, request, handler),
   );
@@ -108,18 +110,20 @@ export function runWrite<CurrentScope extends Scope>(
   request: WriteRequest,
   handler: Handler<CurrentScope>,
 ): Promise<unknown> {
-  if (request.mode === 'manual') return handler({ ...scope, writeRequest: request });
   if (request.mode === 'external') return runExternalWrite(scope, request, handler);
-  if (request.mode === 'transaction') return runTransactionalWrite(scope, request, handler);
-  return runQueuedWrite(scope, request, handler);
+  return attemptWrite(scope, request, handler).catch((error: unknown) =>
+    replayOrRethrow(scope, request, error),
+  );
 }
 
-/** Runs the write of a `manual` route as a `serial` one. A repeat returns the first result, which must be JSON. */
+/** Runs the write of a `manual` route as a `serial` one. `operation` must return the route's whole response. */
 export function runSerialWrite<CurrentScope extends WorkspaceScope, Result>(
   scope: CurrentScope,
   operation: (scope: CurrentScope) => Promise<Result>,
 ): Promise<Result> {
-  if (!scope.writeRequest) throw new Error('runSerialWrite requires a route whose write mode is "manual"');
-  const request = { ...scope.writeRequest, queueKey: scope.workspace._id };
-  return runQueuedWrite(scope, request, operation) as Promise<Result>;
+  const request = scope.writeRequest;
+  if (!request) throw new Error('runSerialWrite requires a route whose write mode is "manual"');
+  return scope.runtime.writeQueue.runTask(scope.workspace._id, () =>
+    runTransactionalWrite(scope, request, operation),
+  );
 }

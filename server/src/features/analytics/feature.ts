@@ -19,5 +19,6 @@ export const analyticsFeature: ServerFeature = {
         changes.map(({ after }) => after.batchId),
       ),
     planChanged: discardProgress,
+    timeZoneChanged: discardProgress,
   },
 };

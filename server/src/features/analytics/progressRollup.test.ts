@@ -192,6 +192,20 @@ test('the rollup follows a change that was made while the plan had lapsed', asyn
   expect(await readRollup(fixture)).toEqual(await rebuildRollup(fixture));
 });
 
+test('the rollup follows a move to a time zone where it is already tomorrow', async () => {
+  const fixture = await createFixture();
+  const { api, workspaceId } = fixture;
+  server.clock.advanceTime(9 * HOUR_MS);
+  await readRollup(fixture);
+  await api.workspaces.updateSettings({
+    workspaceId,
+    name: 'Sunrise',
+    city: 'Sydney',
+    timeZone: 'Australia/Sydney',
+  });
+  expect(await readRollup(fixture)).toEqual(await rebuildRollup(fixture));
+});
+
 test.each([
   { plan: 'growth', rowCount: 2 },
   { plan: 'basic', rowCount: 0 },

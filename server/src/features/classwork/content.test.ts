@@ -13,7 +13,10 @@ import {
 } from '@tuition/dev/testing';
 import { addHours } from 'date-fns';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import { createScope, loadWorkspaceScope } from '../../access/crossWorkspace';
+import { runTransaction } from '../../writes';
 import { buildSubmission } from './buildSubmission';
+import { removeContent } from './removeContent';
 import { contentCollection, submissionCollection } from './store';
 
 const server = await startTestServer();
@@ -244,6 +247,23 @@ describe('a submission that commits after a change to its item, in a process tha
   test('follows the removal', async () => {
     expect(await storeOutdatedSubmission((params) => api.content.remove(params))).toEqual([]);
   });
+});
+
+test('a submission that commits during a removal is deleted without waiting for the job', async () => {
+  const params = await createAssignment(classroom);
+  const scope = await loadWorkspaceScope(createScope(server.runtime), params.workspaceId);
+  await runTransaction(scope, async (transactionScope) => {
+    await removeContent(transactionScope, params);
+    await student.api.submissions.submit({ ...params, ...student.params, text: 'x = 2' });
+    // A later request is answered after the submission's own repair has read the item.
+    await api.content.get(params);
+  });
+  await expect
+    .poll(
+      () => getStoredCollection(server, submissionCollection).countDocuments({ contentId: params.contentId }),
+      { timeout: 10_000 },
+    )
+    .toBe(0);
 });
 
 describe('reminders', () => {

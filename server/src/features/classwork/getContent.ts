@@ -7,7 +7,7 @@ import {
   type ContentSummaryDocument,
 } from './store';
 
-interface ContentParams {
+export interface ContentParams {
   batchId: string;
   contentId: string;
 }

@@ -29,6 +29,6 @@ export async function removeContent(
     ]);
   }
   if (count > 0 || dueAt) await emitEvent(scope, 'progressChanged', { batchIds: [batchId] });
-  await scheduleSubmissionSync(scope, contentId);
+  await scheduleSubmissionSync(scope, request);
   publishContentChange(scope, batchId);
 }

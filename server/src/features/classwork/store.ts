@@ -123,6 +123,7 @@ export const submissionCollection = defineTenantCollection<SubmissionDocument>('
 
 /** A request to bring an item's submissions in step with it. */
 interface SubmissionSyncDocument extends TenantDocument {
+  batchId: string;
   contentId: string;
   dueAt: Date;
 }

@@ -58,7 +58,7 @@ export async function submitWork(
   } else {
     await submissions.insertOne({ ...submission, ...work });
     if (isPastDue(content, scope.now)) await emitEvent(scope, 'progressChanged', { batchIds: [batchId] });
-    syncSubmissionsAfterCommit(scope, contentId, buildContentSnapshot(content));
+    syncSubmissionsAfterCommit(scope, request, buildContentSnapshot(content));
   }
   publishChange(scope, [`staff:${scope.workspace._id}`], ['submissions', 'home']);
   return submission._id;

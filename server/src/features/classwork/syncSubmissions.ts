@@ -9,11 +9,13 @@ import { isEqual } from 'es-toolkit';
 import { getCollection } from '../../access';
 import { getUnscopedCollection, runInEachWorkspace } from '../../access/crossWorkspace';
 import { createId } from '../../db';
+import { emitEvent } from '../../events';
 import type { Job } from '../../jobs/job';
 import type { WorkspaceScope } from '../../scope';
 import { leaveTransaction, runAfterCommit, runTransaction } from '../../writes';
 import { detachFiles } from '../files';
 import { buildContentSnapshot } from './buildSubmission';
+import type { ContentParams } from './getContent';
 import {
   CONTENT_SUMMARY_FIELDS,
   contentCollection,
@@ -34,34 +36,50 @@ export async function deleteSubmissions(scope: WorkspaceScope, contentId: string
   return submissions.deleteMany({ contentId });
 }
 
-async function syncSubmissions(
+/** Returns how many submissions it changed. */
+async function applyContentState(
   scope: WorkspaceScope,
   contentId: string,
   submittedSnapshot?: ContentSnapshot,
-): Promise<void> {
+): Promise<number> {
   const content = await getCollection(scope, contentCollection).findOne(
     { _id: contentId },
     { fields: CONTENT_SUMMARY_FIELDS },
   );
-  const snapshot = content && buildContentSnapshot(content);
-  if (!snapshot) await deleteSubmissions(scope, contentId);
-  else if (!isEqual(snapshot, submittedSnapshot))
-    await getCollection(scope, submissionCollection).updateMany({ contentId }, { $set: snapshot });
+  if (!content) return deleteSubmissions(scope, contentId);
+  const snapshot = buildContentSnapshot(content);
+  if (isEqual(snapshot, submittedSnapshot)) return 0;
+  return (await getCollection(scope, submissionCollection).updateMany({ contentId }, { $set: snapshot }))
+    .modifiedCount;
 }
 
-/** Call it with a first submission. It repairs the submission when an edit or removal has committed before it. */
+async function syncSubmissions(
+  scope: WorkspaceScope,
+  { batchId, contentId }: ContentParams,
+  submittedSnapshot?: ContentSnapshot,
+): Promise<void> {
+  const changedCount = await applyContentState(scope, contentId, submittedSnapshot);
+  if (changedCount > 0) await emitEvent(scope, 'progressChanged', { batchIds: [batchId] });
+}
+
+/** Both sides call it, so whichever commits last repairs the submission. */
 export function syncSubmissionsAfterCommit(
   scope: WorkspaceScope,
-  contentId: string,
-  submittedSnapshot: ContentSnapshot,
+  params: ContentParams,
+  submittedSnapshot?: ContentSnapshot,
 ): void {
-  runAfterCommit(scope, () => syncSubmissions(leaveTransaction(scope), contentId, submittedSnapshot));
+  runAfterCommit(scope, () => syncSubmissions(leaveTransaction(scope), params, submittedSnapshot));
 }
 
-/** Call it with an edit or removal. The stored request survives a crash of either process. */
-export async function scheduleSubmissionSync(scope: WorkspaceScope, contentId: string): Promise<void> {
+/** Call it with an edit or removal. It also stores a request for the job, which survives a crash of either process. */
+export async function scheduleSubmissionSync(
+  scope: WorkspaceScope,
+  { batchId, contentId }: ContentParams,
+): Promise<void> {
+  syncSubmissionsAfterCommit(scope, { batchId, contentId });
   await getCollection(scope, submissionSyncCollection).insertOne({
     _id: createId(),
+    batchId,
     contentId,
     dueAt: addSeconds(scope.now, SYNC_DELAY_SECONDS),
   });
@@ -80,11 +98,9 @@ export const syncSubmissionsJob: Job = {
       dueSyncs.map(({ workspaceId }) => workspaceId),
       async (workspaceScope) => {
         const syncs = getCollection(workspaceScope, submissionSyncCollection);
-        for (const { _id, contentId } of await syncs.find(dueFilter)) {
-          await runTransaction(workspaceScope, (transactionScope) =>
-            syncSubmissions(transactionScope, contentId),
-          );
-          await syncs.deleteOne({ _id });
+        for (const sync of await syncs.find(dueFilter)) {
+          await runTransaction(workspaceScope, (transactionScope) => syncSubmissions(transactionScope, sync));
+          await syncs.deleteOne({ _id: sync._id });
         }
       },
     );

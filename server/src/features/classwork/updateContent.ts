@@ -33,7 +33,7 @@ async function updateSubmissions(scope: StaffScope, previous: ContentDocument, c
   if (isEqual(snapshot, buildContentSnapshot(previous))) return;
   await submissions.updateMany(filter, { $set: snapshot });
   await emitEvent(scope, 'progressChanged', { batchIds: [content.batchId] });
-  await scheduleSubmissionSync(scope, content._id);
+  await scheduleSubmissionSync(scope, { batchId: content.batchId, contentId: content._id });
 }
 
 async function replaceAttachments(scope: StaffScope, content: ContentDocument, attachmentIds: string[]) {

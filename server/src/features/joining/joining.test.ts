@@ -113,3 +113,13 @@ test('a right code is refused when it is sent together with ten wrong ones befor
   const results = await Promise.allSettled(codes.map((code) => findBatchByCode(scope, code)));
   expect(results.at(-1)).toMatchObject({ reason: { status: 429 } });
 });
+
+test('a retry after the code was regenerated gets the first response', async () => {
+  const { owner, params, joinCode } = await createClassroom(server);
+  const user = await signInUser(server, 'Aarav');
+  const options = { context: { idempotencyKey: crypto.randomUUID() } };
+  const sendRequest = () => user.api.joining.join({ code: joinCode, studentName: 'Aarav' }, options);
+  const expected = await sendRequest();
+  await owner.api.batches.regenerateCode(params);
+  expect(await sendRequest()).toEqual(expected);
+});

@@ -36,9 +36,10 @@ export const joiningRoutes = {
 
   join: accountApi.joining.join.handler(async ({ context, input }) => {
     const { batch, workspaceScope } = await findBatchByCode(context, input.code);
-    const studentId = await runSerialWrite(workspaceScope, (scope) =>
-      joinBatch(scope, batch._id, input.studentName),
-    );
-    return { workspaceId: batch.workspaceId, studentId, batchId: batch._id };
+    return runSerialWrite(workspaceScope, async (scope) => ({
+      workspaceId: batch.workspaceId,
+      batchId: batch._id,
+      studentId: await joinBatch(scope, batch._id, input.studentName),
+    }));
   }),
 };

@@ -1,6 +1,7 @@
 import { attempt } from 'es-toolkit';
 import { getCollection, workspaceCollection } from '../../access';
 import { createFieldError } from '../../errors';
+import { emitEvent } from '../../events';
 import { accountApi, publicApi, staffApi } from '../../http';
 import { createImageResponse } from '../../http/createImageResponse';
 import { publishChange } from '../../realtime';
@@ -25,6 +26,7 @@ export const workspacesRoutes = {
     const { name, city, timeZone } = input;
     if (!isKnownTimeZone(timeZone)) throw createFieldError('timeZone', 'workspaces.unknownTimeZone');
     await getCollection(context, workspaceCollection).updateOne({}, { $set: { name, city, timeZone } });
+    if (timeZone !== context.workspace.timeZone) await emitEvent(context, 'timeZoneChanged', {});
     publishChange(context, [`staff:${input.workspaceId}`], ['account', 'workspaces', 'home', 'timetable']);
   }),
 
