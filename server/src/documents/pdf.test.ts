@@ -22,6 +22,10 @@ test.each([
   expect(await renderSource([{ type: 'paragraph', text }])).toContain(`+NotoSans${script}`);
 });
 
+test('English text embeds its font too', async () => {
+  expect(await renderSource([{ type: 'paragraph', text: 'Balance' }])).toContain('+NotoSans-Regular');
+});
+
 test('a long table continues on a second page', async () => {
   const rows = range(40).map((index) => [String(index)]);
   expect(await renderSource([{ type: 'table', columns: [{ title: 'Row' }], rows }])).toContain('/Count 2');

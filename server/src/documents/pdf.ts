@@ -149,7 +149,7 @@ function drawLetterhead(pdf: PDFKit.PDFDocument, { name, subtitle, logo }: PdfCo
 
 /** Renders a letterhead, the title and `blocks`, over as many pages as they need. */
 export function renderPdf({ title, letterhead, blocks, pageSize = 'A4' }: PdfContent): Promise<Buffer> {
-  // An empty `font` skips loading Helvetica, which is not used.
+  // An empty `font` skips Helvetica. It is not embedded, and a reader's wider substitute overprints the next run.
   const pdf = new PDFDocument({ size: pageSize, margin: MARGIN, font: '', info: { Title: title } });
   drawLetterhead(pdf, letterhead);
   drawBlock(pdf, { type: 'heading', text: title });

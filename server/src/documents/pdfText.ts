@@ -1,17 +1,7 @@
-import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
-import { memoize, sumBy } from 'es-toolkit';
 /** Text in mixed scripts. pdfkit has no font fallback, so each line is split into runs of one font. */
-import { create as parseFont } from 'fontkit';
 
-declare global {
-  namespace PDFKit.Mixins {
-    /** pdfkit accepts a parsed font, which its type declarations omit. */
-    interface PDFFont {
-      font(source: ReturnType<typeof parseFont>): this;
-    }
-  }
-}
+import { sumBy } from 'es-toolkit';
+import { loadFont } from './loadFont';
 
 export interface TextStyle {
   size: number;
@@ -51,11 +41,6 @@ const FONT_RULES = [
 ];
 
 const graphemeSegmenter = new Intl.Segmenter('en', { granularity: 'grapheme' });
-/** Parsing a font costs several times as much as a whole receipt, so documents share the parsed fonts. */
-const loadFont = memoize((fontId: string) =>
-  parseFont(readFileSync(createRequire(import.meta.url).resolve(`@fontsource/${fontId}-normal.woff`))),
-);
-
 function splitGraphemes(text: string): string[] {
   return Array.from(graphemeSegmenter.segment(text), ({ segment }) => segment);
 }
@@ -83,13 +68,10 @@ function measureWidth(pdf: PDFKit.PDFDocument, text: string, style: TextStyle): 
 
 /** Breaks `text` at spaces, and inside a word only when that word alone exceeds `width`. */
 function wrapLines(pdf: PDFKit.PDFDocument, text: string, width: number, style: TextStyle): string[] {
-  const words = text
-    .normalize('NFC')
-    .replace(/\s+/g, ' ')
-    .split(/(?<= )/);
-  const pieces = words.flatMap((word) =>
-    measureWidth(pdf, word, style) > width ? splitGraphemes(word) : [word],
-  );
+  if (measureWidth(pdf, text, style) <= width) return [text];
+  const pieces = text
+    .split(/(?<= )/)
+    .flatMap((word) => (measureWidth(pdf, word, style) > width ? splitGraphemes(word) : [word]));
   const lines: string[] = [];
   let line = '';
   for (const piece of pieces) {
@@ -104,7 +86,7 @@ function wrapLines(pdf: PDFKit.PDFDocument, text: string, width: number, style: 
 
 /** Wraps `text` to `width`. Returns its height, and a function that draws it from a top left corner. */
 export function layOutText(pdf: PDFKit.PDFDocument, text: string, width: number, style: TextStyle) {
-  const lines = wrapLines(pdf, text, width, style);
+  const lines = wrapLines(pdf, text.normalize('NFC').replace(/\s+/g, ' ').trimEnd(), width, style);
   const lineHeight = style.size * LINE_HEIGHT_RATIO;
 
   function drawText(left: number, top: number): void {

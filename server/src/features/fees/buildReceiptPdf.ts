@@ -1,45 +1,75 @@
 import { formatNumericDate, formatRupees, getDateInZone } from '@tuition/core/common';
 import { buildReceiptFileName } from '@tuition/core/fees';
-import { getUserNames } from '../../access';
+import { getCollection, joinUserNames } from '../../access';
+import { findJoined } from '../../db';
 import { renderPdf, type PdfBlock } from '../../documents/pdf';
 import { createNotFoundError } from '../../errors';
 import type { WorkspaceScope } from '../../scope';
+import { getBatchDefinitions } from '../batches';
 import { readLetterhead } from '../files';
-import { getEntryWithReversal } from './entries';
-import { describeRecord, toFeeRecord } from './getStatement';
+import { studentCollection } from '../students';
+import { buildEntryWithReversalFilter } from './entries';
+import { getRecordTitle } from './getRecordTitle';
+import { describeRecord } from './getStatement';
 import { sumAmounts } from './ledger/allocations';
 import { getById } from './ledger/Ledger';
-import { readLedger } from './ledger/readLedgers';
+import {
+  feeRecordCollection,
+  ledgerEntryCollection,
+  LISTED_ENTRY_FIELDS,
+  LISTED_RECORD_FIELDS,
+} from './store';
 
 interface ReceiptParams {
   studentId: string;
   paymentId: string;
 }
 
+function readReceiptDocuments(scope: WorkspaceScope, { studentId, paymentId }: ReceiptParams) {
+  return findJoined(getCollection(scope, ledgerEntryCollection), {
+    filter: buildEntryWithReversalFilter(studentId, paymentId),
+    fields: [...LISTED_ENTRY_FIELDS, 'receipt'],
+    joins: {
+      students: { from: studentCollection, localField: 'studentId', fields: ['name', 'rollNumber'] },
+      records: {
+        from: feeRecordCollection,
+        localField: 'receipt.lines.feeRecordId',
+        fields: LISTED_RECORD_FIELDS,
+      },
+      users: joinUserNames('recordedBy'),
+    },
+  });
+}
+
 /** Returns what a receipt says. Throws a 404 error unless `paymentId` is a payment of that student. */
-export async function getReceiptContent(scope: WorkspaceScope, { studentId, paymentId }: ReceiptParams) {
+export async function getReceiptContent(scope: WorkspaceScope, params: ReceiptParams) {
   const { translate } = scope;
-  const { entry, reversal } = await getEntryWithReversal(scope, studentId, paymentId);
-  const { receipt, receiptNumber } = entry;
-  if (!receipt || !receiptNumber) throw createNotFoundError();
-  const [ledger, namesByUserId] = await Promise.all([
-    readLedger(scope, studentId, { _id: { $in: receipt.lines.map((line) => line.feeRecordId) } }),
-    getUserNames(scope, [entry.recordedBy]),
+  const [{ rows: entries, joined }, batches] = await Promise.all([
+    readReceiptDocuments(scope, params),
+    getBatchDefinitions(scope),
   ]);
+  const entry = getById(entries, params.paymentId);
+  const reversal = entries.find(({ kind }) => kind === 'reversal');
+  const student = joined.students.get(entry.studentId);
+  const { receipt, receiptNumber } = entry;
+  if (!student || !receipt || !receiptNumber) throw createNotFoundError();
 
   const fields: [string, string][] = [
     [translate('fees.columns.receiptNumber'), receiptNumber],
     [translate('fees.date'), formatNumericDate(entry.paidOn)],
-    [translate('fees.columns.student'), ledger.student.name],
-    [translate('fees.columns.rollNumber'), ledger.student.rollNumber ?? ''],
+    [translate('fees.columns.student'), student.name],
+    [translate('fees.columns.rollNumber'), student.rollNumber ?? ''],
     [translate('fees.mode'), translate(`fees.modes.${entry.mode}`)],
     [translate('fees.columns.reference'), entry.reference ?? ''],
-    [translate('fees.columns.recordedBy'), namesByUserId.get(entry.recordedBy ?? '') ?? ''],
+    [translate('fees.columns.recordedBy'), joined.users.get(entry.recordedBy ?? '')?.name ?? ''],
   ];
-  const rows = receipt.lines.map(({ feeRecordId, amountInr }) => [
-    describeRecord(scope, toFeeRecord(ledger, getById(ledger.records, feeRecordId))),
-    formatRupees(amountInr),
-  ]);
+  const rows = receipt.lines.map(({ feeRecordId, amountInr }) => {
+    const record = getById([...joined.records.values()], feeRecordId);
+    return [
+      describeRecord(scope, { ...record, title: getRecordTitle(record, batches) }),
+      formatRupees(amountInr),
+    ];
+  });
   const advanceInr = entry.amountInr - sumAmounts(receipt.lines);
   if (advanceInr > 0) rows.push([translate('fees.statement.advance'), formatRupees(advanceInr)]);
 

@@ -5,7 +5,6 @@ import { createId } from '../../db';
 import { createFieldError } from '../../errors';
 import type { WorkspaceScope } from '../../scope';
 import { recordActivity } from '../activity';
-import { getById } from './ledger/Ledger';
 import { ledgerEntryCollection, type LedgerEntryDocument } from './store';
 
 export function buildEntry(
@@ -43,14 +42,7 @@ export async function insertEntry(scope: WorkspaceScope, entry: LedgerEntryDocum
   ]);
 }
 
-/** Reads one of a student's entries, and its reversal if it has one. Throws a 404 error when there is no entry. */
-export async function getEntryWithReversal(scope: WorkspaceScope, studentId: string, entryId: string) {
-  const entries = await getCollection(scope, ledgerEntryCollection).find({
-    studentId,
-    $or: [{ _id: entryId }, { reversedEntryId: entryId }],
-  });
-  return {
-    entry: getById(entries, entryId),
-    reversal: entries.find(({ reversedEntryId }) => reversedEntryId === entryId),
-  };
+/** Matches one of a student's entries, and its reversal if it has one. */
+export function buildEntryWithReversalFilter(studentId: string, entryId: string) {
+  return { studentId, $or: [{ _id: entryId }, { reversedEntryId: entryId }] };
 }

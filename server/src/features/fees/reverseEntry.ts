@@ -1,10 +1,11 @@
+import { getCollection } from '../../access';
 import { createError, createNotFoundError } from '../../errors';
 import type { WorkspaceScope } from '../../scope';
-import { buildEntry, getEntryWithReversal, insertEntry } from './entries';
+import { buildEntry, buildEntryWithReversalFilter, insertEntry } from './entries';
 import { removePayment } from './ledger/allocations';
-import type { Ledger } from './ledger/Ledger';
+import { getById, type Ledger } from './ledger/Ledger';
 import { openLedger, saveLedgers } from './ledger/saveLedgers';
-import type { LedgerEntryDocument } from './store';
+import { ledgerEntryCollection, type LedgerEntryDocument } from './store';
 import { saveValidity, withdrawFromValidity } from './validity';
 
 function undoPayment(ledger: Ledger, { _id: paymentId, amountInr }: LedgerEntryDocument) {
@@ -24,9 +25,13 @@ export async function reverseEntry(
   scope: WorkspaceScope,
   { studentId, entryId, reason }: { studentId: string; entryId: string; reason: string },
 ): Promise<string> {
-  const { entry, reversal: existingReversal } = await getEntryWithReversal(scope, studentId, entryId);
+  const entries = await getCollection(scope, ledgerEntryCollection).find(
+    buildEntryWithReversalFilter(studentId, entryId),
+  );
+  const entry = getById(entries, entryId);
   if (entry.kind === 'reversal') throw createNotFoundError();
-  if (existingReversal) throw createError('CONFLICT', 'fees.reversal.alreadyReversed');
+  if (entries.some(({ kind }) => kind === 'reversal'))
+    throw createError('CONFLICT', 'fees.reversal.alreadyReversed');
 
   const reversal = {
     ...buildEntry(scope, 'reversal', { ...entry, amountInr: -entry.amountInr, note: reason }),

@@ -5,9 +5,9 @@ import { renderPdf, type PdfBlock } from '../../documents/pdf';
 import type { WorkspaceScope } from '../../scope';
 import { addBatchTitles } from '../batches';
 import { readLetterhead } from '../files';
-import type { StudentDocument } from '../students';
 import { formatClassStart } from '../timetable';
 import { getMonthlyReport, type MonthlyReport } from './getMonthlyReport';
+import { getStudent } from './links';
 
 function buildAttendanceCells(totals: AttendanceTotals): string[] {
   return [String(totals.presentCount), String(totals.absentCount), formatAttendancePercentage(totals)];
@@ -76,11 +76,14 @@ async function buildMarksBlocks(scope: WorkspaceScope, report: MonthlyReport): P
 
 export async function buildReportCardBlocks(
   scope: WorkspaceScope,
-  student: StudentDocument,
+  studentId: string,
   month: string,
 ): Promise<PdfBlock[]> {
   const { translate } = scope;
-  const report = await getMonthlyReport(scope, student._id, month);
+  const [student, report] = await Promise.all([
+    getStudent(scope, studentId),
+    getMonthlyReport(scope, studentId, month),
+  ]);
   const fields: [string, string][] = [
     [translate('attendance.student'), student.name],
     [translate('parents.report.rollNumber'), student.rollNumber ?? ''],
@@ -97,9 +100,9 @@ export async function buildReportCardBlocks(
   ];
 }
 
-export async function buildReportCard(scope: WorkspaceScope, student: StudentDocument, month: string) {
+export async function buildReportCard(scope: WorkspaceScope, studentId: string, month: string) {
   const [blocks, letterhead] = await Promise.all([
-    buildReportCardBlocks(scope, student, month),
+    buildReportCardBlocks(scope, studentId, month),
     readLetterhead(scope),
   ]);
   const body = await renderPdf({

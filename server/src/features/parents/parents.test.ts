@@ -14,7 +14,6 @@ import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { createScope, loadWorkspaceScope } from '../../access/crossWorkspace';
 import { buildReportCardBlocks } from './buildReportCard';
 import { parentsFeature } from './feature';
-import { getStudent } from './links';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -146,7 +145,7 @@ test('the report card totals the month', async () => {
   await addPaperMarks(classroom, kabir, 'Algebra', 12.1);
   await addPaperMarks(classroom, kabir, 'Geometry', 18.2);
   const scope = await loadScope();
-  const blocks = await buildReportCardBlocks(scope, await getStudent(scope, kabir.studentId), '2037-01');
+  const blocks = await buildReportCardBlocks(scope, kabir.studentId, '2037-01');
   expect(blocks.map((block) => block.totalRow).filter(Boolean)).toEqual([
     ['Total', '0', '1', '0%'],
     ['Total', '', '', '30.3 / 40', '75.8%'],

@@ -57,8 +57,7 @@ export const parentsRoutes = {
     ]);
     return report;
   }),
-  downloadReportCard: staffApi.parents.downloadReportCard.handler(async ({ context, input }) => {
-    const student = await getStudent(context, input.studentId);
-    return createDownloadResponse(await buildReportCard(context, student, input.month));
-  }),
+  downloadReportCard: staffApi.parents.downloadReportCard.handler(async ({ context, input }) =>
+    createDownloadResponse(await buildReportCard(context, input.studentId, input.month)),
+  ),
 };

@@ -99,7 +99,10 @@ const downloadReceipt: VisitHandler = async ({ scope, student }, request, respon
 };
 
 const downloadReportCard: VisitHandler = async (visit, request, response) => {
-  sendFile(response, await buildReportCard(visit.scope, visit.student, getRequestedMonth(visit, request)));
+  sendFile(
+    response,
+    await buildReportCard(visit.scope, visit.student._id, getRequestedMonth(visit, request)),
+  );
 };
 
 const submitConsent: VisitHandler = async (visit, request, response) => {
