@@ -2,13 +2,12 @@ import DataLoader from 'dataloader';
 import { compact, uniq } from 'es-toolkit';
 import { defineTenantCollection, type TenantDocument } from '../db';
 import type { Runtime, Scope } from '../scope';
-import { createScope, getUnscopedCollection } from './crossWorkspace';
+import { createScope, findWithWorkspace, getUnscopedCollection } from './crossWorkspace';
 import {
   BATCH_COLLECTION_NAME,
   enrolmentCollection,
   memberCollection,
   sessionCollection,
-  WORKSPACE_STAGES,
   workspaceCollection,
   type EnrolmentDocument,
   type LinkedEnrolment,
@@ -51,7 +50,9 @@ interface AccessRecords {
 export type AccessLoader = DataLoader<AccessQuery, AccessRecords>;
 
 function buildIdFilter(queries: readonly AccessQuery[], field: keyof AccessQuery & `${string}Id`) {
-  return { $in: uniq(compact(queries.map((query) => query[field]))) };
+  const ids = uniq(compact(queries.map((query) => query[field])));
+  // MongoDB skips query planning for an equality on `_id`, but not for a list of one id.
+  return ids.length === 1 ? ids[0] : { $in: ids };
 }
 
 /** Also matches one query's user in another query's workspace. `isOwnTie` selects the exact pairs. */
@@ -65,10 +66,7 @@ function isOwnTie(query: AccessQuery, tie: MemberDocument | EnrolmentDocument): 
 
 async function findLinkedEnrolments(scope: Scope, queries: AccessQuery[]): Promise<LinkedEnrolment[]> {
   if (queries.length === 0) return [];
-  return getUnscopedCollection(scope, enrolmentCollection).aggregate([
-    { $match: { userId: buildIdFilter(queries, 'userId') } },
-    ...WORKSPACE_STAGES,
-  ]);
+  return findWithWorkspace(scope, enrolmentCollection, { userId: buildIdFilter(queries, 'userId') });
 }
 
 async function readAccessRecords(

@@ -1,7 +1,8 @@
 /** The only way past workspace scoping: for sign-in, join lookup, a student's home, jobs and webhooks. */
 import { DEFAULT_REQUEST_TIMEOUT_MS, getDateAtOffset, getUtcOffsetMinutes } from '@tuition/core/common';
 import { english } from '@tuition/core/i18n';
-import type { BaseDocument, CollectionDefinition } from '../db';
+import type { Filter } from 'mongodb';
+import type { BaseDocument, CollectionDefinition, TenantDocument } from '../db';
 import { createReadBatcher } from '../db/ReadBatcher';
 import { ScopedCollection } from '../db/ScopedCollection';
 import type { Runtime, Scope, WorkspaceScope } from '../scope';
@@ -42,6 +43,26 @@ export async function loadWorkspaceScope(scope: Scope, workspaceId: string): Pro
     _id: workspaceId,
   });
   return createWorkspaceScope(scope, workspace);
+}
+
+/** Reads the documents of any workspace that match `filter`, each with its workspace. A deleted workspace has none. */
+export function findWithWorkspace<Stored extends TenantDocument>(
+  scope: Scope,
+  definition: CollectionDefinition<Stored>,
+  filter: Filter<NoInfer<Stored>>,
+): Promise<(Stored & { workspace: WorkspaceDocument })[]> {
+  return getUnscopedCollection(scope, definition).aggregate([
+    { $match: filter },
+    {
+      $lookup: {
+        from: workspaceCollection.name,
+        localField: 'workspaceId',
+        foreignField: '_id',
+        as: 'workspace',
+      },
+    },
+    { $unwind: '$workspace' },
+  ]);
 }
 
 /** Runs a job's `step` in each workspace with a new deadline. A failure in one does not skip the others. */

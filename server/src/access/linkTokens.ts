@@ -4,7 +4,7 @@ import type { Filter } from 'mongodb';
 import type { CollectionDefinition, TenantDocument } from '../db';
 import { createNotFoundError } from '../errors';
 import type { Scope } from '../scope';
-import { getUnscopedCollection, loadWorkspaceScope } from './crossWorkspace';
+import { createWorkspaceScope, findWithWorkspace } from './crossWorkspace';
 
 const ID_LENGTH = 24;
 const SIGNATURE_BYTES = 16;
@@ -32,6 +32,7 @@ export async function openLink<Stored extends TenantDocument>(
   token: string,
 ) {
   const filter = { _id: verifyLinkToken(publicScope, definition.name, token) } as Filter<Stored>;
-  const record = (await getUnscopedCollection(publicScope, definition).findOneOrThrow(filter)) as Stored;
-  return { scope: await loadWorkspaceScope(publicScope, record.workspaceId), record };
+  const [record] = await findWithWorkspace(publicScope, definition, filter);
+  if (!record) throw createNotFoundError();
+  return { scope: createWorkspaceScope(publicScope, record.workspace), record };
 }

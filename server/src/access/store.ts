@@ -73,19 +73,6 @@ export const workspaceCollection = defineTenantCollection<WorkspaceDocument>('wo
   crossWorkspaceIndexes: [{ key: { ownerId: 1 } }, { key: { timeZone: 1 } }],
 });
 
-/** Adds `workspace` to each document of a pipeline, and drops those whose workspace is deleted. */
-export const WORKSPACE_STAGES = [
-  {
-    $lookup: {
-      from: workspaceCollection.name,
-      localField: 'workspaceId',
-      foreignField: '_id',
-      as: 'workspace',
-    },
-  },
-  { $unwind: '$workspace' },
-];
-
 export interface MemberDocument extends TenantDocument {
   userId: string;
   role: Role;

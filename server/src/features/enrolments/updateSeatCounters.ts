@@ -35,9 +35,12 @@ async function updateBatchCounters(
   if (batches.length < Object.keys(changesByBatchId).length) throw createNotFoundError();
   // Throwing rolls the increment back. Concurrent increments conflict, so the check sees the true count.
   for (const batch of batches) {
-    if (getCountChange(changesByBatchId[batch._id] ?? [], 'active') <= 0) continue;
-    if (batch.archived) throw createError('CONFLICT', 'batches.archivedNotice');
-    if (batch.activeCount > batch.capacity) throw createError('CONFLICT', 'joining.batchFull');
+    const batchChanges = changesByBatchId[batch._id] ?? [];
+    const addsActive = getCountChange(batchChanges, 'active') > 0;
+    const addsPending = getCountChange(batchChanges, 'pending') > 0;
+    if (batch.archived && (addsActive || addsPending))
+      throw createError('CONFLICT', 'batches.archivedNotice');
+    if (addsActive && batch.activeCount > batch.capacity) throw createError('CONFLICT', 'joining.batchFull');
   }
   return batches;
 }

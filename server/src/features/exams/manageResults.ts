@@ -7,7 +7,7 @@ import { createFieldError, createNotFoundError } from '../../errors';
 import type { StaffScope, WorkspaceScope } from '../../scope';
 import { recordActivity } from '../activity';
 import { shareExamFiles } from './examFiles';
-import { markAttempts } from './markAttempts';
+import { markAttempts, saveScores } from './markAttempts';
 import { areResultsVisible, buildExamFilter, getExam, publishExamChange } from './readExam';
 import { updateExam } from './schedule';
 import { attemptCollection, examCollection, type ExamDocument } from './store';
@@ -55,7 +55,7 @@ export async function resolveLateAnswers(
 ): Promise<void> {
   const exam = await getExam(scope, request);
   const attempts = getCollection(scope, attemptCollection);
-  const { _id, studentId, answers, lateAnswers } = await attempts.findOneOrThrow({
+  const { _id, studentId, endsAt, answers, lateAnswers } = await attempts.findOneOrThrow({
     _id: request.attemptId,
     contentId: exam._id,
   });
@@ -67,7 +67,8 @@ export async function resolveLateAnswers(
   publishExamChange(scope, exam.batchId);
   if (!request.isAccepted) return;
 
-  await markAttempts(scope, exam, { _id });
+  const isFinished = endsAt !== null && endsAt <= scope.now;
+  if (isFinished) await saveScores(scope, exam, [{ _id, studentId, answers: acceptedAnswers }]);
   const params = { title: exam.title };
   await recordActivity(scope, [
     { category: 'marks', studentId, message: { key: 'exams.lateAcceptedActivity', params } },

@@ -8,17 +8,14 @@ import { recordMarks } from '../marks';
 import { areResultsVisible } from './readExam';
 import { attemptCollection, type AttemptDocument, type ExamDocument } from './store';
 
-/** Marks the finished attempts that match `filter`. Marks reach the gradebook only once results are visible. */
-export async function markAttempts(
+type FinishedAttempt = Pick<AttemptDocument, '_id' | 'studentId' | 'answers'>;
+
+/** Stores each attempt's marks. They reach the gradebook only once results are visible. */
+export async function saveScores(
   scope: WorkspaceScope,
   exam: ExamDocument,
-  filter: Filter<AttemptDocument> = {},
+  finishedAttempts: AsyncIterable<FinishedAttempt> | FinishedAttempt[],
 ): Promise<void> {
-  const attempts = getCollection(scope, attemptCollection);
-  const finishedAttempts = attempts.iterate(
-    { ...filter, contentId: exam._id, endsAt: { $lte: scope.now } },
-    { fields: ['studentId', 'answers'] },
-  );
   const scores = [];
   for await (const { _id, studentId, answers } of finishedAttempts) {
     const questions = markQuestions(exam.questions, answers);
@@ -26,7 +23,7 @@ export async function markAttempts(
     scores.push({ _id, studentId, marks: getTotalMarks(questions), correctIndexes });
   }
   if (scores.length === 0) return;
-  await attempts.bulkUpdate(
+  await getCollection(scope, attemptCollection).bulkUpdate(
     scores.map(({ _id, marks, correctIndexes }) => ({
       filter: { _id },
       update: { $set: { isMarked: true, marks, correctIndexes } },
@@ -42,4 +39,17 @@ export async function markAttempts(
       scores.map(({ studentId }) => studentId),
     );
   publishChange(scope, [`staff:${scope.workspace._id}`], ['exams']);
+}
+
+/** Marks the finished attempts that match `filter`. */
+export async function markAttempts(
+  scope: WorkspaceScope,
+  exam: ExamDocument,
+  filter: Filter<AttemptDocument> = {},
+): Promise<void> {
+  const finishedAttempts = getCollection(scope, attemptCollection).iterate(
+    { ...filter, contentId: exam._id, endsAt: { $lte: scope.now } },
+    { fields: ['studentId', 'answers'] },
+  );
+  await saveScores(scope, exam, finishedAttempts);
 }

@@ -1,9 +1,8 @@
-import { WORKSPACE_STAGES, type WorkspaceDocument } from '../../access';
-import { createWorkspaceScope, getUnscopedCollection } from '../../access/crossWorkspace';
+import { createWorkspaceScope, findWithWorkspace } from '../../access/crossWorkspace';
 import { createError } from '../../errors';
 import { getRateCounter, type RateLimit } from '../../http';
 import type { AccountScope } from '../../scope';
-import { batchCollection, type BatchDocument } from '../batches';
+import { batchCollection } from '../batches';
 
 // Counted per account, because a classroom shares one network address.
 const WRONG_CODE_LIMIT: RateLimit = {
@@ -14,16 +13,10 @@ const WRONG_CODE_LIMIT: RateLimit = {
 };
 const LOCKOUT_SECONDS = 15 * 60;
 
-function findBatchWithWorkspace(scope: AccountScope, joinCode: string) {
-  return getUnscopedCollection(scope, batchCollection).aggregate<
-    BatchDocument & { workspace: WorkspaceDocument }
-  >([{ $match: { joinCode, archived: false } }, ...WORKSPACE_STAGES]);
-}
-
 async function attemptJoinCode(scope: AccountScope, joinCode: string) {
   const counter = getRateCounter(scope, WRONG_CODE_LIMIT, scope.userId);
   const [[batch]] = await Promise.all([
-    findBatchWithWorkspace(scope, joinCode),
+    findWithWorkspace(scope, batchCollection, { joinCode, archived: false }),
     counter.requireRemainingAttempt(),
   ]);
   if (batch) return batch;

@@ -3,7 +3,7 @@ import { isOpenStatus } from '@tuition/core/enrolments';
 import { enrolmentCollection, getCollection, lockUser, type UserDocument } from '../../access';
 import { createError } from '../../errors';
 import type { WorkspaceScope } from '../../scope';
-import { getBatch } from '../batches';
+import type { BatchDocument } from '../batches';
 import { requestEnrolment } from '../enrolments';
 import { queueNotification } from '../notifications';
 import {
@@ -24,8 +24,16 @@ async function createApplicant(scope: JoinScope, user: UserDocument, name: strin
   return student;
 }
 
-/** Creates a pending enrolment, unless the student is already in the batch. Returns the student's id. */
-export async function joinBatch(scope: JoinScope, batchId: string, studentName: string): Promise<string> {
+/**
+ * Creates a pending enrolment, unless the student is already in the batch. Returns the student's id.
+ * `batch` may have been read before the transaction, because approval checks its capacity again.
+ */
+export async function joinBatch(
+  scope: JoinScope,
+  batch: BatchDocument,
+  studentName: string,
+): Promise<string> {
+  const batchId = batch._id;
   const user = await lockUser(scope);
   const existingStudent = await getCollection(scope, studentCollection).findOne({
     userId: scope.userId,
@@ -36,8 +44,6 @@ export async function joinBatch(scope: JoinScope, batchId: string, studentName: 
     (await getCollection(scope, enrolmentCollection).findOne({ studentId: existingStudent._id, batchId }));
   if (enrolment && isOpenStatus(enrolment.status)) return enrolment.studentId;
 
-  const batch = await getBatch(scope, batchId);
-  if (batch.archived) throw createError('NOT_FOUND', 'joining.codeNotFound');
   if (batch.activeCount >= batch.capacity) throw createError('CONFLICT', 'joining.batchFull');
 
   const student = existingStudent ?? (await createApplicant(scope, user, studentName));

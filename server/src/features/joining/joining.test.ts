@@ -8,7 +8,9 @@ import {
 } from '@tuition/dev/testing';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { createScope } from '../../access/crossWorkspace';
+import { runTransaction } from '../../writes';
 import { findBatchByCode } from './findBatchByCode';
+import { joinBatch } from './joinBatch';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -122,4 +124,17 @@ test('a retry after the code was regenerated gets the first response', async () 
   const expected = await sendRequest();
   await owner.api.batches.regenerateCode(params);
   expect(await sendRequest()).toEqual(expected);
+});
+
+test('a batch that is archived after its code was checked takes no request', async () => {
+  const classroom = await createClassroom(server);
+  const { userId } = await signInUser(server, 'Aarav');
+  const accountScope = { ...createScope(server.runtime), userId, sessionId: '' };
+  const { batch, workspaceScope } = await findBatchByCode(accountScope, classroom.joinCode);
+  await classroom.owner.api.batches.setArchived({ ...classroom.params, archived: true });
+  await expect(
+    runTransaction(workspaceScope, (scope) => joinBatch(scope, batch, 'Aarav')),
+  ).rejects.toMatchObject({
+    data: { message: { key: 'batches.archivedNotice' } },
+  });
 });

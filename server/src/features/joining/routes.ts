@@ -39,7 +39,7 @@ export const joiningRoutes = {
     return runSerialWrite(workspaceScope, async (scope) => ({
       workspaceId: batch.workspaceId,
       batchId: batch._id,
-      studentId: await joinBatch(scope, batch._id, input.studentName),
+      studentId: await joinBatch(scope, batch, input.studentName),
     }));
   }),
 };

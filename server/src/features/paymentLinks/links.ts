@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { DAY_MS } from '@tuition/core/common';
 import { getCollection } from '../../access';
-import { getUnscopedCollection, loadWorkspaceScope } from '../../access/crossWorkspace';
+import { createWorkspaceScope, findWithWorkspace } from '../../access/crossWorkspace';
 import { createId } from '../../db';
-import { createError } from '../../errors';
+import { createError, createNotFoundError } from '../../errors';
 import type { Checkout, Payee, PaymentLinks } from '../../ports/PaymentLinks';
 import type { Scope, WorkspaceScope } from '../../scope';
 import { getBill, type Bill } from '../fees';
@@ -22,12 +22,13 @@ export interface LinkScope extends WorkspaceScope {
 
 /** Throws a 404 error for a token that is unknown or has expired. */
 export async function loadLinkScope(scope: Scope, token: string): Promise<LinkScope> {
-  const link = await getUnscopedCollection(scope, paymentLinkCollection).findOneOrThrow({
+  const [link] = await findWithWorkspace(scope, paymentLinkCollection, {
     token,
     expiresAt: { $gt: scope.now },
   });
+  if (!link) throw createNotFoundError();
   return {
-    ...(await loadWorkspaceScope(scope, link.workspaceId)),
+    ...createWorkspaceScope(scope, link.workspace),
     studentId: link._id,
     pagePath: `${PAY_PATH}/${token}`,
   };

@@ -9,7 +9,7 @@ import type { Message } from '@tuition/core/i18n';
 import * as z from 'zod';
 import { getCollection } from '../../access';
 import { createId } from '../../db';
-import { createError } from '../../errors';
+import { createError, createNotFoundError } from '../../errors';
 import { publishChange } from '../../realtime';
 import type { WorkspaceScope } from '../../scope';
 import { runSerialTransaction } from '../../writes';
@@ -17,7 +17,7 @@ import { recordActivity } from '../activity';
 import { queueNotification } from '../notifications';
 import type { LinkScope } from './links';
 import { recordOnlinePayment } from './recordOnlinePayment';
-import { paymentReportCollection } from './store';
+import { paymentReportCollection, type PaymentReportDocument } from './store';
 
 const MAX_PENDING_REPORTS_PER_STUDENT = 3;
 const MAX_LISTED_REPORTS = 20;
@@ -79,25 +79,27 @@ export async function submitReport(
   });
 }
 
-async function getPendingReport(scope: WorkspaceScope, reportId: string) {
-  const report = await getCollection(scope, paymentReportCollection).findOneOrThrow({ _id: reportId });
+function requirePendingReport(report: PaymentReportDocument | null): PaymentReportDocument {
+  if (!report) throw createNotFoundError();
   if (report.status !== 'pending') throw createError('CONFLICT', 'paymentLinks.reports.alreadyDecided');
   return report;
 }
 
 export async function confirmReport(scope: WorkspaceScope, reportId: string): Promise<void> {
-  const { studentId, amountInr, reference, reportedAt } = await getPendingReport(scope, reportId);
-  await getCollection(scope, paymentReportCollection).updateOne(
+  const report = await getCollection(scope, paymentReportCollection).findOneAndUpdate(
     { _id: reportId },
     { $set: { status: 'confirmed' } },
+    { returnDocument: 'before' },
   );
+  const { studentId, amountInr, reference, reportedAt } = requirePendingReport(report);
   const paidOn = getDateInZone(reportedAt, scope.workspace.timeZone);
   await recordOnlinePayment(scope, { studentId, amountInr, reference, paidOn });
   publishReportChange(scope);
 }
 
 export async function rejectReport(scope: WorkspaceScope, reportId: string): Promise<void> {
-  const { studentId, amountInr } = await getPendingReport(scope, reportId);
+  const report = await getCollection(scope, paymentReportCollection).findOne({ _id: reportId });
+  const { studentId, amountInr } = requirePendingReport(report);
   await getCollection(scope, paymentReportCollection).deleteOne({ _id: reportId });
   const params = { amount: formatRupees(amountInr) };
   await recordActivity(scope, [

@@ -39,7 +39,7 @@ export const gatewayOrderCollection = defineTenantCollection<GatewayOrderDocumen
 });
 
 /** A payer's word that they paid by UPI. Rejecting it deletes it, so that the reference can be sent again. */
-interface PaymentReportDocument extends TenantDocument {
+export interface PaymentReportDocument extends TenantDocument {
   studentId: string;
   amountInr: number;
   reference: string;

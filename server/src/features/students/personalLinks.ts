@@ -3,7 +3,7 @@ import type { Session } from '@tuition/core/auth';
 import { DAY_MS } from '@tuition/core/common';
 import { buildPersonalLinkUrl, PERSONAL_LINK_LIFETIME_DAYS } from '@tuition/core/students';
 import { getCollection, sessionCollection, userCollection, type SessionDocument } from '../../access';
-import { getUnscopedCollection, loadWorkspaceScope } from '../../access/crossWorkspace';
+import { createWorkspaceScope, findWithWorkspace, getUnscopedCollection } from '../../access/crossWorkspace';
 import { createSession, signSessionToken } from '../../access/sessions';
 import { createId } from '../../db';
 import { createError } from '../../errors';
@@ -41,14 +41,14 @@ export async function createPersonalLink(scope: WorkspaceScope, studentId: strin
 
 /** Throws a 410 error unless `token` belongs to an unexpired link. The link may have been redeemed. */
 async function loadPersonalLink(scope: Scope, token: string) {
-  const student = await getUnscopedCollection(scope, studentCollection).findOne({
+  const [student] = await findWithWorkspace(scope, studentCollection, {
     'personalLink.tokenHash': hashToken(scope, token),
   });
   if (!student?.personalLink || student.personalLink.expiresAt <= scope.now) throw createLinkEndedError();
   return {
     student,
     link: student.personalLink,
-    workspaceScope: await loadWorkspaceScope(scope, student.workspaceId),
+    workspaceScope: createWorkspaceScope(scope, student.workspace),
   };
 }
 

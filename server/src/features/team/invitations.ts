@@ -1,12 +1,17 @@
 import { PLAN_LIMITS } from '@tuition/core/workspaces';
 import { getCollection, memberCollection, userCollection } from '../../access';
-import { getUnscopedCollection, loadWorkspaceScope, runInEachWorkspace } from '../../access/crossWorkspace';
+import {
+  createWorkspaceScope,
+  findWithWorkspace,
+  getUnscopedCollection,
+  runInEachWorkspace,
+} from '../../access/crossWorkspace';
 import { createId } from '../../db';
-import { createError } from '../../errors';
+import { createError, createNotFoundError } from '../../errors';
 import type { Job } from '../../jobs/job';
 import { publishChange, resetSubscriptions } from '../../realtime';
 import type { AccountScope, WorkspaceScope } from '../../scope';
-import { runSerialTransaction } from '../../writes';
+import { leaveTransaction, runSerialTransaction } from '../../writes';
 import { queueNotification } from '../notifications';
 import { releaseUsage } from '../workspaces';
 import { recordTeamChange } from './members';
@@ -46,15 +51,15 @@ export async function deleteInvitation(scope: WorkspaceScope, invitation: Invita
 
 /** Throws a 404 error unless the invitation was sent to the caller's address. */
 export async function loadReceivedInvitation(accountScope: AccountScope, invitationId: string) {
-  const { email } = await getUnscopedCollection(accountScope, userCollection).findOneOrThrow(
-    { _id: accountScope.userId },
-    { fields: ['email'] },
-  );
-  const invitation = await getUnscopedCollection(accountScope, invitationCollection).findOneOrThrow({
-    _id: invitationId,
-    email: email ?? '',
-  });
-  return { invitation, scope: await loadWorkspaceScope(accountScope, invitation.workspaceId) };
+  const [[invitation], { email }] = await Promise.all([
+    findWithWorkspace(accountScope, invitationCollection, { _id: invitationId }),
+    getUnscopedCollection(leaveTransaction(accountScope), userCollection).findOneOrThrow(
+      { _id: accountScope.userId },
+      { fields: ['email'] },
+    ),
+  ]);
+  if (!invitation || invitation.email !== email) throw createNotFoundError();
+  return { invitation, scope: createWorkspaceScope(accountScope, invitation.workspace) };
 }
 
 export async function acceptInvitation(accountScope: AccountScope, invitationId: string): Promise<void> {

@@ -1,10 +1,15 @@
 import { formatRupees } from '@tuition/core/common';
-import { groupBy, isEqual, partition, sumBy } from 'es-toolkit';
+import { groupBy, isEqual, partition, pickBy, sumBy } from 'es-toolkit';
 import { getCollection } from '../../../access';
 import { publishChange, type Channel } from '../../../realtime';
 import type { WorkspaceScope } from '../../../scope';
 import { queueNotifications } from '../../notifications';
-import { feeAccountCollection, feeRecordCollection, type LedgerEntryDocument } from '../store';
+import {
+  feeAccountCollection,
+  feeRecordCollection,
+  type FeeRecordDocument,
+  type LedgerEntryDocument,
+} from '../store';
 import { requireAdmittedStudent, type Ledger } from './Ledger';
 import { readLedger, readLedgers, type RecordFilter } from './readLedgers';
 import { settleLedger } from './settleLedger';
@@ -14,6 +19,10 @@ function listRecordChanges({ records, storedRecordsById }: Ledger): RecordChange
   return records
     .map((record) => ({ before: storedRecordsById.get(record._id), after: record }))
     .filter(({ before, after }) => !isEqual(before, after));
+}
+
+function pickChangedFields({ before, after }: RecordChange): Partial<FeeRecordDocument> {
+  return pickBy(after, (value, field) => value !== before?.[field]);
 }
 
 async function notifyOfNewDues(scope: WorkspaceScope, changes: RecordChange[]): Promise<void> {
@@ -58,7 +67,10 @@ export async function saveLedgers(
   const [insertions, updates] = partition(changes, ({ before }) => before === undefined);
   await getCollection(scope, feeRecordCollection).insertMany(insertions.map(({ after }) => after));
   await getCollection(scope, feeRecordCollection).bulkUpdate(
-    updates.map(({ after }) => ({ filter: { _id: after._id }, update: { $set: after } })),
+    updates.map((change) => ({
+      filter: { _id: change.after._id },
+      update: { $set: pickChangedFields(change) },
+    })),
   );
   await updateTotals(scope, changes, newEntries);
   await notifyOfNewDues(scope, changes);
