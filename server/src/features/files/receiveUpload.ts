@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -8,11 +8,22 @@ import express, { type Request, type Router } from 'express';
 import { createScope } from '../../access/crossWorkspace';
 import { createError } from '../../errors';
 import type { Runtime } from '../../scope';
-import { confirmStoredFile, findUpload, storeUpload } from './storeUpload';
+import { confirmStoredFile, findUpload, storeUpload, type ReceivedFile } from './storeUpload';
 import { UPLOAD_PATH_PREFIX, verifyUploadToken } from './uploadTickets';
 
 /** A connection that carries no bytes for this long is closed. */
 const IDLE_TIMEOUT_MS = 120_000;
+
+async function receiveBody(request: Request, temporaryPath: string): Promise<ReceivedFile> {
+  const hash = createHash('sha256');
+  request.setTimeout(IDLE_TIMEOUT_MS).on('data', (chunk: Buffer) => hash.update(chunk));
+  await pipeline(request, createWriteStream(temporaryPath, { mode: 0o600 })).catch(
+    (error: NodeJS.ErrnoException) => {
+      throw error.code === 'ECONNRESET' ? createError('BAD_REQUEST', 'files.sizeMismatch') : error;
+    },
+  );
+  return { path: temporaryPath, hash: hash.digest('base64url') };
+}
 
 async function receiveUpload(runtime: Runtime, token: string, request: Request): Promise<void> {
   const claims = await verifyUploadToken(createScope(runtime), token);
@@ -23,17 +34,12 @@ async function receiveUpload(runtime: Runtime, token: string, request: Request):
   if (Number(request.get('content-length')) !== file.sizeBytes)
     throw createError('BAD_REQUEST', 'files.sizeMismatch');
 
-  request.setTimeout(IDLE_TIMEOUT_MS);
-  const receivedPath = path.join(tmpdir(), `tuition-upload-${randomUUID()}`);
+  const temporaryPath = path.join(tmpdir(), `tuition-upload-${randomUUID()}`);
   try {
-    await pipeline(request, createWriteStream(receivedPath, { mode: 0o600 })).catch(
-      (error: NodeJS.ErrnoException) => {
-        throw error.code === 'ECONNRESET' ? createError('BAD_REQUEST', 'files.sizeMismatch') : error;
-      },
-    );
-    await runtime.writeQueue.runTask(`upload:${file._id}`, () => storeUpload(runtime, claims, receivedPath));
+    const received = await receiveBody(request, temporaryPath);
+    await runtime.writeQueue.runTask(`upload:${file._id}`, () => storeUpload(runtime, claims, received));
   } finally {
-    await rm(receivedPath, { force: true });
+    await rm(temporaryPath, { force: true });
   }
 }
 

@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { Readable } from 'node:stream';
 import { isAllowedMimeType, PDF_MIME_TYPE } from '@tuition/core/files';
@@ -25,6 +24,12 @@ const UNATTACHED_LIFETIME_HOURS = 24;
 /** Shared by the whole process. It bounds the buffers and the file-system threads that large copies occupy. */
 const pdfWriteQueue = new PQueue({ concurrency: 2 });
 
+export interface ReceivedFile {
+  /** A temporary file. */
+  path: string;
+  hash: string;
+}
+
 type StoredFields = Pick<FileDocument, 'name' | 'mime' | 'sizeBytes' | 'dimensions'>;
 
 /** Each call has a new deadline, because a transfer may outlast the previous one. */
@@ -41,10 +46,7 @@ export function confirmStoredFile(runtime: Runtime, { _id }: FileDocument): Prom
 }
 
 /** Two processes may receive the same URL at once. This keeps the later one from replacing the stored bytes. */
-async function claimContent(runtime: Runtime, fileId: string, receivedPath: string): Promise<void> {
-  const hash = createHash('sha256');
-  for await (const chunk of createReadStream(receivedPath)) hash.update(chunk);
-  const uploadHash = hash.digest('base64url');
+async function claimContent(runtime: Runtime, fileId: string, uploadHash: string): Promise<void> {
   const { matchedCount } = await getUnscopedCollection(createScope(runtime), fileCollection).updateOne(
     { _id: fileId, $or: [{ uploadHash }, { uploadHash: { $exists: false } }] },
     { $set: { uploadHash } },
@@ -55,19 +57,19 @@ async function claimContent(runtime: Runtime, fileId: string, receivedPath: stri
 async function writeObjects(
   runtime: Runtime,
   file: FileDocument,
-  receivedPath: string,
+  received: ReceivedFile,
 ): Promise<StoredFields> {
   const { fileStore } = runtime.services;
-  const mime = (await fileTypeFromFile(receivedPath))?.mime;
+  const mime = (await fileTypeFromFile(received.path))?.mime;
   if (!mime || !isAllowedMimeType(mime)) throw createError('UNSUPPORTED_MEDIA_TYPE', 'files.wrongType');
   if (mime === PDF_MIME_TYPE) {
-    await claimContent(runtime, file._id, receivedPath);
-    await pdfWriteQueue.add(() => fileStore.writeObject(getObjectKey(file), createReadStream(receivedPath)));
+    await claimContent(runtime, file._id, received.hash);
+    await pdfWriteQueue.add(() => fileStore.writeObject(getObjectKey(file), createReadStream(received.path)));
     return { name: file.name, mime, sizeBytes: file.sizeBytes };
   }
-  const image = await normalizeImage(receivedPath, { maxEdgePixels: STORED_EDGE_PIXELS });
+  const image = await normalizeImage(received.path, { maxEdgePixels: STORED_EDGE_PIXELS });
   const thumbnail = await createThumbnail(image, THUMBNAIL_EDGE_PIXELS);
-  await claimContent(runtime, file._id, receivedPath);
+  await claimContent(runtime, file._id, received.hash);
   await fileStore.writeObject(getObjectKey(file), Readable.from(image.bytes));
   await fileStore.writeObject(getObjectKey(file, 'thumbnail'), Readable.from(thumbnail));
   return {
@@ -97,15 +99,15 @@ async function commitUpload(
   );
 }
 
-/** Moves the bytes at `receivedPath` into the file store, unless another request has stored the file meanwhile. */
+/** Moves `received` into the file store, unless another request has stored the file meanwhile. */
 export async function storeUpload(
   runtime: Runtime,
   claims: UploadClaims,
-  receivedPath: string,
+  received: ReceivedFile,
 ): Promise<void> {
   const file = await findUpload(runtime, claims);
   if (file.state === 'stored') return confirmStoredFile(runtime, file);
-  const fields = await writeObjects(runtime, file, receivedPath);
+  const fields = await writeObjects(runtime, file, received);
   try {
     const scope = await loadWorkspaceScope(createScope(runtime), claims.workspaceId);
     await runSerialTransaction(scope, (transactionScope) => commitUpload(transactionScope, claims, fields));
