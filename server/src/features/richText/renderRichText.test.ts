@@ -92,6 +92,11 @@ test.each([
   expect(formula.svg).not.toMatch(/<text|<use|style=/);
 });
 
+test('a formula of nine glyphs is stored in less than 5 KB', async () => {
+  const [formula] = await renderSpans('$a = 123\\,m/s^2$');
+  expect(formula.svg.length).toBeLessThan(5_000);
+});
+
 test.each([
   ['invalid TeX', '$\\frac{1$', 'could not be read'],
   ['an unknown command', '$\\href{https://a.example}{x}$', 'could not be read'],

@@ -9,13 +9,16 @@ import '@mathjax/src/js/input/tex/mhchem/MhchemConfiguration.js';
 import { mathjax } from '@mathjax/src/js/mathjax.js';
 import { SVG } from '@mathjax/src/js/output/svg.js';
 import type { FormulaSpan } from '@tuition/core/richText';
-import { attempt } from 'es-toolkit';
+import { attempt, memoize } from 'es-toolkit';
+import QuickLRU from 'quick-lru';
 import sanitizeHtml from 'sanitize-html';
+import svgpath from 'svgpath';
 import type { FormulaSource } from './splitFormulas';
 
 const MAX_TEX_LENGTH = 1_000;
 const MAX_BRACE_DEPTH = 12;
 const MAX_SIZE_EM = 200;
+const MAX_CACHED_OUTLINES = 500;
 const UNITS_PER_EM = 1_000;
 /** These keep state between formulas, set attributes, or expand to output far larger than their source. */
 const FORBIDDEN_TEX_PATTERN =
@@ -47,6 +50,11 @@ function getBraceDepth(tex: string): number {
   return maxDepth;
 }
 
+/** Relative coordinates make a glyph's outline about a quarter shorter. */
+const shortenOutline = memoize((pathData: string) => svgpath(pathData).rel().round(2).toString(), {
+  cache: new QuickLRU<string, string>({ maxSize: MAX_CACHED_OUTLINES }),
+});
+
 /** Reduces MathJax's output to the shapes that react-native-svg draws. */
 function sanitizeSvg(svg: string): string {
   const geometry = ['viewBox', 'transform', 'd', 'x', 'y', 'x1', 'y1', 'x2', 'y2', 'width', 'height'];
@@ -56,6 +64,7 @@ function sanitizeSvg(svg: string): string {
     parser: { lowerCaseAttributeNames: false },
     transformTags: {
       '*': (tagName, attribs) => {
+        if (attribs.d) return { tagName, attribs: { ...attribs, d: shortenOutline(attribs.d) } };
         const isRule = 'data-line' in attribs || 'data-frame' in attribs;
         return { tagName, attribs: isRule ? { ...attribs, ...RULE_ATTRIBUTES } : attribs };
       },
