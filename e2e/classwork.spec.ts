@@ -195,22 +195,24 @@ test('editing a body keeps its table, superscript and subscript', async ({ serve
   expect((await classroom.owner.api.content.get(assignment)).body).toBe(paragraph + buildTable('9 sq m'));
 });
 
-test('the editor warns about a nested list, which a new title leaves whole', async ({
-  server,
-  openDevice,
-}) => {
+test('editing a body keeps its nested lists', async ({ server, openDevice }) => {
   const classroom = await createClassroom(server);
-  const body = '<ol><li>Define<ul><li>speed</li></ul></li></ol>';
-  const assignment = await createAssignment(classroom, { body });
+  const buildBody = (lastItems) =>
+    '<ol><li>Define<ul><li>speed<ol><li>average</li><li><b>uniform</b></li></ol></li><li>velocity</li></ul></li>' +
+    '<li>Plot<table><tr><td>t</td><td>2 s</td></tr><tr><td>d</td><td>8 m</td></tr></table><p>5. is optional</p></li>' +
+    `<li><ol>${lastItems}</ol></li></ol>`;
+  const assignment = await createAssignment(classroom, { body: buildBody('<li>Convert 36</li>') });
   const page = await openDevice(classroom.owner, buildContentPath(assignment));
   await pressButton(page, /^Edit/);
   await findField(page, 'Notes or instructions').click();
-  await expect(findText(page, /has a list or table inside another/)).toBeVisible();
+  await page.keyboard.press('Control+End');
+  await page.keyboard.type(' km/h\n» 2. Convert 5 m/s');
   await captureScreen(page, 'content-editor-nested');
-  await fillField(page, 'Title', 'Definitions');
   await pressButton(page, 'Save');
   await expect(findText(page, 'Saved')).toBeVisible();
-  expect(await classroom.owner.api.content.get(assignment)).toMatchObject({ title: 'Definitions', body });
+  expect((await classroom.owner.api.content.get(assignment)).body).toBe(
+    buildBody('<li>Convert 36 km/h</li><li>Convert 5 m/s</li>'),
+  );
 });
 
 test('a tutor marks a pile of notebooks on the page', async ({ server, openDevice }) => {

@@ -9,7 +9,6 @@ import {
   Button,
   createStyles,
   FieldFrame,
-  Notice,
   RADIUS,
   Row,
   Sheet,
@@ -18,10 +17,16 @@ import {
   Text,
   type FieldFrameProps,
 } from '../../ui';
-import { hasNestedBlocks, hasScripts, hasTable } from './editorNotation';
+import { hasNestedLines, hasScripts, hasTable } from './editorNotation';
 import { RichText } from './RichText';
 
 const RichTextEditor = lazy(() => import('./RichTextEditor'));
+
+const NOTATION_HINTS = [
+  { key: 'richText.scriptsHint', appliesTo: hasScripts },
+  { key: 'richText.tableHint', appliesTo: hasTable },
+  { key: 'richText.nestingHint', appliesTo: hasNestedLines },
+] as const;
 
 interface RichTextInputProps extends Omit<FieldFrameProps, 'hint'> {
   /** HTML. The editor reads it only when it mounts, so give the input a new `key` to replace it. */
@@ -36,7 +41,7 @@ export function RichTextInput({ value = '', onChange, ...frameProps }: RichTextI
   const client = useApiClient();
   const { workspaceId } = useWorkspace();
   const [previewBlocks, setPreviewBlocks] = useState<RichTextBlock[] | null>(null);
-  const [hadNestedBlocks] = useState(() => hasNestedBlocks(value));
+  const notationHints = NOTATION_HINTS.filter(({ appliesTo }) => appliesTo(value));
 
   async function showPreview() {
     setPreviewBlocks(await client.callRoute('richText.preview', { workspaceId, html: value }));
@@ -44,7 +49,6 @@ export function RichTextInput({ value = '', onChange, ...frameProps }: RichTextI
 
   return (
     <FieldFrame {...frameProps}>
-      {hadNestedBlocks && <Notice tone="warning" text={t('richText.nestingWarning')} />}
       <View
         role="group"
         aria-label={frameProps.label}
@@ -56,11 +60,14 @@ export function RichTextInput({ value = '', onChange, ...frameProps }: RichTextI
       </View>
       <Row align="flex-start">
         <Stack fills gap="xs">
-          {hasScripts(value) && <Text variant="caption">{t('richText.scriptsHint')}</Text>}
-          {hasTable(value) && <Text variant="caption">{t('richText.tableHint')}</Text>}
+          {notationHints.map(({ key }) => (
+            <Text key={key} variant="caption">
+              {t(key)}
+            </Text>
+          ))}
           <Text variant="caption">{t('richText.mathsHint')}</Text>
         </Stack>
-        {(value.includes('$') || hasScripts(value) || hasTable(value)) && (
+        {(value.includes('$') || notationHints.length > 0) && (
           <Button variant="text" icon={Eye} label={t('richText.preview')} onPress={showPreview} />
         )}
       </Row>

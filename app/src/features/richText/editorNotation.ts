@@ -2,10 +2,12 @@
  * The editor has no superscripts, subscripts or tables, so it holds them as text: `x^‹2›`, `H_‹2›O`, and a
  * paragraph for each table row, with `¦` before each cell. Neither prose nor TeX uses these marks.
  */
+import { decodeLists, encodeLists, hasDepthMarks } from './listNotation';
+
 const CELL_MARK = '¦';
 const SCRIPT_PATTERN = /([\^_])‹((?:(?!<\/(?:p|li|h\d)>)[^‹›])*)›/g;
-const ROW_PATTERN = /<(p|li)\b[^>]*>((?:<[bisu]>)*¦.*?)<\/\1>/gs;
-const NESTING_TAG_PATTERN = /<(\/?)(?:ul|ol|table)\b/g;
+/** A row is a paragraph, or the first line of a list item. */
+const ROW_PATTERN = /<(p|li)\b[^>]*>((?:<[bisu]>)*¦.*?)(?:<\/p>|(?=<\/li>|<p>|<[ou]l>))/gs;
 
 export function hasScripts(html: string): boolean {
   return /<su[bp]>/.test(html);
@@ -15,14 +17,19 @@ export function hasTable(html: string): boolean {
   return html.includes('<tr>');
 }
 
-/** Whether a list or a table lies inside another, which the editor moves to the outer level. */
-export function hasNestedBlocks(html: string): boolean {
-  let depth = 0;
-  for (const [, closingSlash] of html.matchAll(NESTING_TAG_PATTERN)) {
-    depth += closingSlash ? -1 : 1;
-    if (depth > 1) return true;
-  }
-  return false;
+/** Whether a list item holds a list, a table or more than one line. */
+export function hasNestedLines(html: string): boolean {
+  return hasDepthMarks(encodeEditorHtml(html));
+}
+
+/** The cells of a table inside a cell join the outer row, which is also how they are drawn. */
+function removeInnerRowTags(html: string): string {
+  let openRowCount = 0;
+  return html.replace(/<(\/?)tr>/g, (tag, closingSlash: string) => {
+    openRowCount += closingSlash ? -1 : 1;
+    const isOutermost = openRowCount === (closingSlash ? 0 : 1);
+    return isOutermost ? tag : ' ';
+  });
 }
 
 /** A header cell becomes bold text and a cell's blocks become one line, which is also how they are drawn. */
@@ -30,7 +37,7 @@ function encodeRow(cellsHtml: string): string {
   const line = cellsHtml
     .replace(/<th>(.*?)<\/th>/gs, '<td><b>$1</b></td>')
     .replaceAll('<td>', `${CELL_MARK} `)
-    .replace(/<\/?(?:td|p|br|h\d|blockquote|pre|ul|ol|li|tr)\b[^>]*>/g, ' ');
+    .replace(/<\/?(?:td|p|br|h\d|blockquote|pre|ul|ol|li)\b[^>]*>/g, ' ');
   return `<p>${line.replace(/[ \t\r\n]+/g, ' ').trim()}</p>`;
 }
 
@@ -59,22 +66,23 @@ function decodeScripts(html: string): string {
 
 /** `sanitizedHtml` comes from the server, so its tags are in lower case and only links have attributes. */
 export function encodeEditorHtml(sanitizedHtml: string): string {
-  return sanitizedHtml
+  const html = removeInnerRowTags(sanitizedHtml)
     .replaceAll('<sup>', '^‹')
     .replaceAll('<sub>', '_‹')
     .replace(/<\/su[bp]>/g, '›')
     .replace(/<\/?table>/g, '')
     .replace(/<tr>(.*?)<\/tr>/gs, (_match, cellsHtml: string) => encodeRow(cellsHtml));
+  return encodeLists(html);
 }
 
 export function decodeEditorHtml(editorHtml: string): string {
   // On Android the editor writes every character outside ASCII as a numeric reference.
-  const html = editorHtml.replace(/&#(166|8249|8250);/g, (_match, code: string) =>
+  const html = editorHtml.replace(/&#(166|187|8226|8249|8250|8288);/g, (_match, code: string) =>
     String.fromCharCode(Number(code)),
   );
-  return decodeScripts(html)
+  return decodeLists(decodeScripts(html))
     .replace(ROW_PATTERN, (_match, tagName: string, lineHtml: string) =>
-      tagName === 'li' ? `<li>${decodeRow(lineHtml)}</li>` : decodeRow(lineHtml),
+      tagName === 'li' ? `<li>${decodeRow(lineHtml)}` : decodeRow(lineHtml),
     )
     .replace(/<\/table>\s*<table>/g, '');
 }

@@ -9,8 +9,8 @@ export const richText = {
   mathsHint: 'Put maths between $ signs: $x^2$, $\\frac{a}{b}$, $\\ce{H2O}$',
   scriptsHint: 'Students see x^‹2› as x², and H_‹2›O as H₂O.',
   tableHint: 'A line that starts with ¦ is a table row. Each ¦ starts a cell.',
-  nestingWarning:
-    'This text has a list or table inside another. If you change the text, they move to one level.',
+  nestingHint:
+    '» puts a list line inside the point above. Add • or 1. after it for a sub-point. Preview shows the final numbers.',
   preview: 'Preview',
   tooDeep: 'This text is nested more than {{maximum}} levels deep. Paste it as plain text.',
   tooManyBlocks: 'Use at most {{maximum}} lines. Attach longer notes as a PDF.',
