@@ -2,18 +2,20 @@ import type { BatchFields } from '@tuition/core/batches';
 import { useApiQuery, useApiWrite, usePreloadQuery } from '../../api';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
-import { QueryView, Screen } from '../../ui';
+import { QueryView, Screen, useFeedback } from '../../ui';
 import { BatchForm } from './BatchForm';
 
 export default function EditBatchScreen({ params }: ScreenProps<'EditBatch'>) {
   const t = useTranslate();
   const navigation = useAppNavigation();
+  const { showToast } = useFeedback();
   const query = useApiQuery('batches.get', params);
   usePreloadQuery('timetable.listTeacherSchedules', params);
   const updateBatch = useApiWrite('batches.update');
 
   async function saveBatch(fields: BatchFields) {
     await updateBatch({ ...params, ...fields });
+    showToast(t('common.saved'));
     navigation.goBack();
   }
 

@@ -2,12 +2,13 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useApiQuery, useApiWrite, usePreloadQuery } from '../../api';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
-import { QueryView, Screen, useConfirm } from '../../ui';
+import { QueryView, Screen, useConfirm, useFeedback } from '../../ui';
 import { QuestionForm } from './QuestionForm';
 
 export default function EditQuestionScreen({ params }: ScreenProps<'EditQuestion'>) {
   const t = useTranslate();
   const navigation = useAppNavigation();
+  const { showToast } = useFeedback();
   const confirmAction = useConfirm();
   const query = useApiQuery('questions.get', params);
   const updateQuestion = useApiWrite('questions.update');
@@ -41,6 +42,7 @@ export default function EditQuestionScreen({ params }: ScreenProps<'EditQuestion
             question={question}
             onSubmit={async (input) => {
               await updateQuestion({ ...input, ...params });
+              showToast(t('common.saved'));
               navigation.popTo('QuestionBank', { workspaceId });
             }}
           />

@@ -5,7 +5,7 @@ import { useApiWrite, type RouteOutput } from '../../../api';
 import { useDiscardGuard, useFieldBinding, useZodForm } from '../../../forms';
 import { useTranslate } from '../../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../../navigation';
-import { Button, createStyles, Notice, useIsWideLayout } from '../../../ui';
+import { Button, createStyles, Notice, useFeedback, useIsWideLayout } from '../../../ui';
 import { SubmissionHeader } from '../SubmissionHeader';
 import { EvaluationPanel } from './EvaluationPanel';
 import { WorkPages } from './WorkPages';
@@ -18,6 +18,7 @@ export function EvaluationForm({
   const styles = useStyles();
   const isWide = useIsWideLayout();
   const navigation = useAppNavigation();
+  const { showToast } = useFeedback();
   const evaluateSubmission = useApiWrite('submissions.evaluate');
   const setExcused = useApiWrite('submissions.setExcused');
   // A resubmission does not replace the pages under the tutor's pen. The marks go with this version.
@@ -35,9 +36,13 @@ export function EvaluationForm({
     },
     async onSubmit(fields) {
       await evaluateSubmission({ ...params, ...fields, version: shownWork.version });
-      // Changing the parameter swaps the student without a screen transition.
-      if (nextSubmissionId) navigation.setParams({ submissionId: nextSubmissionId });
-      else navigation.goBack();
+      if (nextSubmissionId) {
+        // Changing the parameter swaps the student without a screen transition.
+        navigation.setParams({ submissionId: nextSubmissionId });
+      } else {
+        showToast(t('common.saved'));
+        navigation.goBack();
+      }
     },
   });
   useDiscardGuard(form);
