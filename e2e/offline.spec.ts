@@ -11,6 +11,7 @@ import {
   startTestServer,
 } from '@tuition/dev/testing';
 import { STALL_TIMEOUT_MS } from '../app/src/offline/runWithStallTimeout';
+import { navigateInApp } from '../dev/testing/navigateInApp';
 import { serveWebBuild } from '../server/src/http/serveWebBuild';
 import {
   buildStudentBatchPath,
@@ -390,6 +391,22 @@ test('the draft answer to a deleted item can be read, copied and discarded', asy
   await pressButton(page, 'Discard');
   await pressButton(page.getByRole('dialog'), 'Discard');
   await expect(findText(page, 'Everything is sent')).toBeVisible();
+});
+
+test('Unsent work opens a draft on the screen that sends it', async ({ server, openDevice }) => {
+  const { student, path: contentPath } = await createAssignment(server);
+  const { id: doubtId } = await student.api.doubts.ask({ ...student.params, text: 'Why two roots?' });
+  const batchPath = buildStudentBatchPath(student);
+  for (const path of [contentPath, `${batchPath}/ask-doubt`, `${batchPath}/doubts/${doubtId}`]) {
+    const page = await openDevice(student, path);
+    await page.getByRole('textbox').fill('x = 2');
+    await navigateInApp(page, '/unsent');
+    await findButton(page, 'Open').waitFor();
+    await captureScreen(page, 'offline-draft-link');
+    await pressButton(page, 'Open');
+    await expect(page).toHaveURL(path);
+    await expect(page.getByRole('textbox')).toHaveValue('x = 2');
+  }
 });
 
 test('the draft reply to a deleted doubt stays readable', async ({ server, openDevice }) => {

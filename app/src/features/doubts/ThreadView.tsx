@@ -6,6 +6,7 @@ import { useApiWrite } from '../../api';
 import { useTranslate } from '../../i18n';
 import { useOutboxItems } from '../../offline';
 import { ActionMenu, Stack, useConfirm } from '../../ui';
+import { buildThreadPath } from './buildThreadPath';
 import { Bubble, PostBubble } from './PostBubble';
 import { ReplyComposer } from './ReplyComposer';
 import { UnsentPostContent } from './UnsentPostContent';
@@ -36,7 +37,7 @@ function ReplyMenu({ params, reply }: { params: DoubtParams; reply: Post }) {
 
 export function ThreadView({ params, thread }: { params: DoubtParams; thread: DoubtThread }) {
   const { workspaceId, doubtId, studentId } = params;
-  const postDraft = usePostDraft(buildReplyDraftName(params));
+  const postDraft = usePostDraft(buildReplyDraftName(params), buildThreadPath(params));
   const unsentReplies = useOutboxItems('doubts.reply').filter(
     ({ input }) => input.doubtId === doubtId && input.studentId === studentId,
   );

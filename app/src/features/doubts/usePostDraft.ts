@@ -1,5 +1,6 @@
 import type { StudentBatchParams } from '@tuition/core/common';
 import type { DoubtParams } from '@tuition/core/doubts';
+import { buildRecipientPath } from '@tuition/core/notifications';
 import { UserFacingError } from '../../api';
 import { useDraft, useOutbox, type OutboxItem } from '../../offline';
 import { isLocalFile, type Attachment } from '../files';
@@ -8,10 +9,10 @@ export type UnsentPost = OutboxItem<'doubts.ask'> | OutboxItem<'doubts.reply'>;
 
 const EMPTY_DRAFT = { text: '', attachments: [] as Attachment[], isPrivate: false };
 
-/** The draft of a doubt or a reply. */
-export function usePostDraft(name: string) {
+/** The draft of a doubt or a reply. `screenPath` is the screen that edits it, which Unsent work links to. */
+export function usePostDraft(name: string, screenPath: string) {
   const outbox = useOutbox();
-  const state = useDraft(name, EMPTY_DRAFT);
+  const state = useDraft(name, { ...EMPTY_DRAFT, screenPath });
   const { draft, updateDraft } = state;
 
   /** Returns what goes into the outbox. Throws when the draft is empty. */
@@ -36,8 +37,9 @@ export function usePostDraft(name: string) {
 
 export type PostDraft = ReturnType<typeof usePostDraft>;
 
-export function useDoubtDraft({ studentId, batchId }: StudentBatchParams): PostDraft {
-  return usePostDraft(`doubt:${studentId}:${batchId}`);
+export function useDoubtDraft({ workspaceId, studentId, batchId }: StudentBatchParams): PostDraft {
+  const screenPath = buildRecipientPath(workspaceId, studentId, `/batches/${batchId}/ask-doubt`);
+  return usePostDraft(`doubt:${studentId}:${batchId}`, screenPath);
 }
 
 export function buildReplyDraftName({ studentId, doubtId }: DoubtParams): string {

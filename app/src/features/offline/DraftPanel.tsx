@@ -4,7 +4,7 @@ import { Badge, Button, Panel, Row, Stack, Text, useConfirm, useSharing } from '
 import { AttachmentList } from '../files';
 import { useDeleteDraft, type WrittenDraft } from './useWrittenDrafts';
 
-export function DraftPanel({ draft }: { draft: WrittenDraft }) {
+export function DraftPanel({ draft, onOpen }: { draft: WrittenDraft; onOpen?: () => void }) {
   const t = useTranslate();
   const confirmAction = useConfirm();
   const { copyText } = useSharing();
@@ -32,8 +32,14 @@ export function DraftPanel({ draft }: { draft: WrittenDraft }) {
       {/* A local file belongs to no workspace yet. */}
       <AttachmentList workspaceId="" files={files} pictureHeight={120} />
       <Row wraps>
+        {onOpen && <Button variant="secondary" label={t('offline.open')} onPress={onOpen} />}
         {text !== '' && (
-          <Button variant="secondary" icon={Copy} label={t('common.copy')} onPress={() => copyText(text)} />
+          <Button
+            variant={onOpen ? 'text' : 'secondary'}
+            icon={Copy}
+            label={t('common.copy')}
+            onPress={() => copyText(text)}
+          />
         )}
         <Button variant="text" label={t('offline.discard')} onPress={discardDraft} />
       </Row>

@@ -14,7 +14,7 @@ import {
 import { ActionMenu, EmptyState, Panel, Row, Screen, ScrollBody, Section, Stack, Text } from '../../ui';
 import { AttachmentList } from '../files';
 import { DraftPanel } from './DraftPanel';
-import { useWrittenDrafts } from './useWrittenDrafts';
+import { useWrittenDrafts, type WrittenDraft } from './useWrittenDrafts';
 
 function UnsentItemPanel({ item }: { item: OutboxItem }) {
   const t = useTranslate();
@@ -58,6 +58,12 @@ function UnsentItemPanel({ item }: { item: OutboxItem }) {
   );
 }
 
+function LinkedDraftPanel({ draft }: { draft: WrittenDraft }) {
+  const linkTo = useLinkTo();
+  const { screenPath } = draft;
+  return <DraftPanel draft={draft} onOpen={screenPath ? () => linkTo(screenPath) : undefined} />;
+}
+
 export default function UnsentWorkScreen() {
   const t = useTranslate();
   const outbox = useOutbox();
@@ -82,7 +88,7 @@ export default function UnsentWorkScreen() {
           <Section title={t('offline.drafts')}>
             <Text color="muted">{t('offline.draftsIntro')}</Text>
             {drafts.map((draft) => (
-              <DraftPanel key={draft.name} draft={draft} />
+              <LinkedDraftPanel key={draft.name} draft={draft} />
             ))}
           </Section>
         )}

@@ -19,11 +19,14 @@ interface StoredDraft {
   text: string;
   attachments: Attachment[];
   label?: Message;
+  screenPath?: string;
 }
 
 export interface WrittenDraft {
   name: string;
   label: Message;
+  /** The screen that edits and sends the draft. */
+  screenPath?: string;
   text: string;
   files: LocalFile[];
 }
@@ -34,9 +37,9 @@ async function readWrittenDrafts(storage: KeyValueStore, keyPrefix: string): Pro
     for (const storageKey of await storage.listKeys(`${keyPrefix}${kind}:`)) {
       const json = await storage.getItem(storageKey);
       if (json === null) continue;
-      const { text, attachments, label = { key: labelKey } } = JSON.parse(json) as StoredDraft;
+      const { text, attachments, screenPath, label = { key: labelKey } } = JSON.parse(json) as StoredDraft;
       const files = attachments.filter(isLocalFile);
-      drafts.push({ name: storageKey.slice(keyPrefix.length), label, text, files });
+      drafts.push({ name: storageKey.slice(keyPrefix.length), label, screenPath, text, files });
     }
   }
   return drafts.filter(({ text, files }) => text.trim() !== '' || files.length > 0);

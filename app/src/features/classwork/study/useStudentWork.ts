@@ -25,8 +25,9 @@ export function useStudentWork(
   const { workspaceId, studentId, batchId, contentId } = params;
   const outbox = useOutbox();
   const label = { key: 'submissions.outboxLabel', params: { title: content.title } } as const;
+  const screenPath = `/s/${workspaceId}/${studentId}/batches/${batchId}/content/${contentId}`;
   // The stored label names the draft in Unsent work, also after the item is deleted.
-  const draftState = useDraft(buildWorkDraftName(params), { ...EMPTY_WORK, label });
+  const draftState = useDraft(buildWorkDraftName(params), { ...EMPTY_WORK, label, screenPath });
   const { draft, updateDraft, clearDraft } = draftState;
   const unsentItem = useOutboxItems('submissions.submit').find(
     ({ input }) => input.contentId === contentId && input.studentId === studentId,
@@ -59,7 +60,7 @@ export function useStudentWork(
       },
       files,
       label,
-      screenPath: `/s/${workspaceId}/${studentId}/batches/${batchId}/content/${contentId}`,
+      screenPath,
     });
     await clearDraft();
   }
