@@ -14,6 +14,8 @@ import type * as z from 'zod';
 import { getFieldMessages } from '../api/errors';
 import { useTranslate } from '../i18n';
 
+const KEEP_USER_INPUT = { keepDirtyValues: true, keepDirty: true, keepErrors: true, keepIsSubmitted: true };
+
 export interface ZodForm<Values extends FieldValues, Parsed = unknown> extends UseFormReturn<
   Values,
   unknown,
@@ -29,12 +31,15 @@ interface FormOptions<Values, Parsed> {
   /** The schema that the server also validates with. */
   schema: z.ZodType<Parsed, Values>;
   defaultValues: NoInfer<Values>;
+  /** Updates the unedited fields when `defaultValues` changes, so that a save does not restore a cached record. */
+  followsDefaultValues?: boolean;
   onSubmit: (values: Parsed) => Promise<void> | void;
 }
 
 export function useZodForm<Values extends FieldValues, Parsed>({
   schema,
   defaultValues,
+  followsDefaultValues = false,
   onSubmit,
 }: FormOptions<Values, Parsed>): ZodForm<Values, Parsed> {
   const t = useTranslate();
@@ -42,6 +47,7 @@ export function useZodForm<Values extends FieldValues, Parsed>({
   const isSubmittingRef = useRef(false);
   const form = useForm<Values, unknown, Parsed>({
     defaultValues: defaultValues as DefaultValues<Values>,
+    ...(followsDefaultValues && { values: defaultValues, resetOptions: KEEP_USER_INPUT }),
     resolver(values) {
       const result = schema.safeParse(values);
       if (result.success) return { values: result.data, errors: {} };

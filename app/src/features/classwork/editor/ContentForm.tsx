@@ -40,10 +40,14 @@ export function ContentForm({ params, defaultValues, content, header, onSubmit }
   const form = useZodForm({
     schema: contentFieldsSchema,
     defaultValues,
+    followsDefaultValues: content !== undefined,
     onSubmit: async (fields) =>
       onSubmit({ ...fields, attachmentIds: await uploadFiles(attachments) }, addsNextDay.current),
   });
   const bodyBinding = useFieldBinding(form, 'body');
+  // The editor reads its value once, so it is remounted when the field takes a newer stored body.
+  const [editorKey, setEditorKey] = useState(content?.body);
+  if (content && bodyBinding.value === content.body && editorKey !== content.body) setEditorKey(content.body);
   const [type, answerMode, state = 'published'] = form.watch(['type', 'answerMode', 'state']);
   const isPublished = content?.state === 'published';
 
@@ -68,7 +72,7 @@ export function ContentForm({ params, defaultValues, content, header, onSubmit }
       />
       <TextField form={form} name="title" label={t('content.titleField')} />
       <TopicField form={form} params={params} />
-      <RichTextInput {...bodyBinding} label={t('content.body')} isOptional />
+      <RichTextInput key={editorKey} {...bodyBinding} label={t('content.body')} isOptional />
       <FieldFrame label={t('content.attachments')} isOptional>
         <AttachmentInput
           workspaceId={params.workspaceId}
