@@ -22,6 +22,15 @@ test('the side bar marks the section of a nested screen that a link opened', asy
   await expect(findCurrentLink(page)).toHaveText('Batches');
 });
 
+test('a student has the side bar when My marks is the first screen on a device', async ({
+  server,
+  openDevice,
+}) => {
+  const student = await addActiveStudent(await createClassroom(server));
+  const page = await openDevice(student, '/my-marks', DESKTOP_OPTIONS);
+  await expect(findCurrentLink(page)).toHaveText('My marks');
+});
+
 test('the side bar leaves administrative screens to More', async ({ server, openDevice }) => {
   const page = await openDevice((await createClassroom(server)).owner, '/', DESKTOP_OPTIONS);
   await pressButton(findSidebar(page), 'More');

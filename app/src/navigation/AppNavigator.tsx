@@ -34,7 +34,10 @@ export function AppNavigator({
   const navigationRef = useNavigationContainerRef<ScreenParamList>();
   const { isLoaded, area, setArea } = useCurrentArea();
   const [openRouteNames, setOpenRouteNames] = useState<string[]>([]);
-  const membership = useAccount().memberships.find(({ workspaceId }) => workspaceId === area) ?? null;
+  const { memberships, students } = useAccount();
+  const membership = memberships.find(({ workspaceId }) => workspaceId === area) ?? null;
+  // `area` is null when a device's first screen belongs to no area, as My marks does.
+  const isStudyArea = area === STUDY_AREA || (area === null && students.length > 0);
 
   const screens = useMemo(() => features.flatMap((feature) => feature.screens ?? []), [features]);
   const linking = useMemo(
@@ -78,7 +81,7 @@ export function AppNavigator({
         <OpenPlansContext value={openPlans}>
           <FeedbackProvider>
             <Row fills gap="none" align="stretch">
-              {isWide && (membership || area === STUDY_AREA) && (
+              {isWide && (membership || isStudyArea) && (
                 <MembershipContext value={membership}>
                   <Sidebar
                     openRouteNames={openRouteNames}
