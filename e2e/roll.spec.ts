@@ -1,5 +1,6 @@
 import { addActiveStudent, addBatch, addPendingStudent, createClassroom } from '@tuition/dev/testing';
 import { addRollStudent, createLinkToken } from '../dev/support/roll';
+import { DESKTOP_VIEWPORT } from '../dev/testing/chromium';
 import {
   buildBatchPath,
   buildStudentBatchPath,
@@ -53,6 +54,16 @@ test('a personal link connects a student to an email login', async ({ server, op
   await captureScreen(page, 'connect-student');
   await pressButton(page, 'Add to my login');
   await expect(findButton(page, /Class 10 Maths Mon, Wed, Fri/)).toBeVisible();
+});
+
+test('the table of requests marks one that matches a roll entry', async ({ server, openDevice }) => {
+  const classroom = await createClassroom(server);
+  await addRollStudent(classroom);
+  await addPendingStudent(classroom, 'Kabir');
+  const page = await openDevice(classroom.owner, `${buildBatchPath(classroom)}?section=students`, {
+    viewport: DESKTOP_VIEWPORT,
+  });
+  await expect(findText(page, 'May already be on your roll')).toBeVisible();
 });
 
 test('approval offers the matching roll entry', async ({ server, openDevice }) => {

@@ -6,7 +6,17 @@ import { useApiWrite, usePagedQuery } from '../../api';
 import { useFormat, useTranslate } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { useWorkspace } from '../../session';
-import { Avatar, Button, DataList, joinDetails, ListRow, Row, useFeedback, type Column } from '../../ui';
+import {
+  Avatar,
+  Button,
+  DataList,
+  joinDetails,
+  ListRow,
+  Row,
+  Text,
+  useFeedback,
+  type Column,
+} from '../../ui';
 import { EnrolmentControls } from './EnrolmentControls';
 import { EnrolmentStatusBadge } from './EnrolmentStatusBadge';
 import { RollMatchSheet } from './RollMatchSheet';
@@ -108,7 +118,15 @@ export function EnrolmentList({ batchId, status, filter }: EnrolmentListProps) {
           ...(batchId ? [] : [batchColumn]),
           {
             title: t('enrolments.status'),
-            renderCell: (enrolment) => <EnrolmentStatusBadge status={enrolment.status} />,
+            flex: status === 'pending' ? 2 : 1,
+            renderCell: (enrolment) => (
+              <Row wraps>
+                <EnrolmentStatusBadge status={enrolment.status} />
+                {enrolment.matchingStudentIds.length > 0 && (
+                  <Text variant="caption">{t('enrolments.match.hint')}</Text>
+                )}
+              </Row>
+            ),
           },
           {
             title: t('enrolments.expiryDate'),
