@@ -215,6 +215,22 @@ test('editing a body keeps its nested lists', async ({ server, openDevice }) => 
   );
 });
 
+test('the gradebook says that older columns are loading', async ({ server, openDevice }) => {
+  const classroom = await createClassroom(server);
+  const { studentId } = await addActiveStudent(classroom);
+  for (const title of ['Real numbers', 'Polynomials', 'Triangles'])
+    await recordPaperTest(classroom, { title }, [{ studentId, marks: 10 }]);
+  const page = await openDevice(classroom.owner, `${buildBatchPath(classroom)}/gradebook`);
+  const { promise: heldRoute, resolve: holdRoute } = Promise.withResolvers();
+  await page.route(/columnOffset=2/, holdRoute, { times: 1 });
+  await pressButton(page, 'Older');
+  await expect(findText(page, /^Loading/)).toBeVisible();
+  await captureScreen(page, 'gradebook-loading');
+  await (await heldRoute).continue();
+  await expect(findButton(page, /^Real numbers/)).toBeVisible();
+  await expect(findText(page, /^Loading/)).toBeHidden();
+});
+
 test('a tutor marks a pile of notebooks on the page', async ({ server, openDevice }) => {
   const classroom = await createClassroom(server, { plan: 'growth' });
   const [aarav, kabir, zoya] = await Promise.all(

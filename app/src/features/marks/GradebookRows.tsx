@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import type { PageItem, RouteOutput } from '../../api';
 import { useTranslate } from '../../i18n';
-import { createStyles, spacing, Text, Touchable, useIsStackedLayout } from '../../ui';
+import { createStyles, spacing, Text, Touchable, useIsStackedLayout, useIsWideLayout } from '../../ui';
 
 /** Percentages below this are shown in the danger colour. */
 const LOW_PERCENT = 40;
@@ -18,6 +18,7 @@ export function GradebookHeader({
   const t = useTranslate();
   const styles = useStyles();
   const isStacked = useIsStackedLayout();
+  const isWide = useIsWideLayout();
   return (
     <View style={[styles.row, styles.header]}>
       {!isStacked && (
@@ -31,7 +32,13 @@ export function GradebookHeader({
           onPress={() => onOpenColumn(column)}
           style={[styles.cell, styles.columnButton]}
         >
-          <Text variant="micro" color="brand" align="right" numberOfLines={2}>
+          <Text
+            variant="micro"
+            color="brand"
+            align="right"
+            numberOfLines={2}
+            style={isWide && styles.wideColumnTitle}
+          >
             {column.title}
           </Text>
           <Text variant="micro" color="muted" align="right">
@@ -84,4 +91,5 @@ const useStyles = createStyles((colors) => ({
   stackedName: { width: '100%' },
   cell: { flex: 1 },
   columnButton: { justifyContent: 'flex-end' },
+  wideColumnTitle: { marginLeft: spacing.md },
 }));

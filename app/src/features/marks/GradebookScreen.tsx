@@ -9,7 +9,18 @@ import { useApiQuery, usePagedQuery } from '../../api';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
 import { useShareDownload } from '../../offline';
-import { Button, createStyles, DataList, EmptyState, Row, Screen, spacing, useIsWideLayout } from '../../ui';
+import {
+  Button,
+  createStyles,
+  DataList,
+  EmptyState,
+  Row,
+  Screen,
+  spacing,
+  Stack,
+  Text,
+  useIsWideLayout,
+} from '../../ui';
 import { GradebookHeader, GradebookRow } from './GradebookRows';
 
 const PHONE_COLUMN_COUNT = 2;
@@ -39,10 +50,15 @@ export default function GradebookScreen({ params }: ScreenProps<'Gradebook'>) {
     return shareDownload('marks.exportGradebook', { ...params, format }, file);
   }
 
-  const header = gradebook && (
+  const header = (
     <View style={isWide && styles.wideHeader}>
-      {(columnOffset > 0 || gradebook.hasOlderColumns) && (
+      {(columnOffset > 0 || gradebook?.hasOlderColumns) && (
         <Row justify="flex-end" style={styles.pager}>
+          <Stack fills role="status" style={styles.pagerStatus}>
+            {query.isPlaceholderData && (
+              <Text variant="caption">{t(query.isPaused ? 'offline.notSavedTitle' : 'common.loading')}</Text>
+            )}
+          </Stack>
           <Button
             variant="text"
             label={t('marks.newer')}
@@ -52,17 +68,19 @@ export default function GradebookScreen({ params }: ScreenProps<'Gradebook'>) {
           <Button
             variant="text"
             label={t('marks.older')}
-            isDisabled={!gradebook.hasOlderColumns || query.isPlaceholderData}
+            isDisabled={!gradebook?.hasOlderColumns || query.isPlaceholderData}
             onPress={() => setColumnOffset(columnOffset + columnCount)}
           />
         </Row>
       )}
-      <GradebookHeader
-        columns={gradebook.columns}
-        onOpenColumn={({ id, answerMode }) =>
-          navigation.navigate(answerMode === 'questions' ? 'Exam' : 'Content', { ...params, contentId: id })
-        }
-      />
+      {gradebook && (
+        <GradebookHeader
+          columns={gradebook.columns}
+          onOpenColumn={({ id, answerMode }) =>
+            navigation.navigate(answerMode === 'questions' ? 'Exam' : 'Content', { ...params, contentId: id })
+          }
+        />
+      )}
     </View>
   );
 
@@ -110,6 +128,7 @@ export default function GradebookScreen({ params }: ScreenProps<'Gradebook'>) {
 
 const useStyles = createStyles(() => ({
   pager: { paddingHorizontal: spacing.sm },
+  pagerStatus: { paddingLeft: spacing.sm },
   // The header stays in view above the list, and covers the gap that a wide list leaves above its first row.
   wideHeader: { marginHorizontal: spacing.lg, marginBottom: -spacing.lg, zIndex: 1 },
 }));
