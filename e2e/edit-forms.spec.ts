@@ -1,9 +1,26 @@
-import { createAssignment, createClassroom } from '@tuition/dev/testing';
-import { buildBatchPath, expect, fillField, findField, findText, pressButton, test } from './support';
+import {
+  addBatch,
+  addMember,
+  addRollStudent,
+  createAssignment,
+  createClassroom,
+  getServerDate,
+} from '@tuition/dev/testing';
+import {
+  buildBatchPath,
+  captureScreen,
+  expect,
+  fillField,
+  findField,
+  findText,
+  pressButton,
+  test,
+} from './support';
 import { readPersistedCache } from './support/deviceStorage';
 
-async function changeBatchFee({ owner, params }, feeMonthlyInr) {
-  await owner.api.batches.update({ ...(await owner.api.batches.get(params)), ...params, feeMonthlyInr });
+async function changeBatch({ owner, params }, fields) {
+  const batch = await owner.api.batches.get(params);
+  await owner.api.batches.update({ ...batch, ...batch.admission, ...params, ...fields });
 }
 
 async function changeAssignment({ owner }, assignment, fields) {
@@ -70,7 +87,7 @@ test('saving a batch keeps the edits and a fee that was changed elsewhere', asyn
   const saturdayOption = page.getByRole('checkbox', { name: /^Sat/ });
   await fillField(page, 'Batch name', 'Evening A');
   await saturdayOption.click();
-  await changeBatchFee(classroom, 1750);
+  await changeBatch(classroom, { feeMonthlyInr: 1750 });
   await expect(findField(page, /^Monthly fee/)).toHaveValue('1750');
   await expect(saturdayOption).toBeChecked();
   await pressButton(page, 'Save batch');
@@ -88,8 +105,102 @@ test('leaving an edited batch asks first, also after a newer copy arrived', asyn
   const classroom = await createClassroom(server);
   const page = await openDevice(classroom.owner, `${buildBatchPath(classroom)}/edit`);
   await fillField(page, 'Batch name', 'Evening A');
-  await changeBatchFee(classroom, 1750);
+  await changeBatch(classroom, { feeMonthlyInr: 1750 });
   await expect(findField(page, /^Monthly fee/)).toHaveValue('1750');
   await pressButton(page, 'Back');
   await expect(findText(page, 'Leave without saving?')).toBeVisible();
+});
+
+test('a batch’s form shows class days that were changed elsewhere', async ({ server, openDevice }) => {
+  const classroom = await createClassroom(server);
+  const page = await openDevice(classroom.owner, `${buildBatchPath(classroom)}/edit`);
+  const sundayOption = page.getByRole('checkbox', { name: /^Sun/ });
+  await expect(sundayOption).not.toBeChecked();
+  await changeBatch(classroom, { schedule: [{ day: 0, start: '09:00', end: '10:00' }] });
+  await expect(sundayOption).toBeChecked();
+});
+
+test('a form opened from the cache cannot be saved with a UPI id that has been replaced', async ({
+  server,
+  openDevice,
+}) => {
+  const { owner, workspaceId } = await createClassroom(server);
+  const saveUpiId = (upiId) => owner.api.paymentLinks.saveSettings({ workspaceId, method: 'upi', upiId });
+  const screenPath = `/w/${workspaceId}/online-payments`;
+  await saveUpiId('closed@okbank');
+  const page = await openDevice(owner, screenPath);
+  await findField(page, 'UPI id').waitFor();
+  await expect.poll(() => readPersistedCache(page)).toContain('closed@okbank');
+  await page.goto('/icon.svg');
+  await saveUpiId('current@okbank');
+
+  let releaseRequests;
+  const requestsReleased = new Promise((resolve) => (releaseRequests = resolve));
+  await page.route('**/api/workspaces/**', async (route) => {
+    await requestsReleased;
+    await route.continue();
+  });
+  await page.goto(screenPath);
+  await expect(findField(page, 'UPI id')).toHaveValue('closed@okbank');
+  await expect(page.getByRole('button', { name: 'Checking for changes…' })).toBeDisabled();
+  await captureScreen(page, 'form-checking');
+  releaseRequests();
+  await pressButton(page, 'Save');
+  await expect(findText(page, 'Saved')).toBeVisible();
+  expect((await owner.api.paymentLinks.getSettings({ workspaceId })).upiId).toBe('current@okbank');
+});
+
+test('renaming a student keeps a guardian’s phone that was changed elsewhere', async ({
+  server,
+  openDevice,
+}) => {
+  const classroom = await createClassroom(server);
+  const { workspaceId, studentId } = await addRollStudent(classroom, { guardianPhone: '9876543210' });
+  const { students } = classroom.owner.api;
+  const page = await openDevice(classroom.owner, `/w/${workspaceId}/students/${studentId}/edit`);
+  await fillField(page, 'Student’s name', 'Kabir R Rao');
+  await students.update({ workspaceId, studentId, name: 'Kabir Rao', guardianPhone: '9123456780' });
+  await expect(findField(page, 'Guardian’s phone')).toHaveValue(/56780$/);
+  await pressButton(page, /^Save/);
+  await expect
+    .poll(() => students.get({ workspaceId, studentId }))
+    .toMatchObject({
+      name: 'Kabir R Rao',
+      contact: { guardianPhone: '+919123456780' },
+    });
+});
+
+test('a teacher’s form drops a batch that was taken away elsewhere', async ({ server, openDevice }) => {
+  const classroom = await createClassroom(server, { plan: 'growth' });
+  const { owner, workspaceId, batchId } = classroom;
+  const science = await addBatch(classroom, { subject: 'Science' });
+  const { userId } = await addMember(classroom, 'teacher', [batchId, science.batchId]);
+  const page = await openDevice(owner, `/w/${workspaceId}/team/members/${userId}`);
+  const scienceOption = page.getByRole('checkbox', { name: 'Class 10 Science' });
+  await expect(scienceOption).toBeChecked();
+  await owner.api.team.updateMember({ workspaceId, userId, role: 'teacher', batchIds: [batchId] });
+  await expect(scienceOption).not.toBeChecked();
+});
+
+test('a newer copy of a question leaves the text that is being typed', async ({ server, openDevice }) => {
+  const { owner, workspaceId } = await createClassroom(server);
+  const question = { workspaceId, kind: 'numerical', text: 'What is 6 × 7?', answer: '42' };
+  const { id: questionId } = await owner.api.questions.create(question);
+  const page = await openDevice(owner, `/w/${workspaceId}/questions/${questionId}`);
+  await fillField(page, 'Solution', 'Add six sevens.');
+  await owner.api.questions.update({ ...question, questionId, chapter: 'Tables' });
+  await expect(findField(page, 'Chapter')).toHaveValue('Tables');
+  await expect(findField(page, 'Solution')).toHaveValue('Add six sevens.');
+});
+
+test('a payment’s amount stays when the balance changes', async ({ server, openDevice }) => {
+  const classroom = await createClassroom(server);
+  const { workspaceId, studentId } = await addRollStudent(classroom);
+  const page = await openDevice(classroom.owner, `/w/${workspaceId}/students/${studentId}?section=fees`);
+  await pressButton(page, 'Record payment');
+  await expect(findField(page, /^Amount/)).toHaveValue('1500');
+  const instalments = [{ amountInr: 400, dueOn: getServerDate(server) }];
+  await classroom.owner.api.fees.addCharge({ workspaceId, studentId, title: 'Books', instalments });
+  await page.getByText('₹1,900').first().waitFor({ state: 'attached' });
+  await expect(findField(page, /^Amount/)).toHaveValue('1500');
 });

@@ -1,5 +1,7 @@
+import { use } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { Button, ErrorNotice } from '../ui';
+import { useTranslate } from '../i18n';
+import { Button, CacheRefreshContext, ErrorNotice } from '../ui';
 import type { ZodForm } from './useZodForm';
 
 export interface SubmitProps<Values extends FieldValues, Parsed> {
@@ -12,10 +14,17 @@ export function SubmitButton<Values extends FieldValues, Parsed>({
   form,
   submitLabel,
 }: SubmitProps<Values, Parsed>) {
+  const t = useTranslate();
+  // Saving a cached record would undo the changes that have not arrived yet.
+  const isRefreshing = use(CacheRefreshContext);
   return (
     <>
       <ErrorNotice error={form.submitError} />
-      <Button label={submitLabel} onPress={form.submitForm} />
+      <Button
+        label={isRefreshing ? t('common.checkingForChanges') : submitLabel}
+        isDisabled={isRefreshing}
+        onPress={form.submitForm}
+      />
     </>
   );
 }

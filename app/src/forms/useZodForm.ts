@@ -13,8 +13,7 @@ import {
 import type * as z from 'zod';
 import { getFieldMessages } from '../api/errors';
 import { useTranslate } from '../i18n';
-
-const KEEP_USER_INPUT = { keepDirtyValues: true, keepDirty: true, keepErrors: true, keepIsSubmitted: true };
+import { useNewerDefaultValues } from './useNewerDefaultValues';
 
 export interface ZodForm<Values extends FieldValues, Parsed = unknown> extends UseFormReturn<
   Values,
@@ -30,16 +29,14 @@ export interface ZodForm<Values extends FieldValues, Parsed = unknown> extends U
 interface FormOptions<Values, Parsed> {
   /** The schema that the server also validates with. */
   schema: z.ZodType<Parsed, Values>;
+  /** When these change, so do the fields that the user has not edited. */
   defaultValues: NoInfer<Values>;
-  /** Updates the unedited fields when `defaultValues` changes, so that a save does not restore a cached record. */
-  followsDefaultValues?: boolean;
   onSubmit: (values: Parsed) => Promise<void> | void;
 }
 
 export function useZodForm<Values extends FieldValues, Parsed>({
   schema,
   defaultValues,
-  followsDefaultValues = false,
   onSubmit,
 }: FormOptions<Values, Parsed>): ZodForm<Values, Parsed> {
   const t = useTranslate();
@@ -47,7 +44,6 @@ export function useZodForm<Values extends FieldValues, Parsed>({
   const isSubmittingRef = useRef(false);
   const form = useForm<Values, unknown, Parsed>({
     defaultValues: defaultValues as DefaultValues<Values>,
-    ...(followsDefaultValues && { values: defaultValues, resetOptions: KEEP_USER_INPUT }),
     resolver(values) {
       const result = schema.safeParse(values);
       if (result.success) return { values: result.data, errors: {} };
@@ -58,6 +54,7 @@ export function useZodForm<Values extends FieldValues, Parsed>({
       return { values: {}, errors };
     },
   });
+  useNewerDefaultValues(form, defaultValues);
 
   function showFailure(error: unknown) {
     const fieldMessages = Object.entries(getFieldMessages(error)).filter(

@@ -280,6 +280,7 @@ const messages: Messages = {
     retry: 'फिर कोशिश करें',
     save: 'सेव करें',
     saved: 'सेव हो गया',
+    checkingForChanges: 'बदलाव देखे जा रहे हैं…',
     search: 'खोजें',
     seeAll: 'सभी देखें',
     seePlans: 'प्लान देखें',

@@ -16,12 +16,7 @@ interface BatchFormProps {
 
 export function BatchForm({ defaultValues, batchId, feeHint, onSubmit }: BatchFormProps) {
   const t = useTranslate();
-  const form = useZodForm({
-    schema: batchFieldsSchema,
-    defaultValues,
-    followsDefaultValues: batchId !== undefined,
-    onSubmit,
-  });
+  const form = useZodForm({ schema: batchFieldsSchema, defaultValues, onSubmit });
   const scheduleField = useFieldBinding(form, 'schedule');
   return (
     <FormBody form={form} submitLabel={t('batches.save')}>

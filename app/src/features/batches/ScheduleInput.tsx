@@ -26,11 +26,12 @@ export function ScheduleInput({
   const t = useTranslate();
   const { formatWeekday } = useFormat();
   // A timing with no days has no slots, so the timings cannot be derived from `value` while editing.
-  const [timings, setTimings] = useState(() => groupSlotsByTime(value));
+  const [editedTimings, setEditedTimings] = useState<Timing[] | null>(null);
+  const timings = editedTimings ?? groupSlotsByTime(value);
   const dayOptions = WEEKDAYS_FROM_MONDAY.map((day) => ({ value: day, label: formatWeekday(day) }));
 
   function changeTimings(newTimings: Timing[]) {
-    setTimings(newTimings);
+    setEditedTimings(newTimings);
     onChange(newTimings.flatMap(({ days, start, end }) => days.map((day) => ({ day, start, end }))));
   }
 

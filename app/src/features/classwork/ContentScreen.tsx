@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { useApiQuery, useApiWrite, usePagedQuery } from '../../api';
 import { useFormat, useTranslate } from '../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
-import { Notice, QueryView, Screen, ScrollBody, Tabs, useFeedback } from '../../ui';
+import { isRefreshingCache, Notice, QueryView, Screen, ScrollBody, Tabs, useFeedback } from '../../ui';
 import { ContentDetails } from './ContentDetails';
 import { toFormValues } from './editor/formValues';
 import { SubmissionRoster } from './SubmissionRoster';
@@ -32,7 +32,10 @@ export default function ContentScreen({ params: { section, ...params } }: Screen
     if (hasQuestions) navigation.replace('Exam', { workspaceId, batchId, contentId });
   }, [hasQuestions, navigation, workspaceId, batchId, contentId]);
 
-  async function publishNow(draft: Content) {
+  async function publishNow(shownDraft: Content) {
+    // The update sends every field, so a cached draft would undo later edits.
+    const refreshed = isRefreshingCache(query) ? await query.refetch({ throwOnError: true }) : null;
+    const draft = refreshed?.data ?? shownDraft;
     const attachmentIds = draft.attachments.map((file) => file.id);
     await updateContent({ ...params, ...toFormValues(draft), state: 'published', attachmentIds });
     showToast(t('content.savedMessages.published'));

@@ -36,8 +36,6 @@ export default function EditQuestionScreen({ params }: ScreenProps<'EditQuestion
       <QueryView query={query}>
         {(question) => (
           <QuestionForm
-            // Restarts the form when a cached question is replaced by a newer version.
-            key={JSON.stringify(question)}
             workspaceId={workspaceId}
             question={question}
             onSubmit={async (input) => {

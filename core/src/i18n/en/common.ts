@@ -17,6 +17,7 @@ export const common = {
   retry: 'Retry',
   save: 'Save',
   saved: 'Saved',
+  checkingForChanges: 'Checking for changes…',
   search: 'Search',
   seeAll: 'See all',
   seePlans: 'See plans',

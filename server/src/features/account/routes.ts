@@ -3,6 +3,7 @@ import { userCollection } from '../../access';
 import { getUnscopedCollection } from '../../access/crossWorkspace';
 import { accountApi, createDownloadResponse, publicApi } from '../../http';
 import { createImageResponse } from '../../http/createImageResponse';
+import { publishChange } from '../../realtime';
 import { deleteAccount } from './deletion';
 import { exportAccountData } from './exportAccountData';
 import { getAccount } from './getAccount';
@@ -13,6 +14,7 @@ export const accountRoutes = {
 
   update: accountApi.account.update.handler(async ({ context, input }) => {
     await getUnscopedCollection(context, userCollection).updateOne({ _id: context.userId }, { $set: input });
+    publishChange(context, [`user:${context.userId}`], ['account']);
   }),
 
   setLanguage: accountApi.account.setLanguage.handler(async ({ context, input }) => {

@@ -1,6 +1,7 @@
 import { getCollection } from '../../access';
 import { createId } from '../../db';
 import { staffApi, studentApi } from '../../http';
+import { publishChange } from '../../realtime';
 import { evaluateSubmission, setLatenessExcused } from './evaluateSubmission';
 import { getSubmissionForEvaluation } from './getSubmission';
 import { listRoster } from './listRoster';
@@ -44,6 +45,7 @@ export const submissionsRoutes = {
       { $set: { comments: [...new Set(input.comments)] }, $setOnInsert: { _id: createId() } },
       { upsert: true },
     );
+    publishChange(context, [`user:${context.userId}`], ['submissions']);
   }),
 
   submit: studentApi.submissions.submit.handler(async ({ context, input }) => ({

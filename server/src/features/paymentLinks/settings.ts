@@ -3,6 +3,7 @@ import { EncryptJWT, errors, jwtDecrypt } from 'jose';
 import { getCollection } from '../../access';
 import { createFieldError } from '../../errors';
 import type { GatewayKeys, Payee, PaymentLinks } from '../../ports/PaymentLinks';
+import { publishChange } from '../../realtime';
 import type { Scope, WorkspaceScope } from '../../scope';
 import { recordActivity } from '../activity';
 import { paymentSettingsCollection } from './store';
@@ -82,4 +83,5 @@ export async function saveSettings(scope: WorkspaceScope, fields: PaymentSetting
   await recordActivity(scope, [
     { category: 'money', studentId: null, message: { key: `paymentLinks.activity.${method}`, params } },
   ]);
+  publishChange(scope, [`staff:${scope.workspace._id}`], ['paymentLinks']);
 }

@@ -13,6 +13,7 @@ import { createId } from '../../db';
 import { createError, createFieldError, hasErrorCode } from '../../errors';
 import type { StaffScope } from '../../scope';
 import { createSortKey, renderQuestion } from './renderQuestion';
+import { publishBankChange } from './saveQuestion';
 import { questionCollection } from './store';
 
 export function decodeTextFile(bytes: Buffer): string {
@@ -56,5 +57,6 @@ export async function importQuestions(
     sortKey: createSortKey(scope.now, index),
   }));
   await getCollection(scope, questionCollection).insertMany(documents);
+  publishBankChange(scope);
   return documents.map(({ _id }) => _id);
 }

@@ -4,6 +4,7 @@ import { dropRightWhile } from 'es-toolkit';
 import { getCollection } from '../../access';
 import { createId } from '../../db';
 import { createFieldError, createNotFoundError } from '../../errors';
+import { publishChange } from '../../realtime';
 import type { StaffScope } from '../../scope';
 import { attachFiles, detachFiles, type FileUse } from '../files';
 import { createSortKey, renderQuestion } from './renderQuestion';
@@ -48,6 +49,10 @@ async function resolveFields(scope: StaffScope, questionId: string, request: Que
   };
 }
 
+export function publishBankChange(scope: StaffScope): void {
+  publishChange(scope, [`staff:${scope.workspace._id}`], ['questions']);
+}
+
 export async function createQuestion(scope: StaffScope, request: QuestionRequest): Promise<string> {
   const _id = createId();
   const fields = await resolveFields(scope, _id, request);
@@ -56,6 +61,7 @@ export async function createQuestion(scope: StaffScope, request: QuestionRequest
     _id,
     sortKey: createSortKey(scope.now),
   });
+  publishBankChange(scope);
   return _id;
 }
 
@@ -67,10 +73,12 @@ export async function updateQuestion(
   const { _id } = await questions.findOneOrThrow({ _id: request.questionId }, { fields: ['_id'] });
   await questions.updateOne({ _id }, { $set: await resolveFields(scope, _id, request) });
   await detachFiles(scope, _id, [...request.pictureIds, ...request.solutionPictureIds]);
+  publishBankChange(scope);
 }
 
 export async function removeQuestion(scope: StaffScope, questionId: string): Promise<void> {
   const deletedCount = await getCollection(scope, questionCollection).deleteOne({ _id: questionId });
   if (deletedCount === 0) throw createNotFoundError();
   await detachFiles(scope, questionId);
+  publishBankChange(scope);
 }

@@ -40,7 +40,6 @@ export function ContentForm({ params, defaultValues, content, header, onSubmit }
   const form = useZodForm({
     schema: contentFieldsSchema,
     defaultValues,
-    followsDefaultValues: content !== undefined,
     onSubmit: async (fields) =>
       onSubmit({ ...fields, attachmentIds: await uploadFiles(attachments) }, addsNextDay.current),
   });

@@ -1,4 +1,4 @@
-import type { ExamParams, ExamQuestion, StaffExam } from '@tuition/core/exams';
+import type { ExamParams, StaffExam } from '@tuition/core/exams';
 import Library from 'lucide-react-native/icons/library';
 import { useState } from 'react';
 import { useTranslate } from '../../../i18n';
@@ -25,7 +25,8 @@ interface QuestionStatisticsProps {
 export function QuestionStatistics({ params, exam, query }: QuestionStatisticsProps) {
   const t = useTranslate();
   const describeKey = useDescribeKey();
-  const [editedQuestion, setEditedQuestion] = useState<ExamQuestion | null>(null);
+  const [editedIndex, setEditedIndex] = useState<number | null>(null);
+  const editedQuestion = exam.questions.find(({ index }) => index === editedIndex);
   const rows = exam.questions.map((question) => ({ ...question, id: String(question.index) }));
 
   function renderHitRate({ status, correctCount }: StaffExam['questions'][number]) {
@@ -59,7 +60,7 @@ export function QuestionStatistics({ params, exam, query }: QuestionStatisticsPr
                 variant="text"
                 label={t('exams.correctKey')}
                 accessibleLabel={t('exams.correctKeyFor', { number: question.number })}
-                onPress={() => setEditedQuestion(question)}
+                onPress={() => setEditedIndex(question.index)}
               />
             }
           >
@@ -72,7 +73,7 @@ export function QuestionStatistics({ params, exam, query }: QuestionStatisticsPr
           params={params}
           question={editedQuestion}
           hasBody={exam.source === 'bank'}
-          onClose={() => setEditedQuestion(null)}
+          onClose={() => setEditedIndex(null)}
         />
       )}
     </>

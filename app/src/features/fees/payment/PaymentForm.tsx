@@ -1,5 +1,6 @@
 import { formatRupees, type StudentParams } from '@tuition/core/common';
 import { paymentFieldsSchema, type RecordedPayment } from '@tuition/core/fees';
+import { useState } from 'react';
 import { useApiQuery } from '../../../api';
 import { CheckboxField, SelectField, SubmitButton, useZodForm } from '../../../forms';
 import { useTranslate } from '../../../i18n';
@@ -21,10 +22,12 @@ export function PaymentForm({ params, amountInr, feeRecordId = '', onRecorded }:
   const recordPayment = usePaymentWrite('fees.recordPayment');
   // The form can be saved before this arrives: it only adds the optional choices.
   const statement = useApiQuery('fees.getStatement', params).data;
+  // The amount is money in hand, so a newer balance must not replace it just before it is saved.
+  const [initialAmountInr] = useState(amountInr);
   const form = useZodForm({
     schema: paymentFieldsSchema,
     defaultValues: {
-      amountInr: amountInr || '',
+      amountInr: initialAmountInr || '',
       mode: 'cash',
       paidOn: useWorkspaceToday(),
       note: '',

@@ -1,5 +1,6 @@
 import { formatRupees } from '@tuition/core/common';
 import { paymentFieldsSchema } from '@tuition/core/fees';
+import { useState } from 'react';
 import { SubmitButton, useZodForm } from '../../../forms';
 import { useTranslate } from '../../../i18n';
 import { useWorkspaceToday } from '../../../session';
@@ -12,9 +13,11 @@ export function RefundSheet({ params, creditInr, onClose }: StatementSheetProps 
   const t = useTranslate();
   const { showToast } = useFeedback();
   const recordRefund = usePaymentWrite('fees.recordRefund');
+  // The amount is money in hand, so a newer credit must not replace it just before it is saved.
+  const [initialAmountInr] = useState(creditInr);
   const form = useZodForm({
     schema: paymentFieldsSchema,
-    defaultValues: { amountInr: creditInr || '', mode: 'cash', paidOn: useWorkspaceToday(), note: '' },
+    defaultValues: { amountInr: initialAmountInr || '', mode: 'cash', paidOn: useWorkspaceToday(), note: '' },
     async onSubmit({ amountInr, mode, paidOn, note }) {
       await recordRefund({ ...params, amountInr, mode, paidOn, note });
       showToast(t('fees.refund.recorded', { amount: formatRupees(amountInr) }));

@@ -20,7 +20,7 @@ type OpenSheet =
   | { name: 'payment'; linkOutcome?: LinkOutcome }
   | { name: 'record'; record: StaffFeeRecord }
   | { name: 'entry'; entry: StaffLedgerEntry }
-  | { name: 'terms'; terms: EnrolmentTerms };
+  | { name: 'terms'; enrolmentId: string };
 
 function TermsRow({ terms, onEdit }: { terms: EnrolmentTerms; onEdit: () => void }) {
   const t = useTranslate();
@@ -58,6 +58,8 @@ function StatementView({ params, statement, reports }: StatementViewProps) {
   const { requestLink } = usePaymentLinks();
   const addCharge = usePaymentWrite('fees.addCharge');
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const editedTerms =
+    sheet?.name === 'terms' && statement.terms.find(({ enrolmentId }) => enrolmentId === sheet.enrolmentId);
   const sheetProps = { params, onClose: () => setSheet(null) };
   const payer = { studentId: params.studentId, studentName: statement.studentName, phone: statement.phone };
   const amountInr = statement.balanceInr || statement.renewalInr;
@@ -94,7 +96,7 @@ function StatementView({ params, statement, reports }: StatementViewProps) {
             <TermsRow
               key={terms.enrolmentId}
               terms={terms}
-              onEdit={() => setSheet({ name: 'terms', terms })}
+              onEdit={() => setSheet({ name: 'terms', enrolmentId: terms.enrolmentId })}
             />
           ))}
         </RowGroup>
@@ -117,7 +119,7 @@ function StatementView({ params, statement, reports }: StatementViewProps) {
       {sheet?.name === 'refund' && <RefundSheet {...sheetProps} creditInr={statement.creditInr} />}
       {sheet?.name === 'record' && <RecordSheet {...sheetProps} record={sheet.record} />}
       {sheet?.name === 'entry' && <EntrySheet {...sheetProps} entry={sheet.entry} />}
-      {sheet?.name === 'terms' && <TermsSheet {...sheetProps} terms={sheet.terms} />}
+      {editedTerms && <TermsSheet {...sheetProps} terms={editedTerms} />}
     </TabPanel>
   );
 }
