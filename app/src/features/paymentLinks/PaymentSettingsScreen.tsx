@@ -108,9 +108,8 @@ export default function PaymentSettingsScreen({ params: { workspaceId } }: Scree
   const query = useApiQuery('paymentLinks.getSettings', { workspaceId });
   return (
     <Screen width="narrow" title={t('paymentLinks.settings.title')}>
-      {/* The key restarts the form when fresh settings replace cached ones. */}
       <QueryView query={query}>
-        {(settings) => <SettingsForm key={JSON.stringify(settings)} settings={settings} />}
+        {(settings) => <SettingsForm settings={settings} />}
       </QueryView>
     </Screen>
   );
