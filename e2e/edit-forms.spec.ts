@@ -33,6 +33,14 @@ async function changeAssignment({ owner }, assignment, fields) {
   });
 }
 
+/** The page receives no change events, so its data stays as it was loaded. */
+async function openWithoutSocket(openDevice, user, screenPath) {
+  const page = await openDevice(user, '/icon.svg');
+  await page.routeWebSocket(/\/api\/socket/, () => {});
+  await page.goto(screenPath);
+  return page;
+}
+
 function buildEditContentPath(assignment) {
   return `${buildBatchPath(assignment)}/content/${assignment.contentId}/edit`;
 }
@@ -170,7 +178,10 @@ test('renaming a student keeps a guardian’s phone that was changed elsewhere',
     });
 });
 
-test('a teacher’s form drops a batch that was taken away elsewhere', async ({ server, openDevice }) => {
+test('a teacher’s edited form drops a batch that was taken away elsewhere', async ({
+  server,
+  openDevice,
+}) => {
   const classroom = await createClassroom(server, { plan: 'growth' });
   const { owner, workspaceId, batchId } = classroom;
   const science = await addBatch(classroom, { subject: 'Science' });
@@ -178,6 +189,7 @@ test('a teacher’s form drops a batch that was taken away elsewhere', async ({ 
   const page = await openDevice(owner, `/w/${workspaceId}/team/members/${userId}`);
   const scienceOption = page.getByRole('checkbox', { name: 'Class 10 Science' });
   await expect(scienceOption).toBeChecked();
+  await page.getByRole('checkbox', { name: 'Class 10 Maths' }).click();
   await owner.api.team.updateMember({ workspaceId, userId, role: 'teacher', batchIds: [batchId] });
   await expect(scienceOption).not.toBeChecked();
 });
@@ -203,4 +215,58 @@ test('a payment’s amount stays when the balance changes', async ({ server, ope
   await classroom.owner.api.fees.addCharge({ workspaceId, studentId, title: 'Books', instalments });
   await page.getByText('₹1,900').first().waitFor({ state: 'attached' });
   await expect(findField(page, /^Amount/)).toHaveValue('1500');
+});
+
+test('edited options keep their answer when a colleague reorders them', async ({ server, openDevice }) => {
+  const { owner, workspaceId } = await createClassroom(server);
+  const question = {
+    workspaceId,
+    kind: 'single',
+    text: 'The capital of Goa?',
+    options: ['Panaji', 'Margo'],
+    answer: 'A',
+  };
+  const { id: questionId } = await owner.api.questions.create(question);
+  const page = await openDevice(owner, `/w/${workspaceId}/questions/${questionId}`);
+  await fillField(page, 'Option B', 'Margao');
+  await owner.api.questions.update({
+    ...question,
+    questionId,
+    options: ['Margo', 'Panaji'],
+    answer: 'B',
+    chapter: 'States',
+  });
+  await expect(findField(page, 'Chapter')).toHaveValue('States');
+  await pressButton(page, 'Save');
+  await expect(findText(page, 'Saved')).toBeVisible();
+  expect(await owner.api.questions.get({ workspaceId, questionId })).toMatchObject({
+    options: ['Panaji', 'Margao'],
+    key: ['A'],
+  });
+});
+
+test('“Publish now” keeps an edit that has not reached the screen', async ({ server, openDevice }) => {
+  const classroom = await createClassroom(server);
+  const draft = await createAssignment(classroom, { state: 'draft', body: '<p>Exercise 4.1</p>' });
+  const screenPath = `${buildBatchPath(draft)}/content/${draft.contentId}`;
+  const page = await openWithoutSocket(openDevice, classroom.owner, screenPath);
+  await findText(page, 'Exercise 4.1').waitFor();
+  await changeAssignment(classroom, draft, { state: 'draft', body: '<p>Exercise 4.2</p>' });
+  await pressButton(page, 'Publish now');
+  await expect
+    .poll(() => classroom.owner.api.content.get(draft))
+    .toMatchObject({ state: 'published', body: '<p>Exercise 4.2</p>' });
+});
+
+test('saving an unedited profile keeps a phone that has not reached the screen', async ({
+  server,
+  openDevice,
+}) => {
+  const { owner } = await createClassroom(server);
+  const page = await openWithoutSocket(openDevice, owner, '/profile');
+  await findField(page, 'Your name').waitFor();
+  await owner.api.account.update({ phone: '9123456780' });
+  await pressButton(page, 'Save');
+  await expect(findText(page, 'Saved')).toBeVisible();
+  expect((await owner.api.account.get()).phone).toBe('+919123456780');
 });

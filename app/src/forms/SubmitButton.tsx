@@ -1,7 +1,8 @@
 import { use } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslate } from '../i18n';
-import { Button, CacheRefreshContext, ErrorNotice } from '../ui';
+import { Button, ErrorNotice } from '../ui';
+import { RecordRefreshContext } from './EditedRecordView';
 import type { ZodForm } from './useZodForm';
 
 export interface SubmitProps<Values extends FieldValues, Parsed> {
@@ -16,7 +17,7 @@ export function SubmitButton<Values extends FieldValues, Parsed>({
 }: SubmitProps<Values, Parsed>) {
   const t = useTranslate();
   // Saving a cached record would undo the changes that have not arrived yet.
-  const isRefreshing = use(CacheRefreshContext);
+  const isRefreshing = use(RecordRefreshContext);
   return (
     <>
       <ErrorNotice error={form.submitError} />

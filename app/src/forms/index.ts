@@ -1,3 +1,4 @@
+export * from './EditedRecordView';
 export * from './fields';
 export * from './FormBody';
 export { SubmitButton } from './SubmitButton';

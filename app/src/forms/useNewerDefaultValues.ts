@@ -9,17 +9,20 @@ import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 export function useNewerDefaultValues<Values extends FieldValues, Parsed>(
   form: UseFormReturn<Values, unknown, Parsed>,
   defaultValues: Values,
+  linkedFields: Path<Values>[],
 ): void {
   const appliedValuesRef = useRef(defaultValues);
   useEffect(() => {
     if (isEqual(defaultValues, appliedValuesRef.current)) return;
     appliedValuesRef.current = defaultValues;
     const previousDefaults: FieldValues = form.formState.defaultValues ?? {};
+    const isEdited = (name: Path<Values>) => !isEqual(form.getValues(name), previousDefaults[name]);
+    const keptFields = linkedFields.some(isEdited) ? linkedFields : [];
     for (const name of Object.keys(defaultValues) as Path<Values>[]) {
-      const isEdited = !isEqual(form.getValues(name), previousDefaults[name]);
       const hasChanged = !isEqual(defaultValues[name], previousDefaults[name]);
-      if (hasChanged && !isEdited) form.setValue(name, defaultValues[name]);
+      if (hasChanged && !isEdited(name) && !keptFields.includes(name))
+        form.setValue(name, defaultValues[name]);
     }
     form.resetDefaultValues(defaultValues);
-  }, [form, defaultValues]);
+  }, [form, defaultValues, linkedFields]);
 }

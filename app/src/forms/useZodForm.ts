@@ -31,12 +31,15 @@ interface FormOptions<Values, Parsed> {
   schema: z.ZodType<Parsed, Values>;
   /** When these change, so do the fields that the user has not edited. */
   defaultValues: NoInfer<Values>;
+  /** Fields whose values depend on each other. Editing one of them counts as editing all. */
+  linkedFields?: Path<NoInfer<Values>>[];
   onSubmit: (values: Parsed) => Promise<void> | void;
 }
 
 export function useZodForm<Values extends FieldValues, Parsed>({
   schema,
   defaultValues,
+  linkedFields = [],
   onSubmit,
 }: FormOptions<Values, Parsed>): ZodForm<Values, Parsed> {
   const t = useTranslate();
@@ -54,7 +57,7 @@ export function useZodForm<Values extends FieldValues, Parsed>({
       return { values: {}, errors };
     },
   });
-  useNewerDefaultValues(form, defaultValues);
+  useNewerDefaultValues(form, defaultValues, linkedFields);
 
   function showFailure(error: unknown) {
     const fieldMessages = Object.entries(getFieldMessages(error)).filter(

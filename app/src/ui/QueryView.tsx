@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { createContext, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { getErrorMessage } from '../api/errors';
 import { useTranslate } from '../i18n';
@@ -11,16 +11,7 @@ import { useColors } from './theme';
 
 export type QueryState<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'fetchStatus'> & {
   refetch: () => Promise<unknown>;
-  isFetchedAfterMount?: boolean;
 };
-
-/** True while a screen shows cached data and its first request for newer data is under way. */
-export function isRefreshingCache(query: QueryState<unknown>): boolean {
-  return query.fetchStatus === 'fetching' && query.isFetchedAfterMount === false;
-}
-
-/** `isRefreshingCache` of the enclosing `QueryView`. */
-export const CacheRefreshContext = createContext(false);
 
 export function Spinner() {
   const t = useTranslate();
@@ -58,6 +49,5 @@ export function QueryView<Data>({
   query: QueryState<Data>;
   children: (data: Data) => ReactNode;
 }) {
-  if (query.data === undefined) return <QueryPlaceholder query={query} />;
-  return <CacheRefreshContext value={isRefreshingCache(query)}>{children(query.data)}</CacheRefreshContext>;
+  return query.data === undefined ? <QueryPlaceholder query={query} /> : children(query.data);
 }

@@ -22,7 +22,11 @@ function ProfileForm() {
     schema: profileFieldsSchema,
     defaultValues: { name, phone: phone ? formatPhone(phone) : '' },
     async onSubmit(fields) {
-      await updateAccount(fields);
+      // The account may be a cached one, so only the changed fields are sent.
+      await updateAccount({
+        ...(fields.name !== name && { name: fields.name }),
+        ...(fields.phone !== phone && { phone: fields.phone }),
+      });
       form.reset(form.getValues());
       showToast(t('common.saved'));
     },

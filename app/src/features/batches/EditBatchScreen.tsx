@@ -1,8 +1,9 @@
 import type { BatchFields } from '@tuition/core/batches';
 import { useApiQuery, useApiWrite, usePreloadQuery } from '../../api';
+import { EditedRecordView } from '../../forms';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
-import { QueryView, Screen, useFeedback } from '../../ui';
+import { Screen, useFeedback } from '../../ui';
 import { BatchForm } from './BatchForm';
 
 export default function EditBatchScreen({ params }: ScreenProps<'EditBatch'>) {
@@ -21,7 +22,7 @@ export default function EditBatchScreen({ params }: ScreenProps<'EditBatch'>) {
 
   return (
     <Screen width="narrow" title={t('batches.edit')} subtitle={query.data?.title}>
-      <QueryView query={query}>
+      <EditedRecordView query={query}>
         {(batch) => (
           <BatchForm
             defaultValues={{ ...batch, feeMonthlyInr: batch.admission?.feeMonthlyInr ?? '' }}
@@ -30,7 +31,7 @@ export default function EditBatchScreen({ params }: ScreenProps<'EditBatch'>) {
             onSubmit={saveBatch}
           />
         )}
-      </QueryView>
+      </EditedRecordView>
     </Screen>
   );
 }

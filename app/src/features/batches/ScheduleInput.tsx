@@ -1,5 +1,6 @@
 import { groupSlotsByTime, type Slot, type Timing } from '@tuition/core/batches';
 import { formatTimeOfDay, parseTimeOfDay } from '@tuition/core/common';
+import { isEqual } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useFormat, useTranslate } from '../../i18n';
@@ -12,6 +13,10 @@ const NEW_TIMING: Timing = { days: [], start: '10:00', end: '11:00' };
 function moveTiming(timing: Timing, start: string): Timing {
   const durationMinutes = parseTimeOfDay(timing.end) - parseTimeOfDay(timing.start);
   return { ...timing, start, end: formatTimeOfDay(parseTimeOfDay(start) + durationMinutes) };
+}
+
+function listSlots(timings: Timing[]): Slot[] {
+  return timings.flatMap(({ days, start, end }) => days.map((day) => ({ day, start, end })));
 }
 
 export function ScheduleInput({
@@ -27,12 +32,13 @@ export function ScheduleInput({
   const { formatWeekday } = useFormat();
   // A timing with no days has no slots, so the timings cannot be derived from `value` while editing.
   const [editedTimings, setEditedTimings] = useState<Timing[] | null>(null);
-  const timings = editedTimings ?? groupSlotsByTime(value);
+  const timings =
+    editedTimings && isEqual(listSlots(editedTimings), value) ? editedTimings : groupSlotsByTime(value);
   const dayOptions = WEEKDAYS_FROM_MONDAY.map((day) => ({ value: day, label: formatWeekday(day) }));
 
   function changeTimings(newTimings: Timing[]) {
     setEditedTimings(newTimings);
-    onChange(newTimings.flatMap(({ days, start, end }) => days.map((day) => ({ day, start, end }))));
+    onChange(listSlots(newTimings));
   }
 
   function replaceTiming(index: number, newTiming: Timing) {

@@ -1,10 +1,10 @@
 import type { Content, RosterFilter } from '@tuition/core/classwork';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useEffect, useState } from 'react';
-import { useApiQuery, useApiWrite, usePagedQuery } from '../../api';
+import { useApiClient, useApiQuery, useApiWrite, usePagedQuery } from '../../api';
 import { useFormat, useTranslate } from '../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
-import { isRefreshingCache, Notice, QueryView, Screen, ScrollBody, Tabs, useFeedback } from '../../ui';
+import { Notice, QueryView, Screen, ScrollBody, Tabs, useFeedback } from '../../ui';
 import { ContentDetails } from './ContentDetails';
 import { toFormValues } from './editor/formValues';
 import { SubmissionRoster } from './SubmissionRoster';
@@ -18,6 +18,7 @@ export default function ContentScreen({ params: { section, ...params } }: Screen
   const [filter, setFilter] = useState<RosterFilter>('all');
   const query = useApiQuery('content.get', params);
   const rosterQuery = usePagedQuery('submissions.list', { ...params, filter }, { keepsPreviousData: true });
+  const client = useApiClient();
   const updateContent = useApiWrite('content.update');
   const content = query.data;
   const hasRoster = content?.state === 'published' && content.answerMode !== 'none';
@@ -32,10 +33,9 @@ export default function ContentScreen({ params: { section, ...params } }: Screen
     if (hasQuestions) navigation.replace('Exam', { workspaceId, batchId, contentId });
   }, [hasQuestions, navigation, workspaceId, batchId, contentId]);
 
-  async function publishNow(shownDraft: Content) {
+  async function publishNow() {
     // The update sends every field, so a cached draft would undo later edits.
-    const refreshed = isRefreshingCache(query) ? await query.refetch({ throwOnError: true }) : null;
-    const draft = refreshed?.data ?? shownDraft;
+    const draft = await client.callRoute('content.get', params);
     const attachmentIds = draft.attachments.map((file) => file.id);
     await updateContent({ ...params, ...toFormValues(draft), state: 'published', attachmentIds });
     showToast(t('content.savedMessages.published'));
@@ -72,7 +72,7 @@ export default function ContentScreen({ params: { section, ...params } }: Screen
         content &&
         content.state !== 'published' && {
           label: t('content.publishNow'),
-          onPress: () => publishNow(content),
+          onPress: publishNow,
         }
       }
       tabs={

@@ -5,11 +5,11 @@ import {
 } from '@tuition/core/paymentLinks';
 import Copy from 'lucide-react-native/icons/copy';
 import { useApiQuery, useApiWrite } from '../../api';
-import { FormBody, TextField, useFieldBinding, useZodForm } from '../../forms';
+import { EditedRecordView, FormBody, TextField, useFieldBinding, useZodForm } from '../../forms';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
 import { useWorkspace } from '../../session';
-import { Button, ChoiceInput, Panel, QueryView, Screen, Text, useFeedback, useSharing } from '../../ui';
+import { Button, ChoiceInput, Panel, Screen, Text, useFeedback, useSharing } from '../../ui';
 
 const CODE_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off' } as const;
 
@@ -29,6 +29,7 @@ function SettingsForm({ settings }: { settings: PaymentSettings }) {
       keySecret: '',
       webhookSecret: '',
     },
+    linkedFields: ['keyId', 'keySecret', 'webhookSecret'],
     async onSubmit(fields) {
       await saveSettings({ workspaceId, ...fields });
       showToast(t('common.saved'));
@@ -108,9 +109,7 @@ export default function PaymentSettingsScreen({ params: { workspaceId } }: Scree
   const query = useApiQuery('paymentLinks.getSettings', { workspaceId });
   return (
     <Screen width="narrow" title={t('paymentLinks.settings.title')}>
-      <QueryView query={query}>
-        {(settings) => <SettingsForm settings={settings} />}
-      </QueryView>
+      <EditedRecordView query={query}>{(settings) => <SettingsForm settings={settings} />}</EditedRecordView>
     </Screen>
   );
 }

@@ -1,8 +1,9 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useApiQuery, useApiWrite, usePreloadQuery } from '../../api';
+import { EditedRecordView } from '../../forms';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
-import { QueryView, Screen, useConfirm, useFeedback } from '../../ui';
+import { Screen, useConfirm, useFeedback } from '../../ui';
 import { QuestionForm } from './QuestionForm';
 
 export default function EditQuestionScreen({ params }: ScreenProps<'EditQuestion'>) {
@@ -33,7 +34,7 @@ export default function EditQuestionScreen({ params }: ScreenProps<'EditQuestion
       title={t('questions.edit')}
       actions={[{ label: t('questions.remove'), icon: Trash, onPress: confirmRemoval }]}
     >
-      <QueryView query={query}>
+      <EditedRecordView query={query}>
         {(question) => (
           <QuestionForm
             workspaceId={workspaceId}
@@ -45,7 +46,7 @@ export default function EditQuestionScreen({ params }: ScreenProps<'EditQuestion
             }}
           />
         )}
-      </QueryView>
+      </EditedRecordView>
     </Screen>
   );
 }

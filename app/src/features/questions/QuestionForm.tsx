@@ -49,6 +49,7 @@ export function QuestionForm({ workspaceId, question, onSubmit }: QuestionFormPr
       options: question?.options.length ? question.options : BLANK_OPTIONS,
       answer: serializeAnswerKey(key),
     },
+    linkedFields: ['kind', 'text', 'options', 'answer'],
     onSubmit: async (fields) =>
       onSubmit({
         ...fields,

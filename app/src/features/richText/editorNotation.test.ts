@@ -104,3 +104,19 @@ test.each([
 ])('hasNestedLines(%s) is %s', (html, expected) => {
   expect(hasNestedLines(html)).toBe(expected);
 });
+
+test('an inner list that follows another keeps its own numbering', () => {
+  const html = '<ul><li>a<ol><li>b</li></ol><ol><li>c</li></ol></li></ul>';
+  expect(decodeEditorHtml(encodeEditorHtml(html))).toBe(html);
+});
+
+test('text after an empty inner item stays in the outer item', () => {
+  expect(decodeEditorHtml(encodeEditorHtml('<ul><li>a<ul><li></li></ul>b</li></ul>'))).toBe(
+    '<ul><li>a<ul><li></li></ul><p>b</p></li></ul>',
+  );
+});
+
+test('scripts are decoded to a depth of 32', () => {
+  const html = decodeEditorHtml(`<p>${'^‹'.repeat(16_000)}x${'›'.repeat(16_000)}</p>`);
+  expect(html.match(/<sup>/g)).toHaveLength(32);
+});

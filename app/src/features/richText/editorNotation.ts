@@ -6,6 +6,7 @@ import { decodeLists, encodeLists, hasDepthMarks } from './listNotation';
 
 const CELL_MARK = '¦';
 const SCRIPT_PATTERN = /([\^_])‹((?:(?!<\/(?:p|li|h\d)>)[^‹›])*)›/g;
+const MAX_SCRIPT_DEPTH = 32;
 /** A row is a paragraph, or the first line of a list item. */
 const ROW_PATTERN = /<(p|li)\b[^>]*>((?:<[bisu]>)*¦.*?)(?:<\/p>|(?=<\/li>|<p>|<[ou]l>))/gs;
 
@@ -57,11 +58,13 @@ function decodeRow(lineHtml: string): string {
 }
 
 /** Each pass decodes the innermost scripts. */
-function decodeScripts(html: string): string {
+function decodeScripts(html: string, remainingPassCount = MAX_SCRIPT_DEPTH): string {
   const decodedHtml = html.replace(SCRIPT_PATTERN, (_match, sign: string, content: string) =>
     sign === '^' ? `<sup>${content}</sup>` : `<sub>${content}</sub>`,
   );
-  return decodedHtml === html ? html : decodeScripts(decodedHtml);
+  return decodedHtml === html || remainingPassCount === 0
+    ? html
+    : decodeScripts(decodedHtml, remainingPassCount - 1);
 }
 
 /** `sanitizedHtml` comes from the server, so its tags are in lower case and only links have attributes. */

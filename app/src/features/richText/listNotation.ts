@@ -68,7 +68,7 @@ function splitIntoLines(listHtml: string): Line[] {
       lines.push({ depth, marker: depth > 0 ? marker : undefined, html: '' });
       isLineEnded = false;
     } else if (BLOCK_TAG_NAME_PATTERN.test(tagName)) {
-      isLineEnded = stripTags(line?.html ?? '').trim() !== '';
+      isLineEnded ||= token === '</li>' || stripTags(line?.html ?? '').trim() !== '';
     } else if (line && (!isLineEnded || closingSlash)) {
       line.html += token;
     } else if (token.trim() !== '') {
@@ -109,6 +109,7 @@ function buildNestedList(outerTagName: string, lines: Line[]): string {
       closeLists(depth);
       listHtml += `<p>${html}</p>`;
     } else {
+      if (marker === '1.') closeLists(depth);
       const innerTagName = marker === BULLET ? 'ul' : 'ol';
       startItem(depth, depth === 0 ? outerTagName : innerTagName);
       listHtml += html;

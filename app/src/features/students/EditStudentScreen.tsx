@@ -2,10 +2,10 @@ import { formatPhone, type StudentParams } from '@tuition/core/common';
 import { studentFieldsSchema } from '@tuition/core/enrolments';
 import type { StudentDetails } from '@tuition/core/students';
 import { useApiQuery, useApiWrite } from '../../api';
-import { FormBody, TextField, useZodForm } from '../../forms';
+import { EditedRecordView, FormBody, TextField, useZodForm } from '../../forms';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
-import { QueryView, Screen } from '../../ui';
+import { Screen } from '../../ui';
 import { StudentDetailFields } from './StudentDetailFields';
 
 function EditStudentForm({
@@ -51,9 +51,9 @@ export default function EditStudentScreen({ params }: ScreenProps<'EditStudent'>
   const query = useApiQuery('students.get', params);
   return (
     <Screen width="narrow" title={t('students.edit')}>
-      <QueryView query={query}>
+      <EditedRecordView query={query}>
         {(student) => <EditStudentForm params={params} student={student} />}
-      </QueryView>
+      </EditedRecordView>
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { formatPhone } from '@tuition/core/common';
 import { memberAccessSchema, type TeamMember } from '@tuition/core/team';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useApiQuery, useApiWrite } from '../../api';
-import { FormBody, useFieldBinding, useZodForm } from '../../forms';
+import { EditedRecordView, FormBody, useFieldBinding, useZodForm } from '../../forms';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
 import { useWorkspace } from '../../session';
@@ -12,7 +12,6 @@ import {
   EmptyState,
   joinDetails,
   ListRow,
-  QueryView,
   RowGroup,
   Screen,
   useFeedback,
@@ -89,18 +88,23 @@ export default function TeamMemberScreen({ params: { workspaceId, userId } }: Sc
   const batchesQuery = useApiQuery('batches.list', { workspaceId });
   return (
     <Screen width="narrow" title={t('team.member')}>
-      <QueryView query={teamQuery}>
+      <EditedRecordView query={teamQuery}>
         {({ members }) => {
           const member = members.find(
             (candidate) => candidate.userId === userId && candidate.role !== 'owner',
           );
           return member ? (
-            <MemberForm member={member} batchesQuery={batchesQuery} />
+            <MemberForm
+              // A newer `batchIds` restarts the form, so that an edited list cannot restore a revoked batch.
+              key={member.batchIds.join()}
+              member={member}
+              batchesQuery={batchesQuery}
+            />
           ) : (
             <EmptyState icon={UserMinus} title={t('team.notAMember')} />
           );
         }}
-      </QueryView>
+      </EditedRecordView>
     </Screen>
   );
 }

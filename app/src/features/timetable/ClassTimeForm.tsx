@@ -37,7 +37,12 @@ function ClashNotice(candidate: Omit<ClassFields, 'note'>) {
 export function ClassTimeForm({ defaultValues, batchOptions, submitLabel, onSubmit }: ClassTimeFormProps) {
   const t = useTranslate();
   const isInWorkspaceZone = useWorkspace().utcOffsetMinutes === -useNow().getTimezoneOffset();
-  const form = useZodForm({ schema: classFieldsSchema, defaultValues, onSubmit });
+  const form = useZodForm({
+    schema: classFieldsSchema,
+    defaultValues,
+    linkedFields: ['start', 'end'],
+    onSubmit,
+  });
   const startField = useFieldBinding(form, 'start');
   const [batchId, date, start, end] = useWatch({
     control: form.control,

@@ -29,7 +29,10 @@ function StaffWeek({
 }: RouteOutput<'timetable.getWeek'> & { weekStart: string }) {
   const t = useTranslate();
   const [chosenBatchId, setChosenBatchId] = useState(ALL_BATCHES);
-  const [openClass, setOpenClass] = useState<WeekClass | null>(null);
+  const [pressedClass, setPressedClass] = useState<WeekClass | null>(null);
+  const openClass = classes.find(
+    ({ batchId, classKey }) => batchId === pressedClass?.batchId && classKey === pressedClass.classKey,
+  );
   const batchOptions = uniqBy(classes, (details) => details.batchId).map((details) => ({
     value: details.batchId,
     label: details.batchTitle,
@@ -64,13 +67,13 @@ function StaffWeek({
         classes={classes.filter(({ batchId }) => !isFiltered || batchId === chosenBatchId)}
         holidays={holidays}
         renderClass={(details) => (
-          <ClassCard details={details} onPress={() => setOpenClass(details)}>
+          <ClassCard details={details} onPress={() => setPressedClass(details)}>
             {details.clashingBatchTitle !== null && <Badge tone="danger" label={t('timetable.clash')} />}
             <AttendanceBadge details={details} />
           </ClassCard>
         )}
       />
-      {openClass && <ClassSheet details={openClass} onClose={() => setOpenClass(null)} />}
+      {openClass && <ClassSheet details={openClass} onClose={() => setPressedClass(null)} />}
     </>
   );
 }

@@ -1,15 +1,20 @@
 import { workspaceSettingsSchema, type WorkspaceSettings } from '@tuition/core/workspaces';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect } from 'react';
 import { useApiQuery, useApiWrite } from '../../api';
-import { SelectField, SubmitButton, TextField, useDiscardGuard, useZodForm } from '../../forms';
+import {
+  EditedRecordView,
+  SelectField,
+  SubmitButton,
+  TextField,
+  useDiscardGuard,
+  useZodForm,
+} from '../../forms';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
 import { useWorkspace } from '../../session';
 import {
   ListRow,
-  QueryView,
   RowGroup,
   Screen,
   ScrollBody,
@@ -38,9 +43,6 @@ function SettingsForm({ settings }: { settings: WorkspaceSettings }) {
     },
   });
   useDiscardGuard(form);
-  // The form may have opened with cached settings that another device has since changed.
-  const { reset } = form;
-  useEffect(() => reset(settings, { keepDirtyValues: true }), [reset, settings]);
 
   return (
     <Stack>
@@ -75,7 +77,7 @@ export default function WorkspaceSettingsScreen({
   const query = useApiQuery('workspaces.getSettings', { workspaceId });
   return (
     <Screen width="narrow" title={t('workspaces.settings')}>
-      <QueryView query={query}>
+      <EditedRecordView query={query}>
         {(settings) => (
           <ScrollBody>
             <SettingsForm settings={settings} />
@@ -98,7 +100,7 @@ export default function WorkspaceSettingsScreen({
             </Section>
           </ScrollBody>
         )}
-      </QueryView>
+      </EditedRecordView>
     </Screen>
   );
 }

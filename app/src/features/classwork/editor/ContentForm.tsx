@@ -40,6 +40,7 @@ export function ContentForm({ params, defaultValues, content, header, onSubmit }
   const form = useZodForm({
     schema: contentFieldsSchema,
     defaultValues,
+    linkedFields: ['state', 'publishAt'],
     onSubmit: async (fields) =>
       onSubmit({ ...fields, attachmentIds: await uploadFiles(attachments) }, addsNextDay.current),
   });

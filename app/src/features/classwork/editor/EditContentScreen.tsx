@@ -1,7 +1,8 @@
 import { useApiQuery, useApiWrite, usePreloadQuery } from '../../../api';
+import { EditedRecordView } from '../../../forms';
 import { useTranslate } from '../../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../../navigation';
-import { QueryView, Screen, useFeedback } from '../../../ui';
+import { Screen, useFeedback } from '../../../ui';
 import { ContentForm, type SavedContentFields } from './ContentForm';
 import { toFormValues } from './formValues';
 
@@ -23,7 +24,7 @@ export default function EditContentScreen({ params }: ScreenProps<'EditContent'>
 
   return (
     <Screen width="narrow" title={t('content.edit')}>
-      <QueryView query={query}>
+      <EditedRecordView query={query}>
         {(content) => (
           <ContentForm
             params={{ workspaceId, batchId }}
@@ -32,7 +33,7 @@ export default function EditContentScreen({ params }: ScreenProps<'EditContent'>
             onSubmit={saveContent}
           />
         )}
-      </QueryView>
+      </EditedRecordView>
     </Screen>
   );
 }

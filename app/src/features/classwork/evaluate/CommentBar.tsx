@@ -1,6 +1,7 @@
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { RecordRefreshContext } from '../../../forms';
 import { useTranslate } from '../../../i18n';
 import {
   createStyles,
@@ -20,7 +21,7 @@ export function CommentBar({ leading, onPick }: { leading: ReactNode; onPick: (c
   const t = useTranslate();
   const styles = useStyles();
   const isWide = useIsWideLayout();
-  const comments = useSavedComments();
+  const { comments, isRefreshing } = useSavedComments();
   const [isEditing, setIsEditing] = useState(false);
   const buttons = (
     <Row wraps={isWide} fills={isWide} style={styles.buttons}>
@@ -52,7 +53,9 @@ export function CommentBar({ leading, onPick }: { leading: ReactNode; onPick: (c
         onPress={() => setIsEditing(true)}
       />
       {isEditing && comments && (
-        <SavedCommentsSheet savedComments={comments} onClose={() => setIsEditing(false)} />
+        <RecordRefreshContext value={isRefreshing}>
+          <SavedCommentsSheet savedComments={comments} onClose={() => setIsEditing(false)} />
+        </RecordRefreshContext>
       )}
     </Row>
   );

@@ -4,12 +4,14 @@ import { useWorkspace } from '../../../session';
 
 const STARTING_COMMENT_NAMES = ['praise', 'steps', 'calculation', 'incomplete'] as const;
 
-/** The tutor's reusable comments, or a starting set until they change it. Undefined while loading. */
-export function useSavedComments(): string[] | undefined {
+/** `comments` are the tutor's reusable ones, or a starting set until they change it. It is undefined while loading. */
+export function useSavedComments() {
   const t = useTranslate();
   const { workspaceId } = useWorkspace();
-  const { data } = useApiQuery('submissions.getComments', { workspaceId });
-  return (
-    data && (data.comments ?? STARTING_COMMENT_NAMES.map((name) => t(`submissions.startingComments.${name}`)))
-  );
+  const { data, isFetching, isFetchedAfterMount } = useApiQuery('submissions.getComments', { workspaceId });
+  const startingComments = STARTING_COMMENT_NAMES.map((name) => t(`submissions.startingComments.${name}`));
+  return {
+    comments: data && (data.comments ?? startingComments),
+    isRefreshing: isFetching && !isFetchedAfterMount,
+  };
 }

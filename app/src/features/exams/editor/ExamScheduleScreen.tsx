@@ -2,10 +2,10 @@ import { examScheduleSchema, type StaffExam } from '@tuition/core/exams';
 import { pick } from 'es-toolkit';
 import { FormProvider } from 'react-hook-form';
 import { useApiQuery, useApiWrite } from '../../../api';
-import { FormBody, TextField, useZodForm } from '../../../forms';
+import { EditedRecordView, FormBody, TextField, useZodForm } from '../../../forms';
 import { useTranslate } from '../../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../../navigation';
-import { Notice, QueryView, Screen } from '../../../ui';
+import { Notice, Screen } from '../../../ui';
 import { ScheduleFields } from './ScheduleFields';
 
 function ScheduleForm({ params, exam }: ScreenProps<'ExamSchedule'> & { exam: StaffExam }) {
@@ -39,7 +39,9 @@ export default function ExamScheduleScreen({ params }: ScreenProps<'ExamSchedule
   const query = useApiQuery('exams.get', params);
   return (
     <Screen width="narrow" title={t('exams.editSchedule')}>
-      <QueryView query={query}>{(exam) => <ScheduleForm params={params} exam={exam} />}</QueryView>
+      <EditedRecordView query={query}>
+        {(exam) => <ScheduleForm params={params} exam={exam} />}
+      </EditedRecordView>
     </Screen>
   );
 }

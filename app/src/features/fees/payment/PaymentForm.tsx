@@ -22,7 +22,7 @@ export function PaymentForm({ params, amountInr, feeRecordId = '', onRecorded }:
   const recordPayment = usePaymentWrite('fees.recordPayment');
   // The form can be saved before this arrives: it only adds the optional choices.
   const statement = useApiQuery('fees.getStatement', params).data;
-  // The amount is money in hand, so a newer balance must not replace it just before it is saved.
+  // A newer `amountInr` must not replace the amount that the user has checked against the payment.
   const [initialAmountInr] = useState(amountInr);
   const form = useZodForm({
     schema: paymentFieldsSchema,

@@ -13,7 +13,7 @@ export function RefundSheet({ params, creditInr, onClose }: StatementSheetProps 
   const t = useTranslate();
   const { showToast } = useFeedback();
   const recordRefund = usePaymentWrite('fees.recordRefund');
-  // The amount is money in hand, so a newer credit must not replace it just before it is saved.
+  // A newer `creditInr` must not replace the amount that the user has checked against the refund.
   const [initialAmountInr] = useState(creditInr);
   const form = useZodForm({
     schema: paymentFieldsSchema,

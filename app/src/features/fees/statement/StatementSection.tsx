@@ -1,5 +1,5 @@
 import { formatRupees, type StudentParams } from '@tuition/core/common';
-import type { EnrolmentTerms, StaffFeeRecord, StaffLedgerEntry, StaffStatement } from '@tuition/core/fees';
+import type { EnrolmentTerms, StaffLedgerEntry, StaffStatement } from '@tuition/core/fees';
 import type { PaymentReport } from '@tuition/core/paymentLinks';
 import { useState } from 'react';
 import { useApiQuery } from '../../../api';
@@ -18,7 +18,7 @@ import { TermsSheet } from './TermsSheet';
 type OpenSheet =
   | { name: 'charge' | 'refund' }
   | { name: 'payment'; linkOutcome?: LinkOutcome }
-  | { name: 'record'; record: StaffFeeRecord }
+  | { name: 'record'; recordId: string }
   | { name: 'entry'; entry: StaffLedgerEntry }
   | { name: 'terms'; enrolmentId: string };
 
@@ -60,6 +60,7 @@ function StatementView({ params, statement, reports }: StatementViewProps) {
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const editedTerms =
     sheet?.name === 'terms' && statement.terms.find(({ enrolmentId }) => enrolmentId === sheet.enrolmentId);
+  const openRecord = sheet?.name === 'record' && statement.records.find(({ id }) => id === sheet.recordId);
   const sheetProps = { params, onClose: () => setSheet(null) };
   const payer = { studentId: params.studentId, studentName: statement.studentName, phone: statement.phone };
   const amountInr = statement.balanceInr || statement.renewalInr;
@@ -103,7 +104,7 @@ function StatementView({ params, statement, reports }: StatementViewProps) {
         <StatementLists
           records={statement.records}
           entries={statement.entries}
-          onPressRecord={(record) => setSheet({ name: 'record', record })}
+          onPressRecord={(record) => setSheet({ name: 'record', recordId: record.id })}
           onPressEntry={(entry) => setSheet({ name: 'entry', entry })}
         />
       </ScrollBody>
@@ -117,7 +118,7 @@ function StatementView({ params, statement, reports }: StatementViewProps) {
         <ChargeSheet onSave={(charge) => addCharge({ ...params, ...charge })} onClose={sheetProps.onClose} />
       )}
       {sheet?.name === 'refund' && <RefundSheet {...sheetProps} creditInr={statement.creditInr} />}
-      {sheet?.name === 'record' && <RecordSheet {...sheetProps} record={sheet.record} />}
+      {openRecord && <RecordSheet {...sheetProps} record={openRecord} />}
       {sheet?.name === 'entry' && <EntrySheet {...sheetProps} entry={sheet.entry} />}
       {editedTerms && <TermsSheet {...sheetProps} terms={editedTerms} />}
     </TabPanel>
