@@ -64,6 +64,7 @@ test('the table of requests marks one that matches a roll entry', async ({ serve
     viewport: DESKTOP_VIEWPORT,
   });
   await expect(findText(page, 'May already be on your roll')).toBeVisible();
+  await captureScreen(page, 'roll-match-table');
 });
 
 test('approval offers the matching roll entry', async ({ server, openDevice }) => {

@@ -13,6 +13,7 @@ import {
   joinDetails,
   ListRow,
   Row,
+  Stack,
   Text,
   useFeedback,
   type Column,
@@ -120,12 +121,14 @@ export function EnrolmentList({ batchId, status, filter }: EnrolmentListProps) {
             title: t('enrolments.status'),
             flex: status === 'pending' ? 2 : 1,
             renderCell: (enrolment) => (
-              <Row wraps>
-                <EnrolmentStatusBadge status={enrolment.status} />
+              <Stack gap="xs">
+                <Row>
+                  <EnrolmentStatusBadge status={enrolment.status} />
+                </Row>
                 {enrolment.matchingStudentIds.length > 0 && (
                   <Text variant="caption">{t('enrolments.match.hint')}</Text>
                 )}
-              </Row>
+              </Stack>
             ),
           },
           {
