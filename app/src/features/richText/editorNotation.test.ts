@@ -120,3 +120,16 @@ test('scripts are decoded to a depth of 32', () => {
   const html = decodeEditorHtml(`<p>${'^‹'.repeat(16_000)}x${'›'.repeat(16_000)}</p>`);
   expect(html.match(/<sup>/g)).toHaveLength(32);
 });
+
+test.each([
+  ['x<sup>a<br />b</sup>', 'x<sup>a</sup><p><sup>b</sup></p>'],
+  ['<b><i>a<br />b</i></b> c', '<b><i>a</i></b><p><b><i>b</i></b> c</p>'],
+  [
+    '<a href="https://a.example">a<br />b</a>',
+    '<a href="https://a.example">a</a><p><a href="https://a.example">b</a></p>',
+  ],
+])('in a list item, %s keeps its style on both lines', (itemHtml, expectedHtml) => {
+  expect(decodeEditorHtml(encodeEditorHtml(`<ul><li>${itemHtml}</li></ul>`))).toBe(
+    `<ul><li>${expectedHtml}</li></ul>`,
+  );
+});

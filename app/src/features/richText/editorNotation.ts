@@ -7,6 +7,7 @@ import { decodeLists, encodeLists, hasDepthMarks } from './listNotation';
 const CELL_MARK = '¦';
 const SCRIPT_PATTERN = /([\^_])‹((?:(?!<\/(?:p|li|h\d)>)[^‹›])*)›/g;
 const MAX_SCRIPT_DEPTH = 32;
+const INLINE_TAG_PATTERN = /<(\/?)(a|b|i|s|u|code|sup|sub|br)\b[^>]*>/g;
 /** A row is a paragraph, or the first line of a list item. */
 const ROW_PATTERN = /<(p|li)\b[^>]*>((?:<[bisu]>)*¦.*?)(?:<\/p>|(?=<\/li>|<p>|<[ou]l>))/gs;
 
@@ -67,9 +68,23 @@ function decodeScripts(html: string, remainingPassCount = MAX_SCRIPT_DEPTH): str
     : decodeScripts(decodedHtml, remainingPassCount - 1);
 }
 
+/** Closes the open inline elements before each line break and reopens them after it, so each line is balanced. */
+function splitInlineElementsAtBreaks(html: string): string {
+  const openElements: { tagName: string; openingTag: string }[] = [];
+  return html.replace(INLINE_TAG_PATTERN, (tag, closingSlash: string, tagName: string) => {
+    if (tagName === 'br') {
+      const closingTags = openElements.map((element) => `</${element.tagName}>`).reverse();
+      return [...closingTags, tag, ...openElements.map((element) => element.openingTag)].join('');
+    }
+    if (closingSlash) openElements.pop();
+    else openElements.push({ tagName, openingTag: tag });
+    return tag;
+  });
+}
+
 /** `sanitizedHtml` comes from the server, so its tags are in lower case and only links have attributes. */
 export function encodeEditorHtml(sanitizedHtml: string): string {
-  const html = removeInnerRowTags(sanitizedHtml)
+  const html = removeInnerRowTags(splitInlineElementsAtBreaks(sanitizedHtml))
     .replaceAll('<sup>', '^‹')
     .replaceAll('<sub>', '_‹')
     .replace(/<\/su[bp]>/g, '›')
