@@ -178,39 +178,40 @@ test('a week of daily practice sets is scheduled in one sitting', async ({ serve
   expect(new Set(items.map(({ publishedAt }) => publishedAt.slice(0, 10))).size).toBe(7);
 });
 
-test('editing a body keeps its table, superscript and subscript', async ({ server, openDevice }) => {
+/** Types at the end of an assignment's `body` in the editor, and returns the body that is saved. */
+async function appendToBody({ server, openDevice }, { body, typedText, screenName }) {
   const classroom = await createClassroom(server);
-  const paragraph = '<p>Solve x<sup>2</sup> = 9 for x<sub>1</sub>.</p>';
-  const buildTable = (lastCell) =>
-    `<table><tr><td>Side</td><td>Area</td></tr><tr><td>3 m</td><td>${lastCell}</td></tr></table>`;
-  const assignment = await createAssignment(classroom, { body: paragraph + buildTable('9') });
+  const assignment = await createAssignment(classroom, { body });
   const page = await openDevice(classroom.owner, buildContentPath(assignment));
   await pressButton(page, /^Edit/);
   await findField(page, 'Notes or instructions').click();
   await page.keyboard.press('Control+End');
-  await page.keyboard.type(' sq m');
-  await captureScreen(page, 'content-editor-table');
+  await page.keyboard.type(typedText);
+  await captureScreen(page, screenName);
   await pressButton(page, 'Save');
   await expect(findText(page, 'Saved')).toBeVisible();
-  expect((await classroom.owner.api.content.get(assignment)).body).toBe(paragraph + buildTable('9 sq m'));
+  return (await classroom.owner.api.content.get(assignment)).body;
+}
+
+test('editing a body keeps its table, superscript and subscript', async ({ server, openDevice }) => {
+  const paragraph = '<p>Solve x<sup>2</sup> = 9 for x<sub>1</sub>.</p>';
+  const buildTable = (lastCell) =>
+    `<table><tr><td>Side</td><td>Area</td></tr><tr><td>3 m</td><td>${lastCell}</td></tr></table>`;
+  const edit = { body: paragraph + buildTable('9'), typedText: ' sq m', screenName: 'content-editor-table' };
+  expect(await appendToBody({ server, openDevice }, edit)).toBe(paragraph + buildTable('9 sq m'));
 });
 
 test('editing a body keeps its nested lists', async ({ server, openDevice }) => {
-  const classroom = await createClassroom(server);
   const buildBody = (lastItems) =>
     '<ol><li>Define<ul><li>speed<ol><li>average</li><li><b>uniform</b></li></ol></li><li>velocity</li></ul></li>' +
     '<li>Plot<table><tr><td>t</td><td>2 s</td></tr><tr><td>d</td><td>8 m</td></tr></table><p>5. is optional</p></li>' +
     `<li><ol>${lastItems}</ol></li></ol>`;
-  const assignment = await createAssignment(classroom, { body: buildBody('<li>Convert 36</li>') });
-  const page = await openDevice(classroom.owner, buildContentPath(assignment));
-  await pressButton(page, /^Edit/);
-  await findField(page, 'Notes or instructions').click();
-  await page.keyboard.press('Control+End');
-  await page.keyboard.type(' km/h\n» 2. Convert 5 m/s');
-  await captureScreen(page, 'content-editor-nested');
-  await pressButton(page, 'Save');
-  await expect(findText(page, 'Saved')).toBeVisible();
-  expect((await classroom.owner.api.content.get(assignment)).body).toBe(
+  const edit = {
+    body: buildBody('<li>Convert 36</li>'),
+    typedText: ' km/h\n» 2. Convert 5 m/s',
+    screenName: 'content-editor-nested',
+  };
+  expect(await appendToBody({ server, openDevice }, edit)).toBe(
     buildBody('<li>Convert 36 km/h</li><li>Convert 5 m/s</li>'),
   );
 });

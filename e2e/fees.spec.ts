@@ -112,6 +112,7 @@ test('a tutor collects three months of fees by cash, UPI and link', async ({ ser
     await pressButton(tutor, 'Statement');
     await pressButton(tutor, 'Concession for Class 10 Maths');
     await fillField(tutor, 'Concession each month (₹)', '300');
+    await captureScreen(tutor, 'fees-terms');
     await pressButton(tutor, 'Save');
     await pressButton(tutor, /^February 2037/);
     await captureScreen(tutor, 'fees-adjust');

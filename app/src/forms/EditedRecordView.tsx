@@ -2,7 +2,12 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { createContext, type ReactNode } from 'react';
 import { QueryView } from '../ui';
 
-/** True while the record being edited is a cached one, and the first request for a newer copy is under way. */
+/** True while the first request since the screen opened is under way, so that any data shown is cached. */
+export function isRefreshingCache(query: UseQueryResult): boolean {
+  return query.isFetching && !query.isFetchedAfterMount;
+}
+
+/** `isRefreshingCache` of the record being edited. */
 export const RecordRefreshContext = createContext(false);
 
 /** The `QueryView` of a form that sends back every field of the query's record. */
@@ -14,7 +19,7 @@ export function EditedRecordView<Data>({
   children: (data: Data) => ReactNode;
 }) {
   return (
-    <RecordRefreshContext value={query.isFetching && !query.isFetchedAfterMount}>
+    <RecordRefreshContext value={isRefreshingCache(query)}>
       <QueryView query={query}>{children}</QueryView>
     </RecordRefreshContext>
   );

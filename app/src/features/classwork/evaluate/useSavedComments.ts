@@ -1,4 +1,5 @@
 import { useApiQuery } from '../../../api';
+import { isRefreshingCache } from '../../../forms';
 import { useTranslate } from '../../../i18n';
 import { useWorkspace } from '../../../session';
 
@@ -8,10 +9,10 @@ const STARTING_COMMENT_NAMES = ['praise', 'steps', 'calculation', 'incomplete'] 
 export function useSavedComments() {
   const t = useTranslate();
   const { workspaceId } = useWorkspace();
-  const { data, isFetching, isFetchedAfterMount } = useApiQuery('submissions.getComments', { workspaceId });
+  const query = useApiQuery('submissions.getComments', { workspaceId });
   const startingComments = STARTING_COMMENT_NAMES.map((name) => t(`submissions.startingComments.${name}`));
   return {
-    comments: data && (data.comments ?? startingComments),
-    isRefreshing: isFetching && !isFetchedAfterMount,
+    comments: query.data && (query.data.comments ?? startingComments),
+    isRefreshing: isRefreshingCache(query),
   };
 }
