@@ -27,15 +27,7 @@ import {
   pressButton,
   test,
 } from './support';
-import { saveMarks, submitPhoto } from './support/classwork';
-
-function buildContentPath(params) {
-  return `${buildBatchPath(params)}/content/${params.contentId}`;
-}
-
-function buildEvaluatePath(params) {
-  return `${buildContentPath(params)}/submissions/${params.submissionId}`;
-}
+import { buildContentPath, buildEvaluatePath, saveMarks, submitPhoto } from './support/classwork';
 
 /** A portrait page that is stored on its side, as a phone's camera stores it. */
 async function createSidewaysPhoto() {

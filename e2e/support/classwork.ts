@@ -1,5 +1,13 @@
 import { createNotebookPhoto, createWorksheetPdf } from '@tuition/dev/testing';
-import { fillField, pickFiles, pressButton } from './actions';
+import { buildBatchPath, fillField, pickFiles, pressButton } from './actions';
+
+export function buildContentPath(params) {
+  return `${buildBatchPath(params)}/content/${params.contentId}`;
+}
+
+export function buildEvaluatePath(params) {
+  return `${buildContentPath(params)}/submissions/${params.submissionId}`;
+}
 
 /** Starts and ends on a batch's Content section. */
 export async function publishAssignmentWithPdf(page, title, maxMarks) {

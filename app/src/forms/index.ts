@@ -1,5 +1,6 @@
-export * from './EditedRecordView';
 export * from './fields';
 export * from './FormBody';
 export { SubmitButton } from './SubmitButton';
+export * from './useAssertUnchanged';
+export * from './useEditedList';
 export * from './useZodForm';

@@ -1,5 +1,5 @@
 import { describeIssues } from '@tuition/core/common';
-import { useRef, useState, type RefObject } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 import {
   get,
   set,
@@ -13,7 +13,8 @@ import {
 import type * as z from 'zod';
 import { getFieldMessages } from '../api/errors';
 import { useTranslate } from '../i18n';
-import { useNewerDefaultValues } from './useNewerDefaultValues';
+import { useFeedback } from '../ui';
+import { useNewerDefaultValues, type MergeOptions } from './useNewerDefaultValues';
 
 export interface ZodForm<Values extends FieldValues, Parsed = unknown> extends UseFormReturn<
   Values,
@@ -26,23 +27,22 @@ export interface ZodForm<Values extends FieldValues, Parsed = unknown> extends U
   isSubmittingRef: RefObject<boolean>;
 }
 
-interface FormOptions<Values, Parsed> {
+interface FormOptions<Values, Parsed> extends MergeOptions<NoInfer<Values>> {
   /** The schema that the server also validates with. */
   schema: z.ZodType<Parsed, Values>;
   /** When these change, so do the fields that the user has not edited. */
   defaultValues: NoInfer<Values>;
-  /** Fields whose values depend on each other. Editing one of them counts as editing all. */
-  linkedFields?: Path<NoInfer<Values>>[];
   onSubmit: (values: Parsed) => Promise<void> | void;
 }
 
 export function useZodForm<Values extends FieldValues, Parsed>({
   schema,
   defaultValues,
-  linkedFields = [],
   onSubmit,
+  ...mergeOptions
 }: FormOptions<Values, Parsed>): ZodForm<Values, Parsed> {
   const t = useTranslate();
+  const { showError } = useFeedback();
   const [submitError, setSubmitError] = useState<unknown>(null);
   const isSubmittingRef = useRef(false);
   const form = useForm<Values, unknown, Parsed>({
@@ -57,7 +57,15 @@ export function useZodForm<Values extends FieldValues, Parsed>({
       return { values: {}, errors };
     },
   });
-  useNewerDefaultValues(form, defaultValues, linkedFields);
+  useNewerDefaultValues(form, defaultValues, mergeOptions);
+
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   function showFailure(error: unknown) {
     const fieldMessages = Object.entries(getFieldMessages(error)).filter(
@@ -75,7 +83,8 @@ export function useZodForm<Values extends FieldValues, Parsed>({
     setSubmitError(null);
     await form
       .handleSubmit((values) => onSubmit(values))()
-      .catch(showFailure);
+      // The user can close the form while a slow request is under way.
+      .catch((error: unknown) => (isMountedRef.current ? showFailure(error) : showError(error)));
     isSubmittingRef.current = false;
   }
 

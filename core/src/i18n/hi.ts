@@ -280,7 +280,6 @@ const messages: Messages = {
     retry: 'फिर कोशिश करें',
     save: 'सेव करें',
     saved: 'सेव हो गया',
-    checkingForChanges: 'बदलाव देखे जा रहे हैं…',
     search: 'खोजें',
     seeAll: 'सभी देखें',
     seePlans: 'प्लान देखें',
@@ -520,6 +519,7 @@ const messages: Messages = {
   },
   errors: {
     badRequest: 'कुछ जानकारी सही नहीं है। उसे सुधारकर फिर कोशिश करें।',
+    changedElsewhere: 'सेव नहीं हुआ: इसे कहीं और से भी बदला गया है। नई जानकारी देखकर फिर से सेव करें।',
     forbidden: 'आपको इसकी अनुमति नहीं है।',
     loadFailed: 'यह खुल नहीं सका',
     malformedBody: 'रिक्वेस्ट JSON में होनी चाहिए, ज़्यादा से ज़्यादा {{maximum}} स्तर गहरी।',

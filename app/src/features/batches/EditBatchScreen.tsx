@@ -1,10 +1,14 @@
-import type { BatchFields } from '@tuition/core/batches';
+import type { BatchFields, StaffBatch } from '@tuition/core/batches';
 import { useApiQuery, useApiWrite, usePreloadQuery } from '../../api';
-import { EditedRecordView } from '../../forms';
+import { useAssertUnchanged } from '../../forms';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
-import { Screen, useFeedback } from '../../ui';
+import { QueryView, Screen, useFeedback } from '../../ui';
 import { BatchForm } from './BatchForm';
+
+function toFormValues({ subject, grade, name, schedule, capacity, admission }: StaffBatch) {
+  return { subject, grade, name, schedule, capacity, feeMonthlyInr: admission?.feeMonthlyInr ?? '' };
+}
 
 export default function EditBatchScreen({ params }: ScreenProps<'EditBatch'>) {
   const t = useTranslate();
@@ -12,9 +16,11 @@ export default function EditBatchScreen({ params }: ScreenProps<'EditBatch'>) {
   const { showToast } = useFeedback();
   const query = useApiQuery('batches.get', params);
   usePreloadQuery('timetable.listTeacherSchedules', params);
+  const assertUnchanged = useAssertUnchanged('batches.get', params, toFormValues);
   const updateBatch = useApiWrite('batches.update');
 
-  async function saveBatch(fields: BatchFields) {
+  async function saveBatch(batch: StaffBatch, fields: BatchFields) {
+    await assertUnchanged(toFormValues(batch));
     await updateBatch({ ...params, ...fields });
     showToast(t('common.saved'));
     navigation.goBack();
@@ -22,16 +28,16 @@ export default function EditBatchScreen({ params }: ScreenProps<'EditBatch'>) {
 
   return (
     <Screen width="narrow" title={t('batches.edit')} subtitle={query.data?.title}>
-      <EditedRecordView query={query}>
+      <QueryView query={query}>
         {(batch) => (
           <BatchForm
-            defaultValues={{ ...batch, feeMonthlyInr: batch.admission?.feeMonthlyInr ?? '' }}
+            defaultValues={toFormValues(batch)}
             batchId={params.batchId}
             feeHint={t('batches.feeChangeHint')}
-            onSubmit={saveBatch}
+            onSubmit={(fields) => saveBatch(batch, fields)}
           />
         )}
-      </EditedRecordView>
+      </QueryView>
     </Screen>
   );
 }

@@ -3,13 +3,14 @@ import {
   paymentSettingsFieldsSchema,
   type PaymentSettings,
 } from '@tuition/core/paymentLinks';
+import { identity } from 'es-toolkit';
 import Copy from 'lucide-react-native/icons/copy';
 import { useApiQuery, useApiWrite } from '../../api';
-import { EditedRecordView, FormBody, TextField, useFieldBinding, useZodForm } from '../../forms';
+import { FormBody, TextField, useAssertUnchanged, useFieldBinding, useZodForm } from '../../forms';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
 import { useWorkspace } from '../../session';
-import { Button, ChoiceInput, Panel, Screen, Text, useFeedback, useSharing } from '../../ui';
+import { Button, ChoiceInput, Panel, QueryView, Screen, Text, useFeedback, useSharing } from '../../ui';
 
 const CODE_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off' } as const;
 
@@ -19,6 +20,7 @@ function SettingsForm({ settings }: { settings: PaymentSettings }) {
   const { workspaceId } = useWorkspace();
   const { showToast } = useFeedback();
   const { copyText } = useSharing();
+  const assertUnchanged = useAssertUnchanged('paymentLinks.getSettings', { workspaceId }, identity);
   const saveSettings = useApiWrite('paymentLinks.saveSettings');
   const form = useZodForm({
     schema: paymentSettingsFieldsSchema,
@@ -31,6 +33,7 @@ function SettingsForm({ settings }: { settings: PaymentSettings }) {
     },
     linkedFields: ['keyId', 'keySecret', 'webhookSecret'],
     async onSubmit(fields) {
+      await assertUnchanged(settings);
       await saveSettings({ workspaceId, ...fields });
       showToast(t('common.saved'));
       navigation.popTo('Fees', { workspaceId });
@@ -109,7 +112,7 @@ export default function PaymentSettingsScreen({ params: { workspaceId } }: Scree
   const query = useApiQuery('paymentLinks.getSettings', { workspaceId });
   return (
     <Screen width="narrow" title={t('paymentLinks.settings.title')}>
-      <EditedRecordView query={query}>{(settings) => <SettingsForm settings={settings} />}</EditedRecordView>
+      <QueryView query={query}>{(settings) => <SettingsForm settings={settings} />}</QueryView>
     </Screen>
   );
 }

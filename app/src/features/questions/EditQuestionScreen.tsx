@@ -1,9 +1,10 @@
+import { identity } from 'es-toolkit';
 import Trash from 'lucide-react-native/icons/trash';
 import { useApiQuery, useApiWrite, usePreloadQuery } from '../../api';
-import { EditedRecordView } from '../../forms';
+import { useAssertUnchanged } from '../../forms';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
-import { Screen, useConfirm, useFeedback } from '../../ui';
+import { QueryView, Screen, useConfirm, useFeedback } from '../../ui';
 import { QuestionForm } from './QuestionForm';
 
 export default function EditQuestionScreen({ params }: ScreenProps<'EditQuestion'>) {
@@ -12,6 +13,7 @@ export default function EditQuestionScreen({ params }: ScreenProps<'EditQuestion
   const { showToast } = useFeedback();
   const confirmAction = useConfirm();
   const query = useApiQuery('questions.get', params);
+  const assertUnchanged = useAssertUnchanged('questions.get', params, identity);
   const updateQuestion = useApiWrite('questions.update');
   const removeQuestion = useApiWrite('questions.remove');
   const { workspaceId } = params;
@@ -34,19 +36,20 @@ export default function EditQuestionScreen({ params }: ScreenProps<'EditQuestion
       title={t('questions.edit')}
       actions={[{ label: t('questions.remove'), icon: Trash, onPress: confirmRemoval }]}
     >
-      <EditedRecordView query={query}>
+      <QueryView query={query}>
         {(question) => (
           <QuestionForm
             workspaceId={workspaceId}
             question={question}
             onSubmit={async (input) => {
+              await assertUnchanged(question);
               await updateQuestion({ ...input, ...params });
               showToast(t('common.saved'));
               navigation.popTo('QuestionBank', { workspaceId });
             }}
           />
         )}
-      </EditedRecordView>
+      </QueryView>
     </Screen>
   );
 }

@@ -5,9 +5,8 @@ import {
   serializeAnswerKey,
 } from '@tuition/core/questions';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
 import type { RouteInput, RouteOutput } from '../../api';
-import { ChoiceField, FormBody, TextField, useFieldBinding, useZodForm } from '../../forms';
+import { ChoiceField, FormBody, TextField, useEditedList, useFieldBinding, useZodForm } from '../../forms';
 import { useTranslate } from '../../i18n';
 import { Button, Divider, FieldFrame, Panel, ProgressBar, Row } from '../../ui';
 import { AttachmentInput, useUploadFiles, type Attachment } from '../files';
@@ -15,8 +14,6 @@ import { QuestionView } from './QuestionView';
 import { TagInputs } from './TagInputs';
 
 const BLANK_OPTIONS = ['', '', '', ''];
-
-type PictureField = 'pictures' | 'solutionPictures';
 
 interface QuestionFormProps {
   workspaceId: string;
@@ -28,8 +25,8 @@ interface QuestionFormProps {
 export function QuestionForm({ workspaceId, question, onSubmit }: QuestionFormProps) {
   const t = useTranslate();
   const { uploadFiles, progress } = useUploadFiles(workspaceId);
-  const [editedPictures, setEditedPictures] = useState<Partial<Record<PictureField, Attachment[]>>>({});
-  const getPictures = (field: PictureField) => editedPictures[field] ?? question?.[field] ?? [];
+  const pictures = useEditedList<Attachment>(question?.pictures);
+  const solutionPictures = useEditedList<Attachment>(question?.solutionPictures);
   const {
     kind: initialKind = 'single',
     text = '',
@@ -54,22 +51,22 @@ export function QuestionForm({ workspaceId, question, onSubmit }: QuestionFormPr
       onSubmit({
         ...fields,
         workspaceId,
-        pictureIds: await uploadFiles(getPictures('pictures')),
-        solutionPictureIds: await uploadFiles(getPictures('solutionPictures')),
+        pictureIds: await uploadFiles(pictures.items),
+        solutionPictureIds: await uploadFiles(solutionPictures.items),
       }),
   });
   const [kind, options = []] = form.watch(['kind', 'options']);
   const subjectBinding = useFieldBinding(form, 'subject');
   const chapterBinding = useFieldBinding(form, 'chapter');
 
-  function renderPictureInput(field: PictureField) {
+  function renderPictureInput(label: string, { items, setItems }: typeof pictures) {
     return (
-      <FieldFrame label={t(`questions.${field}`)} isOptional>
+      <FieldFrame label={label} isOptional>
         <AttachmentInput
           workspaceId={workspaceId}
           sources={['camera', 'photos']}
-          value={getPictures(field)}
-          onChange={(pictures) => setEditedPictures((current) => ({ ...current, [field]: pictures }))}
+          value={items}
+          onChange={setItems}
         />
       </FieldFrame>
     );
@@ -79,7 +76,7 @@ export function QuestionForm({ workspaceId, question, onSubmit }: QuestionFormPr
     <FormBody
       form={form}
       submitLabel={t('common.save')}
-      hasOtherChanges={Object.keys(editedPictures).length > 0}
+      hasOtherChanges={pictures.isEdited || solutionPictures.isEdited}
     >
       {question && (
         <Panel>
@@ -99,7 +96,7 @@ export function QuestionForm({ workspaceId, question, onSubmit }: QuestionFormPr
         hint={t('richText.mathsHint')}
         multiline
       />
-      {renderPictureInput('pictures')}
+      {renderPictureInput(t('questions.pictures'), pictures)}
       {kind !== 'numerical' &&
         OPTION_LETTERS.slice(0, options.length).map((letter, index) => (
           <TextField
@@ -128,7 +125,7 @@ export function QuestionForm({ workspaceId, question, onSubmit }: QuestionFormPr
       />
       <Divider />
       <TextField form={form} name="solution" label={t('questions.solution')} multiline isOptional />
-      {renderPictureInput('solutionPictures')}
+      {renderPictureInput(t('questions.solutionPictures'), solutionPictures)}
       <Divider />
       <TagInputs workspaceId={workspaceId} subject={subjectBinding} chapter={chapterBinding} />
       {progress !== null && <ProgressBar label={t('files.uploading')} fraction={progress} />}

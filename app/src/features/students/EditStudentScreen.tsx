@@ -2,32 +2,33 @@ import { formatPhone, type StudentParams } from '@tuition/core/common';
 import { studentFieldsSchema } from '@tuition/core/enrolments';
 import type { StudentDetails } from '@tuition/core/students';
 import { useApiQuery, useApiWrite } from '../../api';
-import { EditedRecordView, FormBody, TextField, useZodForm } from '../../forms';
+import { FormBody, TextField, useAssertUnchanged, useZodForm } from '../../forms';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
-import { Screen } from '../../ui';
+import { QueryView, Screen } from '../../ui';
 import { StudentDetailFields } from './StudentDetailFields';
 
-function EditStudentForm({
-  params,
-  student: { name, rollNumber, contact },
-}: {
-  params: StudentParams;
-  student: StudentDetails;
-}) {
+function toFormValues({ name, rollNumber, contact }: StudentDetails) {
+  return {
+    ...contact,
+    name,
+    rollNumber,
+    phone: contact?.phone && formatPhone(contact.phone),
+    guardianPhone: contact?.guardianPhone && formatPhone(contact.guardianPhone),
+  };
+}
+
+function EditStudentForm({ params, student }: { params: StudentParams; student: StudentDetails }) {
   const t = useTranslate();
   const navigation = useAppNavigation();
+  const assertUnchanged = useAssertUnchanged('students.get', params, toFormValues);
   const updateStudent = useApiWrite('students.update');
+  const defaultValues = toFormValues(student);
   const form = useZodForm({
     schema: studentFieldsSchema,
-    defaultValues: {
-      ...contact,
-      name,
-      rollNumber,
-      phone: contact?.phone && formatPhone(contact.phone),
-      guardianPhone: contact?.guardianPhone && formatPhone(contact.guardianPhone),
-    },
+    defaultValues,
     async onSubmit(fields) {
+      await assertUnchanged(defaultValues);
       await updateStudent({ ...params, ...fields });
       navigation.popTo('Student', params);
     },
@@ -51,9 +52,9 @@ export default function EditStudentScreen({ params }: ScreenProps<'EditStudent'>
   const query = useApiQuery('students.get', params);
   return (
     <Screen width="narrow" title={t('students.edit')}>
-      <EditedRecordView query={query}>
+      <QueryView query={query}>
         {(student) => <EditStudentForm params={params} student={student} />}
-      </EditedRecordView>
+      </QueryView>
     </Screen>
   );
 }

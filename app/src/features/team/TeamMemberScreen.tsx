@@ -3,7 +3,7 @@ import { formatPhone } from '@tuition/core/common';
 import { memberAccessSchema, type TeamMember } from '@tuition/core/team';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useApiQuery, useApiWrite } from '../../api';
-import { EditedRecordView, FormBody, useFieldBinding, useZodForm } from '../../forms';
+import { FormBody, useAssertUnchanged, useFieldBinding, useZodForm } from '../../forms';
 import { useTranslate } from '../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
 import { useWorkspace } from '../../session';
@@ -12,6 +12,7 @@ import {
   EmptyState,
   joinDetails,
   ListRow,
+  QueryView,
   RowGroup,
   Screen,
   useFeedback,
@@ -31,12 +32,17 @@ function MemberForm({
   const navigation = useAppNavigation();
   const { workspaceId } = useWorkspace();
   const { confirmAction, showToast } = useFeedback();
+  const assertUnchanged = useAssertUnchanged('team.get', { workspaceId }, ({ members }) =>
+    members.find((candidate) => candidate.userId === userId),
+  );
   const updateMember = useApiWrite('team.updateMember');
   const removeMember = useApiWrite('team.removeMember');
   const form = useZodForm({
     schema: memberAccessSchema,
     defaultValues: { role: role === 'teacher' ? 'teacher' : 'manager', batchIds },
+    listFields: ['batchIds'],
     async onSubmit(access) {
+      await assertUnchanged(member);
       await updateMember({ workspaceId, userId, ...access });
       showToast(t('common.saved'));
       navigation.popTo('Team', { workspaceId });
@@ -88,23 +94,18 @@ export default function TeamMemberScreen({ params: { workspaceId, userId } }: Sc
   const batchesQuery = useApiQuery('batches.list', { workspaceId });
   return (
     <Screen width="narrow" title={t('team.member')}>
-      <EditedRecordView query={teamQuery}>
+      <QueryView query={teamQuery}>
         {({ members }) => {
           const member = members.find(
             (candidate) => candidate.userId === userId && candidate.role !== 'owner',
           );
           return member ? (
-            <MemberForm
-              // A newer `batchIds` restarts the form, so that an edited list cannot restore a revoked batch.
-              key={member.batchIds.join()}
-              member={member}
-              batchesQuery={batchesQuery}
-            />
+            <MemberForm member={member} batchesQuery={batchesQuery} />
           ) : (
             <EmptyState icon={UserMinus} title={t('team.notAMember')} />
           );
         }}
-      </EditedRecordView>
+      </QueryView>
     </Screen>
   );
 }

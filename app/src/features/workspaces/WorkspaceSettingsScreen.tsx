@@ -1,12 +1,13 @@
 import { workspaceSettingsSchema, type WorkspaceSettings } from '@tuition/core/workspaces';
+import { identity } from 'es-toolkit';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Trash from 'lucide-react-native/icons/trash';
 import { useApiQuery, useApiWrite } from '../../api';
 import {
-  EditedRecordView,
   SelectField,
   SubmitButton,
   TextField,
+  useAssertUnchanged,
   useDiscardGuard,
   useZodForm,
 } from '../../forms';
@@ -15,6 +16,7 @@ import { useAppNavigation, type ScreenProps } from '../../navigation';
 import { useWorkspace } from '../../session';
 import {
   ListRow,
+  QueryView,
   RowGroup,
   Screen,
   ScrollBody,
@@ -31,12 +33,14 @@ function SettingsForm({ settings }: { settings: WorkspaceSettings }) {
   const t = useTranslate();
   const { workspaceId, logoPath } = useWorkspace();
   const { showToast } = useFeedback();
+  const assertUnchanged = useAssertUnchanged('workspaces.getSettings', { workspaceId }, identity);
   const updateSettings = useApiWrite('workspaces.updateSettings');
   const saveLogo = useSaveLogo();
   const form = useZodForm({
     schema: workspaceSettingsSchema,
     defaultValues: settings,
     async onSubmit(fields) {
+      await assertUnchanged(settings);
       await updateSettings({ workspaceId, ...fields });
       form.reset(fields);
       showToast(t('common.saved'));
@@ -77,7 +81,7 @@ export default function WorkspaceSettingsScreen({
   const query = useApiQuery('workspaces.getSettings', { workspaceId });
   return (
     <Screen width="narrow" title={t('workspaces.settings')}>
-      <EditedRecordView query={query}>
+      <QueryView query={query}>
         {(settings) => (
           <ScrollBody>
             <SettingsForm settings={settings} />
@@ -100,7 +104,7 @@ export default function WorkspaceSettingsScreen({
             </Section>
           </ScrollBody>
         )}
-      </EditedRecordView>
+      </QueryView>
     </Screen>
   );
 }

@@ -17,7 +17,6 @@ export const common = {
   retry: 'Retry',
   save: 'Save',
   saved: 'Saved',
-  checkingForChanges: 'Checking for changes…',
   search: 'Search',
   seeAll: 'See all',
   seePlans: 'See plans',
@@ -47,6 +46,7 @@ export const common = {
 
 export const errors = {
   badRequest: 'Some details need correcting. Check them and try again.',
+  changedElsewhere: 'Not saved: this was also changed elsewhere. Check the latest details, then save again.',
   forbidden: 'You do not have access to this.',
   loadFailed: 'This could not be opened',
   malformedBody: 'The request must be JSON, nested at most {{maximum}} levels deep.',

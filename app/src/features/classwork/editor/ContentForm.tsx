@@ -7,7 +7,15 @@ import {
 import type { BatchParams } from '@tuition/core/common';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useRef, useState, type ReactNode } from 'react';
-import { ChoiceField, DateTimeField, FormBody, TextField, useFieldBinding, useZodForm } from '../../../forms';
+import {
+  ChoiceField,
+  DateTimeField,
+  FormBody,
+  TextField,
+  useEditedList,
+  useFieldBinding,
+  useZodForm,
+} from '../../../forms';
 import { useTranslate } from '../../../i18n';
 import { Button, Divider, FieldFrame, Notice, ProgressBar } from '../../../ui';
 import { AttachmentInput, useUploadFiles, type Attachment } from '../../files';
@@ -34,15 +42,15 @@ interface ContentFormProps {
 export function ContentForm({ params, defaultValues, content, header, onSubmit }: ContentFormProps) {
   const t = useTranslate();
   const { uploadFiles, progress } = useUploadFiles(params.workspaceId);
-  const [editedAttachments, setEditedAttachments] = useState<Attachment[] | null>(null);
-  const attachments = editedAttachments ?? content?.attachments ?? [];
+  const attachments = useEditedList<Attachment>(content?.attachments);
   const addsNextDay = useRef(false);
   const form = useZodForm({
     schema: contentFieldsSchema,
     defaultValues,
     linkedFields: ['state', 'publishAt'],
+    listFields: ['videoUrls'],
     onSubmit: async (fields) =>
-      onSubmit({ ...fields, attachmentIds: await uploadFiles(attachments) }, addsNextDay.current),
+      onSubmit({ ...fields, attachmentIds: await uploadFiles(attachments.items) }, addsNextDay.current),
   });
   const bodyBinding = useFieldBinding(form, 'body');
   // The editor reads its value once, so it is remounted when the field takes a newer stored body.
@@ -61,7 +69,7 @@ export function ContentForm({ params, defaultValues, content, header, onSubmit }
     <FormBody
       form={form}
       submitLabel={t(isPublished ? 'common.save' : `content.submitLabels.${state}`)}
-      hasOtherChanges={editedAttachments !== null}
+      hasOtherChanges={attachments.isEdited}
     >
       {header}
       <ChoiceField
@@ -76,8 +84,8 @@ export function ContentForm({ params, defaultValues, content, header, onSubmit }
       <FieldFrame label={t('content.attachments')} isOptional>
         <AttachmentInput
           workspaceId={params.workspaceId}
-          value={attachments}
-          onChange={setEditedAttachments}
+          value={attachments.items}
+          onChange={attachments.setItems}
         />
       </FieldFrame>
       <VideoLinksField form={form} />

@@ -10,6 +10,7 @@ import {
   FieldFrame,
   MIN_SEARCHABLE_ROW_COUNT,
   MultiChips,
+  Notice,
   Row,
   Stack,
   Text,
@@ -46,6 +47,7 @@ export function TopicField({ form, params }: InputProps) {
 export function VideoLinksField({ form }: Pick<InputProps, 'form'>) {
   const t = useTranslate();
   const videoUrls = form.watch('videoUrls') ?? [];
+  const listError = form.formState.errors.videoUrls?.message;
   return (
     <Stack gap="sm">
       {videoUrls.map((_url, index) => (
@@ -61,6 +63,7 @@ export function VideoLinksField({ form }: Pick<InputProps, 'form'>) {
           isOptional
         />
       ))}
+      {listError !== undefined && <Notice tone="danger" text={listError} />}
       {videoUrls.length < MAX_VIDEO_COUNT && (
         <Row>
           <Button

@@ -1,7 +1,6 @@
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { RecordRefreshContext } from '../../../forms';
 import { useTranslate } from '../../../i18n';
 import {
   createStyles,
@@ -21,7 +20,7 @@ export function CommentBar({ leading, onPick }: { leading: ReactNode; onPick: (c
   const t = useTranslate();
   const styles = useStyles();
   const isWide = useIsWideLayout();
-  const { comments, isRefreshing } = useSavedComments();
+  const { comments } = useSavedComments();
   const [isEditing, setIsEditing] = useState(false);
   const buttons = (
     <Row wraps={isWide} fills={isWide} style={styles.buttons}>
@@ -52,11 +51,7 @@ export function CommentBar({ leading, onPick }: { leading: ReactNode; onPick: (c
         isDisabled={!comments}
         onPress={() => setIsEditing(true)}
       />
-      {isEditing && comments && (
-        <RecordRefreshContext value={isRefreshing}>
-          <SavedCommentsSheet savedComments={comments} onClose={() => setIsEditing(false)} />
-        </RecordRefreshContext>
-      )}
+      {isEditing && <SavedCommentsSheet onClose={() => setIsEditing(false)} />}
     </Row>
   );
 }

@@ -44,10 +44,7 @@ export default function EvaluateScreen({ params }: ScreenProps<'Evaluate'>) {
       ]}
     >
       <QueryView query={query}>
-        {/* The key restarts the form when a cached copy turns out to have been evaluated since. */}
-        {(submission) => (
-          <EvaluationForm key={submission.reviewedAt} params={params} submission={submission} />
-        )}
+        {(submission) => <EvaluationForm key={submission.id} params={params} submission={submission} />}
       </QueryView>
       {nextParams && <SubmissionPrefetcher params={nextParams} />}
     </Screen>

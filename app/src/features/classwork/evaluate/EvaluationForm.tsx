@@ -2,7 +2,7 @@ import { evaluationFieldsSchema } from '@tuition/core/classwork';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useApiWrite, type RouteOutput } from '../../../api';
-import { useDiscardGuard, useFieldBinding, useZodForm } from '../../../forms';
+import { useAssertUnchanged, useDiscardGuard, useFieldBinding, useZodForm } from '../../../forms';
 import { useTranslate } from '../../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../../navigation';
 import { Button, createStyles, Notice, useFeedback, useIsWideLayout } from '../../../ui';
@@ -10,31 +10,43 @@ import { SubmissionHeader } from '../SubmissionHeader';
 import { EvaluationPanel } from './EvaluationPanel';
 import { WorkPages } from './WorkPages';
 
-export function EvaluationForm({
-  params,
-  submission,
-}: ScreenProps<'Evaluate'> & { submission: RouteOutput<'submissions.get'> }) {
+type Submission = RouteOutput<'submissions.get'>;
+
+/** The feedback with which an earlier version was returned, or an empty string. */
+function getCorrectionRequest({ status, feedback }: Submission): string {
+  return status === 'submitted' || status === 'late' ? feedback : '';
+}
+
+function toFormValues(submission: Submission) {
+  return {
+    outcome: 'evaluated' as const,
+    marks: submission.marks ?? '',
+    feedback: getCorrectionRequest(submission) ? '' : submission.feedback,
+    annotations: submission.annotations,
+  };
+}
+
+export function EvaluationForm({ params, submission }: ScreenProps<'Evaluate'> & { submission: Submission }) {
   const t = useTranslate();
   const styles = useStyles();
   const isWide = useIsWideLayout();
   const navigation = useAppNavigation();
   const { showToast } = useFeedback();
+  const assertUnchanged = useAssertUnchanged('submissions.get', params, toFormValues);
   const evaluateSubmission = useApiWrite('submissions.evaluate');
   const setExcused = useApiWrite('submissions.setExcused');
   // A resubmission does not replace the pages under the tutor's pen. The marks go with this version.
   const [shownWork, setShownWork] = useState(submission);
-  const { status, isLate, isExcused, nextSubmissionId } = submission;
-  const correctionRequest = status === 'submitted' || status === 'late' ? submission.feedback : '';
+  const { isLate, isExcused, nextSubmissionId } = submission;
+  const correctionRequest = getCorrectionRequest(submission);
 
+  const defaultValues = toFormValues(submission);
   const form = useZodForm({
     schema: evaluationFieldsSchema,
-    defaultValues: {
-      outcome: 'evaluated',
-      marks: submission.marks ?? '',
-      feedback: correctionRequest ? '' : submission.feedback,
-      annotations: submission.annotations,
-    },
+    defaultValues,
+    listFields: ['annotations'],
     async onSubmit(fields) {
+      await assertUnchanged(defaultValues);
       await evaluateSubmission({ ...params, ...fields, version: shownWork.version });
       if (nextSubmissionId) {
         // Changing the parameter swaps the student without a screen transition.

@@ -7,26 +7,24 @@ import { SubmitButton, TextField, useFieldBinding, useZodForm } from '../../../f
 import { useTranslate } from '../../../i18n';
 import { useWorkspace } from '../../../session';
 import { IconButton, ListRow, Notice, RowGroup, Sheet } from '../../../ui';
+import { useSavedComments } from './useSavedComments';
 
 const formSchema = z.object({
   comments: savedCommentsSchema,
   newComment: createOptionalSchema(savedCommentSchema),
 });
 
-export function SavedCommentsSheet({
-  savedComments,
-  onClose,
-}: {
-  savedComments: string[];
-  onClose: () => void;
-}) {
+export function SavedCommentsSheet({ onClose }: { onClose: () => void }) {
   const t = useTranslate();
   const { workspaceId } = useWorkspace();
+  const { comments: savedComments = [], assertUnchanged } = useSavedComments();
   const setComments = useApiWrite('submissions.setComments');
   const form = useZodForm({
     schema: formSchema,
     defaultValues: { comments: savedComments, newComment: '' },
+    listFields: ['comments'],
     async onSubmit({ comments, newComment }) {
+      await assertUnchanged(savedComments);
       await setComments({ workspaceId, comments: newComment ? [newComment, ...comments] : comments });
       onClose();
     },

@@ -1,5 +1,5 @@
-import { useApiQuery } from '../../../api';
-import { isRefreshingCache } from '../../../forms';
+import { useApiQuery, type RouteOutput } from '../../../api';
+import { useAssertUnchanged } from '../../../forms';
 import { useTranslate } from '../../../i18n';
 import { useWorkspace } from '../../../session';
 
@@ -11,8 +11,8 @@ export function useSavedComments() {
   const { workspaceId } = useWorkspace();
   const query = useApiQuery('submissions.getComments', { workspaceId });
   const startingComments = STARTING_COMMENT_NAMES.map((name) => t(`submissions.startingComments.${name}`));
-  return {
-    comments: query.data && (query.data.comments ?? startingComments),
-    isRefreshing: isRefreshingCache(query),
-  };
+  const selectComments = ({ comments }: RouteOutput<'submissions.getComments'>) =>
+    comments ?? startingComments;
+  const assertUnchanged = useAssertUnchanged('submissions.getComments', { workspaceId }, selectComments);
+  return { comments: query.data && selectComments(query.data), assertUnchanged };
 }

@@ -2,20 +2,27 @@ import { examScheduleSchema, type StaffExam } from '@tuition/core/exams';
 import { pick } from 'es-toolkit';
 import { FormProvider } from 'react-hook-form';
 import { useApiQuery, useApiWrite } from '../../../api';
-import { EditedRecordView, FormBody, TextField, useZodForm } from '../../../forms';
+import { FormBody, TextField, useAssertUnchanged, useZodForm } from '../../../forms';
 import { useTranslate } from '../../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../../navigation';
-import { Notice, Screen } from '../../../ui';
+import { Notice, QueryView, Screen } from '../../../ui';
 import { ScheduleFields } from './ScheduleFields';
+
+function toFormValues(exam: StaffExam) {
+  return pick(exam, ['title', 'opensAt', 'closesAt', 'durationMinutes', 'releasesAtClose']);
+}
 
 function ScheduleForm({ params, exam }: ScreenProps<'ExamSchedule'> & { exam: StaffExam }) {
   const t = useTranslate();
   const navigation = useAppNavigation();
+  const assertUnchanged = useAssertUnchanged('exams.get', params, toFormValues);
   const updateSchedule = useApiWrite('exams.updateSchedule');
+  const defaultValues = toFormValues(exam);
   const form = useZodForm({
     schema: examScheduleSchema,
-    defaultValues: pick(exam, ['title', 'opensAt', 'closesAt', 'durationMinutes', 'releasesAtClose']),
+    defaultValues,
     async onSubmit(fields) {
+      await assertUnchanged(defaultValues);
       await updateSchedule({ ...params, ...fields });
       navigation.popTo('Exam', params);
     },
@@ -39,9 +46,7 @@ export default function ExamScheduleScreen({ params }: ScreenProps<'ExamSchedule
   const query = useApiQuery('exams.get', params);
   return (
     <Screen width="narrow" title={t('exams.editSchedule')}>
-      <EditedRecordView query={query}>
-        {(exam) => <ScheduleForm params={params} exam={exam} />}
-      </EditedRecordView>
+      <QueryView query={query}>{(exam) => <ScheduleForm params={params} exam={exam} />}</QueryView>
     </Screen>
   );
 }

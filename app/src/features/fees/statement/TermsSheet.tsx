@@ -1,21 +1,31 @@
 import { formatRupees } from '@tuition/core/common';
 import { termsFieldsSchema, type EnrolmentTerms } from '@tuition/core/fees';
-import { SubmitButton, TextField, useZodForm } from '../../../forms';
+import { SubmitButton, TextField, useAssertUnchanged, useZodForm } from '../../../forms';
 import { useFormat, useTranslate } from '../../../i18n';
 import { Sheet, Text, useFeedback } from '../../../ui';
 import { usePaymentWrite } from '../../paymentLinks';
 import type { StatementSheetProps } from './StatementSheetProps';
+
+function toFormValues({ concessionInr, ownFeeInr, lastChange }: EnrolmentTerms) {
+  return { concessionInr, ownFeeInr: ownFeeInr ?? '', reason: lastChange?.reason ?? '' };
+}
 
 export function TermsSheet({ params, terms, onClose }: StatementSheetProps & { terms: EnrolmentTerms }) {
   const t = useTranslate();
   const { formatDateTime } = useFormat();
   const { showToast } = useFeedback();
   const setTerms = usePaymentWrite('fees.setTerms');
-  const { enrolmentId, concessionInr, ownFeeInr, lastChange } = terms;
+  const { enrolmentId, lastChange } = terms;
+  const assertUnchanged = useAssertUnchanged('fees.getStatement', params, (statement) => {
+    const storedTerms = statement.terms.find((candidate) => candidate.enrolmentId === enrolmentId);
+    return storedTerms && toFormValues(storedTerms);
+  });
+  const defaultValues = toFormValues(terms);
   const form = useZodForm({
     schema: termsFieldsSchema,
-    defaultValues: { concessionInr, ownFeeInr: ownFeeInr ?? '', reason: lastChange?.reason ?? '' },
+    defaultValues,
     async onSubmit(fields) {
+      await assertUnchanged(defaultValues);
       await setTerms({ ...params, enrolmentId, ...fields });
       showToast(t('common.saved'));
       onClose();
