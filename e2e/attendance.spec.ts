@@ -13,7 +13,6 @@ import {
   pressButton,
   test,
 } from './support';
-import { openDeviceAtServerTime } from './support/openDeviceAtServerTime';
 import { captureWhatsAppMessage } from './support/whatsApp';
 
 // The batch meets on Monday, Wednesday and Friday at 18:00.
@@ -33,8 +32,8 @@ function tapStudent(page, name) {
 }
 
 /** Opens Home, loses the signal, and saves today's class with one absentee. */
-async function saveAttendanceOffline(fixtures, user, absenteeName) {
-  const page = await openDeviceAtServerTime(fixtures, user, 'about:blank', {
+async function saveAttendanceOffline(openDevice, user, absenteeName) {
+  const page = await openDevice(user, 'about:blank', {
     serviceWorkers: 'allow',
   });
   await Promise.all([
@@ -55,7 +54,7 @@ async function saveAttendanceOffline(fixtures, user, absenteeName) {
 test('a class with two absentees takes four taps from Home', async ({ server, openDevice }) => {
   const { owner, students } = await createClassWithStudents(server);
   await owner.api.students.update({ ...students[1].params, name: 'Kabir Rao', guardianPhone: '98765 43210' });
-  const page = await openDeviceAtServerTime({ server, openDevice }, owner);
+  const page = await openDevice(owner);
   await expect(findText(page, 'Take attendance')).toBeVisible();
   await captureScreen(page, 'attendance-home');
 
@@ -77,7 +76,7 @@ test('a class with two absentees takes four taps from Home', async ({ server, op
 
 test('attendance taken offline is sent when the signal returns', async ({ server, openDevice }) => {
   const { owner, params } = await createClassWithStudents(server);
-  const page = await saveAttendanceOffline({ server, openDevice }, owner, 'Kabir Rao');
+  const page = await saveAttendanceOffline(openDevice, owner, 'Kabir Rao');
   await pressButton(page, 'See week');
   await expect(findButton(page, /Class 10 Maths/)).toHaveCount(3);
   await expect(findButton(page, /Class 10 Maths.*Waiting to send/)).toBeVisible();
@@ -94,7 +93,7 @@ test("attendance that would replace a colleague's is kept until it is saved agai
 }) => {
   const classroom = await createClassWithStudents(server);
   const teacher = await addMember(classroom, 'teacher', [classroom.batchId]);
-  const page = await saveAttendanceOffline({ server, openDevice }, teacher, 'Kabir Rao');
+  const page = await saveAttendanceOffline(openDevice, teacher, 'Kabir Rao');
   const classParams = { ...classroom.params, classKey: '2037-01-05_1800' };
   const presentIds = classroom.students.map(({ studentId }) => studentId);
   await classroom.owner.api.attendance.save({ ...classParams, presentIds, absentIds: [] });
@@ -126,7 +125,7 @@ test('the monthly register shows percentages to staff and to the student', async
       absentIds: isAbsent ? [aaravId] : [],
     });
   }
-  const page = await openDeviceAtServerTime({ server, openDevice }, classroom.owner);
+  const page = await openDevice(classroom.owner);
   await openTab(page, 'More');
   await pressButton(page, 'Attendance');
   await captureScreen(page, 'attendance-batches');
@@ -145,7 +144,7 @@ test('the monthly register shows percentages to staff and to the student', async
   await expect(findText(page, '8 of 12 classes')).toBeVisible();
   await captureScreen(page, 'attendance-student-section');
 
-  const studentPage = await openDeviceAtServerTime({ server, openDevice }, classroom.students[0]);
+  const studentPage = await openDevice(classroom.students[0]);
   await openTab(studentPage, 'Timetable');
   await openTab(studentPage, 'Attendance');
   await expect(findText(studentPage, '8 of 12 classes')).toBeVisible();
@@ -155,9 +154,7 @@ test('the monthly register shows percentages to staff and to the student', async
 test('a student in Dubai sees each timetable change in local time', async ({ server, openDevice }) => {
   const classroom = await createClassroom(server);
   const student = await addActiveStudent(classroom);
-  const fixtures = { server, openDevice };
-  const studentPage = await openDeviceAtServerTime(
-    fixtures,
+  const studentPage = await openDevice(
     student,
     `/s/${classroom.workspaceId}/${student.studentId}/timetable?date=2037-01-07`,
     {
@@ -166,11 +163,7 @@ test('a student in Dubai sees each timetable change in local time', async ({ ser
   );
   await expect(findText(studentPage, '4:30 PM – 5:30 PM')).toHaveCount(3);
 
-  const page = await openDeviceAtServerTime(
-    fixtures,
-    classroom.owner,
-    `/w/${classroom.workspaceId}/timetable`,
-  );
+  const page = await openDevice(classroom.owner, `/w/${classroom.workspaceId}/timetable`);
   await findButton(page, /Class 10 Maths/)
     .first()
     .click();
@@ -222,11 +215,7 @@ test("a teacher's clashing classes are pointed out", async ({ server, openDevice
     subject: 'Science',
     schedule: [1, 4].map((day) => ({ day, start: '18:30', end: '19:30' })),
   });
-  const page = await openDeviceAtServerTime(
-    { server, openDevice },
-    maths.owner,
-    `${buildBatchPath(maths)}/edit`,
-  );
+  const page = await openDevice(maths.owner, `${buildBatchPath(maths)}/edit`);
   await expect(page.getByText('The same teacher has Class 10 Science at this time on Mon.')).toBeVisible();
 
   await page.goto(`/w/${maths.workspaceId}/timetable`);

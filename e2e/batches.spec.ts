@@ -1,5 +1,10 @@
-import { addActiveStudent, addBatch, addPendingStudent, createClassroom } from '@tuition/dev/testing';
-import { format, subDays } from 'date-fns';
+import {
+  addActiveStudent,
+  addBatch,
+  addPendingStudent,
+  createClassroom,
+  getServerDate,
+} from '@tuition/dev/testing';
 import {
   buildBatchPath,
   buildStudentBatchPath,
@@ -81,7 +86,7 @@ test('a past expiry date leaves the student with titles only', async ({ server, 
   const tutorPage = await openDevice(classroom.owner, `${buildBatchPath(classroom)}?section=students`);
   await pressButton(tutorPage, 'More actions for Aarav Mehta');
   await pressButton(tutorPage, 'Set expiry date');
-  await pickDate(tutorPage, 'Valid until', format(subDays(new Date(), 2), 'yyyy-MM-dd'));
+  await pickDate(tutorPage, 'Valid until', getServerDate(server, -2));
   await pressButton(tutorPage, 'Save');
   await expect(findText(studentPage, 'Locked')).toBeVisible();
   await expect(findButton(studentPage, /Notes/)).toBeHidden();

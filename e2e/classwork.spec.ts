@@ -5,11 +5,12 @@ import {
   createAssignment,
   createClassroom,
   createNotebookPhoto,
+  getServerDate,
   listNotifications,
   recordPaperTest,
   submitPages,
 } from '@tuition/dev/testing';
-import { addDays, format, subDays } from 'date-fns';
+import { subDays } from 'date-fns';
 import sharp from 'sharp';
 import {
   buildBatchPath,
@@ -39,7 +40,7 @@ async function createSidewaysPhoto() {
 test('acceptance check 6: a photo submitted after the due date is late', async ({ server, openDevice }) => {
   const classroom = await createClassroom(server);
   const student = await addActiveStudent(classroom);
-  await createAssignment(classroom, { dueAt: subDays(new Date(), 1).toISOString() });
+  await createAssignment(classroom, { dueAt: subDays(server.clock.now(), 1).toISOString() });
   const page = await openDevice(student);
   await pressButton(page, /Quadratics/);
   await submitPhoto(page);
@@ -158,7 +159,7 @@ test('a week of daily practice sets is scheduled in one sitting', async ({ serve
   await chooseOption(tutor, 'Practice set');
   await fillField(tutor, 'Title', 'DPP 1');
   await chooseOption(tutor, 'At a set time');
-  await pickDate(tutor, 'Publish on', format(addDays(new Date(), 2), 'yyyy-MM-dd'));
+  await pickDate(tutor, 'Publish on', getServerDate(server, 2));
   await captureScreen(tutor, 'content-editor-schedule');
   for (const day of [2, 3, 4, 5, 6, 7]) {
     await pressButton(tutor, 'Schedule and add next day');
@@ -230,7 +231,7 @@ test('a tutor marks a pile of notebooks on the page', async ({ server, openDevic
     ['Aarav Mehta', 'Kabir Rao', 'Zoya Khan'].map((name) => addActiveStudent(classroom, name)),
   );
   const assignment = await createAssignment(classroom, {
-    dueAt: subDays(new Date(), 1).toISOString(),
+    dueAt: subDays(server.clock.now(), 1).toISOString(),
     body: '<ol><li>Solve x<sup>2</sup> − 5x + 6 = 0 for x<sub>1</sub> and x<sub>2</sub>.</li><li>Solve $$2x^2-8=0$$</li></ol>',
   });
   const { contentId } = assignment;

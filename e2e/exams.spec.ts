@@ -99,7 +99,7 @@ test('killed offline at minute 10 of 30 and reopened at 12 with a wrong clock, a
   server.clock.setTime(new Date(Date.parse((await getAttempt()).endsAt) - 18 * MINUTE_MS));
   await context.setOffline(false);
   const page = await context.newPage();
-  await page.clock.install({ time: Date.now() - DAY_MS });
+  await page.clock.install({ time: server.clock.now().getTime() - DAY_MS });
   await page.goto(path);
   await expect(page.getByRole('timer')).toHaveText(/18:00|17:\d\d/);
   await expect(findText(page, 'Answered: 2/3')).toBeVisible();

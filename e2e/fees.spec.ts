@@ -21,7 +21,6 @@ import {
   test,
 } from './support';
 import { recordCashPayment } from './support/fees';
-import { openDeviceAtServerTime } from './support/openDeviceAtServerTime';
 import { captureWhatsAppMessage } from './support/whatsApp';
 
 async function downloadFile(page, buttonName) {
@@ -51,7 +50,7 @@ test('a tutor collects three months of fees by cash, UPI and link', async ({ ser
   await fixture.setDate('2037-03-05');
   await owner.api.fees.recordPayment({ ...shraddha, amountInr: 3000, mode: 'online', paidOn: '2037-02-07' });
   await server.runJob('post-dues');
-  const tutor = await openDeviceAtServerTime({ server, openDevice }, owner);
+  const tutor = await openDevice(owner);
 
   await test.step('Tutor Home shows the dues and the revenue chart', async () => {
     await expect(findButton(tutor, 'Feb, Due ₹4,500, Collected ₹3,000')).toBeVisible();
@@ -161,7 +160,7 @@ test('a tutor collects three months of fees by cash, UPI and link', async ({ ser
 
   await test.step('the student sees what he owes, pays by link and gets the receipt', async () => {
     await owner.api.paymentLinks.saveSettings({ workspaceId: fixture.workspaceId, method: 'none' });
-    const page = await openDeviceAtServerTime({ server, openDevice }, student);
+    const page = await openDevice(student);
     await expect(findText(page, 'Fees to pay: ₹41,200')).toBeVisible();
     await captureScreen(page, 'fees-student-home');
     await pressButton(page, 'View');

@@ -13,7 +13,6 @@ import {
 } from './support';
 import { addAssignment } from './support/assignment';
 import { readPersistedCache } from './support/deviceStorage';
-import { openDeviceAtServerTime } from './support/openDeviceAtServerTime';
 
 const HINDI_DEVICE = { locale: 'hi-IN' };
 
@@ -77,7 +76,7 @@ test('the public deletion page starts in the language of the device', async ({ o
 
 test("a tutor's screens and class times are in Hindi", async ({ server, openDevice }) => {
   const { classroom, owner } = await createStudentWithHistory(server);
-  const page = await openDeviceAtServerTime({ server, openDevice }, owner, '/', HINDI_DEVICE);
+  const page = await openDevice(owner, '/', HINDI_DEVICE);
   await expect(findText(page, /शाम\s6:00/).first()).toBeVisible();
   await captureScreen(page, 'hindi-tutor-home');
   await page.goto(`${buildBatchPath(classroom)}?section=fees`);
@@ -89,7 +88,7 @@ test("a student reads an English tutor's notification in Hindi", async ({ server
   const { classroom, owner, student } = await createStudentWithHistory(server);
   await addAssignment({ classroom, student }, 'द्विघात समीकरण');
   await owner.api.timetable.cancelClass({ ...classroom.params, classKey: '2037-01-07_1800' });
-  const page = await openDeviceAtServerTime({ server, openDevice }, student, '/', HINDI_DEVICE);
+  const page = await openDevice(student, '/', HINDI_DEVICE);
   await findText(page, 'बाकी काम').waitFor();
   await captureScreen(page, 'hindi-student-home');
   await pressButton(page, /^नोटिफ़िकेशन/);

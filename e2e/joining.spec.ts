@@ -2,6 +2,7 @@ import { chromium } from '@playwright/test';
 import { addActiveStudent, createClassroom, signInUser } from '@tuition/dev/testing';
 import sharp from 'sharp';
 import { buildLaunchOptions, createDeviceContext } from '../dev/testing/chromium';
+import { shiftDate } from '../dev/testing/shiftDate';
 import {
   buildBatchPath,
   buildStudentBatchPath,
@@ -22,6 +23,7 @@ async function runWithCamera(server, cameraArguments, runSteps) {
   );
   try {
     const context = await createDeviceContext(browser, server.url, await signInUser(server, 'Aarav Mehta'));
+    await context.addInitScript(shiftDate, server.clock.getOffsetMs());
     const page = await context.newPage();
     await page.goto('/join');
     await runSteps(page);

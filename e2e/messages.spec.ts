@@ -120,7 +120,7 @@ test('without a socket, a reply arrives by polling after 30 seconds', async ({ s
   const { id: doubtId } = await student.api.doubts.ask({ ...student.params, text: QUESTION });
   const page = await openDevice(student, '/healthz');
   await page.routeWebSocket(/\/api\/socket/, (socket) => socket.close());
-  await page.clock.install();
+  await page.clock.install({ time: server.clock.now() });
   await page.goto(`${buildStudentBatchPath(student)}/doubts/${doubtId}`);
   await expect(findField(page, 'Write a reply')).toBeVisible();
 

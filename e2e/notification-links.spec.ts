@@ -12,7 +12,6 @@ import {
 } from '@tuition/dev/testing';
 import { runSetPlanCommand } from '../server/src/features/plans/runSetPlanCommand';
 import { expect, findText, pressButton, test } from './support';
-import { openDeviceAtServerTime } from './support/openDeviceAtServerTime';
 
 /** Each entry is a notification's text, and a text of the screen that it must open. */
 const STUDENT_LINKS = [
@@ -66,7 +65,7 @@ test('each kind of notification to a student opens its screen', async ({ server,
 
   const receivedKinds = (await listNotifications(server, student)).map(({ kind }) => kind);
   expect(NOTIFICATION_KINDS.filter((kind) => !receivedKinds.includes(kind))).toEqual(['workspace']);
-  await followLinks(await openDeviceAtServerTime({ server, openDevice }, student), STUDENT_LINKS);
+  await followLinks(await openDevice(student), STUDENT_LINKS);
 });
 
 test('each notification to an owner opens its screen', async ({ server, openDevice }) => {

@@ -10,7 +10,6 @@ import {
   pressButton,
   test,
 } from './support';
-import { openDeviceAtServerTime } from './support/openDeviceAtServerTime';
 import { captureWhatsAppMessage } from './support/whatsApp';
 
 /** A child without a login, with three of four classes, two marks and ₹1,000 paid of ₹1,500. */
@@ -55,7 +54,7 @@ test('a report sent on WhatsApp opens without an app, a login or JavaScript', as
   openDevice,
 }) => {
   const { owner } = await createChildWithHistory(server);
-  const page = await openDeviceAtServerTime({ server, openDevice }, owner);
+  const page = await openDevice(owner);
   await openTab(page, 'More');
   await pressButton(page, 'Parents');
   const message = await captureWhatsAppMessage(page, () => pressButton(page, /Send the report of श्रद्धा/));
@@ -84,7 +83,7 @@ test('a guardian gives and withdraws consent, until the tutor turns the link off
   openDevice,
 }) => {
   const { owner, workspaceId } = await createChildWithHistory(server);
-  const page = await openDeviceAtServerTime({ server, openDevice }, owner, `/w/${workspaceId}/parents`);
+  const page = await openDevice(owner, `/w/${workspaceId}/parents`);
   await openTab(page, 'Consent');
   const message = await captureWhatsAppMessage(page, () => pressButton(page, /Ask for consent for श्रद्धा/));
   await captureScreen(page, 'parents-consent-missing');

@@ -53,7 +53,9 @@ test('a new student gets from an invite link to "Waiting for approval" in four s
 test('Home shows overdue work, and then that it is waiting to send', async ({ server, openDevice }) => {
   const classroom = await createClassroom(server);
   const student = await addActiveStudent(classroom);
-  await createAssignment(classroom, { dueAt: new Date(Date.now() - 60 * MINUTE_MS).toISOString() });
+  await createAssignment(classroom, {
+    dueAt: new Date(server.clock.now().getTime() - 60 * MINUTE_MS).toISOString(),
+  });
   const page = await openDevice(student);
   await pressButton(page, /^Quadratics Maths.*Overdue/);
   await fillField(page, /^Typed answer/, 'x = 2');

@@ -16,7 +16,6 @@ import {
   pressButton,
   test,
 } from './support';
-import { openDeviceAtServerTime } from './support/openDeviceAtServerTime';
 
 /** Opens Home on a Monday at 14:30, with batches "Room 10" to "Room 21" that each meet for the hour in their name. */
 async function openBusyInstitute({ server, openDevice }) {
@@ -26,7 +25,7 @@ async function openBusyInstitute({ server, openDevice }) {
     const schedule = [{ day: 1, start: `${hour}:00`, end: `${hour + 1}:00` }];
     await addBatch(institute, { grade: 'JEE', name: `Room ${hour}`, schedule });
   }
-  return openDeviceAtServerTime({ server, openDevice }, institute.owner);
+  return openDevice(institute.owner);
 }
 
 test('the checklist leads a new tutor to her first batch and first student', async ({
@@ -125,7 +124,7 @@ test('the week on a phone starts at today until earlier days are asked for', asy
   server.clock.setTime('2037-01-05T09:00+05:30');
   const { owner } = await createClassroom(server);
   server.clock.setTime('2037-01-09T09:00+05:30');
-  const page = await openDeviceAtServerTime({ server, openDevice }, owner);
+  const page = await openDevice(owner);
   await pressButton(page, 'See week');
   await findButton(page, 'Show earlier days').waitFor();
   await expect(findButton(page, /Class 10 Maths/)).toHaveCount(1);

@@ -15,11 +15,11 @@ const FIRST_STEP_TIME = '15:40';
 const STEP_INTERVAL_MS = 47 * MINUTE_MS;
 
 /** Spreads a past day's steps over its afternoon and evening, whatever the time at which the demo is loaded. */
-function getStepTime(step: DemoStep, steps: DemoStep[]): Date {
-  if (step.daysAgo === 0) return new Date();
+function getStepTime(step: DemoStep, steps: DemoStep[], now: Date): Date {
+  if (step.daysAgo === 0) return now;
   const indexInDay = steps.filter(({ daysAgo }) => daysAgo === step.daysAgo).indexOf(step);
   return new Date(
-    getDemoInstant(new Date(), -step.daysAgo, FIRST_STEP_TIME).getTime() + indexInDay * STEP_INTERVAL_MS,
+    getDemoInstant(now, -step.daysAgo, FIRST_STEP_TIME).getTime() + indexInDay * STEP_INTERVAL_MS,
   );
 }
 
@@ -28,12 +28,13 @@ export async function playDemoHistory(
   server: RunningServer & Pick<TuitionServer, 'jobs'>,
   clock: AdjustableClock,
 ): Promise<DemoInstitute> {
-  clock.setTime(getDemoInstant(new Date(), -HISTORY_DAYS, FIRST_STEP_TIME));
+  clock.setTime(getDemoInstant(clock.now(), -HISTORY_DAYS, FIRST_STEP_TIME));
   const demo = await createDemoInstitute(server);
   const stepModules = await importDirectory<{ demoSteps: DemoStep[] }>(new URL('steps/', import.meta.url));
   const steps = stepModules.flatMap((module) => module.demoSteps);
   for (const step of steps.toSorted((first, second) => second.daysAgo - first.daysAgo)) {
-    clock.setTime(getStepTime(step, steps));
+    clock.resetTime();
+    clock.setTime(getStepTime(step, steps, clock.now()));
     for (const job of server.jobs) await runJob(server.runtime, job);
     await step.run(demo, clock.now());
   }

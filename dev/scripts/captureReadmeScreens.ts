@@ -20,7 +20,10 @@ const DESKTOP_SCREEN = 'Fees';
 const GAP_WIDTH = 16;
 
 const stopDatabase = await startTestDatabase();
-const server = await startTestServer({ webApp: serveWebBuild(path.resolve('dist/dev-web')) });
+const server = await startTestServer({
+  webApp: serveWebBuild(path.resolve('dist/dev-web')),
+  startTime: new Date(),
+});
 const visits = await listScreenVisits(await server.loadDemoData());
 const browser = await chromium.launch(buildLaunchOptions());
 

@@ -51,8 +51,7 @@ if (execFileSync('git', ['status', '--porcelain', 'core', 'server']).length > 0)
   );
 
 const stopDatabase = await startTestDatabase();
-const server = await startTestServer({ secretKey: SNAPSHOT_SECRET_KEY });
-server.clock.setTime(START_TIME);
+const server = await startTestServer({ secretKey: SNAPSHOT_SECRET_KEY, startTime: new Date(START_TIME) });
 const cases = await loadAccessCases();
 const calls: RouteCall[] = [];
 

@@ -42,7 +42,12 @@ async function runJest(platform: string, fixturePath: string): Promise<boolean> 
     [jestPath, '--config=dev/native/tests/jest.config.cjs', '--runInBand', ...process.argv.slice(2)],
     {
       stdio: 'inherit',
-      env: { ...process.env, NATIVE_PLATFORM: platform, NATIVE_FIXTURE_FILE: fixturePath },
+      env: {
+        ...process.env,
+        TZ: 'Asia/Kolkata',
+        NATIVE_PLATFORM: platform,
+        NATIVE_FIXTURE_FILE: fixturePath,
+      },
     },
   );
   const [exitCode] = await once(jest, 'exit');
@@ -64,6 +69,7 @@ try {
   for (const platform of PLATFORMS) {
     const fixture: NativeFixture = {
       serverUrl: server.url,
+      clockOffsetMs: server.clock.getOffsetMs(),
       visits,
       classroom: await createClassroomFixture(server),
     };

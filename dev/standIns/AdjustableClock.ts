@@ -2,11 +2,23 @@ import type { Clock } from '../../server/src/ports/Clock';
 
 /** A running clock that can be moved to another time. */
 export class AdjustableClock implements Clock {
-  private offsetMs = 0;
+  private readonly initialOffsetMs: number;
+  private offsetMs: number;
   private frozenAtMs: number | undefined;
+
+  /** Without `startTime` it starts at the system's time. */
+  constructor(startTime?: Date) {
+    this.initialOffsetMs = startTime ? startTime.getTime() - Date.now() : 0;
+    this.offsetMs = this.initialOffsetMs;
+  }
 
   now(): Date {
     return new Date((this.frozenAtMs ?? Date.now()) + this.offsetMs);
+  }
+
+  /** How far this clock is ahead of the system's. */
+  getOffsetMs(): number {
+    return this.now().getTime() - Date.now();
   }
 
   setTime(instant: Date | string): void {
@@ -22,7 +34,8 @@ export class AdjustableClock implements Clock {
     this.offsetMs += durationMs;
   }
 
+  /** Undoes every `setTime` and `advanceTime`. */
   resetTime(): void {
-    this.offsetMs = 0;
+    this.offsetMs = this.initialOffsetMs;
   }
 }

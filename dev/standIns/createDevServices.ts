@@ -12,8 +12,8 @@ import { StubLiveRoom } from './StubLiveRoom';
 import { testPaymentLinks } from './testPaymentLinks';
 
 /** The services of the dev server and of tests: real adapters where they run locally, stand-ins otherwise. */
-export function createDevServices(filesDirectory: string, smtpEnvironment: Environment) {
-  const clock = new AdjustableClock();
+export function createDevServices(filesDirectory: string, smtpEnvironment: Environment, startTime?: Date) {
+  const clock = new AdjustableClock(startTime);
   return {
     clock,
     feedbackModel: sampleFeedbackModel,

@@ -17,7 +17,7 @@ export async function addPaymentReport({
     amountInr: 100,
     reference: String(randomInt(1e11, 1e12)),
     status: 'pending',
-    reportedAt: new Date(),
+    reportedAt: server.runtime.services.clock.now(),
   });
   return { workspaceId, reportId };
 }

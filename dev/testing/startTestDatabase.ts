@@ -11,6 +11,8 @@ export default async function startTestDatabase(): Promise<(() => Promise<void>)
   const mongod = await startMongod(dataDirectory, [
     '--setParameter=minSnapshotHistoryWindowInSeconds=1',
     '--syncdelay=10',
+    // TTL indexes follow the system's time, and would delete the sessions of a test that runs at an earlier date.
+    '--setParameter=ttlMonitorEnabled=false',
   ]);
   process.env.TEST_MONGODB_URL = mongod.url;
   return async () => {

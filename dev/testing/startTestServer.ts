@@ -16,6 +16,9 @@ import { startMailCatcher } from '../support/mailCatcher';
 import { buildDatabaseUrl } from '../support/startMongod';
 import type { RunningServer } from '../support/users';
 
+/** A Wednesday morning in the middle of a month. A fixed start keeps results independent of the day of the run. */
+const DEFAULT_START_TIME = new Date('2037-01-14T10:00+05:30');
+
 interface TestServerOptions {
   /** Replaces stand-ins, for example with a real adapter that points at a local fake. */
   services?: Partial<Services>;
@@ -24,6 +27,7 @@ interface TestServerOptions {
   webApp?: ServerOptions['webApp'];
   logger?: ServerOptions['logger'];
   secretKey?: string;
+  startTime?: Date;
 }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
@@ -53,10 +57,11 @@ export async function startTestServer({
   webApp,
   logger = pino({ level: 'error' }),
   secretKey = randomUUID(),
+  startTime = DEFAULT_START_TIME,
 }: TestServerOptions = {}) {
   const filesDirectory = await mkdtemp(path.join(tmpdir(), 'tuition-files-'));
   const mailCatcher = await startMailCatcher();
-  const standIns = createDevServices(filesDirectory, mailCatcher.environment);
+  const standIns = createDevServices(filesDirectory, mailCatcher.environment, startTime);
   const settings = {
     publicUrl: '',
     mongodbUrl,

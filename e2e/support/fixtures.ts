@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { test as baseTest, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import { startTestServer, type SignedInUser, type TestServer } from '@tuition/dev/testing';
 import { createDeviceContext } from '../../dev/testing/chromium';
+import { shiftDate } from '../../dev/testing/shiftDate';
 import { serveWebBuild } from '../../server/src/http/serveWebBuild';
 import type { Services } from '../../server/src/ports/Services';
 
@@ -13,7 +14,7 @@ interface Fixtures {
   /** Replaces the database of the story's server. */
   mongodbUrl: string | undefined;
   server: TestServer;
-  /** Opens `path` on a new device, signed in as `user` when one is given. */
+  /** Opens `path` on a new device at the server's time, signed in as `user` when one is given. */
   openDevice: (user?: SignedInUser, path?: string, options?: BrowserContextOptions) => Promise<Page>;
 }
 
@@ -38,6 +39,7 @@ export const test = baseTest.extend<Fixtures>({
     await provide(async (user, path = '/', options = {}) => {
       const context = await createDeviceContext(browser, server.url, user, options);
       contexts.push(context);
+      await context.addInitScript(shiftDate, server.clock.getOffsetMs());
       context.on('weberror', (webError) => pageErrors.push(webError.error().stack));
       const page = await context.newPage();
       await page.goto(path);

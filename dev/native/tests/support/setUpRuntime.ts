@@ -2,14 +2,16 @@
 import { randomBytes } from 'node:crypto';
 import { jest } from '@jest/globals';
 import { Dimensions, NativeModules } from 'react-native';
+import { shiftDate } from '../../../testing/shiftDate';
 import { WINDOW } from './deviceMetrics';
-import { transports } from './phoneEnvironmentValues';
+import { fixture, transports } from './phoneEnvironmentValues';
 
 NativeModules.FileReaderModule = {};
 NativeModules.RNGetRandomValues = {
   getRandomBase64: (byteLength: number) => randomBytes(byteLength).toString('base64'),
 };
 Dimensions.set({ window: WINDOW, screen: WINDOW });
+shiftDate(fixture.clockOffsetMs);
 
 jest.requireActual('react-native/Libraries/Core/setUpXHR');
 Object.assign(globalThis, transports, { self: globalThis, RN$Bridgeless: true });

@@ -25,7 +25,7 @@ function buildClaims(claims = {}) {
   return {
     iss: 'https://accounts.google.com',
     aud: 'web-client',
-    exp: Math.floor(Date.now() / 1000) + 3_600,
+    exp: Math.floor(server.clock.now().getTime() / 1000) + 3_600,
     sub: randomUUID(),
     email: `${randomUUID()}@gmail.com`,
     email_verified: true,
@@ -60,7 +60,7 @@ describe.each([
 ])('%s', (_name, identity, createToken) => {
   test('reads the account from a token', async () => {
     const idToken = await createToken({ sub: '7', email: 'Neha@School.example', hd: 'school.example' });
-    expect(await identity.verifyIdToken(idToken, new Date())).toEqual({
+    expect(await identity.verifyIdToken(idToken, server.clock.now())).toEqual({
       subject: '7',
       email: 'neha@school.example',
       isEmailVerified: true,
@@ -70,7 +70,7 @@ describe.each([
   });
 
   test('answers null for a malformed token', async () => {
-    expect(await identity.verifyIdToken('not.a.token', new Date())).toBeNull();
+    expect(await identity.verifyIdToken('not.a.token', server.clock.now())).toBeNull();
   });
 });
 

@@ -66,7 +66,7 @@ test('a retried sign-in gets a working session', async () => {
 
 test('a link expires after seven days', async () => {
   const { token } = await createLinkedRoll();
-  server.clock.setTime(new Date(Date.now() + 7 * DAY_MS + 1_000));
+  server.clock.advanceTime(7 * DAY_MS + 1_000);
   await expect(signInByLink(token)).rejects.toMatchObject({ status: 410 });
 });
 

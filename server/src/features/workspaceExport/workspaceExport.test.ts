@@ -88,7 +88,7 @@ test('a file name cannot leave its directory', () => {
 
 test('the URL expires after 15 minutes', async () => {
   const url = await createDownloadUrl(await createClassroom(server));
-  server.clock.setTime(new Date(Date.now() + 16 * MINUTE_MS));
+  server.clock.advanceTime(16 * MINUTE_MS);
   expect((await fetch(url)).status).toBe(410);
 });
 
