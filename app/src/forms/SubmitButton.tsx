@@ -1,5 +1,6 @@
 import type { FieldValues } from 'react-hook-form';
-import { Button, ErrorNotice } from '../ui';
+import { Button } from '../ui';
+import { FormNotices } from './FormNotices';
 import type { ZodForm } from './useZodForm';
 
 export interface SubmitProps<Values extends FieldValues, Parsed> {
@@ -7,14 +8,14 @@ export interface SubmitProps<Values extends FieldValues, Parsed> {
   submitLabel: string;
 }
 
-/** The form's failure, if any, and its submit button. Use it directly in a `Sheet`. */
+/** The form's notices and its submit button. Use it directly in a `Sheet`. */
 export function SubmitButton<Values extends FieldValues, Parsed>({
   form,
   submitLabel,
 }: SubmitProps<Values, Parsed>) {
   return (
     <>
-      <ErrorNotice error={form.submitError} />
+      <FormNotices form={form} />
       <Button label={submitLabel} onPress={form.submitForm} />
     </>
   );

@@ -1,6 +1,8 @@
 export * from './fields';
 export * from './FormBody';
+export * from './FormNotices';
+export * from './mergeLists';
 export { SubmitButton } from './SubmitButton';
-export * from './useAssertUnchanged';
+export { useAssertUnchanged } from './useAssertUnchanged';
 export * from './useEditedList';
 export * from './useZodForm';

@@ -9,6 +9,8 @@ import {
   type RouteOutput,
 } from '../api';
 
+export class RecordChangedError extends UserFacingError {}
+
 /**
  * Returns the check to await before a write that sends back every field of a record, which may be a cached one.
  * It reads the record again. If `selectFields` of it differs from `shownFields`, it updates the cache and throws.
@@ -24,6 +26,6 @@ export function useAssertUnchanged<Name extends RouteName, Fields>(
     const record = await client.callRoute(name, input);
     if (isEqual(selectFields(record), shownFields)) return;
     queryClient.setQueryData(buildQueryKey(name, input), record);
-    throw new UserFacingError({ key: 'errors.changedElsewhere' });
+    throw new RecordChangedError({ key: 'errors.changedElsewhere' });
   };
 }

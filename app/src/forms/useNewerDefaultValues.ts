@@ -1,5 +1,5 @@
 import { isEqual } from 'es-toolkit';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { mergeLists } from './mergeLists';
 
@@ -12,13 +12,15 @@ export interface MergeOptions<Values> {
 
 /**
  * Gives each unedited field its new value when `defaultValues` changes. A form opens on a cached record, and
- * saving it would otherwise undo the changes that were made elsewhere since.
+ * saving it would otherwise undo the changes that were made elsewhere since. `hasConflict` becomes true when an
+ * edit keeps a field from taking its new value.
  */
 export function useNewerDefaultValues<Values extends FieldValues, Parsed>(
   form: UseFormReturn<Values, unknown, Parsed>,
   defaultValues: Values,
   { linkedFields = [], listFields = [] }: MergeOptions<Values>,
-): void {
+): { hasConflict: boolean; clearConflict: () => void } {
+  const [hasConflict, setHasConflict] = useState(false);
   const appliedValuesRef = useRef(defaultValues);
   useEffect(() => {
     if (isEqual(defaultValues, appliedValuesRef.current)) return;
@@ -29,13 +31,19 @@ export function useNewerDefaultValues<Values extends FieldValues, Parsed>(
     for (const name of Object.keys(defaultValues) as Path<Values>[]) {
       const base = previousDefaults[name];
       const stored = defaultValues[name];
-      if (isEqual(stored, base) || keptFields.includes(name)) continue;
-      if (!isEdited(name)) {
+      const edited = form.getValues(name);
+      if (isEqual(stored, base) || isEqual(stored, edited)) continue;
+      if (!isEdited(name) && !keptFields.includes(name)) {
         form.setValue(name, stored);
       } else if (listFields.includes(name)) {
-        form.setValue(name, mergeLists({ base, edited: form.getValues(name), stored }) as typeof stored);
+        form.setValue(name, mergeLists({ base, edited, stored }) as typeof stored);
+      } else {
+        // The edited values are in the form's own store, so this cannot be derived while rendering.
+        // oxlint-disable-next-line react/set-state-in-effect
+        setHasConflict(true);
       }
     }
     form.resetDefaultValues(defaultValues);
   }, [form, defaultValues, linkedFields, listFields]);
+  return { hasConflict, clearConflict: () => setHasConflict(false) };
 }

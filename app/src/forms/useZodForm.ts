@@ -24,6 +24,8 @@ export interface ZodForm<Values extends FieldValues, Parsed = unknown> extends U
   /** Validates and calls `onSubmit`. It never rejects: a failure is shown beside its field or as `submitError`. */
   submitForm: () => Promise<void>;
   submitError: unknown;
+  /** True when saving would replace a change made elsewhere. */
+  hasConflict: boolean;
   isSubmittingRef: RefObject<boolean>;
 }
 
@@ -32,12 +34,15 @@ interface FormOptions<Values, Parsed> extends MergeOptions<NoInfer<Values>> {
   schema: z.ZodType<Parsed, Values>;
   /** When these change, so do the fields that the user has not edited. */
   defaultValues: NoInfer<Values>;
+  /** Set when `defaultValues` come from a stored record, so that a change to them is someone's edit. */
+  editsRecord?: boolean;
   onSubmit: (values: Parsed) => Promise<void> | void;
 }
 
 export function useZodForm<Values extends FieldValues, Parsed>({
   schema,
   defaultValues,
+  editsRecord = false,
   onSubmit,
   ...mergeOptions
 }: FormOptions<Values, Parsed>): ZodForm<Values, Parsed> {
@@ -57,7 +62,7 @@ export function useZodForm<Values extends FieldValues, Parsed>({
       return { values: {}, errors };
     },
   });
-  useNewerDefaultValues(form, defaultValues, mergeOptions);
+  const { hasConflict, clearConflict } = useNewerDefaultValues(form, defaultValues, mergeOptions);
 
   const isMountedRef = useRef(false);
   useEffect(() => {
@@ -82,11 +87,14 @@ export function useZodForm<Values extends FieldValues, Parsed>({
     isSubmittingRef.current = true;
     setSubmitError(null);
     await form
-      .handleSubmit((values) => onSubmit(values))()
+      .handleSubmit(async (values) => {
+        await onSubmit(values);
+        clearConflict();
+      })()
       // The user can close the form while a slow request is under way.
       .catch((error: unknown) => (isMountedRef.current ? showFailure(error) : showError(error)));
     isSubmittingRef.current = false;
   }
 
-  return { ...form, submitForm, submitError, isSubmittingRef };
+  return { ...form, submitForm, submitError, hasConflict: editsRecord && hasConflict, isSubmittingRef };
 }

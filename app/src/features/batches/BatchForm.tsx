@@ -16,7 +16,12 @@ interface BatchFormProps {
 
 export function BatchForm({ defaultValues, batchId, feeHint, onSubmit }: BatchFormProps) {
   const t = useTranslate();
-  const form = useZodForm({ schema: batchFieldsSchema, defaultValues, onSubmit });
+  const form = useZodForm({
+    schema: batchFieldsSchema,
+    editsRecord: batchId !== undefined,
+    defaultValues,
+    onSubmit,
+  });
   const scheduleField = useFieldBinding(form, 'schedule');
   return (
     <FormBody form={form} submitLabel={t('batches.save')}>

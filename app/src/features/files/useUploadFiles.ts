@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import { useApiClient } from '../../api';
 import { uploadLocalFile, useReleaseFiles } from '../../offline';
@@ -45,7 +46,8 @@ export function useUploadFiles(workspaceId: string) {
     } finally {
       setProgress(null);
     }
-    return fileIds;
+    // After a save whose response was lost, a file is listed both as picked and as stored.
+    return uniq(fileIds);
   }
   return { uploadFiles, progress };
 }

@@ -24,6 +24,7 @@ function SettingsForm({ settings }: { settings: PaymentSettings }) {
   const saveSettings = useApiWrite('paymentLinks.saveSettings');
   const form = useZodForm({
     schema: paymentSettingsFieldsSchema,
+    editsRecord: true,
     defaultValues: {
       method: settings.method,
       upiId: settings.upiId ?? '',

@@ -37,6 +37,7 @@ export function QuestionForm({ workspaceId, question, onSubmit }: QuestionFormPr
   } = question ?? {};
   const form = useZodForm({
     schema: questionFieldsSchema,
+    editsRecord: question !== undefined,
     defaultValues: {
       kind: initialKind,
       text,

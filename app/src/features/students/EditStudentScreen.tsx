@@ -26,6 +26,7 @@ function EditStudentForm({ params, student }: { params: StudentParams; student: 
   const defaultValues = toFormValues(student);
   const form = useZodForm({
     schema: studentFieldsSchema,
+    editsRecord: true,
     defaultValues,
     async onSubmit(fields) {
       await assertUnchanged(defaultValues);

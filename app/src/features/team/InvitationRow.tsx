@@ -3,6 +3,7 @@ import Send from 'lucide-react-native/icons/send';
 import Share2 from 'lucide-react-native/icons/share-2';
 import X from 'lucide-react-native/icons/x';
 import { useApiClient, useApiWrite } from '../../api';
+import { useAssertUnchanged } from '../../forms';
 import { useFormat, useTranslate } from '../../i18n';
 import { useWorkspace } from '../../session';
 import { ActionMenu, Badge, joinDetails, ListRow, useSharing } from '../../ui';
@@ -15,8 +16,17 @@ export function InvitationRow({ invitation }: { invitation: SentInvitation }) {
   const { shareText } = useSharing();
   const { workspaceId, workspaceName } = useWorkspace();
   const url = buildInvitationsUrl(useApiClient().serverUrl);
+  const assertUnchanged = useAssertUnchanged('team.get', { workspaceId }, ({ invitations }) =>
+    invitations.find(({ id }) => id === invitationId),
+  );
   const sendInvitation = useSendInvitation();
   const cancelInvitation = useApiWrite('team.cancelInvitation');
+
+  async function resendInvitation() {
+    await assertUnchanged(invitation);
+    await sendInvitation(invitation);
+  }
+
   return (
     <ListRow
       title={email}
@@ -34,7 +44,7 @@ export function InvitationRow({ invitation }: { invitation: SentInvitation }) {
               icon: Share2,
               onPress: () => shareText(t('team.shareText', { workspace: workspaceName, url, email })),
             },
-            { label: t('team.resend'), icon: Send, onPress: () => sendInvitation(invitation) },
+            { label: t('team.resend'), icon: Send, onPress: resendInvitation },
             {
               label: t('team.cancelInvitation'),
               icon: X,

@@ -19,7 +19,7 @@ function InvitationPanel({ invitation }: { invitation: ReceivedInvitation }) {
     schema: profileFieldsSchema.pick({ name: true }),
     defaultValues: { name: account.name },
     async onSubmit({ name }) {
-      await updateAccount({ name, kind: account.kind ?? 'tutor' });
+      await updateAccount({ ...(name !== account.name && { name }), kind: account.kind ?? 'tutor' });
       await acceptInvitation({ invitationId });
       navigation.reset({ routes: [{ name: 'StaffTabs', params: { workspaceId } }] });
     },

@@ -1,6 +1,6 @@
 import type { StaffBatch } from '@tuition/core/batches';
 import { formatPhone } from '@tuition/core/common';
-import { memberAccessSchema, type TeamMember } from '@tuition/core/team';
+import { memberAccessSchema, type MemberAccess, type TeamMember } from '@tuition/core/team';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useApiQuery, useApiWrite } from '../../api';
 import { FormBody, useAssertUnchanged, useFieldBinding, useZodForm } from '../../forms';
@@ -20,6 +20,10 @@ import {
 } from '../../ui';
 import { AccessInputs } from './AccessInputs';
 
+function toFormValues({ role, batchIds }: TeamMember): MemberAccess {
+  return { role: role === 'teacher' ? 'teacher' : 'manager', batchIds };
+}
+
 function MemberForm({
   member,
   batchesQuery,
@@ -27,22 +31,25 @@ function MemberForm({
   member: TeamMember;
   batchesQuery: QueryState<StaffBatch[]>;
 }) {
-  const { userId, name, email, phone, photoPath, role, batchIds } = member;
+  const { userId, name, email, phone, photoPath } = member;
   const t = useTranslate();
   const navigation = useAppNavigation();
   const { workspaceId } = useWorkspace();
   const { confirmAction, showToast } = useFeedback();
-  const assertUnchanged = useAssertUnchanged('team.get', { workspaceId }, ({ members }) =>
-    members.find((candidate) => candidate.userId === userId),
-  );
+  const assertUnchanged = useAssertUnchanged('team.get', { workspaceId }, ({ members }) => {
+    const storedMember = members.find((candidate) => candidate.userId === userId);
+    return storedMember && toFormValues(storedMember);
+  });
   const updateMember = useApiWrite('team.updateMember');
   const removeMember = useApiWrite('team.removeMember');
+  const defaultValues = toFormValues(member);
   const form = useZodForm({
     schema: memberAccessSchema,
-    defaultValues: { role: role === 'teacher' ? 'teacher' : 'manager', batchIds },
+    editsRecord: true,
+    defaultValues,
     listFields: ['batchIds'],
     async onSubmit(access) {
-      await assertUnchanged(member);
+      await assertUnchanged(defaultValues);
       await updateMember({ workspaceId, userId, ...access });
       showToast(t('common.saved'));
       navigation.popTo('Team', { workspaceId });

@@ -1,4 +1,10 @@
-import { classNoteFieldsSchema, type ClassParams, type WeekClass } from '@tuition/core/timetable';
+import {
+  buildClassId,
+  classNoteFieldsSchema,
+  getWeekRange,
+  type ClassParams,
+  type WeekClass,
+} from '@tuition/core/timetable';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import LibraryBig from 'lucide-react-native/icons/library-big';
@@ -6,7 +12,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { useState } from 'react';
 import { useApiWrite } from '../../api';
-import { SubmitButton, TextField, useZodForm } from '../../forms';
+import { SubmitButton, TextField, useAssertUnchanged, useZodForm } from '../../forms';
 import { useFormat, useTranslate } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { useWorkspace, useWorkspaceToday } from '../../session';
@@ -24,15 +30,27 @@ interface StepProps extends ClassSheetProps {
 
 type Step = 'actions' | 'move' | 'cancel';
 
+function toFormValues({ batchId, time, note }: WeekClass) {
+  return { batchId, ...time, note };
+}
+
 function MoveForm({ details, params, onClose }: StepProps) {
   const t = useTranslate();
   const { showToast } = useFeedback();
+  const weekParams = { workspaceId: params.workspaceId, date: getWeekRange(details.time.date).firstDate };
+  const assertUnchanged = useAssertUnchanged('timetable.getWeek', weekParams, ({ classes }) => {
+    const storedClass = classes.find((candidate) => buildClassId(candidate) === buildClassId(details));
+    return storedClass && toFormValues(storedClass);
+  });
   const moveClass = useApiWrite('timetable.moveClass');
+  const defaultValues = toFormValues(details);
   return (
     <ClassTimeForm
-      defaultValues={{ batchId: details.batchId, ...details.time, note: details.note }}
+      editsRecord
+      defaultValues={defaultValues}
       submitLabel={t('timetable.moveClass')}
       onSubmit={async (fields) => {
+        await assertUnchanged(defaultValues);
         await moveClass({ ...params, ...fields });
         showToast(t('timetable.classMoved'));
         onClose();

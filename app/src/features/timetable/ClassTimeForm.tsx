@@ -21,6 +21,7 @@ interface ClassTimeFormProps {
   defaultValues: ClassFields;
   /** Given when the batch can be chosen. */
   batchOptions?: Option<string>[];
+  editsRecord?: boolean;
   submitLabel: string;
   onSubmit: (fields: ClassFields) => Promise<void>;
 }
@@ -34,11 +35,18 @@ function ClashNotice(candidate: Omit<ClassFields, 'note'>) {
   return <Notice tone="warning" text={t('timetable.clashWarning', { batches })} />;
 }
 
-export function ClassTimeForm({ defaultValues, batchOptions, submitLabel, onSubmit }: ClassTimeFormProps) {
+export function ClassTimeForm({
+  defaultValues,
+  batchOptions,
+  editsRecord,
+  submitLabel,
+  onSubmit,
+}: ClassTimeFormProps) {
   const t = useTranslate();
   const isInWorkspaceZone = useWorkspace().utcOffsetMinutes === -useNow().getTimezoneOffset();
   const form = useZodForm({
     schema: classFieldsSchema,
+    editsRecord,
     defaultValues,
     linkedFields: ['start', 'end'],
     onSubmit,

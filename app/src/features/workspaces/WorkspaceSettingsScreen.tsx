@@ -1,8 +1,9 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { workspaceSettingsSchema, type WorkspaceSettings } from '@tuition/core/workspaces';
 import { identity } from 'es-toolkit';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Trash from 'lucide-react-native/icons/trash';
-import { useApiQuery, useApiWrite } from '../../api';
+import { buildQueryKey, useApiQuery, useApiWrite } from '../../api';
 import {
   SelectField,
   SubmitButton,
@@ -33,15 +34,19 @@ function SettingsForm({ settings }: { settings: WorkspaceSettings }) {
   const t = useTranslate();
   const { workspaceId, logoPath } = useWorkspace();
   const { showToast } = useFeedback();
+  const queryClient = useQueryClient();
   const assertUnchanged = useAssertUnchanged('workspaces.getSettings', { workspaceId }, identity);
   const updateSettings = useApiWrite('workspaces.updateSettings');
   const saveLogo = useSaveLogo();
   const form = useZodForm({
     schema: workspaceSettingsSchema,
+    editsRecord: true,
     defaultValues: settings,
     async onSubmit(fields) {
       await assertUnchanged(settings);
       await updateSettings({ workspaceId, ...fields });
+      // The form stays open, and its next save must not take this one for a change made elsewhere.
+      queryClient.setQueryData(buildQueryKey('workspaces.getSettings', { workspaceId }), fields);
       form.reset(fields);
       showToast(t('common.saved'));
     },

@@ -39,6 +39,7 @@ export const common = {
   translationNotice: 'Hindi is translated by an AI model.',
   mainMenu: 'Main menu',
   goHome: 'Go to home',
+  editConflict: 'Not saved yet. What you edited was also changed elsewhere, and saving replaces that change.',
   discardTitle: 'Leave without saving?',
   discardMessage: 'What you typed on this screen will be lost.',
   discard: 'Leave',

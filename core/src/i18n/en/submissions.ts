@@ -62,6 +62,7 @@ export const submissions = {
 
   evaluate: 'Evaluate',
   resubmitted: 'The student has sent a newer version. Look at it before saving marks.',
+  awaitsCorrection: 'Returned for correction. Once marks are saved, the student cannot send it again.',
   newerVersion: 'A newer version has arrived.',
   showNewVersion: 'Show it',
   correctionRequest: 'You asked for a correction: {{feedback}}',

@@ -46,6 +46,7 @@ export function ContentForm({ params, defaultValues, content, header, onSubmit }
   const addsNextDay = useRef(false);
   const form = useZodForm({
     schema: contentFieldsSchema,
+    editsRecord: content !== undefined,
     defaultValues,
     linkedFields: ['state', 'publishAt'],
     listFields: ['videoUrls'],

@@ -37,12 +37,13 @@ export function EvaluationForm({ params, submission }: ScreenProps<'Evaluate'> &
   const setExcused = useApiWrite('submissions.setExcused');
   // A resubmission does not replace the pages under the tutor's pen. The marks go with this version.
   const [shownWork, setShownWork] = useState(submission);
-  const { isLate, isExcused, nextSubmissionId } = submission;
+  const { status, isLate, isExcused, nextSubmissionId } = submission;
   const correctionRequest = getCorrectionRequest(submission);
 
   const defaultValues = toFormValues(submission);
   const form = useZodForm({
     schema: evaluationFieldsSchema,
+    editsRecord: true,
     defaultValues,
     listFields: ['annotations'],
     async onSubmit(fields) {
@@ -76,6 +77,7 @@ export function EvaluationForm({ params, submission }: ScreenProps<'Evaluate'> &
           action={{ label: t('submissions.showNewVersion'), onPress: () => setShownWork(submission) }}
         />
       )}
+      {status === 'returned' && <Notice tone="warning" text={t('submissions.awaitsCorrection')} />}
       <View style={[styles.layout, isWide && styles.wideLayout]}>
         <WorkPages
           key={shownWork.version}

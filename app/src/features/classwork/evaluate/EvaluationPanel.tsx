@@ -3,13 +3,12 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
 import type * as z from 'zod';
 import { useApiClient, type RouteInput, type RouteOutput } from '../../../api';
-import { useFieldBinding, type ZodForm } from '../../../forms';
+import { FormNotices, useFieldBinding, type ZodForm } from '../../../forms';
 import { useTranslate } from '../../../i18n';
 import {
   BareTextInput,
   Button,
   createStyles,
-  ErrorNotice,
   Footer,
   Row,
   Stack,
@@ -42,9 +41,10 @@ export function EvaluationPanel({ params, submission, form }: EvaluationPanelPro
   const oneLineHeight = TOUCH_TARGET_SIZE + typography.body.lineHeight * Math.max(0, fontScale - 1);
   const marksField = useFieldBinding(form, 'marks');
   const { value: feedback = '', ...feedbackField } = useFieldBinding(form, 'feedback');
+  const annotationsField = useFieldBinding(form, 'annotations');
   const [hasSuggestion, setHasSuggestion] = useState(false);
   const { maxMarks } = submission;
-  const fieldError = marksField.error ?? feedbackField.error;
+  const fieldError = marksField.error ?? feedbackField.error ?? annotationsField.error;
 
   function appendFeedback(text: string) {
     const typed = form.getValues('feedback') ?? '';
@@ -116,7 +116,7 @@ export function EvaluationPanel({ params, submission, form }: EvaluationPanelPro
           {fieldError}
         </Text>
       )}
-      <ErrorNotice error={form.submitError} />
+      <FormNotices form={form} />
       <Row>
         {maxMarks !== null && (
           <>

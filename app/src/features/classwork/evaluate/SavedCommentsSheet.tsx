@@ -1,5 +1,6 @@
 import { savedCommentSchema, savedCommentsSchema } from '@tuition/core/classwork';
 import { createOptionalSchema } from '@tuition/core/common';
+import { union } from 'es-toolkit';
 import X from 'lucide-react-native/icons/x';
 import * as z from 'zod';
 import { useApiWrite } from '../../../api';
@@ -25,7 +26,7 @@ export function SavedCommentsSheet({ onClose }: { onClose: () => void }) {
     listFields: ['comments'],
     async onSubmit({ comments, newComment }) {
       await assertUnchanged(savedComments);
-      await setComments({ workspaceId, comments: newComment ? [newComment, ...comments] : comments });
+      await setComments({ workspaceId, comments: newComment ? union([newComment], comments) : comments });
       onClose();
     },
   });

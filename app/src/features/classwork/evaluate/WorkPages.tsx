@@ -3,6 +3,7 @@ import { partition } from 'es-toolkit';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { mergeLists } from '../../../forms';
 import { useTranslate } from '../../../i18n';
 import { createStyles, IconButton, Panel, Row, spacing, Stack, Text, useFeedback } from '../../../ui';
 import { AttachmentList, FileViewer, isPdf, StoredImage } from '../../files';
@@ -36,7 +37,7 @@ export function WorkPages({
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
   const scrollOffset = useRef(0);
   const [tool, setTool] = useState<DrawingTool>('tick');
-  const [undoStack, setUndoStack] = useState<Annotation[][]>([]);
+  const [undoStack, setUndoStack] = useState<{ before: Annotation[]; after: Annotation[] }[]>([]);
   const [zoomedIndex, setZoomedIndex] = useState<number | null>(null);
   const [pdfs, pages] = partition(submission.files, isPdf);
 
@@ -46,14 +47,17 @@ export function WorkPages({
         ? points.reduce((remaining, point) => eraseNearest(remaining, fileId, point), annotations)
         : [...annotations, { fileId, kind: tool, points }];
     if (changed.length === annotations.length) return;
-    if (changed.length > MAX_ANNOTATION_COUNT)
+    if (tool !== 'eraser' && changed.length > MAX_ANNOTATION_COUNT)
       return showToast(t('submissions.tooManyAnnotations', { maximum: MAX_ANNOTATION_COUNT }));
-    setUndoStack([...undoStack, annotations]);
+    setUndoStack([...undoStack, { before: annotations, after: changed }]);
     onAnnotationsChange(changed);
   }
 
   function undoChange() {
-    onAnnotationsChange(undoStack.at(-1) ?? annotations);
+    const change = undoStack.at(-1);
+    if (!change) return;
+    // Annotations that a colleague has saved since the change stay.
+    onAnnotationsChange(mergeLists({ base: change.after, edited: change.before, stored: annotations }));
     setUndoStack(undoStack.slice(0, -1));
   }
 

@@ -20,6 +20,7 @@ function ScheduleForm({ params, exam }: ScreenProps<'ExamSchedule'> & { exam: St
   const defaultValues = toFormValues(exam);
   const form = useZodForm({
     schema: examScheduleSchema,
+    editsRecord: true,
     defaultValues,
     async onSubmit(fields) {
       await assertUnchanged(defaultValues);

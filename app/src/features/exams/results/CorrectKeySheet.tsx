@@ -6,7 +6,7 @@ import {
 } from '@tuition/core/exams';
 import { serializeAnswerKey } from '@tuition/core/questions';
 import { useApiQuery, useApiWrite } from '../../../api';
-import { ChoiceField, SubmitButton, TextField, useZodForm } from '../../../forms';
+import { ChoiceField, SubmitButton, TextField, useAssertUnchanged, useZodForm } from '../../../forms';
 import { useTranslate } from '../../../i18n';
 import { QueryView, Sheet, useFeedback } from '../../../ui';
 import { QuestionView } from '../../questions';
@@ -19,16 +19,27 @@ interface CorrectKeySheetProps {
   onClose: () => void;
 }
 
+function toFormValues({ key, status }: ExamQuestion) {
+  return { answer: serializeAnswerKey(key), status };
+}
+
 export function CorrectKeySheet({ params, question, hasBody, onClose }: CorrectKeySheetProps) {
   const t = useTranslate();
   const { showToast } = useFeedback();
   const questionParams = { ...params, index: question.index };
   const bodyQuery = useApiQuery('exams.getQuestion', questionParams, { isEnabled: hasBody });
+  const assertUnchanged = useAssertUnchanged('exams.get', params, ({ questions }) => {
+    const storedQuestion = questions.find(({ index }) => index === question.index);
+    return storedQuestion && toFormValues(storedQuestion);
+  });
   const correctKey = useApiWrite('exams.correctKey');
+  const defaultValues = toFormValues(question);
   const form = useZodForm({
     schema: keyCorrectionSchema,
-    defaultValues: { answer: serializeAnswerKey(question.key), status: question.status },
+    editsRecord: true,
+    defaultValues,
     async onSubmit(fields) {
+      await assertUnchanged(defaultValues);
       await correctKey({ ...questionParams, ...fields });
       onClose();
       showToast(t('exams.markedAgain'));

@@ -23,6 +23,7 @@ export function TermsSheet({ params, terms, onClose }: StatementSheetProps & { t
   const defaultValues = toFormValues(terms);
   const form = useZodForm({
     schema: termsFieldsSchema,
+    editsRecord: true,
     defaultValues,
     async onSubmit(fields) {
       await assertUnchanged(defaultValues);
