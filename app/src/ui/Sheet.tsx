@@ -14,6 +14,8 @@ interface SheetProps {
   title: string;
   onClose: () => void;
   children: ReactNode;
+  /** Stays in view below content that scrolls. */
+  footer?: ReactNode;
   /** Defaults to true, so a sheet is normally opened by rendering it. */
   isVisible?: boolean;
   /** Called on iOS once the sheet has left the screen after `isVisible` became false. */
@@ -23,7 +25,15 @@ interface SheetProps {
 }
 
 /** A bottom sheet on a phone, and a centred dialog on a wide screen. */
-export function Sheet({ title, onClose, children, isVisible = true, onDismiss, isFlush }: SheetProps) {
+export function Sheet({
+  title,
+  onClose,
+  children,
+  footer,
+  isVisible = true,
+  onDismiss,
+  isFlush,
+}: SheetProps) {
   const t = useTranslate();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -73,6 +83,7 @@ export function Sheet({ title, onClose, children, isVisible = true, onDismiss, i
           >
             {children}
           </ScrollView>
+          {footer !== undefined && <View style={styles.content}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
       <ToastOutlet />

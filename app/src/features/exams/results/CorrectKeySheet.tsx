@@ -46,7 +46,11 @@ export function CorrectKeySheet({ params, question, hasBody, onClose }: CorrectK
     },
   });
   return (
-    <Sheet title={t('exams.correctKeyFor', { number: question.number })} onClose={onClose}>
+    <Sheet
+      title={t('exams.correctKeyFor', { number: question.number })}
+      onClose={onClose}
+      footer={<SubmitButton form={form} submitLabel={t('exams.saveAndMark')} />}
+    >
       {hasBody && (
         <QueryView query={bodyQuery}>
           {(body) => <QuestionView workspaceId={params.workspaceId} question={{ ...question, ...body }} />}
@@ -68,7 +72,6 @@ export function CorrectKeySheet({ params, question, hasBody, onClose }: CorrectK
           label: t(`exams.statuses.${value}`),
         }))}
       />
-      <SubmitButton form={form} submitLabel={t('exams.saveAndMark')} />
     </Sheet>
   );
 }
