@@ -51,11 +51,6 @@ export function CorrectKeySheet({ params, question, hasBody, onClose }: CorrectK
       onClose={onClose}
       footer={<SubmitButton form={form} submitLabel={t('exams.saveAndMark')} />}
     >
-      {hasBody && (
-        <QueryView query={bodyQuery}>
-          {(body) => <QuestionView workspaceId={params.workspaceId} question={{ ...question, ...body }} />}
-        </QueryView>
-      )}
       <TextField
         form={form}
         name="answer"
@@ -72,6 +67,11 @@ export function CorrectKeySheet({ params, question, hasBody, onClose }: CorrectK
           label: t(`exams.statuses.${value}`),
         }))}
       />
+      {hasBody && (
+        <QueryView query={bodyQuery}>
+          {(body) => <QuestionView workspaceId={params.workspaceId} question={{ ...question, ...body }} />}
+        </QueryView>
+      )}
     </Sheet>
   );
 }
