@@ -1,6 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@tuition/core/common';
 import { addActiveStudent, createClassroom, createWorksheetPdf } from '@tuition/dev/testing';
 import { createExam, RIGHT_ANSWERS, sitExam } from '../dev/support/exams';
+import { shiftDate } from '../dev/testing/shiftDate';
 import {
   buildBatchPath,
   buildStudentBatchPath,
@@ -99,7 +100,7 @@ test('killed offline at minute 10 of 30 and reopened at 12 with a wrong clock, a
   server.clock.setTime(new Date(Date.parse((await getAttempt()).endsAt) - 18 * MINUTE_MS));
   await context.setOffline(false);
   const page = await context.newPage();
-  await page.clock.install({ time: server.clock.now().getTime() - DAY_MS });
+  await page.addInitScript(shiftDate, -DAY_MS);
   await page.goto(path);
   await expect(page.getByRole('timer')).toHaveText(/18:00|17:\d\d/);
   await expect(findText(page, 'Answered: 2/3')).toBeVisible();

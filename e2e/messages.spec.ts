@@ -118,9 +118,8 @@ test('a doubt with a photo reaches the inbox, is answered live and is resolved',
 test('without a socket, a reply arrives by polling after 30 seconds', async ({ server, openDevice }) => {
   const { classroom, student } = await createClassWithStudent(server);
   const { id: doubtId } = await student.api.doubts.ask({ ...student.params, text: QUESTION });
-  const page = await openDevice(student, '/healthz');
+  const page = await openDevice(student, '/healthz', { hasFakeTimers: true });
   await page.routeWebSocket(/\/api\/socket/, (socket) => socket.close());
-  await page.clock.install({ time: server.clock.now() });
   await page.goto(`${buildStudentBatchPath(student)}/doubts/${doubtId}`);
   await expect(findField(page, 'Write a reply')).toBeVisible();
 

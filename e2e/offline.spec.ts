@@ -253,9 +253,7 @@ test('an upload URL that expired before it was used is renewed', async ({ server
 
 test('a stalled upload times out and is sent again', async ({ server, openDevice }) => {
   const { student, path, getSubmission } = await createAssignment(server);
-  const page = await openDevice(student, path);
-  await page.clock.install({ time: server.clock.now() });
-  await page.reload();
+  const page = await openDevice(student, path, { hasFakeTimers: true });
   const uploadRequests = recordRequests(page, UPLOAD_URL_PATTERN);
   await page.route(UPLOAD_URL_PATTERN, (route) => uploadRequests.length > 1 && route.continue());
   await Promise.all([page.waitForRequest(UPLOAD_URL_PATTERN), submitPhoto(page)]);

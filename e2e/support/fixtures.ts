@@ -8,6 +8,11 @@ import type { Services } from '../../server/src/ports/Services';
 
 const WEB_BUILD_DIRECTORY = fileURLToPath(new URL('../../dist/dev-web', import.meta.url));
 
+interface DeviceOptions extends BrowserContextOptions {
+  /** Set it to use `page.clock`, which cannot be installed on top of `shiftDate`. */
+  hasFakeTimers?: boolean;
+}
+
 interface Fixtures {
   /** Replaces stand-ins of the story's server. Set it with `test.use`. */
   services: Partial<Services>;
@@ -15,7 +20,7 @@ interface Fixtures {
   mongodbUrl: string | undefined;
   server: TestServer;
   /** Opens `path` on a new device at the server's time, signed in as `user` when one is given. */
-  openDevice: (user?: SignedInUser, path?: string, options?: BrowserContextOptions) => Promise<Page>;
+  openDevice: (user?: SignedInUser, path?: string, options?: DeviceOptions) => Promise<Page>;
 }
 
 export const test = baseTest.extend<Fixtures>({
@@ -36,10 +41,11 @@ export const test = baseTest.extend<Fixtures>({
   async openDevice({ browser, server }, provide) {
     const contexts = [];
     const pageErrors = [];
-    await provide(async (user, path = '/', options = {}) => {
+    await provide(async (user, path = '/', { hasFakeTimers, ...options } = {}) => {
       const context = await createDeviceContext(browser, server.url, user, options);
       contexts.push(context);
-      await context.addInitScript(shiftDate, server.clock.getOffsetMs());
+      if (hasFakeTimers) await context.clock.install({ time: server.clock.now() });
+      else await context.addInitScript(shiftDate, server.clock.getOffsetMs());
       context.on('weberror', (webError) => pageErrors.push(webError.error().stack));
       const page = await context.newPage();
       await page.goto(path);
