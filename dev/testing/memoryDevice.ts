@@ -12,6 +12,10 @@ export function createMemoryDevice() {
     getItem: async (key) => valuesByKey.get(key) ?? null,
     setItem: async (key, value) => void valuesByKey.set(key, value),
     removeItem: async (key) => void valuesByKey.delete(key),
+    async replaceItem(replacedKey, key, value) {
+      valuesByKey.set(key, value);
+      valuesByKey.delete(replacedKey);
+    },
     // Sorted like IndexedDB's, so that nothing can rely on the order of insertion.
     listKeys: async (prefix) => [...valuesByKey.keys()].filter((key) => key.startsWith(prefix)).sort(),
     runExclusive: (lockName, task) => locks.runTask(lockName, task),

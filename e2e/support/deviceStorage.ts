@@ -18,6 +18,10 @@ export async function listDeviceFiles(page, directory) {
     .filter((key) => key.includes(`/${directory}/`));
 }
 
+export async function listStoredKeys(page, pattern) {
+  return (await readEntries(page, 'values')).map(([key]) => key).filter((key) => pattern.test(key));
+}
+
 /** Returns the JSON of every account's persisted query cache. */
 export async function readPersistedCache(page) {
   const entries = await readEntries(page, 'values');

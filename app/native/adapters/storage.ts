@@ -9,6 +9,11 @@ export function createKeyValueStore(): KeyValueStore {
     getItem: async (key) => mmkv.getString(key) ?? null,
     setItem: async (key, value) => mmkv.set(key, value),
     removeItem: async (key) => void mmkv.remove(key),
+    // MMKV has no transactions. Both calls are synchronous, and this order cannot lose the value.
+    async replaceItem(replacedKey, key, value) {
+      mmkv.set(key, value);
+      mmkv.remove(replacedKey);
+    },
     listKeys: async (prefix) => mmkv.getAllKeys().filter((key) => key.startsWith(prefix)),
     async runExclusive(lockName, task) {
       const mutex = mutexesByName.get(lockName) ?? new Mutex();

@@ -56,8 +56,14 @@ export class Outbox {
     this.keyPrefix = getOutboxKeyPrefix(dependencies.userId);
   }
 
-  /** Resolves once the item is on disk. Sending continues in the background. */
-  async enqueueItem<Name extends RouteName>(request: OutboxRequest<Name>): Promise<void> {
+  /**
+   * Resolves once the item is on disk. Sending continues in the background. The same write removes the draft at
+   * `draftKey`, so that a killed app does not offer to send it again.
+   */
+  async enqueueItem<Name extends RouteName>({
+    draftKey,
+    ...request
+  }: OutboxRequest<Name> & { draftKey?: string }): Promise<void> {
     await this.changeItems(async () => {
       const item: OutboxItem<Name> = {
         ...request,
@@ -70,7 +76,9 @@ export class Outbox {
         state: 'waiting',
         problem: null,
       };
-      await this.writeItem(item);
+      if (draftKey === undefined) await this.writeItem(item);
+      else
+        await this.dependencies.storage.replaceItem(draftKey, this.keyPrefix + item.id, JSON.stringify(item));
     });
     void this.sendWaitingItems();
   }

@@ -35,6 +35,7 @@ export function useDraft<Draft extends object>(name: string, emptyDraft: Draft) 
   return {
     /** Render the form only once this is true. */
     isLoaded,
+    draftKey: storageKey,
     hasDraft: isLoaded && loaded.draft !== null,
     draft: (isLoaded ? loaded.draft : null) ?? emptyDraft,
     updateDraft: (changes: Partial<Draft>) =>

@@ -1,4 +1,4 @@
-import { createStore, del, get, keys, set } from 'idb-keyval';
+import { createStore, del, get, keys, promisifyRequest, set } from 'idb-keyval';
 import type { KeyValueStore } from '../../src/ports/KeyValueStore';
 
 export function createKeyValueStore(): KeyValueStore {
@@ -7,6 +7,12 @@ export function createKeyValueStore(): KeyValueStore {
     getItem: async (key) => (await get<string>(key, store)) ?? null,
     setItem: (key, value) => set(key, value, store),
     removeItem: (key) => del(key, store),
+    replaceItem: (replacedKey, key, value) =>
+      store('readwrite', (objectStore) => {
+        objectStore.put(value, key);
+        objectStore.delete(replacedKey);
+        return promisifyRequest(objectStore.transaction);
+      }),
     listKeys: async (prefix) => (await keys<string>(store)).filter((key) => key.startsWith(prefix)),
     runExclusive: async (lockName, task) => navigator.locks.request(lockName, task),
   };

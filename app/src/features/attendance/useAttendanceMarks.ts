@@ -10,7 +10,10 @@ export function useAttendanceMarks(params: ClassParams, roster: Roster) {
   const outbox = useOutbox();
   const unsentItems = useUnsentAttendance(params);
   const unsentItem = unsentItems.at(-1);
-  const { draft, updateDraft, clearDraft } = useDraft(`attendance:${buildClassId(params)}`, EMPTY_DRAFT);
+  const { draft, draftKey, updateDraft, clearDraft } = useDraft(
+    `attendance:${buildClassId(params)}`,
+    EMPTY_DRAFT,
+  );
 
   const students = roster.students.map((student) => {
     const wasPresent = unsentItem ? !unsentItem.input.absentIds.includes(student.id) : student.isPresent;
@@ -22,6 +25,7 @@ export function useAttendanceMarks(params: ClassParams, roster: Roster) {
   async function saveMarks(): Promise<void> {
     await outbox.enqueueItem({
       route: 'attendance.save',
+      draftKey,
       input: {
         ...params,
         version: roster.version,

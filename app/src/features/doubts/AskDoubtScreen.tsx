@@ -20,6 +20,7 @@ export default function AskDoubtScreen({ params }: ScreenProps<'AskDoubt'>) {
     const { text, files } = postDraft.getPostContent();
     await outbox.enqueueItem({
       route: 'doubts.ask',
+      draftKey: postDraft.draftKey,
       input: { ...params, text, isPrivate: draft.isPrivate },
       files,
       label: { key: 'doubts.doubtOutboxLabel' },

@@ -25,6 +25,7 @@ export function ReplyComposer({ params, postDraft }: { params: DoubtParams; post
     const { text, files } = postDraft.getPostContent();
     await outbox.enqueueItem({
       route: 'doubts.reply',
+      draftKey: postDraft.draftKey,
       input: { ...params, text },
       files,
       label: { key: 'doubts.replyOutboxLabel' },

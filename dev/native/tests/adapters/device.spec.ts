@@ -65,6 +65,13 @@ describe('storage', () => {
     expect(await storage.getItem('draft')).toBeNull();
   });
 
+  test('replaces one key with another', async () => {
+    const storage = createKeyValueStore();
+    await storage.setItem('draft', 'text');
+    await storage.replaceItem('draft', 'queued', 'request');
+    expect([await storage.getItem('draft'), await storage.getItem('queued')]).toEqual([null, 'request']);
+  });
+
   test('lists keys by prefix', async () => {
     const storage = createKeyValueStore();
     await storage.setItem('asha:draft', '');

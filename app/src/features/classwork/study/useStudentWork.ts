@@ -28,7 +28,7 @@ export function useStudentWork(
   const screenPath = `/s/${workspaceId}/${studentId}/batches/${batchId}/content/${contentId}`;
   // The stored label names the draft in Unsent work, also after the item is deleted.
   const draftState = useDraft(buildWorkDraftName(params), { ...EMPTY_WORK, label, screenPath });
-  const { draft, updateDraft, clearDraft } = draftState;
+  const { draft, draftKey, updateDraft, clearDraft } = draftState;
   const unsentItem = useOutboxItems('submissions.submit').find(
     ({ input }) => input.contentId === contentId && input.studentId === studentId,
   );
@@ -50,6 +50,7 @@ export function useStudentWork(
     const [files, storedFiles] = partition(draft.attachments, isLocalFile);
     await outbox.enqueueItem({
       route: 'submissions.submit',
+      draftKey,
       input: {
         ...params,
         text: draft.text,
