@@ -45,6 +45,7 @@ await runScript('restore.sh', target);
 const restored = await startTestServer({
   mongodbUrl: target.MONGODB_URL,
   secretKey,
+  startTime: source.clock.now(),
   services: { fileStore: createDiskFileStore(target.FILES_DIR) },
 });
 const violations = await findDataViolations(restored, journalBeforeBackup);
