@@ -12,6 +12,9 @@ export class UserFacingError extends Error {
   }
 }
 
+/** A write was not sent, because its record has changed since the screen loaded it. */
+export class RecordChangedError extends UserFacingError {}
+
 export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {
   return error instanceof ORPCError && codes.some((code) => code === error.code);
 }

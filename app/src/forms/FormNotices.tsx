@@ -1,7 +1,7 @@
 import { useFormState, type FieldValues } from 'react-hook-form';
+import { RecordChangedError } from '../api/errors';
 import { useTranslate } from '../i18n';
 import { ErrorNotice, Notice } from '../ui';
-import { RecordChangedError } from './useAssertUnchanged';
 import type { ZodForm } from './useZodForm';
 
 /** Why the last save failed, and a warning when the next one would replace a change made elsewhere. */

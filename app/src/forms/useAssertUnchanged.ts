@@ -2,14 +2,12 @@ import { useQueryClient } from '@tanstack/react-query';
 import { isEqual } from 'es-toolkit';
 import {
   buildQueryKey,
+  RecordChangedError,
   useApiClient,
-  UserFacingError,
   type RouteInput,
   type RouteName,
   type RouteOutput,
 } from '../api';
-
-export class RecordChangedError extends UserFacingError {}
 
 /**
  * Returns the check to await before a write that sends back every field of a record, which may be a cached one.
